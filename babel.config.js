@@ -1,0 +1,2 @@
+// For Jest. Metro applies the same preset by itself.
+module.exports = { presets: ['babel-preset-expo'] };

@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import type { LatLng } from '../geo/distance';
+import { cellIdSchema, type CellId } from '../geo/grid';
+
+/** Ordered so that the earlier category wins a tie. */
+export const CATEGORIES = ['fight', 'police', 'gathering', 'weather'] as const;
+export const categorySchema = z.enum(CATEGORIES);
+export type Category = z.infer<typeof categorySchema>;
+
+export const LEVELS = [1, 2, 3] as const;
+export const levelSchema = z.literal(LEVELS);
+export type Level = z.infer<typeof levelSchema>;
+
+export const warningAreaSchema = z.object({
+  id: z.string().min(1).max(64),
+  cellId: cellIdSchema,
+  centerLat: z.number().min(-90).max(90),
+  centerLng: z.number().min(-180).max(180),
+  radiusM: z.int().min(150).max(400),
+  category: categorySchema,
+  level: levelSchema,
+  reportCount: z.int().positive(),
+  updatedAt: z.number(),
+  expiresAt: z.number(),
+});
+export type WarningArea = z.infer<typeof warningAreaSchema>;
+
+export function areaCentre(area: WarningArea): LatLng {
+  return { lat: area.centerLat, lng: area.centerLng };
+}
+
+/**
+ * After a server restart a cell can hold two areas. They are one warning: the higher level's circle,
+ * lasting as long as either. An area that is alone in its cell comes back as the same object.
+ */
+export function onePerCell(areas: readonly WarningArea[]): WarningArea[] {
+  const byCell = new Map<CellId, WarningArea>();
+  for (const area of areas) {
+    const twin = byCell.get(area.cellId);
+    byCell.set(area.cellId, twin ? combine(twin, area) : area);
+  }
+  return [...byCell.values()];
+}
+
+function combine(first: WarningArea, second: WarningArea): WarningArea {
+  return {
+    ...(second.level > first.level ? second : first),
+    updatedAt: Math.max(first.updatedAt, second.updatedAt),
+    expiresAt: Math.max(first.expiresAt, second.expiresAt),
+  };
+}

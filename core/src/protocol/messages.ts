@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { categorySchema, warningAreaSchema } from '../areas/warningArea';
+import { cellIdSchema, tileIdSchema } from '../geo/grid';
+import { MINUTE_MS } from '../time';
+
+export const SOCKET_PATH = '/v1';
+export const REFRESH_INTERVAL_MS = MINUTE_MS;
+
+/** Limits on what one connection of the app may send. */
+export const WIRE_LIMITS = {
+  frameBytes: 16 * 1024,
+  tiles: 32,
+  channels: 64,
+  framesPerSecond: 20,
+  frameBurst: 200,
+} as const;
+
+/** The types that the relay sees. `pair` is the scanner's hello and the answer to it. */
+export const RELAY_TYPES = ['fix', 'areaEnter', 'shareStop', 'unpair', 'pair', 'pairConfirm'] as const;
+export type RelayType = (typeof RELAY_TYPES)[number];
+
+const hex256Schema = z
+  .string()
+  .regex(/^[0-9a-f]{64}$/i, 'expected 64 hex digits')
+  .toLowerCase();
+
+export const channelSchema = z.object({ channelId: hex256Schema, side: z.literal([0, 1]) });
+export type Channel = z.infer<typeof channelSchema>;
+
+export const relaySchema = z.object({
+  kind: z.literal('relay'),
+  channelId: hex256Schema,
+  nonce: z.base64().min(1).max(64),
+  // Branded, so that only the sealing code can fill it.
+  ciphertext: z.base64().min(1).brand<'Sealed'>(),
+  type: z.enum(RELAY_TYPES),
+  sentAt: z.number(),
+});
+export type RelayMessage = z.infer<typeof relaySchema>;
+
+export const clientMessageSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('subscribe'), regionTileIds: z.array(tileIdSchema).max(WIRE_LIMITS.tiles) }),
+  z.object({
+    kind: z.literal('report'),
+    cellId: cellIdSchema,
+    category: categorySchema,
+    deviceHash: hex256Schema,
+  }),
+  z.object({
+    kind: z.literal('join'),
+    channels: z.array(channelSchema).max(WIRE_LIMITS.channels),
+    pushToken: z.string().min(1).max(256).optional(),
+  }),
+  relaySchema,
+]);
+export type ClientMessage = z.infer<typeof clientMessageSchema>;
+export type ReportMessage = Extract<ClientMessage, { kind: 'report' }>;
+
+export const serverMessageSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('areas'), tileId: tileIdSchema, areas: z.array(warningAreaSchema) }),
+  z.object({ kind: z.literal('subscribed'), now: z.number() }),
+  z.object({ kind: z.literal('areaRemoved'), id: z.string() }),
+  z.object({ kind: z.literal('reported'), areaId: z.string() }),
+  z.object({ kind: z.literal('rateLimited'), retryInSeconds: z.number().nonnegative() }),
+  z.object({ kind: z.literal('error'), code: z.string(), message: z.string() }),
+  relaySchema,
+]);
+export type ServerMessage = z.infer<typeof serverMessageSchema>;

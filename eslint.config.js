@@ -1,0 +1,61 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+const typescript = require('typescript-eslint');
+
+const TESTS = ['**/__tests__/**', 'app/test/**', 'e2e/**'];
+const DEVICE = ['react', 'react-*', 'expo', 'expo-*', '@expo/*', '@react-native*/*', '@react-navigation/*'];
+const SCREENS = ['**/features/**', '**/components/**', '**/navigation/**'];
+
+/** Imports point one way: view → viewModel → store → services → core, and server → core. */
+const forbid = (files, ...patterns) => ({
+  files,
+  ignores: TESTS,
+  rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
+});
+
+module.exports = defineConfig(
+  { ignores: ['**/dist', '**/.expo', 'app/ios', 'app/android', 'test-results'] },
+  expo,
+  // The type checker resolves imports, platform twins included.
+  {
+    rules: {
+      'import/no-unresolved': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-named-as-default': 'off',
+    },
+  },
+  { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    extends: [{ rules: Object.assign({}, ...typescript.configs.strict.map((config) => config.rules)) }],
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      '@typescript-eslint/no-dynamic-delete': 'off',
+    },
+  },
+  { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  forbid(['core/**/*.ts'], { group: ['node:*', '@cwm/*', ...DEVICE], message: 'core is pure.' }),
+  forbid(['server/**/*.ts'], { group: ['@cwm/app', '**/app/**'], message: 'The server knows only core.' }),
+  forbid(['app/src/services/**'], {
+    group: ['**/store/**', '@cwm/server', ...SCREENS],
+    message: 'Services know only core.',
+  }),
+  forbid(['app/src/store/**'], {
+    group: [...SCREENS, ...DEVICE],
+    message: 'The store runs without React and is handed its services.',
+  }),
+  forbid(
+    ['app/src/features/*/viewModel/**'],
+    { group: ['**/view/**', '**/styles/**'], message: 'A view model knows no view.' },
+    { group: ['**/services/**'], allowTypeImports: true, message: 'Go through the store.' },
+  ),
+  forbid(['app/src/features/*/view/**', 'app/src/components/**'], {
+    group: ['**/store/**', '**/services/**'],
+    allowTypeImports: true,
+    message: 'Go through a view model.',
+  }),
+);
