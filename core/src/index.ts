@@ -9,4 +9,5 @@ export * from './privacy/offset';
 export * from './privacy/precisePosition';
 export * from './protocol/messages';
 export * from './protocol/parseJson';
+export * from './push/pushGateway';
 export * from './time';

@@ -1,0 +1,61 @@
+import type { TileId, WarningArea } from '@cwm/core';
+import { frameOf, type Frame } from './frames';
+import type { Peer } from './peer';
+
+export const GATHER_WINDOW_MS = 300;
+/** Each removal is a frame of its own and none is urgent, so a mass expiry must not hold up warnings. */
+const REMOVALS_PER_WINDOW = 16;
+
+/** Sends one tile's changes to its subscribers: the first at once, those that follow once per window. */
+export class TileFeed {
+  readonly subscribers = new Set<Peer>();
+  private updates: Map<string, WarningArea> | undefined;
+  private updatesFrame: Frame | undefined;
+  private removals: Frame[] = [];
+  private window: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(readonly tileId: TileId) {}
+
+  update(area: WarningArea): void {
+    (this.updates ??= new Map()).set(area.id, area);
+    this.updatesFrame = undefined;
+    if (!this.window) this.flush();
+  }
+
+  remove(areaIds: readonly string[]): void {
+    for (const id of areaIds) {
+      if (this.updates?.delete(id)) this.updatesFrame = undefined;
+      this.removals.push(frameOf({ kind: 'areaRemoved', id }));
+    }
+    if (!this.window) this.flush();
+  }
+
+  /** Sends one subscriber what is being gathered, ahead of the others. */
+  bringUpToDate(peer: Peer): void {
+    const frames = this.gathered(Infinity);
+    if (frames.length > 0) peer.sendAll(frames);
+  }
+
+  stop(): void {
+    clearTimeout(this.window);
+  }
+
+  private gathered(maxRemovals: number): Frame[] {
+    const removals = this.removals.slice(0, maxRemovals);
+    if (!this.updates?.size) return removals;
+    this.updatesFrame ??= frameOf({ kind: 'areas', tileId: this.tileId, areas: [...this.updates.values()] });
+    return [this.updatesFrame, ...removals];
+  }
+
+  private flush(): void {
+    const frames = this.gathered(REMOVALS_PER_WINDOW);
+    this.updates = this.updatesFrame = this.window = undefined;
+    this.removals = this.removals.slice(REMOVALS_PER_WINDOW);
+    const [first] = frames;
+    if (!first) return;
+
+    this.window = setTimeout(() => this.flush(), GATHER_WINDOW_MS).unref();
+    if (frames.length === 1) for (const peer of this.subscribers) peer.send(first);
+    else for (const peer of this.subscribers) peer.sendAll(frames);
+  }
+}
