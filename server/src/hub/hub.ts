@@ -95,7 +95,7 @@ export class Hub {
     if (refused) connection.peer.send(frameOf(refused));
   }
 
-  /** Counts a frame against the rate. The transport calls it itself only for pings and pongs. */
+  /** Counts a frame against the rate. The transport calls it itself only for pings. */
   admitFrame(connection: Connection, now = this.now()): boolean {
     if (!this.roster.connections.has(connection)) return false;
     const verdict = connection.countFrame(now);

@@ -1,0 +1,56 @@
+import { fileURLToPath } from 'node:url';
+import { parseArgs } from 'node:util';
+import { version } from '../../package.json';
+import { DEFAULT_SETTINGS, readSettings } from './settings';
+import { startServer } from './shell/startServer';
+import { StartError } from './startError';
+
+// The packed command lies in dist/bin, as deep as this file, so one path serves both.
+const WEB_ROOT = fileURLToPath(new URL('../../dist/web', import.meta.url));
+
+const HELP = `Usage: community-warning-map [--web]
+
+Runs the Community Warning Map server. It keeps everything in memory.
+
+Options:
+      --web      Also serve the browser build, labelled as a trial
+  -h, --help     Show this help
+  -v, --version  Show the version
+
+Environment:
+  PORT         Port to listen on; 0 takes a free one (${DEFAULT_SETTINGS.port})
+  HOST         Address to listen on (${DEFAULT_SETTINGS.host})
+  TILE_URL     Map tiles of the browser build (${DEFAULT_SETTINGS.tileUrl})
+  TRUST_PROXY  true behind your own proxy, to read X-Forwarded-For (${DEFAULT_SETTINGS.trustProxy})`;
+
+function readFlags(): { web?: boolean; help?: boolean; version?: boolean } {
+  try {
+    return parseArgs({
+      options: {
+        web: { type: 'boolean' },
+        help: { type: 'boolean', short: 'h' },
+        version: { type: 'boolean', short: 'v' },
+      },
+    }).values;
+  } catch (error) {
+    throw new StartError(`${(error as Error).message}. See --help.`);
+  }
+}
+
+async function main(): Promise<void> {
+  const flags = readFlags();
+  if (flags.help) return console.log(HELP);
+  if (flags.version) return console.log(version);
+
+  const server = await startServer({
+    ...readSettings(process.env),
+    web: flags.web ? { root: WEB_ROOT, edition: 'trial' } : undefined,
+  });
+  for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => void server.close());
+  console.log(`Community Warning Map is running at ${server.url}`);
+}
+
+main().catch((error: unknown) => {
+  console.error(error instanceof StartError ? error.message : error);
+  process.exitCode = 1;
+});
