@@ -1,0 +1,40 @@
+import { tileBounds, type Bounds, type TileId } from '@cwm/core';
+import { MAX_LAT } from './viewport';
+
+// Apple's map draws an edge the short way round the world, so no patch may span half of it.
+const MAX_PATCH_DEGREES = 120;
+
+function patches({ south, west, north, east }: Bounds): Bounds[] {
+  if (north <= south) return [];
+  const pieces: Bounds[] = [];
+  for (let from = west; from < east; from += MAX_PATCH_DEGREES) {
+    pieces.push({ south, north, west: from, east: Math.min(east, from + MAX_PATCH_DEGREES) });
+  }
+  return pieces;
+}
+
+/**
+ * Rectangles that cover the whole map except the given tiles, without overlap and within ±180.
+ * It does not depend on the view, so no fling is fast enough to show unloaded ground as clear.
+ */
+export function veilAround(loadedTileIds: readonly TileId[]): Bounds[] {
+  const tiles = loadedTileIds
+    .map(tileBounds)
+    .filter(({ south, north }) => north > -MAX_LAT && south < MAX_LAT)
+    .sort((a, b) => a.south - b.south || a.west - b.west);
+  const gaps: Bounds[] = [];
+  // The tile row being swept from west to east, and how far the sweep has come.
+  let row = { south: -MAX_LAT, north: -MAX_LAT };
+  let west = 180;
+  for (const tile of tiles) {
+    if (tile.north !== row.north) {
+      gaps.push({ ...row, west, east: 180 }, { south: row.north, north: tile.south, west: -180, east: 180 });
+      row = { south: tile.south, north: tile.north };
+      west = -180;
+    }
+    gaps.push({ ...row, west, east: tile.west });
+    west = tile.east;
+  }
+  gaps.push({ ...row, west, east: 180 }, { south: row.north, north: MAX_LAT, west: -180, east: 180 });
+  return gaps.flatMap(patches);
+}

@@ -1,0 +1,75 @@
+import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, type Bounds, type LatLng } from '@cwm/core';
+
+export const TILE_SIZE = 256;
+export const ZOOM = { min: 3, max: 18, street: 15 } as const;
+/** Where the square Web Mercator world ends. */
+export const MAX_LAT = 85.0511287798;
+
+export interface Size {
+  readonly width: number;
+  readonly height: number;
+}
+
+/** Points to the right and down. */
+export interface Offset {
+  readonly x: number;
+  readonly y: number;
+}
+
+export interface Camera {
+  readonly centre: LatLng;
+  /** As in a tile URL: the world is 256 × 2^zoom points wide. */
+  readonly zoom: number;
+}
+
+export interface Viewport extends Camera, Size {}
+
+export function clamp(value: number, min: number, max: number): number {
+  return Math.max(min, Math.min(max, value));
+}
+
+/** From the world's north-west corner. */
+export function project({ lat, lng }: LatLng, zoom: number): Offset {
+  const world = TILE_SIZE * 2 ** zoom;
+  const mercator = Math.asinh(Math.tan(clamp(lat, -MAX_LAT, MAX_LAT) * RADIANS_PER_DEGREE));
+  return { x: world * (lng / 360 + 0.5), y: world * (0.5 - mercator / (2 * Math.PI)) };
+}
+
+/** The same meridian, written so that it lies within 180° of the reference. */
+export function lngNear(lng: number, referenceLng: number): number {
+  return lng + 360 * Math.round((referenceLng - lng) / 360);
+}
+
+/** Where a place is on screen, from the camera's centre, by the short way round the world. */
+export function offsetOf({ centre, zoom }: Camera, place: LatLng): Offset {
+  const from = project(centre, zoom);
+  const to = project({ lat: place.lat, lng: lngNear(place.lng, centre.lng) }, zoom);
+  return { x: to.x - from.x, y: to.y - from.y };
+}
+
+/** The inverse of `offsetOf`. The longitude may lie past ±180. */
+export function placeAt({ centre, zoom }: Camera, offset: Offset): LatLng {
+  const world = TILE_SIZE * 2 ** zoom;
+  const mercator = (0.5 - (project(centre, zoom).y + offset.y) / world) * 2 * Math.PI;
+  return {
+    lat: clamp(Math.atan(Math.sinh(mercator)) / RADIANS_PER_DEGREE, -MAX_LAT, MAX_LAT),
+    lng: centre.lng + (offset.x / world) * 360,
+  };
+}
+
+export function metresPerPoint(lat: number, zoom: number): number {
+  return (360 * METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE)) / (TILE_SIZE * 2 ** zoom);
+}
+
+/** `margin` widens the view on every side, as a share of its size. */
+export function boundsOf(view: Viewport, margin = 0): Bounds {
+  const [x, y] = [view.width * (0.5 + margin), view.height * (0.5 + margin)];
+  const northWest = placeAt(view, { x: -x, y: -y });
+  const southEast = placeAt(view, { x, y });
+  return { north: northWest.lat, west: northWest.lng, south: southEast.lat, east: southEast.lng };
+}
+
+/** The camera that shows the place midway between the top and bottom insets. */
+export function cameraOn(place: LatLng, zoom: number, insets: { top: number; bottom: number }): Camera {
+  return { centre: placeAt({ centre: place, zoom }, { x: 0, y: (insets.bottom - insets.top) / 2 }), zoom };
+}

@@ -1,0 +1,25 @@
+import type { Layer, Map as LeafletMap } from 'leaflet';
+import { createContext, use, useEffect } from 'react';
+import { lngNear } from '../geometry/viewport';
+
+export const LeafletMapContext = createContext<LeafletMap | null>(null);
+/** The view's longitude, roughly: it changes seldom, since every shape redraws when it does. */
+export const ViewLngContext = createContext(0);
+
+export function roughLng(lng: number): number {
+  return Math.round(lng / 30) * 30;
+}
+
+/** Leaflet repeats the world's tiles but draws a shape once, so each goes to the copy that is in view. */
+export function useLngInView(lng: number): number {
+  return lngNear(lng, use(ViewLngContext));
+}
+
+/** Keeps the layer on the map for as long as the component is mounted. */
+export function useLayer(layer: Layer): void {
+  const map = use(LeafletMapContext);
+  useEffect(() => {
+    map?.addLayer(layer);
+    return () => void layer.remove();
+  }, [map, layer]);
+}

@@ -1,0 +1,73 @@
+import { map as createMap, svg, type LeafletMouseEvent, type Map as LeafletMap } from 'leaflet';
+import { useCallback, useEffect, useMemo, useRef, useState, type RefCallback } from 'react';
+import { ZOOM, type Camera } from '../geometry/viewport';
+import type { WarningMapProps } from '../mapProps';
+import type { JumpTo } from '../useCamera';
+import { useMapScene, type MapScene } from '../useMapScene';
+
+interface LeafletScene {
+  readonly attach: RefCallback<HTMLDivElement>;
+  readonly map: LeafletMap | null;
+  readonly scene: MapScene;
+}
+
+function openMap(container: HTMLElement): LeafletMap {
+  return createMap(container, {
+    attributionControl: false,
+    zoomControl: false,
+    boxZoom: false,
+    trackResize: false,
+    fadeAnimation: false,
+    minZoom: ZOOM.min,
+    maxZoom: ZOOM.max,
+    // Shapes are clipped anew only when a drag ends, so draw as far as one drag can go.
+    renderer: svg({ padding: 1 }),
+  }).setView([0, 0], ZOOM.min);
+}
+
+/** Opens a Leaflet map in the attached element, and ties its camera and its clicks to the scene. */
+export function useLeafletMap(props: WarningMapProps): LeafletScene {
+  const [map, setMap] = useState<LeafletMap | null>(null);
+  const jumping = useRef(false);
+
+  const attach = useCallback((container: HTMLDivElement) => {
+    const opened = openMap(container);
+    setMap(opened);
+    return () => void opened.remove();
+  }, []);
+
+  const jumpTo = useMemo<JumpTo | null>(
+    () =>
+      map &&
+      (({ centre, zoom }) => {
+        // Leaflet fires the same events as for a gesture, but before this returns.
+        jumping.current = true;
+        map.invalidateSize({ animate: false });
+        map.setView(centre, zoom, { animate: false });
+        jumping.current = false;
+      }),
+    [map],
+  );
+
+  const scene = useMapScene(props, jumpTo);
+  const { view, onGesture, onMove, onRest, pressAt } = scene;
+
+  useEffect(() => {
+    if (props.onScreen) map?.invalidateSize({ animate: false });
+  }, [map, props.onScreen, view?.width, view?.height]);
+
+  useEffect(() => {
+    if (!map) return;
+    const camera = (): Camera => ({ centre: map.getCenter(), zoom: map.getZoom() });
+    const handlers = {
+      movestart: () => jumping.current || onGesture(),
+      move: () => jumping.current || onMove(camera()),
+      moveend: () => onRest(camera()),
+      click: ({ originalEvent }: LeafletMouseEvent) => pressAt(map.mouseEventToLatLng(originalEvent)),
+    };
+    map.on(handlers);
+    return () => void map.off(handlers);
+  }, [map, onGesture, onMove, onRest, pressAt]);
+
+  return { attach, map, scene };
+}
