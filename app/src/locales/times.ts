@@ -1,0 +1,33 @@
+import { MINUTE_MS, SECOND_MS } from '@cwm/core';
+import type { Locale } from 'date-fns';
+import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { enUS } from 'date-fns/locale/en-US';
+import { es } from 'date-fns/locale/es';
+import { fr } from 'date-fns/locale/fr';
+import { ptBR } from 'date-fns/locale/pt-BR';
+import { i18n, t } from './i18n';
+
+const DATE_LOCALES: Record<string, Locale> = { en: enUS, es, fr, pt: ptBR };
+const locale = (): Locale | undefined => DATE_LOCALES[i18n.language];
+
+/** "hh:mm", in the phone's time zone. */
+export function formatClock(time: number): string {
+  return format(time, 'HH:mm');
+}
+
+export function formatDate(time: number): string {
+  return format(time, 'PPP', { locale: locale() });
+}
+
+/** "m:ss", rounded up, so that 0:00 means over. */
+export function formatCountdown(remainingMs: number): string {
+  const seconds = Math.max(0, Math.ceil(remainingMs / SECOND_MS));
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+/** "5 minutes ago". A time that seems to lie ahead is "just now". */
+export function formatAgo(time: number, now: number): string {
+  if (now - time < MINUTE_MS) return t('time.justNow');
+  return formatDistanceStrict(time, now, { addSuffix: true, roundingMethod: 'floor', locale: locale() });
+}

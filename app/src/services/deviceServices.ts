@@ -1,0 +1,26 @@
+import { createLocalPushGateway } from '@cwm/core';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createLocalBilling } from './billing';
+import { config } from './config';
+import { crypto } from './crypto';
+import { location } from './location';
+import { locationTask } from './locationTask';
+import { createNetwork } from './network';
+import { notifications } from './notifications';
+import { secureStorage } from './secureStorage';
+import { system } from './system';
+import type { Services } from './types';
+
+export const deviceServices: Services = {
+  billing: createLocalBilling(AsyncStorage, system.now),
+  config,
+  crypto,
+  location,
+  locationTask,
+  network: createNetwork(() => new WebSocket(config.serverUrl)),
+  notifications,
+  push: createLocalPushGateway(),
+  secureStorage,
+  storage: AsyncStorage,
+  system,
+};

@@ -1,0 +1,36 @@
+import { SECOND_MS, type PrecisePosition } from '@cwm/core';
+import * as Location from 'expo-location';
+import * as TaskManager from 'expo-task-manager';
+import { toFix } from './toFix';
+import type { LocationTask } from './types';
+
+const TASK_NAME = 'warning-map-location';
+
+/** Call this while the entry file loads: in the background no component mounts. */
+export function defineLocationTask(onFixes: (fixes: PrecisePosition[]) => Promise<void>): void {
+  // A call that brings an error and no fixes is still a chance to refresh the areas.
+  TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(TASK_NAME, ({ data }) =>
+    onFixes((data?.locations ?? []).map(toFix)),
+  );
+}
+
+const isRunning = (): Promise<boolean> => Location.hasStartedLocationUpdatesAsync(TASK_NAME);
+
+export const locationTask: LocationTask = {
+  start: ({ accuracy, notice }) =>
+    Location.startLocationUpdatesAsync(TASK_NAME, {
+      accuracy: accuracy === 'high' ? Location.Accuracy.High : Location.Accuracy.Balanced,
+      timeInterval: 15 * SECOND_MS,
+      // iOS ignores timeInterval, and would otherwise run the task every second.
+      deferredUpdatesInterval: 5 * SECOND_MS,
+      // With a distance filter, a phone at rest would hear nothing of a new area.
+      distanceInterval: 0,
+      pausesUpdatesAutomatically: false,
+      showsBackgroundLocationIndicator: true,
+      foregroundService: { notificationTitle: notice.title, notificationBody: notice.body },
+    }),
+  async stop() {
+    if (await isRunning()) await Location.stopLocationUpdatesAsync(TASK_NAME);
+  },
+  isRunning,
+};

@@ -1,0 +1,105 @@
+import type { Level, PrecisePosition, PushGateway, Sha256 } from '@cwm/core';
+import type { Billing } from './billing';
+import type { Network } from './network';
+
+export type Unsubscribe = () => void;
+export type Permission = 'undetermined' | 'granted' | 'denied';
+
+export interface KeyValueStorage {
+  /** Null means that nothing is stored. A read that fails rejects. */
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface LocationAccess {
+  readonly foreground: Permission;
+  readonly background: Permission;
+  /** False when the user granted only an approximate position. */
+  readonly precise: boolean;
+  readonly servicesOn: boolean;
+}
+
+export interface LocationService {
+  getAccess(): Promise<LocationAccess>;
+  requestForeground(): Promise<void>;
+  requestBackground(): Promise<void>;
+  /** Delivers fixes while the app is in front. */
+  watch(onFix: (fix: PrecisePosition) => void): Promise<Unsubscribe>;
+  getFix(): Promise<PrecisePosition>;
+}
+
+export interface LocationTaskOptions {
+  readonly accuracy: 'balanced' | 'high';
+  /** Android shows this for as long as the task runs. */
+  readonly notice: { readonly title: string; readonly body: string };
+}
+
+export interface LocationTask {
+  /** Starts the task or changes its options. Works only while the app is in front. */
+  start(options: LocationTaskOptions): Promise<void>;
+  stop(): Promise<void>;
+  isRunning(): Promise<boolean>;
+}
+
+export type NotificationChannel = `level${Level}` | 'contacts' | 'status';
+export type NotificationTarget = { readonly areaId: string } | { readonly pairingId: string };
+
+export interface LocalNotification {
+  readonly channel: NotificationChannel;
+  readonly title: string;
+  readonly body: string;
+  /** What a tap opens. */
+  readonly target?: NotificationTarget;
+}
+
+export interface NotificationService {
+  getPermission(): Promise<Permission>;
+  requestPermission(): Promise<void>;
+  show(notification: LocalNotification): Promise<void>;
+  dismissAll(): Promise<void>;
+  /** Also reports the tap that started the app. */
+  onTap(listener: (target: NotificationTarget) => void): Unsubscribe;
+}
+
+export interface CryptoService {
+  randomBytes(length: number): Uint8Array;
+  randomUuid(): string;
+  readonly sha256: Sha256;
+}
+
+export interface SystemService {
+  /** The phone's own clock, which may be wrong. */
+  now(): number;
+  isInFront(): boolean;
+  onFrontChange(listener: (inFront: boolean) => void): Unsubscribe;
+  /** Fires when the phone gains, loses or changes its network. */
+  onNetworkChange(listener: (connected: boolean) => void): Unsubscribe;
+  /** Language codes, most preferred first. */
+  languages(): string[];
+  region(): string | null;
+  openSettings(): Promise<void>;
+  dial(number: string): Promise<void>;
+  vibrate(outcome: 'success' | 'failure'): void;
+}
+
+export interface AppConfig {
+  readonly serverUrl: string;
+  readonly tileUrl: string;
+  readonly edition: 'phone' | 'trial' | 'demo';
+}
+
+/** Everything outside the store. The store is handed these, so it runs the same with no phone. */
+export interface Services {
+  readonly billing: Billing;
+  readonly config: AppConfig;
+  readonly crypto: CryptoService;
+  readonly location: LocationService;
+  readonly locationTask: LocationTask;
+  readonly network: Network;
+  readonly notifications: NotificationService;
+  readonly push: PushGateway;
+  readonly secureStorage: KeyValueStorage;
+  readonly storage: KeyValueStorage;
+  readonly system: SystemService;
+}

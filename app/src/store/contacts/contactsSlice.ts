@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const contactsSlice = createSlice({ name: 'contacts', initialState: {}, reducers: {} });

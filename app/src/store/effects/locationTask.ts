@@ -1,0 +1,57 @@
+import { SECOND_MS } from '@cwm/core';
+import { t } from '../../locales/i18n';
+import type { LocationTaskOptions } from '../../services/types';
+import { selectIsSharing } from '../contacts/selectors';
+import type { Effect, Runtime } from '../runtime';
+import { selectCanLocate, selectNeedsBackground } from '../selectors';
+import { deviceChanged } from '../slices/device';
+import { hasElapsed } from '../timing';
+
+const CHECK_EVERY_MS = 10 * SECOND_MS;
+
+function optionsFor(purpose: 'alerts' | 'sharing'): LocationTaskOptions {
+  return {
+    accuracy: purpose === 'sharing' ? 'high' : 'balanced',
+    notice: { title: t(`task.${purpose}.title`), body: t(`task.${purpose}.body`) },
+  };
+}
+
+/** Keeps the one location task running exactly while alerts or a share need it. */
+export function runLocationTask(runtime: Runtime): Effect {
+  const { getState, dispatch, services } = runtime;
+  const task = services.locationTask;
+  // What the task was last told. Null when it has to be told again.
+  let told: 'alerts' | 'sharing' | 'stop' | null = null;
+  let checkedAt: number | null = null;
+  let queue = Promise.resolve();
+
+  // One call at a time, so that a quick off and on cannot end with the task stopped.
+  const enqueue = (call: () => Promise<void>): void => {
+    checkedAt = services.system.now();
+    queue = runtime.track(
+      queue.then(call).then(
+        () => void dispatch(deviceChanged({ taskStopped: false })),
+        () => void dispatch(deviceChanged({ taskStopped: true })),
+      ),
+    );
+  };
+
+  return () => {
+    const state = getState();
+    const isCheckDue = hasElapsed(CHECK_EVERY_MS, checkedAt, services.system.now());
+    if (!selectNeedsBackground(state)) {
+      if (told !== 'stop' || (state.device.taskStopped && isCheckDue)) enqueue(() => task.stop());
+      told = 'stop';
+    } else if (!state.device.inFront || !selectCanLocate(state)) {
+      // It cannot be started now, and may die meanwhile, so it is set right at the next chance.
+      told = null;
+    } else {
+      const purpose = selectIsSharing(state) ? 'sharing' : 'alerts';
+      const start = (): Promise<void> => task.start(optionsFor(purpose));
+      if (told !== purpose) enqueue(start);
+      else if (isCheckDue)
+        enqueue(async () => (state.device.taskStopped || !(await task.isRunning()) ? start() : undefined));
+      told = purpose;
+    }
+  };
+}

@@ -1,0 +1,119 @@
+import {
+  distanceM,
+  REFRESH_INTERVAL_MS,
+  SECOND_MS,
+  type LatLng,
+  type RelayMessage,
+  type ServerMessage,
+  type TileId,
+  type WarningArea,
+} from '@cwm/core';
+import type { StandingMessage } from '../../services/network';
+import { synced } from '../events';
+import type { BaseRuntime } from '../runtime';
+import { areaRemoved, areasReceived } from '../slices/areas';
+import { hasElapsed } from '../timing';
+
+const REFRESH_AFTER_M = 1000;
+const SLOW_AFTER_MS = 6 * SECOND_MS;
+const DEAD_AFTER_MS = 12 * SECOND_MS;
+
+/** `dormant`: the app was suspended past a heartbeat, so the socket cannot be trusted. */
+export type Health = 'fine' | 'slow' | 'dead' | 'dormant';
+
+/** One connection, from opening to closing. It has at most one `subscribe` under way. */
+export interface Session {
+  health(): Health;
+  isWaiting(): boolean;
+  isRefreshDue(tileIds: TileId[], walker: LatLng | null): boolean;
+  refresh(tileIds: TileId[], walker: LatLng | null, onAnswer: () => void): void;
+  send(message: StandingMessage): void;
+  close(): void;
+}
+
+interface SessionEvents {
+  onOpen(): void;
+  onRelay(message: RelayMessage): void;
+  onLost(): void;
+}
+
+export function openSession(runtime: BaseRuntime, connectionId: number, events: SessionEvents): Session {
+  const { dispatch, services } = runtime;
+  let lastActivityAt = services.system.now();
+  let lastRefresh: { at: number; tileIds: TileId[]; walker: LatLng | null; onAnswer: () => void } | null =
+    null;
+  // Ends the wait for the socket to open, or for the answer to a `subscribe`.
+  let endWait: (() => void) | null = null;
+  // Held until the answer is complete, so that areas which arrive together make one notification.
+  let snapshot: WarningArea[] = [];
+
+  const wait = (): void => void runtime.track(new Promise<void>((resolve) => (endWait = resolve)));
+  const finishWait = (): void => {
+    endWait?.();
+    endWait = null;
+  };
+  const takeSnapshot = (): WarningArea[] => snapshot.splice(0);
+
+  const onMessage = (message: ServerMessage): void => {
+    const phoneNow = services.system.now();
+    lastActivityAt = phoneNow;
+    if (message.kind === 'areas') {
+      if (endWait) snapshot = snapshot.concat(message.areas);
+      else dispatch(areasReceived(message.areas));
+    } else if (message.kind === 'subscribed' && lastRefresh) {
+      const { tileIds, onAnswer } = lastRefresh;
+      finishWait();
+      onAnswer();
+      // Together, since the areas mean nothing without the clock, nor "up to date" without the areas.
+      runtime.together(() => {
+        dispatch(areasReceived(takeSnapshot()));
+        dispatch(synced({ tileIds, serverNow: message.now, phoneNow, connectionId }));
+      });
+    } else if (message.kind === 'areaRemoved') {
+      dispatch(areaRemoved(message.id));
+    } else if (message.kind === 'relay') {
+      events.onRelay(message);
+    }
+  };
+
+  wait();
+  const connection = services.network.connect({
+    onOpen() {
+      lastActivityAt = services.system.now();
+      finishWait();
+      events.onOpen();
+    },
+    onMessage,
+    onLost: events.onLost,
+  });
+
+  return {
+    health() {
+      const quietFor = (ms: number): boolean => hasElapsed(ms, lastActivityAt, services.system.now());
+      if (quietFor(2 * REFRESH_INTERVAL_MS)) return 'dormant';
+      if (!endWait || !quietFor(SLOW_AFTER_MS)) return 'fine';
+      return quietFor(DEAD_AFTER_MS) ? 'dead' : 'slow';
+    },
+    isWaiting: () => endWait !== null,
+    isRefreshDue(tileIds, walker) {
+      if (!lastRefresh || lastRefresh.tileIds.join() !== tileIds.join()) return true;
+      lastRefresh.walker ??= walker;
+      const movedM = walker && lastRefresh.walker ? distanceM(lastRefresh.walker, walker) : 0;
+      return (
+        movedM >= REFRESH_AFTER_M || hasElapsed(REFRESH_INTERVAL_MS, lastRefresh.at, services.system.now())
+      );
+    },
+    refresh(tileIds, walker, onAnswer) {
+      lastActivityAt = services.system.now();
+      lastRefresh = { at: lastActivityAt, tileIds, walker, onAnswer };
+      connection.send({ kind: 'subscribe', regionTileIds: tileIds });
+      wait();
+    },
+    send: connection.send,
+    close() {
+      connection.close();
+      finishWait();
+      dispatch(areasReceived(takeSnapshot()));
+    },
+  };
+}
