@@ -1,13 +1,87 @@
 import type { ExpoConfig } from 'expo/config';
+import colours from './config/colours.json';
+import english from './config/permissionTexts/en.json';
+import { version } from './package.json';
 
+const APP_ID = 'org.communitywarningmap.app';
+const LANGUAGES = ['en', 'es', 'fr', 'pt'];
+const NOTIFICATION_ICON = './assets/notification-icon.png';
+
+// Expo compiles this file and each plugin, but no TypeScript that they import. So helpers are plugins or JSON.
 const config: ExpoConfig = {
   name: 'Community Warning Map',
   slug: 'community-warning-map',
-  version: '1.0.0',
+  version,
   platforms: ['ios', 'android', 'web'],
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  web: { bundler: 'metro', output: 'single' },
-  plugins: ['./config/withEndpoints.ts'],
+  icon: './assets/icon.png',
+  primaryColor: colours.light.accent,
+  locales: Object.fromEntries(
+    LANGUAGES.map((language) => [language, `./config/permissionTexts/${language}.json`]),
+  ),
+  updates: { enabled: false },
+  ios: {
+    bundleIdentifier: APP_ID,
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-foreground.png',
+      monochromeImage: './assets/adaptive-foreground.png',
+      backgroundImage: './assets/adaptive-background.png',
+      backgroundColor: colours.light.accent,
+    },
+  },
+  web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    './config/withEndpoints.ts',
+    './config/withUnusedPermissionsRemoved.ts',
+    './config/withoutDeviceTransfer.ts',
+    './config/withMemoryOnlyUrlCache.ts',
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: english.ios.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: english.ios.NSLocationAlwaysAndWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        locationFullAccuracyPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: NOTIFICATION_ICON,
+      },
+    ],
+    [
+      'expo-notifications',
+      { icon: NOTIFICATION_ICON, color: colours.light.accent, enableRemoteNotifications: false },
+    ],
+    // Its own backup rules would let every other preference through.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: english.ios.NSCameraUsageDescription,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    ['expo-localization', { supportedLocales: LANGUAGES }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-light.png',
+        imageWidth: 160,
+        backgroundColor: colours.light.page,
+        dark: { image: './assets/splash-dark.png', backgroundColor: colours.dark.page },
+      },
+    ],
+    ['expo-dev-client', { addGeneratedScheme: false }],
+  ],
 };
 
 export default config;
