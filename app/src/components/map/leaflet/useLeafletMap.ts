@@ -63,7 +63,10 @@ export function useLeafletMap(props: WarningMapProps): LeafletScene {
       movestart: () => jumping.current || onGesture(),
       move: () => jumping.current || onMove(camera()),
       moveend: () => onRest(camera()),
-      click: ({ originalEvent }: LeafletMouseEvent) => pressAt(map.mouseEventToLatLng(originalEvent)),
+      click: ({ originalEvent }: LeafletMouseEvent) => {
+        // The second click of a double click zooms.
+        if (originalEvent.detail < 2) pressAt(map.mouseEventToLatLng(originalEvent));
+      },
     };
     map.on(handlers);
     return () => void map.off(handlers);

@@ -49,7 +49,7 @@ export function ContactDisc({ pin }: { pin: ContactPin }): ReactElement {
       </View>
       <View style={styles.agePill}>
         <Text
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[styles.age, pin.stale && styles.staleAge]}
         >

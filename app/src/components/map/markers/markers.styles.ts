@@ -4,7 +4,8 @@ import { themed, TOUCH_TARGET } from '../../../theme/theme';
 // The phones' map libraries place a marker by its size, so each has a fixed one.
 export const BADGE_SIZE = { width: 56, height: 34 } as const;
 export const WALKER_SIZE = { width: 24, height: 24 } as const;
-const AGE_HEIGHT = 22;
+/** Room for two lines. */
+const AGE_HEIGHT = 44;
 export const PIN_SIZE = { width: 120, height: TOUCH_TARGET + AGE_HEIGHT } as const;
 /** Puts the middle of the disc, not of disc and label together, on the place. */
 export const PIN_DROP = AGE_HEIGHT / 2;
@@ -30,16 +31,15 @@ export const useMarkerStyles = themed((theme) => {
     initials: { fontSize: 16, fontWeight: '800', color: theme.onAccent },
     staleInitials: { color: theme.onMuted },
     agePill: {
-      height: AGE_HEIGHT,
       maxWidth: PIN_SIZE.width,
-      justifyContent: 'center',
       paddingHorizontal: 8,
-      borderRadius: AGE_HEIGHT / 2,
+      paddingVertical: 2,
+      borderRadius: 11,
       borderWidth: 1,
       borderColor: theme.border,
       backgroundColor: theme.card,
     },
-    age: { fontSize: 12, fontWeight: '700', color: theme.text },
+    age: { fontSize: 12, lineHeight: 15, textAlign: 'center', fontWeight: '700', color: theme.text },
     staleAge: { color: theme.muted },
   });
 });
