@@ -1,3 +1,72 @@
+import { HOUR_MS, MINUTE_MS, nicknameSchema } from '@cwm/core';
+import { requestFix } from '../commands/fixes';
 import type { Runtime } from '../runtime';
+import { contactActions } from './contactsSlice';
+import { sealFarewells } from './farewells';
+import { keysOf, readIdentity } from './keyring';
+import { leavePairing } from './pairingCommands';
+import { selectNeedsKey, selectPairing, selectPairings } from './selectors';
 
-export const endAllPairings: (runtime: Runtime) => Promise<void> = async () => undefined;
+export { confirmPairing, leavePairing, scanOffer, showOffer } from './pairingCommands';
+
+/** Null is "until I stop". */
+export const SHARE_DURATIONS_MS = [15 * MINUTE_MS, HOUR_MS, 4 * HOUR_MS, 8 * HOUR_MS, null] as const;
+
+const saveNow = (runtime: Runtime): void => void runtime.track(runtime.save());
+
+/** A Stop that comes while the key is still being read wins. */
+export async function startSharing(
+  runtime: Runtime,
+  pairingId: string,
+  durationMs: number | null,
+): Promise<'started' | 'keyUnavailable'> {
+  const countStops = (): number | undefined => selectPairing(runtime.getState(), pairingId)?.stops;
+  const stopsBefore = countStops();
+  const [identity] = await Promise.allSettled([readIdentity(runtime)]);
+  if (identity.status === 'rejected') return 'keyUnavailable';
+  if (countStops() === stopsBefore) {
+    const now = runtime.now();
+    const endsAt = durationMs === null ? null : now + durationMs;
+    runtime.dispatch(contactActions.shareStarted({ pairingId, now, endsAt }));
+    requestFix(runtime);
+    saveNow(runtime);
+  }
+  return 'started';
+}
+
+export function stopSharing(runtime: Runtime, pairingId: string): void {
+  runtime.dispatch(contactActions.shareStopped({ pairingId, now: runtime.now() }));
+  saveNow(runtime);
+}
+
+/** Throws for a nickname that `nicknameSchema` refuses. */
+export function renameContact(runtime: Runtime, pairingId: string, nickname: string): void {
+  runtime.dispatch(contactActions.contactChanged({ pairingId, nickname: nicknameSchema.parse(nickname) }));
+}
+
+export function setContactAlerts(runtime: Runtime, pairingId: string, enabled: boolean): void {
+  runtime.dispatch(contactActions.contactChanged({ pairingId, alertsEnabled: enabled }));
+}
+
+export function endPairing(runtime: Runtime, pairingId: string): void {
+  runtime.dispatch(contactActions.pairingEnded({ pairingId, now: runtime.now() }));
+  saveNow(runtime);
+}
+
+/** Resolves once the farewells are sealed, so that the key can be erased. They go out when they can. */
+export async function endAllPairings(runtime: Runtime): Promise<void> {
+  runtime.together(() => {
+    for (const { pairingId } of selectPairings(runtime.getState()))
+      runtime.dispatch(contactActions.pairingEnded({ pairingId, now: runtime.now() }));
+    leavePairing(runtime);
+  });
+  if (selectNeedsKey(runtime.getState())) {
+    const [identity] = await Promise.allSettled([readIdentity(runtime)]);
+    if (identity.status === 'fulfilled') sealFarewells(runtime, keysOf(identity.value));
+  }
+  saveNow(runtime);
+}
+
+export function acknowledgeEnded(runtime: Runtime): void {
+  runtime.dispatch(contactActions.endedAcknowledged());
+}

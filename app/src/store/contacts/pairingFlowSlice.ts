@@ -1,3 +1,89 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { formatOffer, type Offer } from '@cwm/core';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { appReset } from '../events';
+import { contactActions } from './contactsSlice';
 
-export const pairingFlowSlice = createSlice({ name: 'pairingFlow', initialState: {}, reducers: {} });
+export type PairingFailure =
+  | 'expired'
+  | 'foreign'
+  | 'own'
+  | 'newerVersion'
+  | 'noAnswer'
+  | 'offline'
+  | 'cancelled'
+  | 'timedOut'
+  | 'tooMany'
+  | 'keyUnavailable';
+
+export type PairingFlow =
+  | { step: 'idle' }
+  | { step: 'showing'; qrText: string; expiresAt: number }
+  | { step: 'waiting' }
+  | { step: 'comparing'; safetyCode: string }
+  | { step: 'failed'; reason: PairingFailure };
+
+export interface OwnOffer extends Offer {
+  meetingId: string;
+  /** Set once a scanner has been accepted. */
+  taken: { channelId: string; salt: string } | null;
+}
+
+export interface Scan {
+  offer: Offer;
+  meetingId: string;
+  channelId: string;
+  /** When the wait for an answer ends. */
+  until: number;
+}
+
+/** Never stored. */
+interface PairingFlowState {
+  flow: PairingFlow;
+  /** Changes with each step, so that slow work can tell that the user has moved on. */
+  turn: number;
+  /** The offer on the screen, and used ones, which go on refusing later scanners. */
+  offers: OwnOffer[];
+  scan: Scan | null;
+}
+
+const initialState: PairingFlowState = { flow: { step: 'idle' }, turn: 0, offers: [], scan: null };
+
+function moveTo(state: PairingFlowState, flow: PairingFlow): void {
+  state.flow = flow;
+  state.turn++;
+  state.offers = state.offers.filter(({ taken }) => taken !== null);
+  state.scan = null;
+}
+
+export const pairingFlowSlice = createSlice({
+  name: 'pairingFlow',
+  initialState,
+  reducers: {
+    left: (state) => moveTo(state, { step: 'idle' }),
+    failed: (state, { payload: reason }: PayloadAction<PairingFailure>) =>
+      moveTo(state, { step: 'failed', reason }),
+    offerShown(state, { payload: offer }: PayloadAction<Omit<OwnOffer, 'taken'>>) {
+      moveTo(state, { step: 'showing', qrText: formatOffer(offer), expiresAt: offer.expiresAt });
+      state.offers.push({ ...offer, taken: null });
+    },
+    offerTaken(state, { payload }: PayloadAction<Pick<OwnOffer, 'meetingId' | 'taken'>>) {
+      const offer = state.offers.find(({ meetingId }) => meetingId === payload.meetingId);
+      if (offer) offer.taken = payload.taken;
+    },
+    offersForgotten(state, { payload: expiredBy }: PayloadAction<number>) {
+      state.offers = state.offers.filter(({ expiresAt }) => expiresAt > expiredBy);
+    },
+    scanBegan: (state) => moveTo(state, { step: 'waiting' }),
+    scanChecked(state, { payload }: PayloadAction<Scan>) {
+      state.scan = payload;
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(contactActions.comparisonBegan, (state, { payload: { safetyCode } }) =>
+        moveTo(state, { step: 'comparing', safetyCode }),
+      )
+      .addCase(appReset, ({ turn }) => ({ ...initialState, turn: turn + 1 })),
+});
+
+export const flowActions = pairingFlowSlice.actions;
