@@ -53,15 +53,24 @@ export function selectCanLocate({ device: { access } }: State): boolean {
 
 export type AlertProblem = 'location' | 'notifications' | 'background' | 'taskStopped';
 
-/** Why alerts, though switched on, cannot work. */
+/** Why alerts or a share, though switched on, cannot work. */
 export function selectAlertProblem(state: State): AlertProblem | null {
   const { access, taskStopped } = state.device;
-  if (!access || !selectAlertsActive(state)) return null;
+  if (!access || !selectNeedsBackground(state)) return null;
   if (selectLocationProblem(state)) return 'location';
-  if (access.notifications !== 'granted') return 'notifications';
-  if (access.background !== 'granted') return 'background';
+  if (selectAlertsActive(state) && access.notifications !== 'granted') return 'notifications';
+  if (selectAlertsActive(state) && access.background !== 'granted') return 'background';
   return taskStopped ? 'taskStopped' : null;
 }
 
 export const selectNextReportAt = ({ reports }: State): number =>
   Math.max(nextReportAt(reports.times), reports.blockedUntil ?? -Infinity);
+
+/** The walker's whole block is loaded and the server is answering. */
+export function selectIsUpToDate({ link, sync: { centreTileId } }: State): boolean {
+  const isLoaded = (tileId: TileId): boolean => link.loadedTileIds.includes(tileId);
+  return link.status === 'live' && centreTileId !== null && blockAround(centreTileId).every(isLoaded);
+}
+
+export const selectCanReport = (state: State): boolean =>
+  selectIsUnlocked(state) && state.link.status !== 'offline' && !selectLocationProblem(state);

@@ -82,6 +82,8 @@ export const LEVEL_COLOURS: Record<Level, LevelColours> = {
 };
 
 export const TOUCH_TARGET = 48;
+/** Content stops widening here, on a tablet or at a desk. */
+export const CONTENT_WIDTH = 560;
 
 export function useTheme(): Theme {
   return useColorScheme() === 'dark' ? darkTheme : lightTheme;

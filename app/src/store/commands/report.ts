@@ -9,7 +9,7 @@ import {
 } from '@cwm/core';
 import type { ReportAnswer } from '../../services/network';
 import type { Runtime } from '../runtime';
-import { selectIsUnlocked, selectLocationProblem, selectNextReportAt } from '../selectors';
+import { selectCanReport, selectNextReportAt } from '../selectors';
 import { alertsLogged } from '../slices/alerts';
 import { reportAccepted, reportLimitsChanged } from '../slices/reports';
 import { sessionChanged } from '../slices/session';
@@ -95,7 +95,7 @@ export async function sendReport(runtime: Runtime, category: Category): Promise<
   const state = runtime.getState();
   if (state.session.sendingReport) return 'alreadySending';
   if (selectNextReportAt(state) > runtime.now()) return 'rateLimited';
-  if (!selectIsUnlocked(state) || selectLocationProblem(state)) return 'unavailable';
+  if (!selectCanReport(state)) return 'unavailable';
 
   runtime.dispatch(sessionChanged({ sendingReport: true }));
   try {

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@cwm/core';
-import type { Entitlement, PlanId } from '../../services/billing';
+import type { Entitlement, Plan, PlanId } from '../../services/billing';
 import type { Runtime } from '../runtime';
 import { storeAnswered, storeFailed } from '../slices/entitlement';
 import { within } from '../timing';
@@ -24,6 +24,10 @@ async function record(
 
 export function refreshEntitlement(runtime: Runtime): Promise<StoreOutcome> {
   return record(runtime, within(STORE_ANSWER_MS, runtime.services.billing.getEntitlement()));
+}
+
+export function loadPlans(runtime: Runtime): Promise<Plan[] | 'unavailable'> {
+  return within(STORE_ANSWER_MS, runtime.services.billing.getPlans()).catch(() => 'unavailable');
 }
 
 export function purchasePlan(runtime: Runtime, plan: PlanId): Promise<StoreOutcome> {

@@ -1,0 +1,87 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CONTENT_WIDTH, themed, useTheme } from '../../theme/theme';
+import { Disc } from './Disc';
+import type { IconName } from './Icon';
+import { RoundButton } from './RoundButton';
+import { Text } from './Text';
+
+const useStyles = themed((theme) =>
+  StyleSheet.create({
+    page: { flex: 1, backgroundColor: theme.page },
+    header: { paddingBottom: 26, borderBottomLeftRadius: 40, borderBottomRightRadius: 40 },
+    column: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center', gap: 14, paddingHorizontal: 16 },
+    bar: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+    titleRow: {
+      flexDirection: 'row',
+      flexWrap: 'wrap-reverse',
+      alignItems: 'center',
+      gap: 12,
+      paddingHorizontal: 6,
+    },
+    titles: { flexGrow: 1, flexShrink: 1, flexBasis: 190, gap: 2 },
+    content: { paddingTop: 18 },
+    floating: { position: 'absolute', right: 16 },
+  }),
+);
+
+interface Props {
+  readonly title: string;
+  readonly subtitle: string;
+  readonly icon: IconName;
+  readonly onBack?: () => void;
+  /** Buttons along the top of the header. */
+  readonly bar?: ReactNode;
+  /** Stays at the lower right while the rest scrolls. */
+  readonly floating?: ReactNode;
+  readonly children: ReactNode;
+}
+
+/** A page with the gradient header. The header scrolls too, so that large text leaves room to read. */
+export function Screen({ title, subtitle, icon, onBack, bar, floating, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const theme = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <View style={{ height: top, backgroundColor: theme.header[0] }} />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: bottom + (floating ? 96 : 24) }}
+      >
+        <LinearGradient
+          colors={theme.header}
+          start={{ x: 0.3, y: 0 }}
+          end={{ x: 0.8, y: 1 }}
+          style={styles.header}
+        >
+          <View style={[styles.column, styles.content]}>
+            <View style={styles.bar}>
+              {onBack && (
+                <RoundButton icon="arrow-back" variant="header" label={t('common.back')} onPress={onBack} />
+              )}
+              {bar}
+            </View>
+            <View style={styles.titleRow}>
+              <View style={styles.titles}>
+                <Text role="heading" variant="title" color={theme.onHeader}>
+                  {title}
+                </Text>
+                <Text variant="detail" color={theme.onHeader}>
+                  {subtitle}
+                </Text>
+              </View>
+              <Disc icon={icon} size={64} fill={theme.headerDisc} color={theme.onHeader} />
+            </View>
+          </View>
+        </LinearGradient>
+        <View style={[styles.column, styles.content]}>{children}</View>
+      </ScrollView>
+      {floating && <View style={[styles.floating, { bottom: bottom + 20 }]}>{floating}</View>}
+    </KeyboardAvoidingView>
+  );
+}

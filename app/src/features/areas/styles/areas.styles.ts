@@ -1,0 +1,16 @@
+import { StyleSheet } from 'react-native';
+import { themed } from '../../../theme/theme';
+
+export const useAreaStyles = themed((theme) =>
+  StyleSheet.create({
+    status: {
+      paddingHorizontal: 14,
+      paddingVertical: 12,
+      borderRadius: 25,
+      borderWidth: 2,
+      borderColor: theme.card,
+      backgroundColor: theme.card,
+      boxShadow: theme.shadow,
+    },
+  }),
+);

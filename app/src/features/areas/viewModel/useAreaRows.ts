@@ -1,0 +1,20 @@
+import { approachTo, type Approach, type CellId, type WarningArea } from '@cwm/core';
+import { useAppSelector } from '../../../hooks/useRuntime';
+import { selectAreas } from '../../../store/selectors';
+import { selectGoodPosition } from './useSurroundings';
+
+export interface AreaRow {
+  readonly area: WarningArea;
+  /** Null without a good position. */
+  readonly approach: Approach | null;
+}
+
+/** The live areas of these cells, in the same order. */
+export function useAreaRows(cellIds: readonly CellId[]): AreaRow[] {
+  const areas = useAppSelector(selectAreas);
+  const position = useAppSelector(selectGoodPosition);
+  const byCell = new Map(areas.map((area) => [area.cellId, area]));
+  return cellIds
+    .flatMap((cellId) => byCell.get(cellId) ?? [])
+    .map((area) => ({ area, approach: position && approachTo(position, area) }));
+}

@@ -1,0 +1,63 @@
+import { initialsOf } from '@cwm/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, Badges } from '../../../components/ui/Badge';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { Disc } from '../../../components/ui/Disc';
+import { LinkRow } from '../../../components/ui/Row';
+import { Text } from '../../../components/ui/Text';
+import type { Contact } from '../../../store/contacts/selectors';
+import { useSharingWords } from '../viewModel/useSharingWords';
+
+interface Props {
+  readonly contact: Contact;
+  readonly onOpen: () => void;
+  readonly onShare: () => void;
+  readonly onStop: () => void;
+}
+
+export function ContactCard({ contact, onOpen, onShare, onStop }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { nickname: name, myShare, theirFix } = contact;
+  const words = useSharingWords(contact);
+  const isPending = contact.state === 'pending';
+  return (
+    <Card>
+      <LinkRow
+        lead={<Disc initials={initialsOf(name)} size={50} />}
+        title={name}
+        detail={isPending ? t('contacts.pending') : words.lastFix}
+        onPress={onOpen}
+      />
+      {!isPending && (
+        <>
+          <Badges>
+            <Badge icon="north-east" active={myShare !== null} text={words.mine} />
+            <Badge icon="south-west" active={theirFix !== null} text={words.theirs} />
+          </Badges>
+          {myShare && <Text variant="detail">{words.lastSent}</Text>}
+          {myShare ? (
+            <Button
+              compact
+              variant="outline"
+              icon="stop"
+              label={t('contacts.stop')}
+              aria-label={t('contacts.stopWith', { name })}
+              onPress={onStop}
+            />
+          ) : (
+            <Button
+              compact
+              variant="outline"
+              icon="share-location"
+              label={t('contacts.share')}
+              aria-label={t('contacts.shareWith', { name })}
+              onPress={onShare}
+            />
+          )}
+        </>
+      )}
+    </Card>
+  );
+}

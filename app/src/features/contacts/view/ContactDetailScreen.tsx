@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { Dialog } from '../../../components/ui/Dialog';
+import { Notice } from '../../../components/ui/Notice';
+import { Row, SwitchRow } from '../../../components/ui/Row';
+import { Screen } from '../../../components/ui/Screen';
+import { useAppNavigation } from '../../../navigation/routes';
+import { PermissionDialog } from '../../permissions/view/PermissionDialog';
+import { usePermissionFlow } from '../../permissions/viewModel/usePermissionFlow';
+import { useContactDetail } from '../viewModel/useContactDetail';
+import { useNickname } from '../viewModel/useNickname';
+import { NicknameField } from './NicknameField';
+import { SafetyCode } from './SafetyCode';
+
+export function ContactDetailScreen(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { contact, contactAlertsOn, confirmingEnd, setConfirmingEnd, rename, setAlerts, showOnMap, end } =
+    useContactDetail();
+  const nickname = useNickname(contact?.nickname ?? '');
+  const flow = usePermissionFlow();
+  if (!contact) return null;
+  return (
+    <Screen
+      icon="person"
+      title={contact.nickname}
+      subtitle={t('contact.subtitle')}
+      onBack={navigation.goBack}
+    >
+      {showOnMap && <Button icon="map" label={t('contact.showOnMap')} onPress={showOnMap} />}
+      <Card>
+        <NicknameField input={nickname} onValid={rename} />
+      </Card>
+      <Card>
+        <SwitchRow
+          lead="notifications-active"
+          title={t('contact.alerts')}
+          value={contact.alertsEnabled}
+          onChange={setAlerts}
+        />
+        {contact.alertsEnabled && !contactAlertsOn && (
+          <Notice
+            icon="notifications-off"
+            text={t('contact.alertsOffInSettings')}
+            actions={[{ label: t('map.turnOnAlerts'), onPress: () => flow.set('contactAlertsOn', true) }]}
+          />
+        )}
+      </Card>
+      <Card>
+        <Row lead="verified-user" title={t('contact.safetyCode')} detail={t('contact.safetyCodeDetail')} />
+        <SafetyCode code={contact.safetyCode} />
+      </Card>
+      <Button variant="danger" label={t('contact.end')} onPress={() => setConfirmingEnd(true)} />
+      {confirmingEnd && (
+        <Dialog
+          danger
+          icon="person-off"
+          title={t('contact.endTitle', { name: contact.nickname })}
+          message={t('contact.endWarning')}
+          confirm={{ label: t('contact.end'), onPress: end }}
+          dismiss={{ label: t('common.cancel'), onPress: () => setConfirmingEnd(false) }}
+        />
+      )}
+      <PermissionDialog flow={flow} />
+    </Screen>
+  );
+}

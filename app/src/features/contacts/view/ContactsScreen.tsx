@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/Button';
+import { Disc } from '../../../components/ui/Disc';
+import { Notices } from '../../../components/ui/Notices';
+import { Screen } from '../../../components/ui/Screen';
+import { Tappable } from '../../../components/ui/Tappable';
+import { Text } from '../../../components/ui/Text';
+import { useAppNavigation } from '../../../navigation/routes';
+import { useSaveNotice } from '../../shell/viewModel/useSaveNotice';
+import { useContactStyles } from '../styles/contacts.styles';
+import { useEndedNotice } from '../viewModel/useContactNotices';
+import { useContacts } from '../viewModel/useContacts';
+import { ContactCard } from './ContactCard';
+import { ShareSheet } from './ShareSheet';
+
+export function ContactsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useContactStyles();
+  const navigation = useAppNavigation();
+  const { contacts, choosingFor, chooseDuration, share, stop } = useContacts();
+  const pair = (): void => navigation.navigate('Pair');
+  return (
+    <Screen
+      icon="people"
+      title={t('contacts.title')}
+      subtitle={t('contacts.subtitle')}
+      onBack={navigation.goBack}
+      floating={
+        <Button icon="qr-code-2" label={t('contacts.pair')} onPress={pair} style={styles.pairButton} />
+      }
+    >
+      <Notices notices={[useEndedNotice(), useSaveNotice()]} />
+      {contacts.length === 0 && (
+        <Tappable onPress={pair} style={styles.empty}>
+          <Disc icon="person-add" size={60} />
+          <Text variant="label" centred>
+            {t('contacts.empty')}
+          </Text>
+        </Tappable>
+      )}
+      {contacts.map((contact) => (
+        <ContactCard
+          key={contact.pairingId}
+          contact={contact}
+          onOpen={() => navigation.navigate('ContactDetail', { pairingId: contact.pairingId })}
+          onShare={() => chooseDuration(contact.pairingId)}
+          onStop={() => stop(contact.pairingId)}
+        />
+      ))}
+      {choosingFor && (
+        <ShareSheet
+          nickname={choosingFor.nickname}
+          onChoose={(durationMs) => share(choosingFor.pairingId, durationMs)}
+          onClose={() => chooseDuration(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { useRoute, type RouteProp } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
+import { useAppNavigation, type Routes } from '../../../navigation/routes';
+import { endPairing, renameContact, setContactAlerts } from '../../../store/contacts/commands';
+import { selectContacts, type Contact } from '../../../store/contacts/selectors';
+import { selectIsUnlocked } from '../../../store/selectors';
+
+interface ContactDetail {
+  /** Undefined once the pairing has ended. */
+  readonly contact: Contact | undefined;
+  readonly contactAlertsOn: boolean;
+  readonly confirmingEnd: boolean;
+  readonly setConfirmingEnd: (confirming: boolean) => void;
+  readonly rename: (nickname: string) => void;
+  readonly setAlerts: (enabled: boolean) => void;
+  readonly showOnMap: (() => void) | null;
+  readonly end: () => void;
+}
+
+export function useContactDetail(): ContactDetail {
+  const runtime = useRuntime();
+  const navigation = useAppNavigation();
+  const { pairingId } = useRoute<RouteProp<Routes, 'ContactDetail'>>().params;
+  const contact = useAppSelector(selectContacts).find((candidate) => candidate.pairingId === pairingId);
+  const isUnlocked = useAppSelector(selectIsUnlocked);
+  const [confirmingEnd, setConfirmingEnd] = useState(false);
+
+  const hasEnded = !contact;
+  useEffect(() => {
+    if (hasEnded) navigation.popTo('Contacts');
+  }, [hasEnded, navigation]);
+
+  return {
+    contact,
+    contactAlertsOn: useAppSelector((state) => state.settings.contactAlertsOn),
+    confirmingEnd,
+    setConfirmingEnd,
+    rename: (nickname) => renameContact(runtime, pairingId, nickname),
+    setAlerts: (enabled) => setContactAlerts(runtime, pairingId, enabled),
+    showOnMap:
+      isUnlocked && contact?.theirFix ? () => navigation.popTo('Home', { show: { pairingId } }) : null,
+    end: () => void endPairing(runtime, pairingId),
+  };
+}

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
+import { startSharing, stopSharing } from '../../../store/contacts/commands';
+import { selectContacts, type Contact } from '../../../store/contacts/selectors';
+import { toastShown } from '../../../store/slices/session';
+
+export { SHARE_DURATIONS_MS } from '../../../store/contacts/commands';
+
+interface Contacts {
+  readonly contacts: readonly Contact[];
+  /** The contact whose Share Sheet is open. */
+  readonly choosingFor: Contact | null;
+  readonly chooseDuration: (pairingId: string | null) => void;
+  readonly share: (pairingId: string, durationMs: number | null) => void;
+  readonly stop: (pairingId: string) => void;
+}
+
+export function useContacts(): Contacts {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const contacts = useAppSelector(selectContacts);
+  const [choosingId, chooseDuration] = useState<string | null>(null);
+  return {
+    contacts,
+    choosingFor: contacts.find(({ pairingId }) => pairingId === choosingId) ?? null,
+    chooseDuration,
+    share(pairingId, durationMs) {
+      chooseDuration(null);
+      void startSharing(runtime, pairingId, durationMs).then((outcome) => {
+        if (outcome === 'keyUnavailable') runtime.dispatch(toastShown(t('pair.failure.keyUnavailable')));
+      });
+    },
+    stop: (pairingId) => void stopSharing(runtime, pairingId),
+  };
+}

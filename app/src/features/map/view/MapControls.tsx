@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Notices } from '../../../components/ui/Notices';
+import { RoundButton } from '../../../components/ui/RoundButton';
+import { Text } from '../../../components/ui/Text';
+import { StatusCard } from '../../areas/view/StatusCard';
+import { PermissionDialog } from '../../permissions/view/PermissionDialog';
+import { usePermissionFlow } from '../../permissions/viewModel/usePermissionFlow';
+import { ReportButton } from '../../report/view/ReportButton';
+import { TopBar } from '../../shell/view/TopBar';
+import { useMapScreenStyles } from '../styles/warningMapScreen.styles';
+import { useMapNotices } from '../viewModel/useMapNotices';
+import type { WarningMapModel } from '../viewModel/useWarningMap';
+
+export function MapControls({ model }: { readonly model: WarningMapModel }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useMapScreenStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const flow = usePermissionFlow();
+  const notices = useMapNotices(model.conditions, () => flow.set('alertsOn', true));
+  return (
+    <View style={[styles.controls, { paddingTop: top + 10, paddingBottom: bottom + 4 }]}>
+      <TopBar />
+      {notices.some(Boolean) && (
+        <ScrollView tabIndex={0} style={styles.notices} contentContainerStyle={styles.noticeList}>
+          <Notices notices={notices} />
+        </ScrollView>
+      )}
+      <View style={styles.bottom}>
+        <View style={styles.buttons}>
+          <ReportButton disabled={!model.canReport} onPress={model.openReport} />
+          {model.map.walker && (
+            <View style={styles.recentre}>
+              <RoundButton
+                icon={model.following ? 'my-location' : 'location-searching'}
+                label={t('map.recentre')}
+                onPress={model.recentre}
+              />
+            </View>
+          )}
+        </View>
+        <StatusCard onPress={model.openNearby} />
+        <Text variant="detail" style={styles.credit}>
+          {t('map.credit')}
+        </Text>
+      </View>
+      <PermissionDialog flow={flow} />
+    </View>
+  );
+}

@@ -1,0 +1,62 @@
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { WarningMap } from '../../../components/map/WarningMap';
+import { BottomSheet } from '../../../components/ui/BottomSheet';
+import { Text } from '../../../components/ui/Text';
+import { AreaDetail } from '../../areas/view/AreaDetail';
+import { AreaList, NearbyList } from '../../areas/view/AreaList';
+import { ReportSheet } from '../../report/view/ReportSheet';
+import { useMapScreenStyles } from '../styles/warningMapScreen.styles';
+import { useWarningMap } from '../viewModel/useWarningMap';
+import { MapControls } from './MapControls';
+
+const TOP_BAR_HEIGHT = 70;
+const BOTTOM_CONTROLS_HEIGHT = 150;
+const SHEET_TITLES = { nearby: 'area.nearbyTitle', here: 'area.hereTitle', detail: 'area.title' } as const;
+
+export function WarningMapScreen(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useMapScreenStyles();
+  const safe = useSafeAreaInsets();
+  const model = useWarningMap();
+  const { map, sheet, openArea, closeSheet } = model;
+  const [reportHeight, setReportHeight] = useState(0);
+  const isReporting = sheet?.kind === 'report';
+  const top = safe.top + (isReporting ? 0 : TOP_BAR_HEIGHT);
+  const bottom = isReporting ? reportHeight : safe.bottom + BOTTOM_CONTROLS_HEIGHT;
+  const insets = useMemo(() => ({ top, bottom }), [top, bottom]);
+
+  return (
+    <View style={styles.screen}>
+      {map.onScreen && <StatusBar style="auto" />}
+      <View style={StyleSheet.absoluteFill}>
+        <WarningMap {...map} insets={insets} />
+      </View>
+      {/* While reporting, the controls give way to the outlined square. */}
+      {isReporting ? (
+        <>
+          <Text variant="detail" style={[styles.credit, styles.creditOverSheet, { top: safe.top + 4 }]}>
+            {t('map.credit')}
+          </Text>
+          <ReportSheet
+            hasCell={map.outlinedCellId !== null}
+            onHeight={setReportHeight}
+            onClose={closeSheet}
+          />
+        </>
+      ) : (
+        <MapControls model={model} />
+      )}
+      {sheet && sheet.kind !== 'report' && (
+        <BottomSheet title={t(SHEET_TITLES[sheet.kind])} onClose={closeSheet}>
+          {sheet.kind === 'nearby' && <NearbyList cellIds={sheet.cellIds} onOpen={openArea} />}
+          {sheet.kind === 'here' && <AreaList cellIds={sheet.cellIds} onOpen={openArea} />}
+          {sheet.kind === 'detail' && <AreaDetail areaId={sheet.areaId} />}
+        </BottomSheet>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import { centreOf, regionView, tileBounds, type LatLng, type PrecisePosition } from '@cwm/core';
+import { useCallback, useEffect, useState } from 'react';
+import type { MapFocus } from '../../../components/map/mapProps';
+import { useRuntime } from '../../../hooks/useRuntime';
+import type { Runtime } from '../../../store/runtime';
+import { selectLocationProblem, selectWalker } from '../../../store/selectors';
+
+const STREET_ZOOM = 15;
+const TOWN_ZOOM = 12;
+
+export interface MapFollowing {
+  readonly focus: MapFocus;
+  readonly following: boolean;
+  readonly follow: () => void;
+  readonly letGo: () => void;
+  readonly lookAt: (place: LatLng) => void;
+}
+
+const atStreetLevel = ({ lat, lng }: LatLng): MapFocus => ({ lat, lng, zoom: STREET_ZOOM });
+
+function firstFocus({ getState, services }: Runtime): MapFocus {
+  const state = getState();
+  const walker = selectWalker(state);
+  if (walker) return atStreetLevel(walker);
+  const lastTileId = selectLocationProblem(state) ? null : state.sync.centreTileId;
+  return lastTileId
+    ? { ...centreOf(tileBounds(lastTileId)), zoom: TOWN_ZOOM }
+    : regionView(services.system.region());
+}
+
+/** The map follows the walker until they move it themselves. */
+export function useMapFocus(): MapFollowing {
+  const runtime = useRuntime();
+  const [focus, setFocus] = useState(() => firstFocus(runtime));
+  const [following, setFollowing] = useState(true);
+
+  useEffect(() => {
+    if (!following) return;
+    let shown: PrecisePosition | null = null;
+    const keepUp = (): void => {
+      const walker = selectWalker(runtime.getState());
+      if (walker && (walker.lat !== shown?.lat || walker.lng !== shown.lng)) setFocus(atStreetLevel(walker));
+      shown = walker;
+    };
+    keepUp();
+    return runtime.store.subscribe(keepUp);
+  }, [following, runtime]);
+
+  const follow = useCallback(() => setFollowing(true), []);
+  const letGo = useCallback(() => setFollowing(false), []);
+  const lookAt = useCallback((place: LatLng) => {
+    setFollowing(false);
+    setFocus(atStreetLevel(place));
+  }, []);
+  return { focus, following, follow, letGo, lookAt };
+}

@@ -1,0 +1,32 @@
+import { blockAround, centreOf, tileOf, type Bounds, type TileId } from '@cwm/core';
+import { useEffect, useState } from 'react';
+import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
+import { selectLocationProblem, selectWantedTileIds } from '../../../store/selectors';
+import { sessionChanged } from '../../../store/slices/session';
+
+interface ViewedRegion {
+  readonly view: Bounds | null;
+  readonly setView: (view: Bounds) => void;
+  /** The view reaches past everything that is subscribed. */
+  readonly partlyUnloaded: boolean;
+}
+
+function isCovered({ south, west, north, east }: Bounds, tileIds: readonly TileId[]): boolean {
+  return [south, north].every((lat) => [west, east].every((lng) => tileIds.includes(tileOf({ lat, lng }))));
+}
+
+/** Loads the region that the user has moved the map to, beside the walker's own. */
+export function useViewedRegion(following: boolean): ViewedRegion {
+  const { dispatch } = useRuntime();
+  const [view, setView] = useState<Bounds | null>(null);
+  const centreTileId = useAppSelector((state) => state.sync.centreTileId);
+  const wantedTileIds = useAppSelector(selectWantedTileIds);
+  const isBrowsing = useAppSelector(selectLocationProblem) !== null || !following;
+
+  // Looking around inside the walker's block sends nothing, so it cannot narrow down where they are.
+  const isElsewhere = view && isBrowsing && !isCovered(view, centreTileId ? blockAround(centreTileId) : []);
+  const viewedTileId = isElsewhere ? tileOf(centreOf(view)) : null;
+  useEffect(() => void dispatch(sessionChanged({ viewedTileId })), [viewedTileId, dispatch]);
+
+  return { view, setView, partlyUnloaded: view !== null && isBrowsing && !isCovered(view, wantedTileIds) };
+}

@@ -1,0 +1,104 @@
+import { areasWithin, byUrgency, centreOf, NEARBY_M, type CellId, type WarningArea } from '@cwm/core';
+import { useIsFocused, useRoute, type RouteProp } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import type { WarningMapProps } from '../../../components/map/mapProps';
+import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
+import { describeArea } from '../../../locales/describe';
+import { useAppNavigation, type Routes } from '../../../navigation/routes';
+import { reportableCell } from '../../../store/commands/report';
+import { selectContacts } from '../../../store/contacts/selectors';
+import { selectAreas, selectCanReport, selectWalker } from '../../../store/selectors';
+import { useContactPins } from './useContactPins';
+import { useMapFocus } from './useMapFocus';
+import type { MapConditions } from './useMapNotices';
+import { useViewedRegion } from './useViewedRegion';
+
+export type MapSheet =
+  | { readonly kind: 'report' }
+  | { readonly kind: 'nearby' | 'here'; readonly cellIds: readonly CellId[] }
+  | { readonly kind: 'detail'; readonly areaId: string };
+
+export interface WarningMapModel {
+  readonly map: Omit<WarningMapProps, 'insets'>;
+  readonly conditions: MapConditions;
+  readonly sheet: MapSheet | null;
+  readonly canReport: boolean;
+  readonly following: boolean;
+  readonly recentre: () => void;
+  readonly openReport: () => void;
+  readonly openNearby: () => void;
+  readonly openArea: (area: WarningArea) => void;
+  readonly closeSheet: () => void;
+}
+
+function sheetFor(areas: readonly WarningArea[]): MapSheet {
+  const [only] = areas;
+  return only && areas.length === 1
+    ? { kind: 'detail', areaId: only.id }
+    : { kind: 'here', cellIds: areas.map(({ cellId }) => cellId) };
+}
+
+export function useWarningMap(): WarningMapModel {
+  const runtime = useRuntime();
+  const navigation = useAppNavigation();
+  const show = useRoute<RouteProp<Routes, 'Home'>>().params?.show;
+  const { focus, following, follow, letGo, lookAt } = useMapFocus();
+  const { view, setView, partlyUnloaded } = useViewedRegion(following);
+  const [tilesAvailable, setTilesAvailable] = useState(true);
+  const [sheet, setSheet] = useState<MapSheet | null>(null);
+  const areas = useAppSelector(selectAreas);
+  const inFront = useAppSelector((state) => state.device.inFront);
+  const isFocused = useIsFocused();
+
+  // A tapped alert, or a contact's "Show on map".
+  const [shown, setShown] = useState<typeof show>();
+  if (show !== shown) {
+    setShown(show);
+    if (show) setSheet('areaId' in show ? { kind: 'detail', areaId: show.areaId } : null);
+  }
+  useEffect(() => {
+    if (!show || !('pairingId' in show)) return;
+    const fix = selectContacts(runtime.getState()).find(
+      ({ pairingId }) => pairingId === show.pairingId,
+    )?.theirFix;
+    if (fix) lookAt(fix);
+  }, [show, lookAt, runtime]);
+
+  return {
+    map: {
+      tileUrl: runtime.services.config.tileUrl,
+      onScreen: isFocused && inFront,
+      focus,
+      areas,
+      loadedTileIds: useAppSelector((state) => state.link.loadedTileIds),
+      walker: useAppSelector(selectWalker),
+      contacts: useContactPins(),
+      outlinedCellId: useAppSelector(() => (sheet?.kind === 'report' ? reportableCell(runtime) : null)),
+      describeArea,
+      onAreasPress: useCallback((pressed) => setSheet(sheetFor(pressed)), []),
+      onContactPress: useCallback(
+        (pairingId) => navigation.navigate('ContactDetail', { pairingId }),
+        [navigation],
+      ),
+      onUserMove: letGo,
+      onViewChange: setView,
+      onTilesAvailableChange: setTilesAvailable,
+    },
+    conditions: { tilesAvailable, partlyUnloaded },
+    sheet: isFocused ? sheet : null,
+    canReport: useAppSelector(selectCanReport),
+    following,
+    recentre: follow,
+    openReport() {
+      // The report is about where the walker is, wherever the map was.
+      follow();
+      setSheet({ kind: 'report' });
+    },
+    openNearby() {
+      const around = areasWithin(view ? centreOf(view) : focus, areas, NEARBY_M).sort(byUrgency);
+      setSheet({ kind: 'nearby', cellIds: around.map(({ area }) => area.cellId) });
+    },
+    openArea: (area) => setSheet(sheetFor([area])),
+    closeSheet: useCallback(() => setSheet(null), []),
+  };
+}

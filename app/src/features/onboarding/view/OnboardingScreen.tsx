@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { Icon } from '../../../components/ui/Icon';
+import { Row } from '../../../components/ui/Row';
+import { Screen } from '../../../components/ui/Screen';
+import { Tappable } from '../../../components/ui/Tappable';
+import { Text } from '../../../components/ui/Text';
+import { useTheme } from '../../../theme/theme';
+import { EmergencyButton } from '../../emergency/view/EmergencyButton';
+import { useOnboardingStyles } from '../styles/onboarding.styles';
+import { useOnboarding } from '../viewModel/useOnboarding';
+import { Disclaimer } from './Disclaimer';
+
+export function OnboardingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useOnboardingStyles();
+  const theme = useTheme();
+  const { ticked, toggle, proceed } = useOnboarding();
+  return (
+    <Screen icon="radar" title={t('app.name')} subtitle={t('onboarding.subtitle')} bar={<EmergencyButton />}>
+      <Card>
+        <Disclaimer />
+        <Row lead="person" title={t('onboarding.ageTitle')} detail={t('onboarding.age')} />
+        <Row lead="my-location" title={t('onboarding.locationTitle')} detail={t('onboarding.location')} />
+      </Card>
+      <Tappable role="checkbox" aria-checked={ticked} onPress={toggle} style={styles.consent}>
+        <Icon name={ticked ? 'check-box' : 'check-box-outline-blank'} color={theme.accent} size={28} />
+        <Text variant="label">{t('onboarding.confirmAge')}</Text>
+      </Tappable>
+      <Button label={t('common.continue')} disabled={!ticked} onPress={proceed} />
+    </Screen>
+  );
+}

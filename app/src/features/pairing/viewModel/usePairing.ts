@@ -1,0 +1,41 @@
+import { useEffect, useState } from 'react';
+import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
+import { useAppNavigation } from '../../../navigation/routes';
+import { confirmPairing, leavePairing, scanOffer, showOffer } from '../../../store/contacts/commands';
+import { selectPairingFlow } from '../../../store/contacts/selectors';
+
+export const PAIR_TABS = ['show', 'scan'] as const;
+type PairTab = (typeof PAIR_TABS)[number];
+
+interface Pairing {
+  readonly tab: PairTab;
+  readonly flow: ReturnType<typeof selectPairingFlow>;
+  readonly setTab: (tab: PairTab) => void;
+  readonly startOver: () => void;
+  readonly scan: (text: string) => void;
+  readonly confirm: (nickname: string) => void;
+}
+
+export function usePairing(): Pairing {
+  const runtime = useRuntime();
+  const navigation = useAppNavigation();
+  // A new object is a new attempt, even on the same tab.
+  const [attempt, setAttempt] = useState<{ tab: PairTab }>({ tab: 'show' });
+
+  useEffect(() => {
+    if (attempt.tab === 'show') void showOffer(runtime);
+    return () => void leavePairing(runtime);
+  }, [attempt, runtime]);
+
+  return {
+    tab: attempt.tab,
+    flow: useAppSelector(selectPairingFlow),
+    setTab: (tab) => tab !== attempt.tab && setAttempt({ tab }),
+    startOver: () => setAttempt({ ...attempt }),
+    scan: (text) => void scanOffer(runtime, text),
+    confirm(nickname) {
+      void confirmPairing(runtime, nickname);
+      navigation.popTo('Contacts');
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import type { NoticeProps } from '../../../components/ui/Notice';
+import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
+import { formatClock } from '../../../locales/times';
+import { askPermission } from '../../../store/commands/permissions';
+import { selectAlertProblem, selectLocationProblem } from '../../../store/selectors';
+import { alertHealthChanged } from '../../../store/slices/alerts';
+import { useOpenSettings } from './useOpenSettings';
+
+export function useLocationNotice(): NoticeProps | null {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const settings = useOpenSettings();
+  const problem = useAppSelector(selectLocationProblem);
+  if (!problem) return null;
+  const allow = { label: t('location.allow'), onPress: () => void askPermission(runtime, 'foreground') };
+  return {
+    icon: 'location-off',
+    text: t(`location.${problem}`),
+    actions: [problem === 'notAsked' ? allow : settings],
+  };
+}
+
+/** Why alerts cannot work, apart from what the location notice says; or that they were interrupted. */
+export function useAlertNotice(): NoticeProps | null {
+  const { t } = useTranslation();
+  const { dispatch } = useRuntime();
+  const settings = useOpenSettings();
+  const problem = useAppSelector(selectAlertProblem);
+  const pausedAt = useAppSelector((state) => state.alerts.pausedAt);
+  if (problem === 'location') return null;
+  if (problem)
+    return { icon: 'notifications-off', text: t(`alerts.problem.${problem}`), actions: [settings] };
+  if (pausedAt === null) return null;
+  return {
+    icon: 'notifications-paused',
+    text: t('alerts.paused', { time: formatClock(pausedAt) }),
+    actions: [{ label: t('common.ok'), onPress: () => dispatch(alertHealthChanged({ pausedAt: null })) }],
+  };
+}

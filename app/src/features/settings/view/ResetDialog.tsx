@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Dialog } from '../../../components/ui/Dialog';
+
+interface Props {
+  readonly onReset: () => void;
+  readonly onClose: () => void;
+}
+
+export function ResetDialog({ onReset, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const confirm = (): void => {
+    onClose();
+    onReset();
+  };
+  return (
+    <Dialog
+      danger
+      icon="delete-forever"
+      title={t('settings.resetTitle')}
+      message={t('settings.resetWarning')}
+      confirm={{ label: t('settings.resetConfirm'), onPress: confirm }}
+      dismiss={{ label: t('common.cancel'), onPress: onClose }}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { clearTileCache } from '../../../components/map/tileCache';
+import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
+import { formatDate } from '../../../locales/times';
+import { useAppNavigation } from '../../../navigation/routes';
+import { resetApp } from '../../../store/commands/resetApp';
+import { manageSubscription } from '../../../store/commands/subscription';
+import { toastShown } from '../../../store/slices/session';
+
+interface AccountSettings {
+  readonly plan: string;
+  readonly dialog: 'reset' | 'testSubscription' | null;
+  readonly manage: () => void;
+  readonly endTestSubscription: () => void;
+  readonly askToReset: () => void;
+  readonly reset: () => void;
+  readonly closeDialog: () => void;
+}
+
+export function useAccountSettings(): AccountSettings {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const navigation = useAppNavigation();
+  const active = useAppSelector(({ entitlement }) =>
+    entitlement.status === 'active' ? entitlement.cached : null,
+  );
+  const [dialog, setDialog] = useState<AccountSettings['dialog']>(null);
+  const toast = (text: string): void => void runtime.dispatch(toastShown(text));
+
+  const goToStore = (): void => {
+    setDialog(null);
+    void manageSubscription(runtime).then(
+      (outcome) => outcome === 'unavailable' && toast(t('paywall.unavailable')),
+    );
+  };
+
+  return {
+    plan: active
+      ? t('settings.plan', { plan: t(`paywall.${active.plan}`), date: formatDate(active.expiresAt) })
+      : t('paywall.inactive'),
+    dialog,
+    manage() {
+      if (!runtime.services.billing.isTest) goToStore();
+      else if (active) setDialog('testSubscription');
+      else navigation.popToTop();
+    },
+    endTestSubscription: goToStore,
+    askToReset: () => setDialog('reset'),
+    reset: () =>
+      void Promise.all([resetApp(runtime), clearTileCache()]).catch(() => toast(t('settings.resetFailed'))),
+    closeDialog: () => setDialog(null),
+  };
+}
