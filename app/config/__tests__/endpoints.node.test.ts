@@ -1,0 +1,84 @@
+import { endpointsFrom, isWebExport } from '../withEndpoints';
+import { EMBED_CONFIG, EXPO, scratchProject } from './scratchProject';
+
+const OWN = { SERVER_URL: 'wss://127.0.0.1:8443', TILE_URL: 'https://127.0.0.1:8443/{z}/{x}/{y}.png' };
+const release = (env) => endpointsFrom({ NODE_ENV: 'production', ...OWN, ...env });
+
+test('development needs no setting', () => {
+  expect(endpointsFrom({ NODE_ENV: 'development' })).toEqual({
+    serverUrl: 'ws://127.0.0.1:8080/v1',
+    tileUrl: 'https://tile.openstreetmap.org/{z}/{x}/{y}.png',
+  });
+});
+
+test.each([
+  ['wss://a.example', 'wss://a.example/v1'],
+  ['wss://a.example/', 'wss://a.example/v1'],
+  ['wss://a.example/v1', 'wss://a.example/v1'],
+  ['wss://a.example:8443/map/', 'wss://a.example:8443/map/v1'],
+])('the server %s is reached at %s', (SERVER_URL, expected) => {
+  expect(release({ SERVER_URL }).serverUrl).toBe(expected);
+});
+
+test.each([
+  [{ SERVER_URL: undefined }, /needs SERVER_URL/],
+  [{ SERVER_URL: 'ws://a.example' }, /SERVER_URL must be .* wss:/],
+  [{ SERVER_URL: 'wss://' }, /SERVER_URL must be/],
+  [{ TILE_URL: '' }, /needs TILE_URL/],
+  [{ TILE_URL: 'http://a.example/{z}/{x}/{y}.png' }, /TILE_URL must be .* https:/],
+  [{ TILE_URL: 'https://a.example/{z}/{x}.png' }, /must hold/],
+  [{ TILE_URL: 'https://a.example/{z}/{x}/{y}{r}.png' }, /no other placeholder/],
+  [{ TILE_URL: 'https://tile.openstreetmap.org/{z}/{x}/{y}.png' }, /its own TILE_URL/],
+  [{ TILE_URL: 'https://B.Tile.OSM.org:443/{z}/{x}/{y}.png' }, /its own TILE_URL/],
+])('a release refuses %j', (env, message) => {
+  expect(() => release(env)).toThrow(message);
+});
+
+test.each([
+  ['export -p web', true],
+  ['export --platform web --output-dir dist', true],
+  ['export --platform=web', true],
+  ['export', false],
+  ['export -p all', false],
+  ['export -p web -p ios', false],
+  ['export -p ios --output-dir web', false],
+  ['export:embed --platform web', false],
+])('`expo %s` is a web export: %s', (command, expected) => {
+  expect(isWebExport(command.split(' '))).toBe(expected);
+});
+
+describe("through Expo's own build steps", () => {
+  let project;
+  beforeAll(() => (project = scratchProject()));
+  afterAll(() => project.remove());
+  const embed = (platform, mode, env) =>
+    project.run([EMBED_CONFIG, project.root, 'assets', platform, 'false', mode], env);
+
+  test.each([
+    'export -p ios -p android',
+    'export:embed --platform android --dev false --bundle-output out.js',
+  ])('`expo %s` refuses without the settings', (command) => {
+    const { status, stderr } = project.run([EXPO, ...command.split(' ')]);
+    expect(stderr).toContain('A release build needs SERVER_URL');
+    expect(status).not.toBe(0);
+  });
+
+  test.each(['android', 'ios'])('a release build for %s refuses without them and embeds them', (platform) => {
+    const refused = embed(platform, 'production');
+    expect(refused.stderr).toContain('A release build needs SERVER_URL');
+    expect(refused.status).not.toBe(0);
+
+    expect(embed(platform, 'production', OWN).status).toBe(0);
+    expect(JSON.parse(project.read('assets/app.config')).extra).toEqual({
+      serverUrl: 'wss://127.0.0.1:8443/v1',
+      tileUrl: OWN.TILE_URL,
+    });
+  });
+
+  test('a debug build takes plain loopback addresses', () => {
+    expect(embed('android', 'development', { TILE_URL: 'http://127.0.0.1:9/{z}/{x}/{y}.png' }).status).toBe(
+      0,
+    );
+    expect(JSON.parse(project.read('assets/app.config')).extra.serverUrl).toBe('ws://127.0.0.1:8080/v1');
+  });
+});
