@@ -2,7 +2,7 @@
 export const DEFAULT_CAPS = {
   connections: 15_000,
   connectionsPerNetwork: 1000,
-  areas: 50_000,
+  areas: 30_000,
   /** Devices, and separately networks, that reported lately. */
   limiterEntries: 100_000,
   /** Distinct tiles with a subscriber. */
@@ -10,7 +10,7 @@ export const DEFAULT_CAPS = {
   /** Summed over all connections. */
   joinedChannels: 60_000,
   heldRelayBytes: 32 * 1024 * 1024,
-  pushTokens: 30_000,
+  pushTokens: 20_000,
 };
 
 export type Caps = Readonly<typeof DEFAULT_CAPS>;

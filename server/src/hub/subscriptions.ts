@@ -6,7 +6,8 @@ import { TileFeed } from './tileFeed';
 
 /** What a connection is still owed in answer to its `subscribe`. */
 interface Answer {
-  readonly snapshots: Map<TileFeed, Iterator<Frame, void>>;
+  /** The tiles whose areas it lacks, each with the rest of its pages once sending has begun. */
+  readonly snapshots: Map<TileFeed, Iterator<Frame, void> | undefined>;
   /** How many `subscribed` frames end it: more than one only if the client did not wait. */
   endings: number;
 }
@@ -88,9 +89,10 @@ export class Subscriptions {
   private sendAnswer(subscriber: Subscriber, feedsBehind: readonly TileFeed[]): void {
     const { peer, answer } = subscriber;
     if (!answer) return;
-    for (const [feed, frames] of answer.snapshots) {
+    for (const [feed, begun] of answer.snapshots) {
+      const frames = begun ?? this.snapshots.frames(feed.tileId);
       for (;;) {
-        if (peer.isCongested) return;
+        if (peer.isCongested) return void answer.snapshots.set(feed, frames);
         const next = frames.next();
         if (next.done) break;
         peer.send(next.value);
@@ -109,7 +111,7 @@ export class Subscriptions {
     if (feed.subscribers.has(peer)) return feed;
     this.feeds.set(tileId, feed);
     feed.subscribers.add(peer);
-    answer.snapshots.set(feed, this.snapshots.frames(tileId));
+    answer.snapshots.set(feed, undefined);
     return feed;
   }
 

@@ -2,7 +2,7 @@ import type { TileId, WarningArea } from '@cwm/core';
 import { frameOf, type Frame } from './frames';
 import type { Peer } from './peer';
 
-export const GATHER_WINDOW_MS = 300;
+export const GATHER_WINDOW_MS = 250;
 /** Each removal is a frame of its own and none is urgent, so a mass expiry must not hold up warnings. */
 const REMOVALS_PER_WINDOW = 16;
 

@@ -1,0 +1,154 @@
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@cwm/core';
+import { SILENCE_CHECK_MS, SILENCE_LIMIT_MS } from '../roster';
+import { areasIn, cell, createTestHub, hex, kindsOf, newDevice, tile, withFixedClock } from './testHub';
+
+withFixedClock();
+
+describe('a device', () => {
+  test('reports once in 5 minutes and three times an hour; a refusal does not count', () => {
+    const { report } = createTestHub();
+    const deviceHash = hex(1);
+    const reportAfter = (ms: number) => {
+      jest.advanceTimersByTime(ms);
+      return report(cell(0), { deviceHash }).retryInSeconds ?? 'accepted';
+    };
+    const waits = [0, 0, 299_500, 500, 5 * MINUTE_MS, 5 * MINUTE_MS, 45 * MINUTE_MS];
+    expect(waits.map(reportAfter)).toEqual(['accepted', 300, 1, 'accepted', 'accepted', 2700, 'accepted']);
+  });
+
+  test('is the same in upper case', () => {
+    const { report } = createTestHub();
+    report(cell(0), { deviceHash: hex(1) });
+    expect(report(cell(1), { deviceHash: hex(1).toUpperCase() }).kind).toBe('rateLimited');
+  });
+});
+
+describe('a network', () => {
+  const spend = (address: string) => {
+    const testHub = createTestHub();
+    for (let index = 0; index < 30; index++) {
+      expect(testHub.report(cell(index), { address }).kind).toBe('reported');
+    }
+    return testHub;
+  };
+
+  test('opens 30 areas in 30 minutes, and may still join existing ones', () => {
+    const address = '192.0.2.1';
+    const { report } = spend(address);
+    jest.advanceTimersByTime(10 * MINUTE_MS);
+    const deviceHash = newDevice();
+    expect(report(cell(30), { address, deviceHash })).toEqual({ kind: 'rateLimited', retryInSeconds: 1200 });
+    expect(report(cell(0), { address, deviceHash }).kind).toBe('reported');
+    jest.advanceTimersByTime(20 * MINUTE_MS);
+    expect(report(cell(30), { address }).kind).toBe('reported');
+  });
+
+  test.each([
+    ['192.0.2.1', '::ffff:192.0.2.1', 'rateLimited'],
+    ['192.0.2.1', '192.0.2.2', 'reported'],
+    ['2001:db8:0:1::1', '2001:DB8:0:1:ffff::2', 'rateLimited'],
+    ['2001:db8:0:1::1', '2001:db8:0:2::1', 'reported'],
+    ['nonsense', '', 'rateLimited'],
+    ['127.0.0.1', '127.0.0.1', 'reported'],
+    ['::1', '::1', 'reported'],
+    ['::ffff:127.0.0.1', '::ffff:127.0.0.1', 'reported'],
+  ])('after 30 areas from %j, one from %j is %s', (first, address, kind) => {
+    expect(spend(first).report(cell(30), { address }).kind).toBe(kind);
+  });
+
+  test('cannot fill the limiter with invented devices and so silence everyone else', () => {
+    const { report } = createTestHub({ limiterEntries: 1000 });
+    const answers = Array.from({ length: 1100 }, () => report(cell(0), { address: '192.0.2.1' }));
+    expect(answers.filter(({ kind }) => kind === 'reported')).toHaveLength(501);
+    expect(report(cell(1), { address: '192.0.2.2' }).kind).toBe('reported');
+  });
+});
+
+describe('a connection', () => {
+  test('sends a burst of 200 frames, then 20 a second', () => {
+    const client = createTestHub().connect();
+    const accepted = (frames: number) =>
+      kindsOf(Array.from({ length: frames }, () => client.subscribe()).flat()).lastIndexOf('subscribed') + 1;
+    expect(accepted(250)).toBe(200);
+    expect(kindsOf(client.subscribe())).toEqual(['tooFast']);
+    jest.advanceTimersByTime(SECOND_MS);
+    expect(accepted(50)).toBe(20);
+    jest.advanceTimersByTime(MINUTE_MS);
+    expect(accepted(250)).toBe(200);
+  });
+
+  test('is closed when it goes on flooding', () => {
+    const client = createTestHub().connect();
+    const answers = Array.from({ length: 5000 }, () => client.say('x')).flat();
+    expect(answers).toHaveLength(1200);
+    expect(client.closedWith).toBe(1008);
+  });
+
+  test('has at most 32 tiles and 64 channels', () => {
+    const client = createTestHub().connect();
+    const many = (length: number, name: (index: number) => string) => [...Array(length).keys()].map(name);
+    expect(kindsOf(client.subscribe(...many(32, tile)))).toEqual(['subscribed']);
+    expect(kindsOf(client.subscribe(...many(33, tile)))).toEqual(['badFrame']);
+    expect(client.join(0, many(64, hex))).toEqual([]);
+    expect(kindsOf(client.join(0, many(65, hex)))).toEqual(['badFrame']);
+  });
+
+  test('survives heartbeats that are a minute late, and is dropped once silent', () => {
+    const { hub, connect } = createTestHub();
+    const client = connect();
+    for (let beat = 0; beat < 5; beat++) {
+      expect(kindsOf(client.subscribe(tile(0)))).toEqual(['subscribed']);
+      jest.advanceTimersByTime(2 * MINUTE_MS + 10 * SECOND_MS);
+    }
+    client.subscribe(tile(0));
+    jest.advanceTimersByTime(SILENCE_LIMIT_MS + SILENCE_CHECK_MS);
+    expect(client.closedWith).toBe(1008);
+    expect(hub.usage).toMatchObject({ connections: 0, watchedTiles: 0 });
+    expect(client.subscribe(tile(0))).toEqual([]);
+  });
+});
+
+describe('past a cap', () => {
+  test('on connections from one network, others still get in, and so does it after one leaves', () => {
+    const { connect } = createTestHub({ connectionsPerNetwork: 1 });
+    const first = connect('192.0.2.1');
+    const refused = connect('192.0.2.1');
+    expect([kindsOf(refused.take()), refused.closedWith]).toEqual([['serverFull'], 1013]);
+    expect(refused.subscribe()).toEqual([]);
+    refused.leave();
+    expect(connect('192.0.2.1').closedWith).toBe(1013);
+    expect(connect('192.0.2.2').closedWith).toBeUndefined();
+    first.leave();
+    expect(connect('192.0.2.1').closedWith).toBeUndefined();
+  });
+
+  test('on areas, existing ones still rise, and the refused device keeps its turn', () => {
+    const { connect, report } = createTestHub({ areas: 1 });
+    const deviceHash = newDevice();
+    report(cell(0));
+    expect(report(cell(1), { deviceHash }).code).toBe('serverFull');
+    expect(report(cell(0), { deviceHash }).kind).toBe('reported');
+    expect(areasIn(connect().subscribe(tile(0)))).toMatchObject([{ level: 3 }]);
+  });
+
+  test('on limiter entries, known devices go on, and new ones wait for the hour', () => {
+    const { report } = createTestHub({ limiterEntries: 1 });
+    report(cell(0), { deviceHash: hex(1) });
+    expect(report(cell(0)).code).toBe('serverFull');
+    jest.advanceTimersByTime(5 * MINUTE_MS);
+    expect(report(cell(0), { deviceHash: hex(1) }).kind).toBe('reported');
+    jest.advanceTimersByTime(HOUR_MS);
+    expect(report(cell(0)).kind).toBe('reported');
+  });
+
+  test('on watched tiles, the old subscription stands, and sharing or swapping a tile works', () => {
+    const { connect, report } = createTestHub({ watchedTiles: 1 });
+    const walker = connect();
+    walker.subscribe(tile(1));
+    expect(kindsOf(walker.subscribe(tile(0)))).toEqual(['subscribed']);
+    expect(kindsOf(connect().subscribe(tile(0)))).toEqual(['subscribed']);
+    expect(kindsOf(walker.subscribe(tile(1)))).toEqual(['serverFull']);
+    report(cell(0));
+    expect(kindsOf(walker.take())).toEqual(['areas']);
+  });
+});

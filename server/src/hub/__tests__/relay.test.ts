@@ -1,0 +1,147 @@
+import { DAY_MS, MINUTE_MS, type RelayType } from '@cwm/core';
+import type { Caps } from '../caps';
+import { createTestHub, hex, kindsOf, relayFrame, withFixedClock } from './testHub';
+
+withFixedClock();
+
+const [CHANNEL, OTHER] = [hex(1), hex(2)];
+const timesOf = (messages: any[]) => messages.map(({ sentAt }) => sentAt);
+
+function withSender(caps?: Partial<Caps>) {
+  const testHub = createTestHub(caps);
+  const sender = testHub.connect();
+  sender.join(0, [CHANNEL, OTHER]);
+  return { ...testHub, sender };
+}
+
+test('a message goes to every connection on the other side only, without unknown fields', () => {
+  const { connect, sender } = withSender();
+  const [contact, twin, sameSide, stranger] = [connect(), connect(), connect(), connect()];
+  contact.join(1, [CHANNEL]);
+  twin.join(1, [CHANNEL, CHANNEL]);
+  sameSide.join(0, [CHANNEL]);
+  stranger.join(1, [OTHER]);
+  const message = relayFrame(CHANNEL, 'fix', 1);
+
+  expect(sender.say({ ...message, extra: 'ignored' })).toEqual([]);
+  expect([contact, twin, sameSide, stranger].map((client) => client.take())).toEqual([
+    [message],
+    [message],
+    [],
+    [],
+  ]);
+  expect(sender.join(0, [CHANNEL])).toEqual([]);
+});
+
+test('joining replaces the channels, and relaying on any other is refused', () => {
+  const { connect, sender } = withSender();
+  sender.join(0, [OTHER]);
+  expect(kindsOf(sender.say(relayFrame(CHANNEL, 'fix', 1)))).toEqual(['notJoined']);
+  const contact = connect();
+  expect(contact.join(1, [CHANNEL])).toEqual([]);
+  contact.say(relayFrame(CHANNEL, 'fix', 2));
+  expect(sender.take()).toEqual([]);
+});
+
+test('each join hands over the newest message per type in arrival order, delivered before or not', () => {
+  const { connect, sender } = withSender();
+  const contact = connect();
+  contact.join(1, [CHANNEL]);
+  sender.say(relayFrame(CHANNEL, 'fix', 1));
+  sender.say(relayFrame(CHANNEL, 'pairConfirm', 2));
+  sender.say(relayFrame(OTHER, 'fix', 3));
+  sender.say(relayFrame(CHANNEL, 'fix', 4));
+  contact.take();
+  expect(timesOf(contact.join(1, [CHANNEL, OTHER]))).toEqual([2, 3, 4]);
+  expect(timesOf(connect().join(1, [OTHER, CHANNEL]))).toEqual([2, 3, 4]);
+});
+
+test.each<[RelayType, number]>([
+  ['pair', 5 * MINUTE_MS],
+  ['pairConfirm', 5 * MINUTE_MS],
+  ['fix', 15 * MINUTE_MS],
+  ['areaEnter', 15 * MINUTE_MS],
+  ['shareStop', 7 * DAY_MS],
+  ['unpair', 7 * DAY_MS],
+])('%s is held for %d ms', (type, heldMs) => {
+  const { hub, connect, sender } = withSender();
+  sender.say(relayFrame(CHANNEL, type, 1));
+  jest.advanceTimersByTime(heldMs - 1);
+  expect(connect().join(1, [CHANNEL])).toHaveLength(1);
+  jest.advanceTimersByTime(1);
+  expect(hub.usage.heldRelayBytes).toBe(0);
+  expect(connect().join(1, [CHANNEL])).toEqual([]);
+});
+
+test.each<RelayType>(['shareStop', 'unpair'])("%s drops its own side's fix, but not a later one", (type) => {
+  const { connect, sender } = withSender();
+  const contact = connect();
+  contact.join(1, [CHANNEL]);
+  contact.say(relayFrame(CHANNEL, 'fix', 1));
+  sender.say(relayFrame(CHANNEL, 'fix', 2));
+  sender.say(relayFrame(CHANNEL, type, 3));
+  expect(timesOf(connect().join(0, [CHANNEL]))).toEqual([1]);
+  expect(timesOf(connect().join(1, [CHANNEL]))).toEqual([3]);
+  sender.say(relayFrame(CHANNEL, 'fix', 4));
+  expect(timesOf(connect().join(1, [CHANNEL]))).toEqual([3, 4]);
+});
+
+describe('a wake-up', () => {
+  function withSleeper() {
+    const testHub = withSender();
+    const token = testHub.pushGateway.register();
+    const onWake = jest.fn();
+    testHub.pushGateway.onWake(token, onWake);
+    const contact = testHub.connect();
+    contact.join(1, [CHANNEL], token);
+    return { ...testHub, contact, token, onWake };
+  }
+
+  test('is sent, with no content, only when a message is held for an absent side', () => {
+    const { connect, sender, contact, token, onWake } = withSleeper();
+    sender.say(relayFrame(CHANNEL, 'fix', 1));
+    expect(onWake).not.toHaveBeenCalled();
+    contact.leave();
+    sender.say(relayFrame(CHANNEL, 'fix', 2));
+    sender.say(relayFrame(OTHER, 'fix', 3));
+    expect(onWake.mock.calls).toEqual([[]]);
+    expect(timesOf(connect().join(1, [CHANNEL], token))).toEqual([2]);
+    sender.say(relayFrame(CHANNEL, 'fix', 4));
+    expect(onWake).toHaveBeenCalledTimes(1);
+  });
+
+  test('is not sent for a channel that the phone gave up', () => {
+    const { sender, contact, token, onWake } = withSleeper();
+    contact.join(1, [], token);
+    contact.leave();
+    sender.say(relayFrame(CHANNEL, 'fix', 1));
+    expect(onWake).not.toHaveBeenCalled();
+  });
+
+  test('has its token forgotten after 7 days away', () => {
+    const { hub, contact } = withSleeper();
+    contact.leave();
+    jest.advanceTimersByTime(7 * DAY_MS - 1);
+    expect(hub.usage.pushTokens).toBe(1);
+    jest.advanceTimersByTime(1);
+    expect(hub.usage.pushTokens).toBe(0);
+  });
+});
+
+test('with full queues, a stop still replaces a fix, and phones that are both online still talk', () => {
+  const { connect, sender } = withSender({ heldRelayBytes: 600 });
+  expect(sender.say(relayFrame(CHANNEL, 'fix', 1))).toEqual([]);
+  expect(kindsOf(sender.say(relayFrame(OTHER, 'fix', 2)))).toEqual(['serverFull']);
+  expect(sender.say(relayFrame(CHANNEL, 'shareStop', 3))).toEqual([]);
+  const contact = connect();
+  expect(timesOf(contact.join(1, [CHANNEL, OTHER]))).toEqual([3]);
+  expect(sender.say(relayFrame(OTHER, 'fix', 4))).toEqual([]);
+  expect(timesOf(contact.take())).toEqual([4]);
+});
+
+test('past the cap on joined channels, the earlier join stands', () => {
+  const { sender } = withSender({ joinedChannels: 2 });
+  expect(kindsOf(sender.join(0, [hex(3), hex(4), hex(5)]))).toEqual(['serverFull']);
+  expect(sender.say(relayFrame(CHANNEL, 'fix', 1))).toEqual([]);
+  expect(sender.join(0, [hex(3), hex(4)])).toEqual([]);
+});

@@ -1,0 +1,73 @@
+import { Duplex } from 'node:stream';
+import type { WebSocket } from 'ws';
+import { CLOSE_GRACE_MS, SLOW_READER, SocketPeer } from '../socketPeer';
+
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick'] }));
+afterEach(() => jest.useRealTimers());
+
+/** A peer on a real stream whose other end reads only when told to. */
+function stalledPeer() {
+  const unread: (() => void)[] = [];
+  const stream = new Duplex({ writableHighWaterMark: 1000, write: (_, __, done) => unread.push(done) });
+  const terminate = jest.fn();
+  const onDrained = jest.fn();
+  const webSocket = {
+    OPEN: 1,
+    readyState: 1,
+    send: (bytes: Buffer) => stream.write(bytes),
+    close() {},
+    terminate,
+  };
+  const peer = new SocketPeer(webSocket as unknown as WebSocket, stream, onDrained);
+  const readAll = () => {
+    while (unread.length > 0) unread.shift()?.();
+  };
+  return {
+    peer,
+    terminate,
+    onDrained,
+    readAll,
+    send: (bytes: number) => peer.send({ text: 'x'.repeat(bytes) }),
+  };
+}
+
+test('a reader that stays congested is cut off', () => {
+  const { send, terminate } = stalledPeer();
+  send(1000);
+  jest.advanceTimersByTime(SLOW_READER.stalledMs - 1);
+  send(1);
+  expect(terminate).not.toHaveBeenCalled();
+  jest.advanceTimersByTime(1);
+  expect(terminate).toHaveBeenCalled();
+});
+
+test('a reader that catches up is forgiven, and the hub hears of it each time', () => {
+  const { peer, send, readAll, terminate, onDrained } = stalledPeer();
+  for (const round of [1, 2]) {
+    peer.sendAll([{ text: 'x'.repeat(600) }, { text: 'x'.repeat(600) }]);
+    for (let sent = 1; sent < SLOW_READER.backlogWrites; sent++) send(1);
+    expect(peer.isCongested).toBe(true);
+    readAll();
+    expect([peer.isCongested, onDrained.mock.calls.length]).toEqual([false, round]);
+  }
+  jest.advanceTimersByTime(SLOW_READER.stalledMs);
+  expect(terminate).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['bytes', [SLOW_READER.backlogBytes]],
+  ['writes', [1000, ...Array(SLOW_READER.backlogWrites - 1).fill(1)]],
+])('one past the backlog limit in %s cuts off at once', (_, sizes) => {
+  const { send, terminate } = stalledPeer();
+  sizes.forEach((size) => send(size));
+  expect(terminate).not.toHaveBeenCalled();
+  send(1);
+  expect(terminate).toHaveBeenCalled();
+});
+
+test('a close that is never answered is forced', () => {
+  const { peer, terminate } = stalledPeer();
+  peer.close(1008, 'silent');
+  jest.advanceTimersByTime(CLOSE_GRACE_MS);
+  expect(terminate).toHaveBeenCalled();
+});
