@@ -31,7 +31,7 @@ async function converse(url: string, message: object): Promise<() => Promise<Ser
   const answers = on(socket, 'message', { signal: AbortSignal.timeout(ANSWER_TIMEOUT_MS) });
   await once(socket, 'open');
   socket.send(JSON.stringify(message));
-  return async () => serverMessageSchema.parse(JSON.parse(String((await answers.next()).value)));
+  return async () => serverMessageSchema.parse(JSON.parse(String((await answers.next()).value[0])));
 }
 
 async function checkReport(url: string): Promise<void> {
