@@ -4,15 +4,12 @@ export interface PushGateway {
   register(): string;
   /** Never throws: an unknown token wakes nobody. */
   wake(token: string): void;
-}
-
-export interface LocalPushGateway extends PushGateway {
-  /** Returns the function that unsubscribes. */
+  /** The phone's end. Returns the function that unsubscribes. */
   onWake(token: string, listener: () => void): () => void;
 }
 
 /** Delivers wake-ups inside this process only, so it cannot wake a suspended phone. */
-export function createLocalPushGateway(): LocalPushGateway {
+export function createLocalPushGateway(): PushGateway {
   const subscriptions = new Set<{ readonly token: string; readonly listener: () => void }>();
   let registered = 0;
   return {

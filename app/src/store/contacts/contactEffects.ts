@@ -1,3 +1,37 @@
 import type { Effect, Runtime } from '../runtime';
+import { noteAreaEntries } from './areaEntries';
+import { answerWakeUps, joinChannels } from './channels';
+import { sendConfirmations } from './confirmations';
+import { expirePairings, expireShares } from './expiry';
+import { saveFarewellsAgain, sealFarewells, sendFarewells } from './farewells';
+import { sayHello } from './handshake';
+import { createKeyring } from './keyring';
+import { receiveRelay } from './receive';
+import { sendFixes } from './sendFixes';
 
-export const contactEffects: (runtime: Runtime) => Effect[] = () => [];
+/** In order: what has run out ends, the channels are joined, and only then is anything sent. */
+export function contactEffects(runtime: Runtime): Effect[] {
+  const keyring = createKeyring(runtime);
+  runtime.link.onRelay((message) => {
+    const keys = keyring.current();
+    if (keys) receiveRelay(runtime, keys, message);
+  });
+
+  return [
+    expirePairings(runtime),
+    expireShares(runtime),
+    () => {
+      const keys = keyring.current();
+      if (keys) sealFarewells(runtime, keys);
+    },
+    keyring.maintain,
+    answerWakeUps(runtime),
+    joinChannels(runtime, keyring),
+    sayHello(runtime, keyring),
+    sendConfirmations(runtime, keyring),
+    sendFarewells(runtime),
+    saveFarewellsAgain(runtime),
+    noteAreaEntries(runtime, keyring),
+    sendFixes(runtime, keyring),
+  ];
+}

@@ -1,0 +1,94 @@
+import { distanceM, MINUTE_MS, offsetPosition, type PrecisePosition } from '@cwm/core';
+import type { Effect, Runtime } from '../runtime';
+import { hasElapsed } from '../timing';
+import { contactActions } from './contactsSlice';
+import type { Keyring, Keys } from './keyring';
+import { FIX_INTERVAL_MS, type Pairing, type Share } from './records';
+import { selectIsSharing, selectPairings } from './selectors';
+import { sendLetter } from './sendLetter';
+
+const FIX_AFTER_M = 50;
+// Where the user was earlier than this before a share began is not the contact's to know.
+const BEFORE_START_MS = MINUTE_MS;
+
+/** The last try for one contact. It holds a position, so it stays in memory. */
+interface Attempt {
+  readonly shareId: number;
+  readonly position: PrecisePosition;
+  readonly at: number;
+  readonly connectionId: number;
+  isDelivered: boolean;
+}
+
+type Candidate = Omit<Attempt, 'isDelivered'>;
+
+/** A process that has just started cannot tell how far the user has moved, so it sends. */
+function isDue(next: Candidate, last: Attempt | undefined, isEntryWaiting: boolean): boolean {
+  if (last?.shareId !== next.shareId) return true;
+  if (!last.isDelivered && last.connectionId !== next.connectionId) return true;
+  if (distanceM(last.position, next.position) >= FIX_AFTER_M) return true;
+  // Repeating a fix would tell the user that all is well while the phone has lost its position.
+  const hasNews = next.position.takenAt !== last.position.takenAt || !last.isDelivered || isEntryWaiting;
+  return hasNews && hasElapsed(FIX_INTERVAL_MS, last.at, next.at);
+}
+
+const hasUnsentEntry = ({ entries }: Pairing, { lastEntry }: Share): boolean =>
+  lastEntry !== null && lastEntry.serial > entries.sent;
+
+const takenAt = ({ getState }: Runtime, position: PrecisePosition): number =>
+  Math.round(position.takenAt + getState().sync.clockOffsetMs);
+
+async function sendFix(
+  runtime: Runtime,
+  keys: Keys,
+  pairing: Pairing,
+  share: Share,
+  attempt: Attempt,
+): Promise<void> {
+  const { pairingId } = pairing;
+  const { id: shareId, endsAt, lastEntry } = share;
+  const body = {
+    type: hasUnsentEntry(pairing, share) ? 'areaEnter' : 'fix',
+    position: offsetPosition(attempt.position, keys.secretKey),
+    at: takenAt(runtime, attempt.position),
+    endsAt,
+    entry: lastEntry,
+  } as const;
+  const isStillSharing = ({ myShare }: Pairing): boolean =>
+    myShare?.id === shareId && runtime.now() < (endsAt ?? Infinity);
+
+  if (!(await sendLetter(runtime, keys, pairingId, body, isStillSharing))) return;
+  attempt.isDelivered = await runtime.link.deliver();
+  // A round trip on a later connection says nothing about a fix that went into a dead one.
+  attempt.isDelivered &&= runtime.getState().link.connectionId === attempt.connectionId;
+  if (!attempt.isDelivered) return;
+  const entrySerial = lastEntry?.serial ?? 0;
+  runtime.dispatch(contactActions.fixDelivered({ pairingId, shareId, sentAt: attempt.at, entrySerial }));
+}
+
+/** Sends the newest fix every 60 s or 50 m. An area entry waits for that turn, so its timing tells nothing. */
+export function sendFixes(runtime: Runtime, keyring: Keyring): Effect {
+  const attempts = new Map<string, Attempt>();
+
+  return () => {
+    const state = runtime.getState();
+    if (!selectIsSharing(state)) return attempts.clear();
+    const keys = keyring.current();
+    const position = state.position.forAlerts;
+    const { connectionId } = state.link;
+    // A fix from the future means that the clock was changed, so its age is unknown.
+    if (!keys || !position || connectionId === null || position.takenAt > runtime.services.system.now())
+      return;
+
+    for (const pairing of selectPairings(state)) {
+      const { pairingId, myShare } = pairing;
+      if (!myShare || pairing.state !== 'active') continue;
+      if (takenAt(runtime, position) < myShare.startedAt - BEFORE_START_MS) continue;
+      const next = { shareId: myShare.id, position, at: runtime.now(), connectionId };
+      if (!isDue(next, attempts.get(pairingId), hasUnsentEntry(pairing, myShare))) continue;
+      const attempt = { ...next, isDelivered: false };
+      attempts.set(pairingId, attempt);
+      void runtime.track(sendFix(runtime, keys, pairing, myShare, attempt));
+    }
+  };
+}
