@@ -2,7 +2,7 @@ import type { Effect, Runtime } from '../runtime';
 import { noteAreaEntries } from './areaEntries';
 import { answerWakeUps, joinChannels } from './channels';
 import { sendConfirmations } from './confirmations';
-import { expirePairings, expireShares } from './expiry';
+import { dropOrphanedPairings, expirePairings, expireShares } from './expiry';
 import { saveFarewellsAgain, sealFarewells, sendFarewells } from './farewells';
 import { sayHello } from './handshake';
 import { createKeyring } from './keyring';
@@ -18,6 +18,7 @@ export function contactEffects(runtime: Runtime): Effect[] {
   });
 
   return [
+    dropOrphanedPairings(runtime, keyring),
     expirePairings(runtime),
     expireShares(runtime),
     () => {

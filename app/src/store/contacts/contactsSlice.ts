@@ -96,7 +96,8 @@ export const contactsSlice = createSlice({
       draftFarewell(state, pairing, 'unpair', now);
       remove(state, pairing);
     }),
-    peerEndedPairing: onPairing((pairing, _, state) => {
+    /** Ended by something other than this user, who has to be told. */
+    pairingLost: onPairing((pairing, _, state) => {
       if (pairing.state !== 'comparing') state.endedNicknames.push(pairing.nickname);
       dropFarewell(state, pairing);
       remove(state, pairing);

@@ -2,6 +2,7 @@ import { MINUTE_MS, REFRESH_INTERVAL_MS } from '@cwm/core';
 import type { Effect, Runtime } from '../runtime';
 import { hasElapsed } from '../timing';
 import { contactActions } from './contactsSlice';
+import type { Keyring } from './keyring';
 import { flowActions } from './pairingFlowSlice';
 import { CONFIRM_WITHIN_MS } from './records';
 import { selectIsSharing, selectPairingFlow, selectPairings } from './selectors';
@@ -59,5 +60,15 @@ export function expireShares({ getState, dispatch, link, services, now: clock }:
       else if (status === 'live' && aheadMs > CLOCK_SLACK_MS)
         dispatch(contactActions.shareStarted({ pairingId, now, endsAt: endsAt && endsAt - aheadMs }));
     }
+  };
+}
+
+/** If the system has lost the secret key, its pairings would look alive while no letter opens. */
+export function dropOrphanedPairings({ getState, dispatch }: Runtime, keyring: Keyring): Effect {
+  return () => {
+    const keys = keyring.current();
+    if (!keys) return;
+    for (const { pairingId, ownPublicKey } of selectPairings(getState()))
+      if (ownPublicKey !== keys.publicKey) dispatch(contactActions.pairingLost({ pairingId }));
   };
 }

@@ -27,9 +27,20 @@ function sendOnMeeting(runtime: Runtime, meeting: Channel, key: Uint8Array, body
   runtime.link.send(seal(letter, key, runtime.services.crypto.randomBytes));
 }
 
-function beginComparison(runtime: Runtime, pairing: Omit<NewPairing, 'pairingId' | 'createdAt'>): void {
+function beginComparison(
+  runtime: Runtime,
+  keys: Keys,
+  pairing: Omit<NewPairing, 'pairingId' | 'ownPublicKey' | 'createdAt'>,
+): void {
   const pairingId = runtime.services.crypto.randomUuid();
-  runtime.dispatch(contactActions.comparisonBegan({ ...pairing, pairingId, createdAt: runtime.now() }));
+  runtime.dispatch(
+    contactActions.comparisonBegan({
+      ...pairing,
+      pairingId,
+      ownPublicKey: keys.publicKey,
+      createdAt: runtime.now(),
+    }),
+  );
 }
 
 /** The scanner's side. It repeats itself, since another scanner's hello can displace its own. */
@@ -80,7 +91,12 @@ export async function answerHello(
   if (!offer.taken && now() < offer.expiresAt) {
     runtime.together(() => {
       dispatch(flowActions.offerTaken({ meetingId, taken: { channelId, salt } }));
-      beginComparison(runtime, { channelId, side: SHOWER_SIDE, peerPublicKey: hello.publicKey, safetyCode });
+      beginComparison(runtime, keys, {
+        channelId,
+        side: SHOWER_SIDE,
+        peerPublicKey: hello.publicKey,
+        safetyCode,
+      });
     });
   }
 
@@ -109,7 +125,7 @@ export async function receiveAnswer(
   const handshake = { showerKey, scannerKey: keys.publicKey, offerId };
   const safetyCode = await safetyCodeOf(handshake, answer.salt, runtime.services.crypto.sha256);
   if (runtime.getState().pairingFlow.scan !== scan) return;
-  beginComparison(runtime, {
+  beginComparison(runtime, keys, {
     channelId: scan.channelId,
     side: SCANNER_SIDE,
     peerPublicKey: showerKey,

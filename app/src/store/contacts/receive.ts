@@ -41,7 +41,7 @@ function receiveFix(runtime: Runtime, pairing: Pairing, counter: number, body: F
 }
 
 function receiveUnpair({ dispatch, now }: Runtime, { pairingId, state, createdAt }: Pairing): void {
-  dispatch(contactActions.peerEndedPairing({ pairingId }));
+  dispatch(contactActions.pairingLost({ pairingId }));
   const ranOut = now() >= createdAt + CONFIRM_WITHIN_MS - DEADLINE_SLACK_MS;
   if (state === 'comparing') dispatch(flowActions.failed(ranOut ? 'timedOut' : 'cancelled'));
 }

@@ -28,6 +28,7 @@ export interface PeerFix {
 
 export interface NewPairing extends Channel {
   pairingId: string;
+  ownPublicKey: string;
   peerPublicKey: string;
   safetyCode: string;
   createdAt: number;

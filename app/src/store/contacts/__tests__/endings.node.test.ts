@@ -129,6 +129,14 @@ test('a farewell is kept for 7 days, and does not end a later pairing of the sam
   expect(contactOf(b).state).toBe('active');
 });
 
+test('a pairing whose key the system has lost ends visibly, and does not go on looking shared', async () => {
+  const { a } = await sharing();
+  a.os.secureStorage.items.clear();
+  await restart(a);
+  expect([contactsOf(a), a.os.task]).toEqual([[], null]);
+  expect(selectEndedNicknames(a.state())).toEqual(['Ben']);
+});
+
 describe('Reset App', () => {
   test('tells every contact, even when it was done offline, and makes no new key for that', async () => {
     const { a, b } = await sharing();
