@@ -9,6 +9,13 @@ export const SLOW_READER = { backlogBytes: 512 * 1024, backlogWrites: 256, stall
 export const CLOSE_GRACE_MS = 2 * SECOND_MS;
 const AS_TEXT = { binary: false };
 
+/** Outside Node's shared pool, where one cached snapshot would keep 8 KB of other people's frames alive. */
+function encode(text: string): Buffer {
+  const bytes = Buffer.allocUnsafeSlow(Buffer.byteLength(text));
+  bytes.write(text);
+  return bytes;
+}
+
 /** One WebSocket as the hub sees it. */
 export class SocketPeer implements Peer {
   private writesSinceCongested = 0;
@@ -49,7 +56,7 @@ export class SocketPeer implements Peer {
   }
 
   private write(frame: Frame): void {
-    this.webSocket.send((frame.bytes ??= Buffer.from(frame.text)), AS_TEXT);
+    this.webSocket.send((frame.bytes ??= encode(frame.text)), AS_TEXT);
   }
 
   private noteBacklog(): void {
