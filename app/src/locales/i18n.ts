@@ -2,9 +2,11 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import en from './en.json';
+import es from './es.json';
+import fr from './fr.json';
+import pt from './pt.json';
 
-export const TRANSLATIONS = { en };
-export type Language = keyof typeof TRANSLATIONS;
+export const TRANSLATIONS = { en, es, fr, pt };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -52,7 +52,7 @@ export const darkTheme: Theme = {
   dark: true,
   page: '#141217',
   card: '#1E1E22',
-  border: '#3D3750',
+  border: '#4A4262',
   tint: '#2E2E38',
   text: '#F0E6FF',
   secondaryText: '#BBAAD0',

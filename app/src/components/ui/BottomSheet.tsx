@@ -18,6 +18,9 @@ const useStyles = themed((theme) =>
     column: { width: '100%', maxWidth: CONTENT_WIDTH, maxHeight: '88%', pointerEvents: 'box-none' },
     sheet: {
       flexShrink: 1,
+      borderWidth: 1,
+      borderBottomWidth: 0,
+      borderColor: theme.border,
       borderTopLeftRadius: 30,
       borderTopRightRadius: 30,
       backgroundColor: theme.card,
@@ -46,14 +49,23 @@ const useStyles = themed((theme) =>
 
 interface Props {
   readonly title: string;
-  /** Floats over the sheet. What lies behind then stays undimmed, since this speaks about it. */
+  /** False over the map, which the sheet speaks about. */
+  readonly dimsBehind?: boolean;
+  /** Floats over the sheet. */
   readonly above?: ReactNode;
   readonly onHeight?: (height: number) => void;
   readonly onClose: () => void;
   readonly children: ReactNode;
 }
 
-export function BottomSheet({ title, above, onHeight, onClose, children }: Props): ReactElement {
+export function BottomSheet({
+  title,
+  dimsBehind = true,
+  above,
+  onHeight,
+  onClose,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
@@ -82,7 +94,7 @@ export function BottomSheet({ title, above, onHeight, onClose, children }: Props
       onRequestClose={onClose}
     >
       {/* On Android a modal is a window of its own, so gestures need their own root. */}
-      <GestureHandlerRootView style={[styles.root, above === undefined && styles.scrim]}>
+      <GestureHandlerRootView style={[styles.root, dimsBehind && styles.scrim]}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Animated.View
           style={[styles.column, followDrag]}

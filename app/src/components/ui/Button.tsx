@@ -43,7 +43,7 @@ export function Button({
     floating: {
       color: theme.accent,
       backgroundColor: theme.card,
-      borderColor: theme.card,
+      borderColor: theme.border,
       boxShadow: theme.shadow,
     },
   }[variant];

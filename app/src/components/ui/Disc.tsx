@@ -27,7 +27,7 @@ export function Disc({ size = 44, fill, color, ...content }: Props): ReactElemen
       {'icon' in content ? (
         <Icon name={content.icon} color={ink} size={Math.round(size * 0.55)} />
       ) : (
-        <Text variant="heading" color={ink} allowFontScaling={false} numberOfLines={1}>
+        <Text variant="heading" color={ink} maxFontSizeMultiplier={1} numberOfLines={1}>
           {content.initials}
         </Text>
       )}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { themed, useTheme } from '../../theme/theme';
+import { useIsCramped } from '../../theme/useIsCramped';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -21,6 +22,8 @@ const useStyles = themed((theme) =>
     message: {
       flexGrow: 1,
       flexShrink: 1,
+      // A short action stays on the same line, a long one drops below.
+      flexBasis: 200,
       flexDirection: 'row',
       alignItems: 'center',
       gap: 10,
@@ -56,11 +59,12 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
+  const isCramped = useIsCramped();
   const color = danger ? theme.danger : theme.accent;
   return (
     <View style={[styles.box, danger && styles.danger]}>
       <View style={styles.message}>
-        <Icon name={icon} color={color} size={22} />
+        {!isCramped && <Icon name={icon} color={color} size={22} />}
         <Text aria-live={quiet ? 'off' : 'polite'} style={styles.text}>
           {text}
         </Text>

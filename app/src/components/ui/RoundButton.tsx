@@ -7,7 +7,12 @@ import { Tappable } from './Tappable';
 const useStyles = themed((theme) =>
   StyleSheet.create({
     round: { width: 50, height: 50, borderRadius: 25, alignItems: 'center', justifyContent: 'center' },
-    floating: { backgroundColor: theme.card, boxShadow: theme.shadow },
+    floating: {
+      borderWidth: 1.5,
+      borderColor: theme.border,
+      backgroundColor: theme.card,
+      boxShadow: theme.shadow,
+    },
     header: { backgroundColor: theme.headerDisc },
     tinted: { backgroundColor: theme.tint },
   }),

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '../../theme/theme';
+import { useIsCramped } from '../../theme/useIsCramped';
 import { Disc } from './Disc';
 import { Icon, type IconName } from './Icon';
 import { SwitchPicture } from './SwitchPicture';
@@ -22,9 +23,10 @@ interface RowProps {
 }
 
 export function Row({ lead, title, detail, children }: RowProps): ReactElement {
+  const isCramped = useIsCramped();
   return (
     <View style={styles.row}>
-      {typeof lead === 'string' ? <Disc icon={lead} /> : lead}
+      {!isCramped && (typeof lead === 'string' ? <Disc icon={lead} /> : lead)}
       <View style={styles.words}>
         <Text variant="label">{title}</Text>
         {detail !== undefined && <Text variant="detail">{detail}</Text>}

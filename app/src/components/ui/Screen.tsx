@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, themed, useTheme } from '../../theme/theme';
+import { useIsCramped } from '../../theme/useIsCramped';
 import { Disc } from './Disc';
 import type { IconName } from './Icon';
 import { RoundButton } from './RoundButton';
@@ -17,12 +18,11 @@ const useStyles = themed((theme) =>
     bar: { flexDirection: 'row', alignItems: 'center', gap: 8 },
     titleRow: {
       flexDirection: 'row',
-      flexWrap: 'wrap-reverse',
       alignItems: 'center',
       gap: 12,
       paddingHorizontal: 6,
     },
-    titles: { flexGrow: 1, flexShrink: 1, flexBasis: 190, gap: 2 },
+    titles: { flex: 1, gap: 2 },
     content: { paddingTop: 18 },
     floating: { position: 'absolute', right: 16 },
   }),
@@ -45,6 +45,7 @@ export function Screen({ title, subtitle, icon, onBack, bar, floating, children 
   const { t } = useTranslation();
   const styles = useStyles();
   const theme = useTheme();
+  const isCramped = useIsCramped();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
@@ -75,7 +76,7 @@ export function Screen({ title, subtitle, icon, onBack, bar, floating, children 
                   {subtitle}
                 </Text>
               </View>
-              <Disc icon={icon} size={64} fill={theme.headerDisc} color={theme.onHeader} />
+              {!isCramped && <Disc icon={icon} size={64} fill={theme.headerDisc} color={theme.onHeader} />}
             </View>
           </View>
         </LinearGradient>

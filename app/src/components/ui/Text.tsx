@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text as PlainText, type TextProps } from 'react-native';
+import { scaledText } from '../../theme/textScale';
 import { themed } from '../../theme/theme';
+
+// Titles start out large, and at full scale their words would break.
+const MAX_TITLE_SCALE = 1.4;
 
 const useStyles = themed((theme) =>
   StyleSheet.create({
@@ -9,7 +13,7 @@ const useStyles = themed((theme) =>
     label: { color: theme.text, fontSize: 15, fontWeight: '700' },
     body: { color: theme.text, fontSize: 15, lineHeight: 21 },
     detail: { color: theme.secondaryText, fontSize: 13, lineHeight: 18 },
-    shrinkable: { flexShrink: 1 },
+    shrinkable: { flexShrink: 1, maxWidth: '100%' },
     centred: { textAlign: 'center' },
   }),
 );
@@ -22,16 +26,13 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', color, centred = false, style, ...props }: Props): ReactElement {
   const styles = useStyles();
-  return (
-    <PlainText
-      {...props}
-      style={[
-        styles[variant],
-        styles.shrinkable,
-        centred && styles.centred,
-        color !== undefined && { color },
-        style,
-      ]}
-    />
-  );
+  const maxScale = props.maxFontSizeMultiplier ?? (variant === 'title' ? MAX_TITLE_SCALE : undefined);
+  const look = [
+    styles[variant],
+    styles.shrinkable,
+    centred && styles.centred,
+    color !== undefined && { color },
+    style,
+  ];
+  return <PlainText {...props} maxFontSizeMultiplier={maxScale} style={scaledText(look, maxScale)} />;
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { scaledText } from '../../theme/textScale';
 import { themed, useTheme } from '../../theme/theme';
 import { Text } from './Text';
 
@@ -32,7 +33,11 @@ export function TextField({ label, hint, error, ...input }: Props): ReactElement
   return (
     <View style={styles.field}>
       <Text variant="label">{label}</Text>
-      <TextInput {...input} aria-label={label} style={[styles.input, error !== null && styles.invalid]} />
+      <TextInput
+        {...input}
+        aria-label={label}
+        style={scaledText([styles.input, error !== null && styles.invalid])}
+      />
       <Text variant="detail" aria-live="polite" color={error === null ? undefined : theme.danger}>
         {error ?? hint}
       </Text>

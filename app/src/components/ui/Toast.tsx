@@ -24,7 +24,7 @@ export function Toast({ text }: { readonly text: string }): ReactElement {
   useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
   return (
     // High enough to clear the map's Report button.
-    <View style={[styles.place, { bottom: bottom + 220 }]}>
+    <View style={[styles.place, { bottom: bottom + 236 }]}>
       <View role="alert" style={styles.toast}>
         <Text variant="label" color={theme.page} centred>
           {text}

@@ -8,7 +8,7 @@ export const useAreaStyles = themed((theme) =>
       paddingVertical: 12,
       borderRadius: 25,
       borderWidth: 2,
-      borderColor: theme.card,
+      borderColor: theme.border,
       backgroundColor: theme.card,
       boxShadow: theme.shadow,
     },

@@ -5,6 +5,7 @@ import type { IconName } from '../../../components/ui/Icon';
 import { LinkRow } from '../../../components/ui/Row';
 import { describeApproach } from '../../../locales/describe';
 import { LEVEL_COLOURS } from '../../../theme/theme';
+import { useIsCramped } from '../../../theme/useIsCramped';
 import { useAreaStyles } from '../styles/areas.styles';
 import { useSurroundings, type Doubt } from '../viewModel/useSurroundings';
 import { AreaDisc } from './AreaDisc';
@@ -22,6 +23,9 @@ export function StatusCard({ onPress }: { readonly onPress: () => void }): React
   const { t } = useTranslation();
   const styles = useAreaStyles();
   const { nearby, doubt } = useSurroundings();
+  // The map's notices need the room more than the second line does.
+  const isCramped = useIsCramped();
+  const detail = (text: string): string | undefined => (isCramped ? undefined : text);
   const [first] = nearby;
   const card = { onPress, hint: t('status.openList'), style: styles.status };
 
@@ -36,7 +40,7 @@ export function StatusCard({ onPress }: { readonly onPress: () => void }): React
         style={[styles.status, isClose(first) && outline]}
         lead={<AreaDisc area={first.area} />}
         title={describeApproach(first)}
-        detail={t('status.count', { count: nearby.length })}
+        detail={detail(t('status.count', { count: nearby.length }))}
       />
     );
   }
@@ -46,8 +50,10 @@ export function StatusCard({ onPress }: { readonly onPress: () => void }): React
         {...card}
         lead={DOUBT_ICONS[doubt]}
         title={t(`status.${doubt}`)}
-        detail={t(doubt === 'weak' ? 'status.weakDetail' : 'status.cannotTell')}
+        detail={detail(t(doubt === 'weak' ? 'status.weakDetail' : 'status.cannotTell'))}
       />
     );
-  return <LinkRow {...card} lead="radar" title={t('status.clear')} detail={t('status.clearDetail')} />;
+  return (
+    <LinkRow {...card} lead="radar" title={t('status.clear')} detail={detail(t('status.clearDetail'))} />
+  );
 }

@@ -3,24 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Dialog } from '../../../components/ui/Dialog';
-import { Notice } from '../../../components/ui/Notice';
 import { Row, SwitchRow } from '../../../components/ui/Row';
 import { Screen } from '../../../components/ui/Screen';
 import { useAppNavigation } from '../../../navigation/routes';
-import { PermissionDialog } from '../../permissions/view/PermissionDialog';
-import { usePermissionFlow } from '../../permissions/viewModel/usePermissionFlow';
 import { useContactDetail } from '../viewModel/useContactDetail';
 import { useNickname } from '../viewModel/useNickname';
+import { ContactAlertsNotice } from './ContactAlertsNotice';
 import { NicknameField } from './NicknameField';
 import { SafetyCode } from './SafetyCode';
 
 export function ContactDetailScreen(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { contact, contactAlertsOn, confirmingEnd, setConfirmingEnd, rename, setAlerts, showOnMap, end } =
-    useContactDetail();
+  const { contact, confirmingEnd, setConfirmingEnd, rename, setAlerts, showOnMap, end } = useContactDetail();
   const nickname = useNickname(contact?.nickname ?? '');
-  const flow = usePermissionFlow();
   if (!contact) return null;
   return (
     <Screen
@@ -40,13 +36,7 @@ export function ContactDetailScreen(): ReactElement | null {
           value={contact.alertsEnabled}
           onChange={setAlerts}
         />
-        {contact.alertsEnabled && !contactAlertsOn && (
-          <Notice
-            icon="notifications-off"
-            text={t('contact.alertsOffInSettings')}
-            actions={[{ label: t('map.turnOnAlerts'), onPress: () => flow.set('contactAlertsOn', true) }]}
-          />
-        )}
+        {contact.alertsEnabled && <ContactAlertsNotice />}
       </Card>
       <Card>
         <Row lead="verified-user" title={t('contact.safetyCode')} detail={t('contact.safetyCodeDetail')} />
@@ -63,7 +53,6 @@ export function ContactDetailScreen(): ReactElement | null {
           dismiss={{ label: t('common.cancel'), onPress: () => setConfirmingEnd(false) }}
         />
       )}
-      <PermissionDialog flow={flow} />
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { useSaveNotice } from '../../shell/viewModel/useSaveNotice';
 import { useContactStyles } from '../styles/contacts.styles';
 import { useEndedNotice } from '../viewModel/useContactNotices';
 import { useContacts } from '../viewModel/useContacts';
+import { ContactAlertsNotice } from './ContactAlertsNotice';
 import { ContactCard } from './ContactCard';
 import { ShareSheet } from './ShareSheet';
 
@@ -48,6 +49,7 @@ export function ContactsScreen(): ReactElement {
           onStop={() => stop(contact.pairingId)}
         />
       ))}
+      {contacts.some(({ alertsEnabled }) => alertsEnabled) && <ContactAlertsNotice />}
       {choosingFor && (
         <ShareSheet
           nickname={choosingFor.nickname}

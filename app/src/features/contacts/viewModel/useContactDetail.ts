@@ -9,7 +9,6 @@ import { selectIsUnlocked } from '../../../store/selectors';
 interface ContactDetail {
   /** Undefined once the pairing has ended. */
   readonly contact: Contact | undefined;
-  readonly contactAlertsOn: boolean;
   readonly confirmingEnd: boolean;
   readonly setConfirmingEnd: (confirming: boolean) => void;
   readonly rename: (nickname: string) => void;
@@ -33,7 +32,6 @@ export function useContactDetail(): ContactDetail {
 
   return {
     contact,
-    contactAlertsOn: useAppSelector((state) => state.settings.contactAlertsOn),
     confirmingEnd,
     setConfirmingEnd,
     rename: (nickname) => renameContact(runtime, pairingId, nickname),

@@ -32,3 +32,10 @@ export function useEndedNotice(): NoticeProps | null {
     actions: [{ label: t('common.ok'), onPress: () => acknowledgeEnded(runtime) }],
   };
 }
+
+export function useContactAlertsReach(): 'fine' | 'off' | 'blocked' {
+  return useAppSelector(({ settings, device }) => {
+    if (!settings.contactAlertsOn) return 'off';
+    return device.access && device.access.notifications !== 'granted' ? 'blocked' : 'fine';
+  });
+}

@@ -4,7 +4,6 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notices } from '../../../components/ui/Notices';
 import { RoundButton } from '../../../components/ui/RoundButton';
-import { Text } from '../../../components/ui/Text';
 import { StatusCard } from '../../areas/view/StatusCard';
 import { PermissionDialog } from '../../permissions/view/PermissionDialog';
 import { usePermissionFlow } from '../../permissions/viewModel/usePermissionFlow';
@@ -13,6 +12,7 @@ import { TopBar } from '../../shell/view/TopBar';
 import { useMapScreenStyles } from '../styles/warningMapScreen.styles';
 import { useMapNotices } from '../viewModel/useMapNotices';
 import type { WarningMapModel } from '../viewModel/useWarningMap';
+import { MapCredit } from './MapCredit';
 
 export function MapControls({ model }: { readonly model: WarningMapModel }): ReactElement {
   const { t } = useTranslation();
@@ -42,9 +42,7 @@ export function MapControls({ model }: { readonly model: WarningMapModel }): Rea
           )}
         </View>
         <StatusCard onPress={model.openNearby} />
-        <Text variant="detail" style={styles.credit}>
-          {t('map.credit')}
-        </Text>
+        <MapCredit />
       </View>
       <PermissionDialog flow={flow} />
     </View>

@@ -5,15 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WarningMap } from '../../../components/map/WarningMap';
 import { BottomSheet } from '../../../components/ui/BottomSheet';
-import { Text } from '../../../components/ui/Text';
 import { AreaDetail } from '../../areas/view/AreaDetail';
 import { AreaList, NearbyList } from '../../areas/view/AreaList';
 import { ReportSheet } from '../../report/view/ReportSheet';
 import { useMapScreenStyles } from '../styles/warningMapScreen.styles';
 import { useWarningMap } from '../viewModel/useWarningMap';
 import { MapControls } from './MapControls';
+import { MapCredit } from './MapCredit';
 
 const TOP_BAR_HEIGHT = 70;
+const CREDIT_HEIGHT = 20;
 const BOTTOM_CONTROLS_HEIGHT = 150;
 const SHEET_TITLES = { nearby: 'area.nearbyTitle', here: 'area.hereTitle', detail: 'area.title' } as const;
 
@@ -25,7 +26,7 @@ export function WarningMapScreen(): ReactElement {
   const { map, sheet, openArea, closeSheet } = model;
   const [reportHeight, setReportHeight] = useState(0);
   const isReporting = sheet?.kind === 'report';
-  const top = safe.top + (isReporting ? 0 : TOP_BAR_HEIGHT);
+  const top = safe.top + (isReporting ? CREDIT_HEIGHT : TOP_BAR_HEIGHT);
   const bottom = isReporting ? reportHeight : safe.bottom + BOTTOM_CONTROLS_HEIGHT;
   const insets = useMemo(() => ({ top, bottom }), [top, bottom]);
 
@@ -38,9 +39,7 @@ export function WarningMapScreen(): ReactElement {
       {/* While reporting, the controls give way to the outlined square. */}
       {isReporting ? (
         <>
-          <Text variant="detail" style={[styles.credit, styles.creditOverSheet, { top: safe.top + 4 }]}>
-            {t('map.credit')}
-          </Text>
+          <MapCredit style={[styles.creditOverSheet, { top: safe.top + 2 }]} />
           <ReportSheet
             hasCell={map.outlinedCellId !== null}
             onHeight={setReportHeight}
@@ -51,7 +50,7 @@ export function WarningMapScreen(): ReactElement {
         <MapControls model={model} />
       )}
       {sheet && sheet.kind !== 'report' && (
-        <BottomSheet title={t(SHEET_TITLES[sheet.kind])} onClose={closeSheet}>
+        <BottomSheet title={t(SHEET_TITLES[sheet.kind])} dimsBehind={false} onClose={closeSheet}>
           {sheet.kind === 'nearby' && <NearbyList cellIds={sheet.cellIds} onOpen={openArea} />}
           {sheet.kind === 'here' && <AreaList cellIds={sheet.cellIds} onOpen={openArea} />}
           {sheet.kind === 'detail' && <AreaDetail areaId={sheet.areaId} />}

@@ -16,7 +16,7 @@ export interface MapFollowing {
   readonly lookAt: (place: LatLng) => void;
 }
 
-const atStreetLevel = ({ lat, lng }: LatLng): MapFocus => ({ lat, lng, zoom: STREET_ZOOM });
+export const atStreetLevel = ({ lat, lng }: LatLng): MapFocus => ({ lat, lng, zoom: STREET_ZOOM });
 
 function firstFocus({ getState, services }: Runtime): MapFocus {
   const state = getState();

@@ -1,6 +1,14 @@
-import { areasWithin, byUrgency, centreOf, NEARBY_M, type CellId, type WarningArea } from '@cwm/core';
+import {
+  areasWithin,
+  byUrgency,
+  cellBounds,
+  centreOf,
+  NEARBY_M,
+  type CellId,
+  type WarningArea,
+} from '@cwm/core';
 import { useIsFocused, useRoute, type RouteProp } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import type { WarningMapProps } from '../../../components/map/mapProps';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
 import { describeArea } from '../../../locales/describe';
@@ -9,9 +17,12 @@ import { reportableCell } from '../../../store/commands/report';
 import { selectContacts } from '../../../store/contacts/selectors';
 import { selectAreas, selectCanReport, selectWalker } from '../../../store/selectors';
 import { useContactPins } from './useContactPins';
-import { useMapFocus } from './useMapFocus';
+import { atStreetLevel, useMapFocus } from './useMapFocus';
 import type { MapConditions } from './useMapNotices';
 import { useViewedRegion } from './useViewedRegion';
+
+// Zoomed far out, a finger covers a whole city.
+const MAX_LISTED = 50;
 
 export type MapSheet =
   | { readonly kind: 'report' }
@@ -35,7 +46,7 @@ function sheetFor(areas: readonly WarningArea[]): MapSheet {
   const [only] = areas;
   return only && areas.length === 1
     ? { kind: 'detail', areaId: only.id }
-    : { kind: 'here', cellIds: areas.map(({ cellId }) => cellId) };
+    : { kind: 'here', cellIds: areas.slice(0, MAX_LISTED).map(({ cellId }) => cellId) };
 }
 
 export function useWarningMap(): WarningMapModel {
@@ -49,6 +60,11 @@ export function useWarningMap(): WarningMapModel {
   const areas = useAppSelector(selectAreas);
   const inFront = useAppSelector((state) => state.device.inFront);
   const isFocused = useIsFocused();
+  const outlinedCellId = useAppSelector(() => (sheet?.kind === 'report' ? reportableCell(runtime) : null));
+  const cellFocus = useMemo(
+    () => outlinedCellId && atStreetLevel(centreOf(cellBounds(outlinedCellId))),
+    [outlinedCellId],
+  );
 
   // A tapped alert, or a contact's "Show on map".
   const [shown, setShown] = useState<typeof show>();
@@ -68,12 +84,12 @@ export function useWarningMap(): WarningMapModel {
     map: {
       tileUrl: runtime.services.config.tileUrl,
       onScreen: isFocused && inFront,
-      focus,
+      focus: cellFocus ?? focus,
       areas,
       loadedTileIds: useAppSelector((state) => state.link.loadedTileIds),
       walker: useAppSelector(selectWalker),
       contacts: useContactPins(),
-      outlinedCellId: useAppSelector(() => (sheet?.kind === 'report' ? reportableCell(runtime) : null)),
+      outlinedCellId,
       describeArea,
       onAreasPress: useCallback((pressed) => setSheet(sheetFor(pressed)), []),
       onContactPress: useCallback(

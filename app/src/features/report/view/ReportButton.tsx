@@ -19,7 +19,7 @@ export function ReportButton({ disabled, onPress }: Props): ReactElement {
   return (
     <Tappable disabled={disabled} onPress={onPress} style={[styles.button, disabled && styles.buttonOff]}>
       <Icon name="campaign" color={color} size={34} />
-      <Text variant="label" color={color}>
+      <Text variant="label" maxFontSizeMultiplier={1.3} color={color}>
         {t('report.button')}
       </Text>
     </Tappable>

@@ -1,7 +1,7 @@
 import { CATEGORIES } from '@cwm/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { BottomSheet } from '../../../components/ui/BottomSheet';
 import { CATEGORY_ICONS, Icon } from '../../../components/ui/Icon';
 import { Notice } from '../../../components/ui/Notice';
@@ -10,11 +10,9 @@ import { Tappable } from '../../../components/ui/Tappable';
 import { Text } from '../../../components/ui/Text';
 import { formatCountdown } from '../../../locales/times';
 import { useTheme } from '../../../theme/theme';
+import { useIsCramped } from '../../../theme/useIsCramped';
 import { useReportStyles } from '../styles/report.styles';
 import { useReportSheet } from '../viewModel/useReportSheet';
-
-// Below this width, measured in text sizes, two tiles side by side would break their words.
-const TWO_COLUMNS_FROM = 300;
 
 interface Props {
   /** Whether the map behind shows the square that would be sent. */
@@ -27,17 +25,23 @@ export function ReportSheet({ hasCell, onHeight, onClose }: Props): ReactElement
   const { t } = useTranslation();
   const styles = useReportStyles();
   const theme = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const isCramped = useIsCramped();
   const { waitMs, sending, disabled, failure, report } = useReportSheet(onClose);
   const note = (
     <View style={styles.cellNote}>
-      <Text variant="detail" color={theme.text} centred>
+      <Text variant="detail" color={theme.text} maxFontSizeMultiplier={1.4} centred>
         {t(hasCell ? 'report.cellOnly' : 'report.noCell')}
       </Text>
     </View>
   );
   return (
-    <BottomSheet title={t('report.title')} above={note} onHeight={onHeight} onClose={onClose}>
+    <BottomSheet
+      title={t('report.title')}
+      dimsBehind={false}
+      above={note}
+      onHeight={onHeight}
+      onClose={onClose}
+    >
       {waitMs > 0 && (
         <Notice quiet icon="timer" text={t('report.wait', { countdown: formatCountdown(waitMs) })} />
       )}
@@ -48,7 +52,7 @@ export function ReportSheet({ hasCell, onHeight, onClose }: Props): ReactElement
             key={category}
             disabled={disabled}
             onPress={() => report(category)}
-            style={[styles.tile, width / fontScale < TWO_COLUMNS_FROM && styles.wideTile]}
+            style={[styles.tile, isCramped && styles.wideTile]}
           >
             {sending === category ? (
               <Spinner />

@@ -15,7 +15,7 @@ export function AppFrame({ children }: { readonly children: ReactNode }): ReactE
     <View style={styles.frame}>
       <StatusBar style="light" />
       {edition !== 'phone' && (
-        <Text variant="detail" centred style={styles.edition}>
+        <Text variant="detail" maxFontSizeMultiplier={1} centred style={styles.edition}>
           {t(`app.${edition}`)}
         </Text>
       )}

@@ -1,6 +1,0 @@
-// The one function of react-dom that the app calls itself.
-declare module 'react-dom' {
-  import type { ReactNode, ReactPortal } from 'react';
-
-  export function createPortal(children: ReactNode, container: Element): ReactPortal;
-}

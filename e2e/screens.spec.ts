@@ -1,0 +1,131 @@
+import { destination } from '@cwm/core';
+import { expect, HOME, test } from './support/fixtures';
+import { inspect } from './support/inspect';
+import {
+  confirmPairing,
+  launchWithCamera,
+  openPairScreen,
+  startScanning,
+  WITH_CAMERA,
+} from './support/pairing';
+
+const SMALL = { width: 320, height: 568 };
+const LOOKS = {
+  light: { colorScheme: 'light' },
+  dark: { colorScheme: 'dark', viewport: SMALL },
+  large: { colorScheme: 'light', viewport: SMALL, fontPx: 32 },
+  // The longest of the four languages.
+  french: { colorScheme: 'light', viewport: SMALL, locale: 'fr-FR' },
+};
+const startingWith = (text) => new RegExp(`^${text.split('{{')[0]}`);
+
+for (const [look, options] of Object.entries(LOOKS)) {
+  test(`the walker’s screens are accessible and clip nothing: ${look}`, async ({ town }) => {
+    const phone = await town.freshPhone(options);
+    const { page, words, button, text } = phone;
+    const see = (name) => inspect(page, `${look}/${name}`);
+    const back = () => button(words.common.back).click();
+    const close = () => button(words.common.close).click();
+
+    await page.getByRole('checkbox').waitFor();
+    await see('01-onboarding');
+    await page.getByRole('checkbox').click();
+    await button(words.common.continue).click();
+    await see('02-paywall');
+    await button(startingWith(words.paywall.monthly)).click();
+    await text(words.status.clear).waitFor();
+    await see('03-clear');
+    await button(words.map.turnOnAlerts).click();
+
+    await town.reportAt(30, 700);
+    await town.reportAt(290, 750, 'weather');
+    await town.reportAt(150, 800, 'police');
+    await town.reportAt(150, 800, 'fight');
+    await town.reportAt(150, 800, 'police');
+    await see('04-areas');
+    await button(/ · /).click();
+    await see('05-nearby');
+    await page.getByTestId('sheet').getByRole('button', { name: words.categories.fight.short }).click();
+    await see('06-detail');
+    await close();
+
+    await button(words.report.button).click();
+    await see('07-report');
+    await button(words.categories.gathering.full).click();
+    await see('08-reported');
+    await button(words.report.button).click();
+    await see('09-limited');
+    await close();
+
+    await button(words.settings.title).click();
+    await see('10-settings');
+    await button(startingWith(words.settings.reset)).click();
+    await see('11-reset');
+    await button(words.common.cancel).click();
+    await see('12-settings-end');
+    await button(words.privacy.title).click();
+    await see('13-privacy');
+    await back();
+    await back();
+
+    await town.server.kill();
+    await text(startingWith(words.map.offline.split('(')[0])).waitFor();
+    await see('14-offline');
+    await expect(text(startingWith(words.map.offline.split('(')[0]))).toBeInViewport({ ratio: 0.9 });
+  });
+
+  test(`the screens without a good position are accessible and clip nothing: ${look}`, async ({ town }) => {
+    const denied = await town.phone({ ...options, permissions: [] });
+    const { page, words, button } = denied;
+    await expect(denied.text(words.location.denied)).toBeVisible();
+    await inspect(page, `${look}/15-denied`);
+    await button(words.settings.title).click();
+    await page.getByRole('switch').first().click();
+    await inspect(page, `${look}/16-permission`);
+
+    const weak = await town.phone({
+      ...options,
+      geolocation: { latitude: HOME.lat, longitude: HOME.lng, accuracy: 500 },
+    });
+    await weak.button(words.common.notNow).click();
+    await expect(weak.text(words.status.weak)).toBeVisible();
+    await inspect(weak.page, `${look}/17-weak`);
+  });
+
+  test(`the contact screens are accessible and clip nothing: ${look}`, async ({ town }) => {
+    const camera = await launchWithCamera();
+    const phone = await town.phone(options);
+    const other = await town.phone({ ...WITH_CAMERA, at: destination(HOME, 60, 250) }, camera.browser);
+    const { page, words, button } = phone;
+    const see = (name) => inspect(page, `${look}/${name}`);
+
+    await button(words.contacts.title).click();
+    await see('18-no-contacts');
+    await button(words.contacts.pair).click();
+    await startScanning(phone);
+    await see('19-scan');
+    await page.getByRole('tab', { name: words.pair.show }).click();
+    await camera.pointAt(phone);
+    await see('20-show');
+    await openPairScreen(other);
+    await startScanning(other);
+    await page.getByTestId('safety-code').waitFor();
+    await button(words.pair.confirm).click();
+    await see('21-compare');
+    await confirmPairing(phone, 'Maria-Fernanda de Albuquerque');
+    await confirmPairing(other, 'Sam');
+    await other.button('Share with Sam').click();
+    await other.button('1 h').click();
+
+    await button(startingWith(words.contacts.shareWith)).click();
+    await see('22-share');
+    await button(words.contacts.durations.open).click();
+    await see('23-contacts');
+    await button(/^Maria/).click();
+    await see('24-contact');
+    await button(words.contact.showOnMap).click();
+    await page.getByTestId('contact-pin').waitFor();
+    await see('25-sharing');
+    await camera.browser.close();
+  });
+}

@@ -1,0 +1,96 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import type { LatLng } from '@cwm/core';
+import type { Browser, BrowserContextOptions, Locator, Page } from '@playwright/test';
+import type en from '../../app/src/locales/en.json';
+
+export const HOME: LatLng = { lat: 37.7665, lng: -122.4475 };
+
+export interface PhoneOptions extends BrowserContextOptions {
+  readonly at?: LatLng;
+  /** The browser's font size setting; 16 is the default. */
+  readonly fontPx?: number;
+}
+
+export interface BrowserPhone {
+  readonly page: Page;
+  /** The texts of this phone's language. */
+  readonly words: typeof en;
+  /** WebSocket frames in both directions, and the URL of every request. */
+  readonly traffic: { sent: string[]; received: string[]; requests: string[] };
+  readonly errors: string[];
+  button(name: string | RegExp): Locator;
+  text(text: string | RegExp): Locator;
+  circles(level?: number): Locator;
+  notifications(): Promise<string[]>;
+  moveTo(place: LatLng, accuracy?: number): Promise<void>;
+  /** From a fresh install through Onboarding and the Paywall to the Map. */
+  subscribe(): Promise<BrowserPhone>;
+  report(category: string): Promise<void>;
+}
+
+// Text, because it runs in the page.
+const RECORD_NOTIFICATIONS = `
+  window.shownNotifications = [];
+  window.Notification = new Proxy(Notification, {
+    construct(Real, args) {
+      const notification = new Real(...args);
+      window.shownNotifications.push(notification);
+      return notification;
+    },
+  });`;
+
+/** The browser build at phone size, with an emulated position. */
+export async function openPhone(
+  browser: Browser,
+  url: string,
+  { at = HOME, fontPx, ...options }: PhoneOptions = {},
+): Promise<BrowserPhone> {
+  const context = await browser.newContext({
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    permissions: ['geolocation', 'notifications'],
+    geolocation: { latitude: at.lat, longitude: at.lng, accuracy: 10 },
+    ...options,
+  });
+  await context.addInitScript(RECORD_NOTIFICATIONS);
+  const language = options.locale?.slice(0, 2) ?? 'en';
+  const words: typeof en = JSON.parse(
+    readFileSync(join(__dirname, `../../app/src/locales/${language}.json`), 'utf8'),
+  );
+  const page = await context.newPage();
+  const phone: BrowserPhone = {
+    page,
+    words,
+    traffic: { sent: [], received: [], requests: [] },
+    errors: [],
+    button: (name) => page.getByRole('button', { name, exact: true }),
+    text: (text) => page.getByText(text).filter({ visible: true }),
+    circles: (level) => page.locator(level ? `.warning-circle[data-level="${level}"]` : '.warning-circle'),
+    notifications: () => page.evaluate('shownNotifications.map(({ title }) => title)'),
+    moveTo: ({ lat, lng }, accuracy = 10) =>
+      context.setGeolocation({ latitude: lat, longitude: lng, accuracy }),
+    async subscribe() {
+      await page.getByRole('checkbox').click();
+      await phone.button(words.common.continue).click();
+      await phone.button(new RegExp(`^${words.paywall.monthly}`)).click();
+      await phone.button(words.report.button).waitFor();
+      return phone;
+    },
+    async report(category) {
+      await phone.button(words.report.button).click();
+      await phone.button(category).click();
+      await phone.text(words.report.thanks).waitFor();
+    },
+  };
+  page.on('pageerror', (error) => phone.errors.push(error.message));
+  page.on('request', (request) => phone.traffic.requests.push(request.url()));
+  page.on('websocket', (socket) => {
+    socket.on('framesent', ({ payload }) => phone.traffic.sent.push(String(payload)));
+    socket.on('framereceived', ({ payload }) => phone.traffic.received.push(String(payload)));
+  });
+  if (fontPx)
+    await (await context.newCDPSession(page)).send('Page.setFontSizes', { fontSizes: { standard: fontPx } });
+  await page.goto(url);
+  return phone;
+}

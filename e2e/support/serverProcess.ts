@@ -1,0 +1,32 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+
+export interface ServerProcess {
+  readonly url: string;
+  kill(): Promise<void>;
+}
+
+/** The real server with the browser build, as `npm start` runs it. */
+export async function startServerProcess(
+  tileUrl: string,
+  port = '0',
+  entry = ['server/src/cli.ts', '--web'],
+): Promise<ServerProcess> {
+  const child = spawn(process.execPath, ['--import', 'tsx', ...entry], {
+    cwd: join(__dirname, '../..'),
+    env: { ...process.env, HOST: '127.0.0.1', PORT: port, TILE_URL: tileUrl },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exited = once(child, 'exit');
+  const [firstOutput] = await Promise.race([once(child.stdout, 'data'), exited]);
+  const url = /http:\/\/\S+/.exec(String(firstOutput))?.[0];
+  if (!url) throw new Error('The server did not start');
+  return {
+    url,
+    async kill() {
+      child.kill('SIGKILL');
+      await exited;
+    },
+  };
+}
