@@ -144,6 +144,7 @@ export function fakePhone(server: any, { push = createLocalPushGateway(), ...cha
     storage: os.storage,
     system: {
       now,
+      uptimeMs: () => performance.now(),
       isInFront: () => os.inFront,
       onFrontChange: listen(os.listeners.front),
       onNetworkChange: listen(os.listeners.network),

@@ -13,6 +13,7 @@ const isInFront = (): boolean => AppState.currentState === 'active' || AppState.
 
 export const system: SystemService = {
   now: () => Date.now(),
+  uptimeMs: () => performance.now(),
   isInFront,
   onFrontChange(listener) {
     const subscription = AppState.addEventListener('change', () => listener(isInFront()));

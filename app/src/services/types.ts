@@ -71,6 +71,8 @@ export interface CryptoService {
 export interface SystemService {
   /** The phone's own clock, which may be wrong. */
   now(): number;
+  /** Unmoved by changes to that clock, but it may stand still while the phone sleeps. */
+  uptimeMs(): number;
   isInFront(): boolean;
   onFrontChange(listener: (inFront: boolean) => void): Unsubscribe;
   /** Fires when the phone gains, loses or changes its network. */

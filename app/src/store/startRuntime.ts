@@ -6,10 +6,12 @@ import { createEffectLoop } from './effectLoop';
 import { watchAccess } from './effects/access';
 import { watchAlertHealth } from './effects/alertHealth';
 import { raiseApproachAlerts } from './effects/approachAlerts';
+import { absorbClockChanges } from './effects/clockChanges';
 import { checkEntitlement } from './effects/entitlement';
 import { forgetExpired } from './effects/forgetExpired';
 import { runLocationTask } from './effects/locationTask';
 import { followPosition, watchPositionInFront } from './effects/position';
+import { retrySave } from './effects/retrySave';
 import { createIdentityKeeper } from './identity';
 import { createLink } from './link/link';
 import { persistChanges, readStoredState } from './persistence';
@@ -68,6 +70,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
   const unsubscribes = listenToPhone(runtime);
 
   loop.start([
+    absorbClockChanges(runtime),
     forgetExpired(runtime),
     followPosition(runtime),
     raiseApproachAlerts(runtime),
@@ -76,6 +79,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
     checkEntitlement(runtime),
     watchPositionInFront(runtime),
     runLocationTask(runtime),
+    retrySave(runtime),
     ...contactEffects(runtime),
     // Last, so that a round trip confirms whatever the others have just sent.
     runtime.link.maintain,

@@ -15,7 +15,7 @@ const styles = StyleSheet.create({
 });
 
 interface RowProps {
-  /** An icon's name, or a disc of its own. */
+  /** An icon's name, as decoration that large text pushes out, or a disc that stays. */
   readonly lead?: IconName | ReactElement;
   readonly title: string;
   readonly detail?: string;
@@ -26,7 +26,7 @@ export function Row({ lead, title, detail, children }: RowProps): ReactElement {
   const isCramped = useIsCramped();
   return (
     <View style={styles.row}>
-      {!isCramped && (typeof lead === 'string' ? <Disc icon={lead} /> : lead)}
+      {typeof lead === 'string' ? !isCramped && <Disc icon={lead} /> : lead}
       <View style={styles.words}>
         <Text variant="label">{title}</Text>
         {detail !== undefined && <Text variant="detail">{detail}</Text>}

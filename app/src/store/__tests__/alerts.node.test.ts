@@ -194,13 +194,16 @@ test.each([2, -2])('areas expire by the server’s clock with the phone’s %i h
 });
 
 test.each([2, -2])(
-  'areas are back within a second when the phone’s clock jumps by %i hours',
+  'a change of the phone’s clock by %i hours neither ends an area nor repeats its alert',
   async (hours) => {
-    const { phone } = await walkerAndFight();
+    const { phone, area } = await walkerAndFight();
+    await phone.moveTo(southOfEdge(area, 100));
+    phone.setNetwork('down');
     phone.os.clockErrorMs = hours * HOUR_MS;
-    await pass(SECOND_MS);
+    await rest(phone, 5 * MINUTE_MS);
     expect(phone.state().areas).toHaveLength(1);
     expect(phone.runtime.now()).toBe(Date.now());
+    expect(titles(phone)).toHaveLength(1);
   },
 );
 

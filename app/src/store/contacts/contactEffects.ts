@@ -3,7 +3,7 @@ import { noteAreaEntries } from './areaEntries';
 import { answerWakeUps, joinChannels } from './channels';
 import { sendConfirmations } from './confirmations';
 import { dropOrphanedPairings, expirePairings, expireShares } from './expiry';
-import { saveFarewellsAgain, sealFarewells, sendFarewells } from './farewells';
+import { sealFarewells, sendFarewells } from './farewells';
 import { sayHello } from './handshake';
 import { createKeyring } from './keyring';
 import { receiveRelay } from './receive';
@@ -31,7 +31,6 @@ export function contactEffects(runtime: Runtime): Effect[] {
     sayHello(runtime, keyring),
     sendConfirmations(runtime, keyring),
     sendFarewells(runtime),
-    saveFarewellsAgain(runtime),
     noteAreaEntries(runtime, keyring),
     sendFixes(runtime, keyring),
   ];

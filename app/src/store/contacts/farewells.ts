@@ -1,12 +1,9 @@
-import { seal, SECOND_MS } from '@cwm/core';
+import { seal } from '@cwm/core';
 import type { Effect, Runtime } from '../runtime';
-import { hasElapsed } from '../timing';
 import { contactActions } from './contactsSlice';
 import type { Keys } from './keyring';
 import type { Farewell } from './records';
 import { selectChannels } from './selectors';
-
-const SAVE_AGAIN_MS = 5 * SECOND_MS;
 
 export function sealFarewells({ getState, dispatch, together, services }: Runtime, keys: Keys): void {
   together(() => {
@@ -47,18 +44,5 @@ export function sendFarewells(runtime: Runtime): Effect {
       const isJoined = selectChannels(state).some(({ channelId }) => channelId === farewell.channelId);
       if (isJoined && link.send(farewell.sealed)) status.sentOn = connectionId;
     }
-  };
-}
-
-/** A Stop that storage has missed would be undone by the next start of the app. */
-export function saveFarewellsAgain(runtime: Runtime): Effect {
-  let triedAt: number | null = null;
-  return () => {
-    const { device, contacts } = runtime.getState();
-    const now = runtime.services.system.now();
-    if (!device.saveFailed || contacts.farewells.length === 0) return;
-    if (!hasElapsed(SAVE_AGAIN_MS, triedAt, now)) return;
-    triedAt = now;
-    void runtime.track(runtime.save());
   };
 }

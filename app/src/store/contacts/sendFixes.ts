@@ -59,8 +59,6 @@ async function sendFix(
 
   if (!(await sendLetter(runtime, keys, pairingId, body, isStillSharing))) return;
   attempt.isDelivered = await runtime.link.deliver();
-  // A round trip on a later connection says nothing about a fix that went into a dead one.
-  attempt.isDelivered &&= runtime.getState().link.connectionId === attempt.connectionId;
   if (!attempt.isDelivered) return;
   const entrySerial = lastEntry?.serial ?? 0;
   runtime.dispatch(contactActions.fixDelivered({ pairingId, shareId, sentAt: attempt.at, entrySerial }));

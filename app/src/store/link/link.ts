@@ -1,14 +1,15 @@
 import { REFRESH_INTERVAL_MS, SECOND_MS, type RelayMessage } from '@cwm/core';
 import type { StandingMessage } from '../../services/network';
 import { selectIsSharing } from '../contacts/selectors';
+import { synced } from '../events';
 import type { BaseRuntime } from '../runtime';
 import { selectNeedsLink, selectWantedTileIds } from '../selectors';
 import { linkWentDown, type LinkStatus } from '../slices/link';
-import { hasElapsed, within } from '../timing';
+import { hasElapsed } from '../timing';
+import { createDeliveries } from './deliveries';
 import { openSession, type Session } from './openSession';
 
 const MAX_RETRY_MS = 15 * SECOND_MS;
-const DELIVER_WITHIN_MS = 6 * SECOND_MS;
 
 /** The standing connection to the server. */
 export interface Link {
@@ -35,19 +36,26 @@ function retryDelayMs(failures: number): number {
 export function createLink(runtime: BaseRuntime): Link {
   const { getState, dispatch, services } = runtime;
   const relayListeners = new Set<(message: RelayMessage) => void>();
-  const deliveries = new Set<() => void>();
+  const deliveries = createDeliveries();
   const tilesAtStart = selectWantedTileIds(getState()).join();
   let session: Session | null = null;
-  let connections = 0;
+  let connectionId = 0;
+  let wasRefused = false;
   let failures = 0;
   let backoff: { since: number; forMs: number } | null = null;
   let checkRequested = false;
+
+  const goDown = (status: Exclude<LinkStatus, 'live'>): void => {
+    // What went into this connection may be lost, whatever a later one says.
+    if (getState().link.status === 'live') deliveries.current()(false);
+    dispatch(linkWentDown(status));
+  };
 
   const drop = (status: Exclude<LinkStatus, 'live'>): void =>
     runtime.together(() => {
       session?.close();
       session = null;
-      dispatch(linkWentDown(status));
+      goDown(status);
     });
 
   const fail = (): void => {
@@ -58,19 +66,24 @@ export function createLink(runtime: BaseRuntime): Link {
   // Android may start the app anew for each batch of fixes, and each connection downloads every area.
   const canPutOffFirstConnection = (): boolean => {
     const state = getState();
-    const isNeededNow = state.device.inFront || selectIsSharing(state) || deliveries.size > 0;
+    const isNeededNow = state.device.inFront || selectIsSharing(state) || !deliveries.isEmpty();
     const isUpToDate =
       !hasElapsed(REFRESH_INTERVAL_MS, state.sync.syncedAt, runtime.now()) &&
       selectWantedTileIds(state).join() === tilesAtStart;
-    return connections === 0 && isUpToDate && !isNeededNow;
+    return connectionId === 0 && isUpToDate && !isNeededNow;
   };
 
   const connect = (): void => {
     if (backoff && !hasElapsed(backoff.forMs, backoff.since, services.system.now())) return;
     if (canPutOffFirstConnection()) return;
-    session = openSession(runtime, ++connections, {
+    connectionId++;
+    session = openSession(runtime, {
       onOpen: runtime.tick,
       onRelay: (message) => relayListeners.forEach((listener) => listener(message)),
+      onRefused() {
+        wasRefused = true;
+        deliveries.current()(false);
+      },
       onLost: fail,
     });
     if (getState().link.status === 'idle') dispatch(linkWentDown('connecting'));
@@ -81,15 +94,17 @@ export function createLink(runtime: BaseRuntime): Link {
     const tileIds = selectWantedTileIds(state);
     const walker = state.position.forAlerts;
     // Only a live link has let the other effects send, so only then can a round trip confirm them.
-    const confirms = state.link.status === 'live' ? [...deliveries] : [];
-    if (!checkRequested && confirms.length === 0 && !current.isRefreshDue(tileIds, walker)) return;
+    const settle = state.link.status === 'live' && !deliveries.isEmpty() ? deliveries.current() : null;
+    const isDue = current.isRefreshDue(tileIds, walker);
+    if (!isDue && !checkRequested && !settle) return;
     checkRequested = false;
-    current.refresh(tileIds, walker, () => {
+    // The refused frame may have been a join. Under a new id, the channels are joined again.
+    if (isDue && wasRefused) connectionId++;
+    wasRefused &&= !isDue;
+    current.refresh(tileIds, walker, (serverNow) => {
       failures = 0;
-      for (const confirm of confirms) {
-        deliveries.delete(confirm);
-        confirm();
-      }
+      settle?.(true);
+      dispatch(synced({ tileIds, serverNow, phoneNow: services.system.now(), connectionId }));
     });
   };
 
@@ -106,25 +121,17 @@ export function createLink(runtime: BaseRuntime): Link {
       return true;
     },
     deliver() {
-      let confirm = (): void => undefined;
-      const confirmed = new Promise<boolean>((resolve) => (confirm = () => resolve(true)));
-      deliveries.add(confirm);
+      const outcome = deliveries.add().finally(runtime.tick);
       runtime.tick();
-      const outcome = within(DELIVER_WITHIN_MS, confirmed).catch(() => false);
-      return runtime.track(
-        outcome.finally(() => {
-          deliveries.delete(confirm);
-          runtime.tick();
-        }),
-      );
+      return runtime.track(outcome);
     },
     onRelay: (listener) => void relayListeners.add(listener),
     maintain() {
-      if (!selectNeedsLink(getState()) && deliveries.size === 0) return drop('idle');
+      if (!selectNeedsLink(getState()) && deliveries.isEmpty()) return drop('idle');
       const health = session?.health();
       if (health === 'dormant') restart('connecting');
       if (health === 'dead') fail();
-      if (health === 'slow') dispatch(linkWentDown('offline'));
+      if (health === 'slow') goDown('offline');
       if (!session) connect();
       else if (!session.isWaiting()) refresh(session);
     },

@@ -9,7 +9,6 @@ import {
   type WarningArea,
 } from '@cwm/core';
 import type { StandingMessage } from '../../services/network';
-import { synced } from '../events';
 import type { BaseRuntime } from '../runtime';
 import { areaRemoved, areasReceived } from '../slices/areas';
 import { hasElapsed } from '../timing';
@@ -26,7 +25,7 @@ export interface Session {
   health(): Health;
   isWaiting(): boolean;
   isRefreshDue(tileIds: TileId[], walker: LatLng | null): boolean;
-  refresh(tileIds: TileId[], walker: LatLng | null, onAnswer: () => void): void;
+  refresh(tileIds: TileId[], walker: LatLng | null, onAnswer: (serverNow: number) => void): void;
   send(message: StandingMessage): void;
   close(): void;
 }
@@ -34,14 +33,19 @@ export interface Session {
 interface SessionEvents {
   onOpen(): void;
   onRelay(message: RelayMessage): void;
+  onRefused(): void;
   onLost(): void;
 }
 
-export function openSession(runtime: BaseRuntime, connectionId: number, events: SessionEvents): Session {
+export function openSession(runtime: BaseRuntime, events: SessionEvents): Session {
   const { dispatch, services } = runtime;
   let lastActivityAt = services.system.now();
-  let lastRefresh: { at: number; tileIds: TileId[]; walker: LatLng | null; onAnswer: () => void } | null =
-    null;
+  let lastRefresh: {
+    at: number;
+    tileIds: TileId[];
+    walker: LatLng | null;
+    onAnswer: (serverNow: number) => void;
+  } | null = null;
   // Ends the wait for the socket to open, or for the answer to a `subscribe`.
   let endWait: (() => void) | null = null;
   // Held until the answer is complete, so that areas which arrive together make one notification.
@@ -55,24 +59,24 @@ export function openSession(runtime: BaseRuntime, connectionId: number, events: 
   const takeSnapshot = (): WarningArea[] => snapshot.splice(0);
 
   const onMessage = (message: ServerMessage): void => {
-    const phoneNow = services.system.now();
-    lastActivityAt = phoneNow;
+    lastActivityAt = services.system.now();
     if (message.kind === 'areas') {
       if (endWait) snapshot = snapshot.concat(message.areas);
       else dispatch(areasReceived(message.areas));
     } else if (message.kind === 'subscribed' && lastRefresh) {
-      const { tileIds, onAnswer } = lastRefresh;
+      const { onAnswer } = lastRefresh;
       finishWait();
-      onAnswer();
       // Together, since the areas mean nothing without the clock, nor "up to date" without the areas.
       runtime.together(() => {
         dispatch(areasReceived(takeSnapshot()));
-        dispatch(synced({ tileIds, serverNow: message.now, phoneNow, connectionId }));
+        onAnswer(message.now);
       });
     } else if (message.kind === 'areaRemoved') {
       dispatch(areaRemoved(message.id));
     } else if (message.kind === 'relay') {
       events.onRelay(message);
+    } else if (message.kind === 'error') {
+      events.onRefused();
     }
   };
 

@@ -17,6 +17,9 @@ export const syncSlice = createSlice({
   name: 'sync',
   initialState,
   reducers: {
+    phoneClockChanged(state, { payload: stepMs }: PayloadAction<number>) {
+      state.clockOffsetMs -= stepMs;
+    },
     centreTileChanged(state, { payload }: PayloadAction<TileId>) {
       state.centreTileId = payload;
     },
@@ -30,4 +33,4 @@ export const syncSlice = createSlice({
       .addCase(appReset, ({ clockOffsetMs }) => ({ ...initialState, clockOffsetMs })),
 });
 
-export const { centreTileChanged } = syncSlice.actions;
+export const { centreTileChanged, phoneClockChanged } = syncSlice.actions;

@@ -38,7 +38,7 @@ export function StatusCard({ onPress }: { readonly onPress: () => void }): React
       <LinkRow
         {...card}
         style={[styles.status, isClose(first) && outline]}
-        lead={<AreaDisc area={first.area} />}
+        lead={isCramped ? undefined : <AreaDisc area={first.area} />}
         title={describeApproach(first)}
         detail={detail(t('status.count', { count: nearby.length }))}
       />

@@ -1,0 +1,146 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@cwm/core';
+import { startSharing } from '../src/store/contacts/commands';
+import { freshApp, happen, openApp, subscribedApp, wait } from '../test/openApp';
+import { pairPhones } from '../test/pairPhones';
+import { HOME, setUpWorld } from '../test/world';
+
+const world = setUpWorld();
+const UNAVAILABLE = 'Store unavailable, try again';
+const isUnlocked = (app) => app.shows('Report');
+
+async function atPaywall(os = {}) {
+  const app = await freshApp(world, os);
+  await app.tap(/I am 16/, 'checkbox');
+  await app.tap('Continue');
+  return app;
+}
+
+/** Ends the app's process and lets this much time go by. */
+async function closeFor(app, ms) {
+  await happen(() => app.phone.runtime.save());
+  app.unmount();
+  app.phone.kill();
+  jest.setSystemTime(Date.now() + ms);
+}
+
+async function reopenAfter(app, ms) {
+  await closeFor(app, ms);
+  return openApp(app.phone);
+}
+
+test.each(['Monthly', 'Yearly'])(
+  'the %s plan is called a test purchase, and leads to the Map',
+  async (plan) => {
+    const app = await atPaywall();
+    expect([
+      app.shows('This is a test purchase. Nothing is charged.'),
+      isUnlocked(app),
+      world.server.openConnections,
+    ]).toEqual([true, false, 0]);
+    await app.tap(new RegExp(plan));
+    expect(isUnlocked(app)).toBe(true);
+  },
+);
+
+test('an unreachable store says so, and Retry recovers', async () => {
+  const app = await atPaywall({ storeReachable: false });
+  await app.tap('Retry');
+  expect([app.shows(UNAVAILABLE), app.shows('Monthly')]).toEqual([true, false]);
+  app.os.storeReachable = true;
+  await app.tap('Retry');
+  expect([app.shows(UNAVAILABLE), app.shows('Monthly')]).toEqual([false, true]);
+});
+
+test('Restore finds a purchase, or says that there is none', async () => {
+  const app = await atPaywall();
+  await app.tap('Restore');
+  expect(app.shows('No active subscription was found.')).toBe(true);
+  await app.phone.services.billing.purchase('yearly');
+  await app.tap('Restore');
+  expect(isUnlocked(app)).toBe(true);
+});
+
+test.each([
+  ['cancelled', false],
+  ['pending', true],
+])('a %s purchase unlocks nothing', async (outcome, saysPending) => {
+  const app = await atPaywall();
+  app.phone.services.billing.purchase = async () => outcome;
+  await app.tap(/Monthly/);
+  expect([isUnlocked(app), app.shows(/waiting for approval/), app.shows(UNAVAILABLE)]).toEqual([
+    false,
+    saysPending,
+    false,
+  ]);
+});
+
+test('the last check is trusted for 72 hours, even past the plan’s end; then the app locks with the store’s error', async () => {
+  let app = await reopenAfter(await subscribedApp(world), 364 * DAY_MS);
+  app.os.storeReachable = false;
+  app = await reopenAfter(app, 72 * HOUR_MS - 2 * MINUTE_MS);
+  expect(isUnlocked(app)).toBe(true);
+  await wait(2 * MINUTE_MS);
+  expect([isUnlocked(app), app.shows(UNAVAILABLE), app.shows(/has ended/)]).toEqual([false, true, false]);
+});
+
+test.each(['up', 'down'])(
+  'winding the clock back does not stretch the 72 hours (network %s)',
+  async (network) => {
+    let app = await subscribedApp(world);
+    Object.assign(app.os, { storeReachable: false, network });
+    app = await reopenAfter(app, 70 * HOUR_MS);
+    await closeFor(app, 0);
+    app.os.clockErrorMs = -60 * HOUR_MS;
+    app = await reopenAfter(await openApp(app.phone), 3 * HOUR_MS);
+    expect(isUnlocked(app)).toBe(false);
+    app.os.storeReachable = true;
+    await app.tap('Retry');
+    expect(isUnlocked(app)).toBe(true);
+  },
+);
+
+test('the location task rechecks daily, so alerts go on for someone who never opens the app', async () => {
+  const app = await subscribedApp(world, { alertsOn: true });
+  const { phone } = app;
+  await closeFor(app, 0);
+  phone.os.inFront = false;
+  for (const storeReachable of [true, true, true, true, false, false]) {
+    phone.os.storeReachable = storeReachable;
+    jest.setSystemTime(Date.now() + DAY_MS);
+    await phone.moveTo(HOME);
+    phone.kill();
+  }
+  expect([phone.state().entitlement.status, phone.os.notifications]).toEqual(['active', []]);
+});
+
+test('a lapse locks the Map, stops alerts with one notice, and leaves contacts and a running share alone', async () => {
+  const [ana, ben] = [await world.phone({ alertsOn: true }), await world.phone()];
+  const [benId] = await pairPhones(ana, ben);
+  await startSharing(ana.runtime, benId, HOUR_MS);
+  const app = await openApp(ana);
+  await app.tap('Settings');
+  await app.tap(/Manage Subscription/);
+  await app.tap('End test subscription');
+  await app.tap('Back');
+  await happen(() => world.reportAt(0, 0), 10 * MINUTE_MS);
+
+  expect([
+    isUnlocked(app),
+    app.shows(/^Your subscription has ended/),
+    app.shows('Sharing your location with Ben'),
+  ]).toEqual([false, true, true]);
+  expect(app.os.notifications.map(({ title }) => title)).toEqual(['Approach alerts have stopped']);
+  expect(Date.now() - ben.state().contacts.pairings[0].theirFix.at).toBeLessThan(90 * SECOND_MS);
+  await app.tap('Contacts');
+  await app.tap('Stop sharing with Ben');
+  expect([app.shows('Ben'), app.os.task, ben.state().contacts.pairings[0].theirFix]).toEqual([
+    true,
+    null,
+    null,
+  ]);
+});
+
+test('a plan that has run out leads to the Paywall', async () => {
+  const app = await reopenAfter(await subscribedApp(world), 366 * DAY_MS);
+  expect([isUnlocked(app), app.shows(/^Your subscription has ended/)]).toEqual([false, true]);
+});

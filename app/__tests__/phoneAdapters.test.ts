@@ -1,0 +1,188 @@
+import { cellOf, MINUTE_MS, SECOND_MS } from '@cwm/core';
+import { Platform } from 'react-native';
+import { HOME, pass, setUpWorld, southOfEdge } from '../test/world';
+
+// These run the entry file and the real adapters. Only the native libraries are stand-ins.
+const mockSystem = {} as any;
+jest.mock('../App', () => ({ App: () => null }));
+jest.mock('expo', () => ({ registerRootComponent: () => undefined }));
+jest.mock('expo-constants', () => ({
+  expoConfig: { extra: { serverUrl: 'ws://127.0.0.1:1/v1', tileUrl: 'http://127.0.0.1:2/{z}/{x}/{y}.png' } },
+}));
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en', regionCode: 'US' }] }));
+jest.mock('expo-linking', () => ({}));
+jest.mock('expo-haptics', () => ({}));
+jest.mock('@react-native-async-storage/async-storage', () => mockSystem.storage);
+jest.mock('@react-native-community/netinfo', () => mockSystem.netInfo);
+jest.mock('expo-task-manager', () => ({ defineTask: (name, run) => (mockSystem.tasks[name] = run) }));
+jest.mock('expo-location', () => mockSystem.location);
+jest.mock('expo-notifications', () => mockSystem.notifications);
+jest.mock('expo-secure-store', () => mockSystem.secureStore);
+
+const world = setUpWorld();
+const isAndroid = Platform.OS === 'android';
+const granted = async () => ({ status: 'granted' });
+
+beforeEach(() => {
+  global.WebSocket = function WebSocket() {
+    return world.server.openSocket();
+  };
+  Object.assign(mockSystem, {
+    tasks: {},
+    storage: {},
+    netInfo: { configure: jest.fn(), addEventListener: jest.fn(() => () => undefined) },
+    secureStore: {
+      AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlock',
+      getItemAsync: async () => null,
+      setItemAsync: jest.fn(),
+    },
+    location: {
+      Accuracy: { Balanced: 3, High: 4 },
+      getForegroundPermissionsAsync: jest.fn(granted),
+      getBackgroundPermissionsAsync: granted,
+      hasServicesEnabledAsync: async () => true,
+      hasStartedLocationUpdatesAsync: jest.fn(async () => true),
+      startLocationUpdatesAsync: jest.fn(),
+      stopLocationUpdatesAsync: jest.fn(),
+    },
+    notifications: {
+      AndroidImportance: { NONE: 2, DEFAULT: 5, HIGH: 6, MAX: 7 },
+      setNotificationHandler: jest.fn(),
+      setNotificationChannelAsync: jest.fn(),
+      getNotificationChannelsAsync: jest.fn(async () => []),
+      getPermissionsAsync: granted,
+      requestPermissionsAsync: jest.fn(),
+      scheduleNotificationAsync: jest.fn(),
+      getLastNotificationResponse: jest.fn(() => null),
+      clearLastNotificationResponse: jest.fn(),
+      addNotificationResponseReceivedListener: () => ({ remove: () => undefined }),
+    },
+  });
+});
+
+/** Loads a module into a new JavaScript runtime, with the app in the background. */
+function coldStart(path) {
+  jest.resetModules();
+  require('react-native').AppState.currentState = 'background';
+  return require(path);
+}
+
+const services = () => coldStart('../src/services/deviceServices').deviceServices;
+
+test('acceptance 7: through the background task, walking towards an area brings one notification in 20 minutes', async () => {
+  world.reportAt(0, 1500);
+  const phone = await world.phone({ alertsOn: true });
+  const [area] = phone.state().areas;
+  await phone.runtime.save();
+  phone.kill();
+  mockSystem.storage = phone.os.storage;
+  const shown = mockSystem.notifications.scheduleNotificationAsync;
+
+  const shownAtEdgeM = [];
+  for (let step = 0; step < 44; step++) {
+    const edgeM = Math.max(-100, 405 - step * 42);
+    // Android may end the app after each batch, so every fourth one starts it anew.
+    if (step % 4 === 0) {
+      jest.clearAllTimers();
+      coldStart('../index');
+    }
+    const { lat, lng } = southOfEdge(area, edgeM);
+    const locations = [{ coords: { latitude: lat, longitude: lng, accuracy: 25 }, timestamp: Date.now() }];
+    await mockSystem.tasks['warning-map-location']({ data: { locations }, error: null });
+    if (shown.mock.calls.length > shownAtEdgeM.length) shownAtEdgeM.push(edgeM);
+    await pass(30 * SECOND_MS);
+  }
+
+  expect(shownAtEdgeM).toEqual([195]);
+  expect(shown).toHaveBeenCalledWith({
+    content: {
+      title: 'Fight · level 2 · 190 m north',
+      body: 'Avoid if you can',
+      data: { areaId: area.id },
+      sound: true,
+      interruptionLevel: 'timeSensitive',
+    },
+    trigger: isAndroid ? { channelId: 'level2' } : null,
+  });
+});
+
+test('a task call with an error and no fixes still refreshes the areas', async () => {
+  const phone = await world.phone({ alertsOn: true });
+  await phone.runtime.save();
+  phone.kill();
+  mockSystem.storage = phone.os.storage;
+  await pass(MINUTE_MS);
+  const areaId = world.server.report(cellOf(HOME), 'fight');
+  coldStart('../index');
+  await mockSystem.tasks['warning-map-location']({
+    data: null,
+    error: { code: 0, message: 'location unknown' },
+  });
+  expect(phone.os.storage.items.get('persist:areas')).toContain(areaId);
+});
+
+describe('adapters', () => {
+  test('alerts alone ask for balanced accuracy, with no distance filter and no pausing', async () => {
+    await services().locationTask.start({ accuracy: 'balanced', notice: { title: 'T', body: 'B' } });
+    expect(mockSystem.location.startLocationUpdatesAsync.mock.calls[0][1]).toMatchObject({
+      accuracy: 3,
+      timeInterval: 15_000,
+      distanceInterval: 0,
+      pausesUpdatesAutomatically: false,
+      foregroundService: { notificationTitle: 'T', notificationBody: 'B' },
+    });
+  });
+
+  test('a task that is not running is not stopped, which would throw', async () => {
+    mockSystem.location.hasStartedLocationUpdatesAsync.mockResolvedValue(false);
+    await services().locationTask.stop();
+    expect(mockSystem.location.stopLocationUpdatesAsync).not.toHaveBeenCalled();
+  });
+
+  test('an approximate grant is not precise', async () => {
+    const detail = isAndroid ? { android: { accuracy: 'coarse' } } : { ios: { accuracy: 'reduced' } };
+    mockSystem.location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'granted', ...detail });
+    expect(await services().location.getAccess()).toMatchObject({ foreground: 'granted', precise: false });
+  });
+
+  test('Android gets a channel per level before the prompt, and a blocked one counts as denied', async () => {
+    const { notifications } = services();
+    const { setNotificationChannelAsync, getNotificationChannelsAsync, requestPermissionsAsync } =
+      mockSystem.notifications;
+    let channelsAtPrompt;
+    requestPermissionsAsync.mockImplementation(
+      () => (channelsAtPrompt = setNotificationChannelAsync.mock.calls.map(([id]) => id)),
+    );
+    await notifications.requestPermission();
+    expect(channelsAtPrompt).toEqual(isAndroid ? ['level1', 'level2', 'level3', 'contacts', 'status'] : []);
+    getNotificationChannelsAsync.mockResolvedValue([{ id: 'level3', importance: 2 }]);
+    expect(await notifications.getPermission()).toBe(isAndroid ? 'denied' : 'granted');
+  });
+
+  test('the tap that started the app is reported once', () => {
+    const listener = jest.fn();
+    mockSystem.notifications.getLastNotificationResponse.mockReturnValue({
+      notification: { request: { content: { data: { areaId: 'a' } } } },
+    });
+    services().notifications.onTap(listener);
+    expect(listener.mock.calls).toEqual([[{ areaId: 'a' }]]);
+    expect(mockSystem.notifications.clearLastNotificationResponse).toHaveBeenCalled();
+  });
+
+  test('keys can be read while the phone is locked, and stay on it', async () => {
+    await services().secureStorage.setItem('k', 'v');
+    expect(mockSystem.secureStore.setItemAsync).toHaveBeenCalledWith('k', 'v', {
+      keychainAccessible: 'afterFirstUnlock',
+    });
+  });
+
+  test('NetInfo polls nobody, and only a real change of network is passed on', () => {
+    const listener = jest.fn();
+    services().system.onNetworkChange(listener);
+    const { configure, addEventListener } = mockSystem.netInfo;
+    expect(configure.mock.calls[0][0].reachabilityShouldRun()).toBe(false);
+    for (const type of ['wifi', 'wifi', 'cellular', 'none'])
+      addEventListener.mock.calls[0][0]({ type, isConnected: type !== 'none' });
+    expect(listener.mock.calls).toEqual([[true], [false]]);
+  });
+});
