@@ -1,6 +1,6 @@
 import { SECOND_MS, tileOfCell, blockAround, type WarningArea } from '@cwm/core';
-import { createSelector, type Store } from '@reduxjs/toolkit';
-import { createPersistoid, getStoredState } from 'redux-persist';
+import type { Store } from '@reduxjs/toolkit';
+import { createPersistoid, createTransform, getStoredState } from 'redux-persist';
 import type { KeyValueStorage } from '../services/types';
 import type { State } from './createStore';
 import { deviceChanged } from './slices/device';
@@ -42,13 +42,10 @@ export async function eraseStoredState(storage: KeyValueStorage): Promise<void> 
 }
 
 // Only the walker's own block, so that the places looked at on the map leave no trace.
-const selectAreasToCache = createSelector(
-  [(state: State) => state.areas, (state: State) => state.sync.centreTileId],
-  (areas, centreTileId): WarningArea[] => {
-    const block = new Set(centreTileId && blockAround(centreTileId));
-    return areas.filter((area) => block.has(tileOfCell(area.cellId))).slice(-MAX_CACHED_AREAS);
-  },
-);
+function areasToCache({ areas, sync: { centreTileId } }: State): WarningArea[] {
+  const block = new Set(centreTileId && blockAround(centreTileId));
+  return areas.filter((area) => block.has(tileOfCell(area.cellId))).slice(-MAX_CACHED_AREAS);
+}
 
 export interface Persistence {
   /** Writes what is waiting. False when the user's record could not be written. */
@@ -66,7 +63,12 @@ export function persistChanges(store: Store<State>, storage: KeyValueStorage): P
     },
   };
   const userWriter = createPersistoid({ key: USER_RECORD, storage: reportingStorage });
-  const areaWriter = createPersistoid({ key: AREA_RECORD, storage, throttle: 2 * SECOND_MS });
+  const areaWriter = createPersistoid({
+    key: AREA_RECORD,
+    storage,
+    throttle: 2 * SECOND_MS,
+    transforms: [createTransform(() => areasToCache(store.getState()), null, { whitelist: ['areas'] })],
+  });
   const userRecord = (state: State): object => ({
     version: FORMAT_VERSION,
     ...Object.fromEntries(USER_SLICES.map((name) => [name, state[name]])),
@@ -76,8 +78,7 @@ export function persistChanges(store: Store<State>, storage: KeyValueStorage): P
   const stop = store.subscribe(() => {
     const state = store.getState();
     if (USER_SLICES.some((name) => state[name] !== written[name])) userWriter.update(userRecord(state));
-    if (state.areas !== written.areas)
-      areaWriter.update({ version: FORMAT_VERSION, areas: selectAreasToCache(state) });
+    if (state.areas !== written.areas) areaWriter.update({ version: FORMAT_VERSION, areas: state.areas });
     written = state;
   });
 

@@ -1,4 +1,5 @@
 import { ALERT_FIX, cellTagOf, fixFault, nextStay, type AreaEntry, type WarningArea } from '@cwm/core';
+import { changeWatcher } from '../changeWatcher';
 import type { Effect, Runtime } from '../runtime';
 import { selectAreas } from '../selectors';
 import { hasElapsed } from '../timing';
@@ -21,16 +22,14 @@ function entryInto(
 /** Notes each entry into an area while sharing, whatever the user's own alert settings. */
 export function noteAreaEntries(runtime: Runtime, keyring: Keyring): Effect {
   const { getState, dispatch, services } = runtime;
-  let decidedOn: unknown[] = [];
+  const hasChanged = changeWatcher();
 
   return () => {
     const state = getState();
     const keys = keyring.current();
     const position = state.position.forAlerts;
     if (!keys || !position || !selectIsSharing(state)) return;
-    const inputs = [position, state.areas, selectPairings(state)];
-    if (inputs.every((input, index) => input === decidedOn[index])) return;
-    decidedOn = inputs;
+    if (!hasChanged(position, state.areas, selectPairings(state))) return;
     if (fixFault(position, ALERT_FIX, services.system.now())) return;
 
     const tagOf = ({ cellId }: WarningArea): string => cellTagOf(cellId, keys.secretKey);

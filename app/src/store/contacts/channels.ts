@@ -1,5 +1,6 @@
 import type { Channel } from '@cwm/core';
 import type { Unsubscribe } from '../../services/types';
+import { changeWatcher } from '../changeWatcher';
 import type { Effect, Runtime } from '../runtime';
 import { settingsChanged } from '../slices/settings';
 import type { Keyring } from './keyring';
@@ -9,7 +10,7 @@ const describe = (channels: Channel[]): string => channels.map(({ channelId }) =
 
 /** Runs before every effect that sends, so a live link has always joined the channels in the state. */
 export function joinChannels({ getState, link }: Runtime, keyring: Keyring): Effect {
-  let seen: unknown[] = [];
+  const hasChanged = changeWatcher();
   let joined: { connectionId: number; summary: string } | null = null;
 
   return () => {
@@ -20,9 +21,7 @@ export function joinChannels({ getState, link }: Runtime, keyring: Keyring): Eff
     const pushToken = state.settings.pushToken ?? undefined;
     // Each join hands over what the relay holds, including whatever came while the key was unreadable.
     const hasKeys = keyring.current() !== null;
-    const inputs = [connectionId, channels, pushToken, hasKeys];
-    if (inputs.every((input, index) => input === seen[index])) return;
-    seen = inputs;
+    if (!hasChanged(connectionId, channels, pushToken, hasKeys)) return;
 
     const summary = channels.length > 0 ? [describe(channels), pushToken, hasKeys].join() : '';
     if (summary === (joined?.connectionId === connectionId ? joined.summary : '')) return;

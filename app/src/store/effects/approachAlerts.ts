@@ -1,7 +1,7 @@
 import { ALERT_FIX, dueAlerts, fixFault, SECOND_MS, type CellId } from '@cwm/core';
 import { approachNotification } from '../../locales/describe';
+import { changeWatcher } from '../changeWatcher';
 import { notify } from '../commands/notify';
-import type { State } from '../createStore';
 import type { Effect, Runtime } from '../runtime';
 import { selectAlertsActive, selectAreas } from '../selectors';
 import { alertsForgotten, alertsLogged } from '../slices/alerts';
@@ -24,28 +24,29 @@ function logQuietAreas({ getState, dispatch }: Runtime): void {
   }
 }
 
-const inputsOf = (state: State): unknown[] => [
-  state.position.forAlerts,
-  state.areas,
-  state.settings,
-  state.alerts.log,
-  state.session,
-  state.entitlement.status,
-];
-
 export function raiseApproachAlerts(runtime: Runtime): Effect {
   const { getState, dispatch, services } = runtime;
-  let decidedOn: unknown[] = [];
+  const quietAreasChanged = changeWatcher();
+  const questionChanged = changeWatcher();
   let failedAt: number | null = null;
 
   return () => {
     if (!selectAlertsActive(getState()) || !hasElapsed(RETRY_MS, failedAt, services.system.now())) return;
-    const inputs = inputsOf(getState());
-    if (inputs.every((input, index) => input === decidedOn[index])) return;
-    decidedOn = inputs;
+    const { areas, alerts, session } = getState();
+    if (quietAreasChanged(areas, alerts.log, session)) logQuietAreas(runtime);
 
-    logQuietAreas(runtime);
     const state = getState();
+    if (
+      !questionChanged(
+        state.position.forAlerts,
+        areas,
+        state.settings,
+        state.alerts.log,
+        session,
+        state.entitlement.status,
+      )
+    )
+      return;
     const position = state.position.forAlerts;
     if (!position || fixFault(position, ALERT_FIX, services.system.now())) return;
     const now = runtime.now();
@@ -55,11 +56,11 @@ export function raiseApproachAlerts(runtime: Runtime): Effect {
       rule: state.settings,
       log: state.alerts.log,
       now,
-    }).filter(({ area }) => area.cellId !== state.session.muted?.cellId);
+    }).filter(({ area }) => area.cellId !== session.muted?.cellId);
     if (!first) return;
 
     const cellIds = new Set([first, ...others].map(({ area }) => area.cellId));
-    const areaIds = state.areas.filter((area) => cellIds.has(area.cellId)).map((area) => area.id);
+    const areaIds = areas.filter((area) => cellIds.has(area.cellId)).map((area) => area.id);
     dispatch(alertsLogged({ areaIds, at: now }));
     void notify(runtime, approachNotification(first, others)).then((shown) => {
       if (shown) return;

@@ -1,4 +1,6 @@
 import { isRecentAlert, recentReportTimes, REPORT_GAP_MS } from '@cwm/core';
+import { createSelector } from '@reduxjs/toolkit';
+import type { State } from '../createStore';
 import type { Effect, Runtime } from '../runtime';
 import { alertsForgotten } from '../slices/alerts';
 import { areasExpired } from '../slices/areas';
@@ -6,12 +8,16 @@ import { reportLimitsChanged } from '../slices/reports';
 import { sessionChanged } from '../slices/session';
 import { hasElapsed } from '../timing';
 
+const selectNextExpiry = createSelector([(state: State) => state.areas], (areas) =>
+  areas.reduce((earliest, area) => Math.min(earliest, area.expiresAt), Infinity),
+);
+
 /** Drops everything the moment it has served, so that no history builds up. */
 export function forgetExpired({ getState, dispatch, now: clock }: Runtime): Effect {
   return () => {
-    const { areas, alerts, reports, session } = getState();
+    const { alerts, reports, session } = getState();
     const now = clock();
-    if (areas.some((area) => area.expiresAt <= now)) dispatch(areasExpired(now));
+    if (selectNextExpiry(getState()) <= now) dispatch(areasExpired(now));
 
     const oldAlerts = Object.keys(alerts.log).filter((id) => !isRecentAlert(alerts.log[id], now));
     if (oldAlerts.length > 0) dispatch(alertsForgotten(oldAlerts));
