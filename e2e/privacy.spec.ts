@@ -1,0 +1,101 @@
+import { ALERT_REPEAT_MS, cellOf, destination, MINUTE_MS } from '@cwm/core';
+import { findPlaces, readRecord } from '../app/test/findPlaces';
+import { expect, HOME, receivedAreas, test } from './support/fixtures';
+
+const RECORD_WRITES = `
+  window.writes = [];
+  const { setItem } = Storage.prototype;
+  Storage.prototype.setItem = function (key, value) {
+    writes.push({ value, at: Date.now() });
+    setItem.call(this, key, value);
+  };`;
+
+/** Every trace finer than a region tile in frames, storage and requests, apart from map images up to zoom 16. */
+async function tracesOf(town, phone) {
+  const isAllowedTile = (url) =>
+    url.startsWith(new URL(town.tiles.url).origin) &&
+    Number(/^\/(\d+)\/\d+\/\d+\.png$/.exec(new URL(url).pathname)?.[1]) <= 16;
+  const requests = phone.traffic.requests.filter((url) => !isAllowedTile(url) && !url.startsWith('data:'));
+  const writes = await phone.page.evaluate('writes');
+  const { cookies, origins } = await phone.page.context().storageState({ indexedDB: true });
+  const data = [
+    phone.traffic.sent.map(readRecord),
+    writes.map(({ value }) => readRecord(value)),
+    [cookies, origins.map(({ indexedDB }) => indexedDB)],
+    // Without the content hash in a file's name, which can look like a number.
+    requests.map((url) => url.replace(town.server.url, '').replace(/[0-9a-f]{32}/, '')),
+  ];
+  return [
+    ...findPlaces(data, receivedAreas(phone)),
+    ...requests.filter((url) => !url.startsWith(town.server.url)),
+  ];
+}
+
+async function recordedPhone(town) {
+  const phone = await town.freshPhone();
+  await phone.page.clock.install();
+  await phone.page.addInitScript(RECORD_WRITES);
+  await phone.page.reload();
+  await phone.subscribe();
+  await phone.button('Turn on alerts').click();
+  return phone;
+}
+
+test('an hour’s walk leaves nothing finer than a region tile, but one report, the AlertLog and map images', async ({
+  town,
+}) => {
+  for (const metres of [900, 2400, 4200]) await town.reportAt(45, metres);
+  const phone = await recordedPhone(town);
+  await phone.report('Severe weather or obstacle');
+  for (let minute = 1; minute <= 60; minute++) {
+    await phone.moveTo(destination(HOME, 45, 84 * minute));
+    await phone.page.clock.fastForward(MINUTE_MS);
+    await phone.page.waitForTimeout(50);
+  }
+  await phone.page.mouse.move(195, 400);
+  for (let notch = 0; notch < 6; notch++) {
+    await phone.page.mouse.wheel(0, -300);
+    await phone.page.waitForTimeout(400);
+  }
+
+  expect(await phone.notifications()).toHaveLength(3);
+  expect(phone.traffic.requests.some((url) => /\/16\/\d+\/\d+\.png$/.test(url))).toBe(true);
+  expect(await tracesOf(town, phone)).toEqual([cellOf(HOME)]);
+  const records = (await phone.page.evaluate('writes'))
+    .map(({ value }) => readRecord(value))
+    .filter(({ alerts }) => alerts);
+  const logAges = records.flatMap(({ alerts, sync }) =>
+    Object.values(alerts.log).map((at) => sync.syncedAt - at),
+  );
+  expect(Math.max(...logAges)).toBeLessThan(ALERT_REPEAT_MS);
+});
+
+const LEAKS = {
+  'browser storage': () => `localStorage.setItem('last', '{"lat":37.7665}')`,
+  'a request': () => `fetch('/healthz?at=37.7665')`,
+  'a frame': () =>
+    `{ const socket = new WebSocket('/v1'); socket.onopen = () => socket.send('{"lat":37.7665}'); }`,
+  'a map image': (town) => `new Image().src = '${town.tiles.url.replace('{z}/{x}/{y}', '19/83816/202661')}'`,
+};
+
+for (const [name, plant] of Object.entries(LEAKS)) {
+  test(`that check finds a leak planted in ${name}`, async ({ town }) => {
+    const phone = await recordedPhone(town);
+    expect(await tracesOf(town, phone)).toEqual([]);
+    await phone.page.evaluate(plant(town));
+    await expect.poll(() => tracesOf(town, phone)).not.toEqual([]);
+  });
+}
+
+test('the page may load only images from the tile host, and nothing from any other', async ({ town }) => {
+  const { page } = await town.phone();
+  const tileUrl = town.tiles.url.replace('{z}/{x}/{y}', '1/1/1');
+  const blockedBy = (load) =>
+    page.evaluate(`new Promise((resolve) => {
+      document.addEventListener('securitypolicyviolation', (event) => resolve(event.effectiveDirective));
+      ${load};
+    })`);
+  expect(await blockedBy(`fetch('${tileUrl}').catch(() => undefined)`)).toBe('connect-src');
+  // The same loopback host under its other name is another origin.
+  expect(await blockedBy(`new Image().src = '${tileUrl.replace('127.0.0.1', 'localhost')}'`)).toBe('img-src');
+});
