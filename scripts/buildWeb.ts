@@ -1,5 +1,4 @@
 // Builds the browser build into dist/web, unless what is there is newer than all its sources.
-import { execFileSync } from 'node:child_process';
 import {
   mkdirSync,
   mkdtempSync,
@@ -11,13 +10,12 @@ import {
   utimesSync,
   writeFileSync,
 } from 'node:fs';
-import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { APP, expoExport } from './expoExport';
 
 const ROOT = fileURLToPath(new URL('..', import.meta.url));
-const APP = join(ROOT, 'app');
 const DIST = join(ROOT, 'dist');
 const OUTPUT = join(DIST, 'web');
 const SOURCES = ['app', 'core', 'package-lock.json', 'scripts/buildWeb.ts'];
@@ -33,16 +31,6 @@ function lastChange(path: string): number {
   const children = readdirSync(path).filter((name) => !NOT_SOURCE.has(name));
   // Expo writes its own files into the app's top folder while it builds.
   return Math.max(path === APP ? 0 : stats.mtimeMs, ...children.map((name) => lastChange(join(path, name))));
-}
-
-function exportApp(folder: string): void {
-  const expo = createRequire(join(APP, 'package.json')).resolve('expo/bin/cli');
-  execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', folder], {
-    cwd: APP,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    // Its output goes to stderr, because `npm pack` prints its own result on stdout.
-    stdio: ['ignore', process.stderr, process.stderr],
-  });
 }
 
 /** The server writes no file, so it finds the compressed twins ready. */
@@ -63,7 +51,7 @@ function build(): void {
   const scratch = mkdtempSync(join(DIST, 'building-'));
   try {
     const folder = join(scratch, 'web');
-    exportApp(folder);
+    expoExport(['-p', 'web', '--output-dir', folder]);
     compress(folder);
     // A source saved during the build has to count as newer.
     utimesSync(join(folder, 'index.html'), startedAt, startedAt);

@@ -7,9 +7,9 @@ import { pass } from './world';
 // The three real maps have tests of their own. Here the map is its props.
 jest.mock('../src/components/map/WarningMap', () => {
   const { createElement, memo } = require('react');
-  return {
-    WarningMap: memo((props) => createElement('WarningMap', { ...props, testID: 'map', render: {} })),
-  };
+  // `render` is a new object each time that the map is drawn.
+  const WarningMap = (props) => createElement('WarningMap', { ...props, testID: 'map', render: {} });
+  return { WarningMap: memo(WarningMap) };
 });
 jest.mock('../src/components/map/tileCache', () => ({ clearTileCache: jest.fn(async () => undefined) }));
 jest.mock('expo-camera', () => {
