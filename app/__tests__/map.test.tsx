@@ -196,6 +196,15 @@ test('the map follows the walker until they move it, and then loads what it show
   expect(app.map()).toMatchObject({ focus: HOME, loadedTileIds: blockAround(tileOf(HOME)) });
 });
 
+test('an alert tapped over the Report Sheet replaces it with its area', async () => {
+  const app = await subscribedApp(world, { alertsOn: true });
+  await app.tap('Report');
+  await happen(() => world.reportAt(0, 0));
+  await happen(() => app.phone.tapNotification(app.os.notifications[0]));
+  await wait(SECOND_MS);
+  expect([app.shows('What is happening?'), app.shows(/^Expires in/)]).toEqual([false, true]);
+});
+
 describe('an alert tapped while the app is closed', () => {
   async function tapAfter(minutes, network = 'up') {
     world.reportAt(0, 2000);
@@ -205,7 +214,9 @@ describe('an alert tapped while the app is closed', () => {
     phone.kill();
     await wait(minutes * MINUTE_MS);
     Object.assign(phone.os, { network, launchTap: phone.os.notifications[0].target });
-    return openApp(phone);
+    const app = await openApp(phone);
+    await wait(SECOND_MS);
+    return app;
   }
 
   test('opens its area', async () => {
@@ -227,6 +238,7 @@ describe('an alert tapped while the app is closed', () => {
     await app.tap(/I am 16/, 'checkbox');
     await app.tap('Continue');
     await happen(() => app.phone.tapNotification({ target: { areaId: 'any' } }));
+    await wait(SECOND_MS);
     expect([app.shows('Subscription'), app.shows('Warning area'), app.queryByTestId('map')]).toEqual([
       true,
       false,

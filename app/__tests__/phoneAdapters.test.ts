@@ -29,6 +29,8 @@ beforeEach(() => {
   };
   Object.assign(mockSystem, {
     tasks: {},
+    shown: jest.fn(),
+    scheduled: jest.fn(),
     storage: {},
     netInfo: { configure: jest.fn(), addEventListener: jest.fn(() => () => undefined) },
     secureStore: {
@@ -40,6 +42,7 @@ beforeEach(() => {
       Accuracy: { Balanced: 3, High: 4 },
       getForegroundPermissionsAsync: jest.fn(granted),
       getBackgroundPermissionsAsync: granted,
+      getProviderStatusAsync: jest.fn(async () => ({})),
       hasServicesEnabledAsync: async () => true,
       hasStartedLocationUpdatesAsync: jest.fn(async () => true),
       startLocationUpdatesAsync: jest.fn(),
@@ -52,7 +55,9 @@ beforeEach(() => {
       getNotificationChannelsAsync: jest.fn(async () => []),
       getPermissionsAsync: granted,
       requestPermissionsAsync: jest.fn(),
-      scheduleNotificationAsync: jest.fn(),
+      SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
+      scheduleNotificationAsync: (request) => mockSystem[request.identifier ? 'scheduled' : 'shown'](request),
+      dismissNotificationAsync: jest.fn(),
       getLastNotificationResponse: jest.fn(() => null),
       clearLastNotificationResponse: jest.fn(),
       addNotificationResponseReceivedListener: () => ({ remove: () => undefined }),
@@ -76,7 +81,7 @@ test('acceptance 7: through the background task, walking towards an area brings 
   await phone.runtime.save();
   phone.kill();
   mockSystem.storage = phone.os.storage;
-  const shown = mockSystem.notifications.scheduleNotificationAsync;
+  const { shown, scheduled } = mockSystem;
 
   const shownAtEdgeM = [];
   for (let step = 0; step < 44; step++) {
@@ -94,6 +99,9 @@ test('acceptance 7: through the background task, walking towards an area brings 
   }
 
   expect(shownAtEdgeM).toEqual([195]);
+  expect(scheduled.mock.lastCall).toMatchObject([
+    { identifier: 'watchdog', trigger: { type: 'timeInterval', seconds: 600, channelId: 'status' } },
+  ]);
   expect(shown).toHaveBeenCalledWith({
     content: {
       title: 'Fight · level 2 · 190 m north',
@@ -131,6 +139,12 @@ describe('adapters', () => {
       pausesUpdatesAutomatically: false,
       foregroundService: { notificationTitle: 'T', notificationBody: 'B' },
     });
+  });
+
+  test('without network location, the task asks for satellites', async () => {
+    mockSystem.location.getProviderStatusAsync.mockResolvedValue({ networkAvailable: false });
+    await services().locationTask.start({ accuracy: 'balanced', notice: { title: 'T', body: 'B' } });
+    expect(mockSystem.location.startLocationUpdatesAsync.mock.calls[0][1].accuracy).toBe(4);
   });
 
   test('a task that is not running is not stopped, which would throw', async () => {

@@ -10,7 +10,7 @@ import { runtimeLoader } from '../src/store/startRuntime';
 
 export const HOME = { lat: 37.7665, lng: -122.4475 };
 
-export function memoryStorage() {
+function memoryStorage() {
   const storage = {
     items: new Map<string, string>(),
     writes: [] as { key: string; value: string; at: number }[],
@@ -57,6 +57,7 @@ function fakeSystem() {
     watchers: new Set<(fix: PrecisePosition) => void>(),
     prompts: [] as string[],
     notifications: [] as any[],
+    watchdog: null as { title: string; firesAt: number } | null,
     opened: [] as string[],
     vibrations: [] as string[],
     launchTap: null as any,
@@ -132,6 +133,9 @@ export function fakePhone(server: any, { push = createLocalPushGateway(), ...cha
       getPermission: async () => os.access.notifications,
       requestPermission: prompt('notifications'),
       show: async (notification: object) => void os.notifications.push({ ...notification, at: Date.now() }),
+      setWatchdog: async (notification: { title: string }, afterMs: number) =>
+        void (os.watchdog = { ...notification, firesAt: Date.now() + afterMs }),
+      cancelWatchdog: async () => void (os.watchdog = null),
       dismissAll: async () => void os.notifications.splice(0),
       onTap(listener: any) {
         if (os.launchTap) listener(os.launchTap);

@@ -16,10 +16,18 @@ export function defineLocationTask(onFixes: (fixes: PrecisePosition[]) => Promis
 
 const isRunning = (): Promise<boolean> => Location.hasStartedLocationUpdatesAsync(TASK_NAME);
 
+/** With Android's "Location Accuracy" switched off, balanced accuracy gets no fix at all. */
+async function hasOnlySatellites(): Promise<boolean> {
+  return (await Location.getProviderStatusAsync()).networkAvailable === false;
+}
+
 export const locationTask: LocationTask = {
-  start: ({ accuracy, notice }) =>
+  start: async ({ accuracy, notice }) =>
     Location.startLocationUpdatesAsync(TASK_NAME, {
-      accuracy: accuracy === 'high' ? Location.Accuracy.High : Location.Accuracy.Balanced,
+      accuracy:
+        accuracy === 'high' || (await hasOnlySatellites())
+          ? Location.Accuracy.High
+          : Location.Accuracy.Balanced,
       timeInterval: 15 * SECOND_MS,
       // iOS ignores timeInterval, and would otherwise run the task every second.
       deferredUpdatesInterval: 5 * SECOND_MS,

@@ -1,8 +1,9 @@
+import { SECOND_MS } from '@cwm/core';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 import { t } from '../locales/i18n';
-import type { NotificationChannel, NotificationService } from './types';
+import type { LocalNotification, NotificationChannel, NotificationService } from './types';
 
 const { DEFAULT, HIGH, MAX, NONE } = Notifications.AndroidImportance;
 
@@ -18,6 +19,8 @@ const CHANNELS: Record<
   status: { importance: DEFAULT, vibrationPattern: [0, 150] },
 };
 
+const WATCHDOG_ID = 'watchdog';
+
 const targetSchema = z.union([z.object({ areaId: z.string() }), z.object({ pairingId: z.string() })]);
 
 // Without a handler, a notification that arrives while the app is open is not shown.
@@ -29,6 +32,17 @@ Notifications.setNotificationHandler({
     shouldSetBadge: false,
   }),
 });
+
+function contentOf({
+  channel,
+  title,
+  body,
+  target,
+}: LocalNotification): Notifications.NotificationContentInput {
+  // Only a warning is worth breaking through a Focus at night.
+  const interruptionLevel = channel === 'status' ? 'active' : 'timeSensitive';
+  return { title, body, data: { ...target }, sound: true, interruptionLevel };
+}
 
 async function ensureChannel(id: NotificationChannel): Promise<void> {
   if (Platform.OS !== 'android') return;
@@ -55,13 +69,28 @@ export const notifications: NotificationService = {
     await Promise.all((Object.keys(CHANNELS) as NotificationChannel[]).map(ensureChannel));
     await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
   },
-  async show({ channel, title, body, target }) {
-    await ensureChannel(channel);
+  async show(notification) {
+    await ensureChannel(notification.channel);
     await Notifications.scheduleNotificationAsync({
-      content: { title, body, data: { ...target }, sound: true, interruptionLevel: 'timeSensitive' },
-      trigger: Platform.OS === 'android' ? { channelId: channel } : null,
+      content: contentOf(notification),
+      trigger: Platform.OS === 'android' ? { channelId: notification.channel } : null,
     });
   },
+  async setWatchdog(notification, afterMs) {
+    await ensureChannel(notification.channel);
+    await Notifications.scheduleNotificationAsync({
+      identifier: WATCHDOG_ID,
+      content: contentOf(notification),
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
+        seconds: afterMs / SECOND_MS,
+        channelId: notification.channel,
+      },
+    });
+    // One that has already fired is no longer true.
+    await Notifications.dismissNotificationAsync(WATCHDOG_ID);
+  },
+  cancelWatchdog: () => Notifications.cancelScheduledNotificationAsync(WATCHDOG_ID),
   dismissAll: () => Notifications.dismissAllNotificationsAsync(),
   onTap(listener) {
     const open = (response: Notifications.NotificationResponse | null): void => {

@@ -2,6 +2,7 @@ import type { NotificationService, NotificationTarget } from './types';
 
 const shown = new Set<Notification>();
 const tapListeners = new Set<(target: NotificationTarget) => void>();
+let watchdog: ReturnType<typeof setTimeout> | undefined;
 
 export const notifications: NotificationService = {
   getPermission: async () =>
@@ -18,6 +19,11 @@ export const notifications: NotificationService = {
       if (target) tapListeners.forEach((listener) => listener(target));
     };
   },
+  async setWatchdog(notification, afterMs) {
+    clearTimeout(watchdog);
+    watchdog = setTimeout(() => void notifications.show(notification), afterMs);
+  },
+  cancelWatchdog: async () => clearTimeout(watchdog),
   dismissAll: async () => shown.forEach((notification) => notification.close()),
   onTap(listener) {
     tapListeners.add(listener);

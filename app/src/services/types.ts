@@ -57,6 +57,9 @@ export interface NotificationService {
   getPermission(): Promise<Permission>;
   requestPermission(): Promise<void>;
   show(notification: LocalNotification): Promise<void>;
+  /** Has the system show this later, even if the app is gone by then. It replaces the one set before. */
+  setWatchdog(notification: LocalNotification, afterMs: number): Promise<void>;
+  cancelWatchdog(): Promise<void>;
   dismissAll(): Promise<void>;
   /** Also reports the tap that started the app. */
   onTap(listener: (target: NotificationTarget) => void): Unsubscribe;

@@ -5,6 +5,7 @@ import { createStore } from './createStore';
 import { createEffectLoop } from './effectLoop';
 import { watchAccess } from './effects/access';
 import { watchAlertHealth } from './effects/alertHealth';
+import { putOffWatchdog } from './effects/alertWatchdog';
 import { raiseApproachAlerts } from './effects/approachAlerts';
 import { absorbClockChanges } from './effects/clockChanges';
 import { checkEntitlement } from './effects/entitlement';
@@ -35,7 +36,7 @@ function listenToPhone({ services, dispatch, together, link }: Runtime): (() => 
 }
 
 /** Rejects, and writes nothing, when the stored data cannot be read. */
-export async function startRuntime(services: Services): Promise<Runtime> {
+async function startRuntime(services: Services): Promise<Runtime> {
   const store = createStore(await readStoredState(services.storage));
   const persistence = persistChanges(store, services.storage);
   const loop = createEffectLoop(store);
@@ -75,6 +76,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
     followPosition(runtime),
     raiseApproachAlerts(runtime),
     watchAlertHealth(runtime),
+    putOffWatchdog(runtime),
     watchAccess(runtime),
     checkEntitlement(runtime),
     watchPositionInFront(runtime),

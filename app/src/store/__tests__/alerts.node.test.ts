@@ -286,6 +286,28 @@ describe('never looking protected when not', () => {
     expect([selectAlertProblem(phone.state()), phone.os.task.accuracy]).toEqual([null, 'balanced']);
   });
 
+  test.each([
+    ['the system ends the app', (phone) => pocketAndKill(phone)],
+    ['only poor fixes come', async (phone) => void (phone.os.accuracyM = 800)],
+  ])('a notice left with the system falls due within 11 minutes when %s', async (_, breakDown) => {
+    const phone = await world.phone({ alertsOn: true });
+    phone.setInFront(false);
+    await rest(phone, 30 * MINUTE_MS);
+    expect(phone.os.watchdog.firesAt - Date.now()).toBeGreaterThanOrEqual(9 * MINUTE_MS);
+    await breakDown(phone);
+    await (phone.os.accuracyM > 200 ? rest(phone, 11 * MINUTE_MS) : pass(11 * MINUTE_MS));
+    expect(phone.os.watchdog.title).toBe('Approach alerts are not working');
+    expect(phone.os.watchdog.firesAt).toBeLessThanOrEqual(Date.now());
+  });
+
+  test('that notice is set even before a first fix, and taken back when alerts are switched off', async () => {
+    const phone = await world.phone({ alertsOn: true }, { position: null });
+    expect(phone.os.watchdog).not.toBeNull();
+    phone.runtime.dispatch(settingsChanged({ alertsOn: false }));
+    await pass();
+    expect(phone.os.watchdog).toBeNull();
+  });
+
   test('time during which the system had stopped the app is owned up to', async () => {
     const phone = await world.phone({ alertsOn: true });
     const stoppedAt = Date.now();

@@ -3,7 +3,7 @@ import type { ContactPin } from '../mapProps';
 import { metresPerPoint, offsetOf } from './viewport';
 
 /** Points from an area's centre that always count as the area: its whole badge, and a fingertip. */
-export const AREA_REACH = 30;
+const AREA_REACH = 30;
 /** Half a touch target; downwards it takes in the label under the disc. */
 const PIN_REACH = { side: 24, up: 24, down: 44 };
 

@@ -47,7 +47,7 @@ export function WarningMapScreen(): ReactElement {
           />
         </>
       ) : (
-        <MapControls model={model} />
+        <MapControls key={model.controlsKey} model={model} />
       )}
       {sheet && sheet.kind !== 'report' && (
         <BottomSheet title={t(SHEET_TITLES[sheet.kind])} dimsBehind={false} onClose={closeSheet}>

@@ -9,12 +9,13 @@ import {
 } from '@cwm/core';
 import { useIsFocused, useRoute, type RouteProp } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
+import { Platform } from 'react-native';
 import type { WarningMapProps } from '../../../components/map/mapProps';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
 import { describeArea } from '../../../locales/describe';
 import { useAppNavigation, type Routes } from '../../../navigation/routes';
 import { reportableCell } from '../../../store/commands/report';
-import { selectContacts } from '../../../store/contacts/selectors';
+import { selectPairing } from '../../../store/contacts/selectors';
 import { selectAreas, selectCanReport, selectWalker } from '../../../store/selectors';
 import { useContactPins } from './useContactPins';
 import { atStreetLevel, useMapFocus } from './useMapFocus';
@@ -24,7 +25,10 @@ import { useViewedRegion } from './useViewedRegion';
 // Zoomed far out, a finger covers a whole city.
 const MAX_LISTED = 50;
 
-export type MapSheet =
+// iOS never shows a modal that was opened while another was still leaving.
+const MODAL_GONE_MS = Platform.OS === 'ios' ? 600 : 0;
+
+type MapSheet =
   | { readonly kind: 'report' }
   | { readonly kind: 'nearby' | 'here'; readonly cellIds: readonly CellId[] }
   | { readonly kind: 'detail'; readonly areaId: string };
@@ -33,6 +37,8 @@ export interface WarningMapModel {
   readonly map: Omit<WarningMapProps, 'insets'>;
   readonly conditions: MapConditions;
   readonly sheet: MapSheet | null;
+  /** Changes when a tapped alert needs the map's dialogs out of the way. */
+  readonly controlsKey: number;
   readonly canReport: boolean;
   readonly following: boolean;
   readonly recentre: () => void;
@@ -67,17 +73,20 @@ export function useWarningMap(): WarningMapModel {
   );
 
   // A tapped alert, or a contact's "Show on map".
-  const [shown, setShown] = useState<typeof show>();
-  if (show !== shown) {
-    setShown(show);
-    if (show) setSheet('areaId' in show ? { kind: 'detail', areaId: show.areaId } : null);
+  const [request, setRequest] = useState<{ show: typeof show; count: number }>({ show: undefined, count: 0 });
+  if (show && show !== request.show) {
+    setRequest({ show, count: request.count + 1 });
+    setSheet(null);
   }
   useEffect(() => {
-    if (!show || !('pairingId' in show)) return;
-    const fix = selectContacts(runtime.getState()).find(
-      ({ pairingId }) => pairingId === show.pairingId,
-    )?.theirFix;
+    if (!show) return;
+    if ('areaId' in show) {
+      const timer = setTimeout(() => setSheet({ kind: 'detail', areaId: show.areaId }), MODAL_GONE_MS);
+      return () => clearTimeout(timer);
+    }
+    const fix = selectPairing(runtime.getState(), show.pairingId)?.theirFix;
     if (fix) lookAt(fix);
+    return undefined;
   }, [show, lookAt, runtime]);
 
   return {
@@ -102,6 +111,7 @@ export function useWarningMap(): WarningMapModel {
     },
     conditions: { tilesAvailable, partlyUnloaded },
     sheet: isFocused ? sheet : null,
+    controlsKey: request.count,
     canReport: useAppSelector(selectCanReport),
     following,
     recentre: follow,
