@@ -42,6 +42,8 @@ const config: ExpoConfig = {
     './config/withUnusedPermissionsRemoved.ts',
     './config/withoutDeviceTransfer.ts',
     './config/withMemoryOnlyUrlCache.ts',
+    './config/withoutCookies.ts',
+    './config/withScreenlessStart.ts',
     [
       'expo-location',
       {

@@ -160,6 +160,30 @@ describe('iOS', () => {
     expect(project.read(`${IOS}/AppDelegate.swift`)).toMatch(/URLCache\.shared = .*diskCapacity: 0\)/);
   });
 
+  test('no tile host can set a cookie', () => {
+    expect(project.read(`${IOS}/AppDelegate.swift`)).toContain(
+      'HTTPCookieStorage.shared.cookieAcceptPolicy = .never',
+    );
+  });
+
+  test('a release build starts JavaScript with no screen, once it has kept its factory', () => {
+    const [, afterFactory] = project.read(`${IOS}/AppDelegate.swift`).split('reactNativeFactory = factory');
+    const [launch] = afterFactory.split('return super.application');
+    expect(launch).toMatch(/#if !DEBUG\s[^#]*factory\.rootViewFactory\.initializeReactHost\([^#]*#endif/);
+    expect(launch).not.toContain('.default()');
+  });
+
+  // Nothing here compiles Swift, so an upgrade that changes these has to be noticed this way.
+  test('React Native declares that call with the same labels, and never starts a second host', () => {
+    const source = (name) =>
+      project.read(`node_modules/react-native/Libraries/AppDelegate/${name}`).replace(/\s+/g, ' ');
+    const [call] = /initializeReactHost\([^}]*/.exec(project.read(`${IOS}/AppDelegate.swift`));
+    const [, declaration] = /initializeReactHostWith([^;]*);/.exec(source('RCTRootViewFactory.h'));
+    const labels = (text) => text.toLowerCase().match(/\w+:/g);
+    expect(labels(call)).toEqual(labels(declaration));
+    expect(source('RCTRootViewFactory.mm')).toContain('if (self.reactHost) { return; }');
+  });
+
   test('the map is react-native-maps, with no MapLibre and no Google Maps', () => {
     const names = linkedLibraries('ios').map(([name]) => name);
     expect(names).toContain('react-native-maps');
