@@ -5,13 +5,24 @@ import { toFix } from './toFix';
 import type { LocationTask } from './types';
 
 const TASK_NAME = 'warning-map-location';
+// iOS ignores timeInterval, and would otherwise run a check every second.
+const BATCH_MS = 5 * SECOND_MS;
 
 /** Call this while the entry file loads: in the background no component mounts. */
 export function defineLocationTask(onFixes: (fixes: PrecisePosition[]) => Promise<void>): void {
-  // A call that brings an error and no fixes is still a chance to refresh the areas.
-  TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(TASK_NAME, ({ data }) =>
-    onFixes((data?.locations ?? []).map(toFix)),
-  );
+  const held: PrecisePosition[] = [];
+  let passedAt = -Infinity;
+  TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(TASK_NAME, async ({ data }) => {
+    const fixes = (data?.locations ?? []).map(toFix);
+    held.push(...fixes);
+    const newest = fixes.at(-1);
+    // A call that brings an error and no fixes is still a chance to refresh the areas.
+    if (newest) {
+      if (Math.abs(newest.takenAt - passedAt) < BATCH_MS) return;
+      passedAt = newest.takenAt;
+    }
+    await onFixes(held.splice(0));
+  });
 }
 
 const isRunning = (): Promise<boolean> => Location.hasStartedLocationUpdatesAsync(TASK_NAME);
@@ -29,8 +40,9 @@ export const locationTask: LocationTask = {
           ? Location.Accuracy.High
           : Location.Accuracy.Balanced,
       timeInterval: 15 * SECOND_MS,
-      // iOS ignores timeInterval, and would otherwise run the task every second.
-      deferredUpdatesInterval: 5 * SECOND_MS,
+      // The library holds fixes until the newest is this much later than the last one it passed on. Even
+      // with 0, setting the clock back an hour would silence an iPhone for an hour. So the task batches them.
+      deferredUpdatesInterval: Number.MIN_SAFE_INTEGER,
       // With a distance filter, a phone at rest would hear nothing of a new area.
       distanceInterval: 0,
       pausesUpdatesAutomatically: false,
