@@ -29,7 +29,7 @@ function cameraOf({ center: [lng, lat], zoom }: ViewState): Camera {
 
 /** Android's map, on MapLibre. */
 export const WarningMap = memo(function WarningMap(props: WarningMapProps): ReactElement {
-  const { tileUrl, walker } = props;
+  const { tileUrl } = props;
   const styles = useMapStyles();
   const camera = useRef<CameraRef>(null);
   const [ready, setReady] = useState(false);
@@ -61,7 +61,7 @@ export const WarningMap = memo(function WarningMap(props: WarningMapProps): Reac
         <CameraControl ref={camera} minZoom={ZOOM.min - ZOOM_SHIFT} maxZoom={ZOOM.max - ZOOM_SHIFT} />
         <Ground />
         {tilesSetUp && scene.tilesWanted && <Tiles key={`${scene.tileRound} ${tileUrl}`} url={tileUrl} />}
-        <Shapes veil={scene.veil} circles={scene.circles} cell={scene.cell} walker={walker} />
+        <Shapes veil={scene.veil} circles={scene.circles} cell={scene.cell} halo={scene.halo} />
         <MapMarkers Anchor={MapLibreAnchor} map={props} scene={scene} />
       </MapView>
     </View>

@@ -21,7 +21,7 @@ const TAP_ECHO_MS = 600;
  * after Apple's map has begun to load, and Apple should not be asked for the walker's street.
  */
 export const WarningMap = memo(function WarningMap(props: WarningMapProps): ReactElement {
-  const { tileUrl, walker, insets } = props;
+  const { tileUrl, insets } = props;
   const styles = useMapStyles();
   const map = useRef<MapView>(null);
   const markerPressedAt = useRef(-Infinity);
@@ -38,6 +38,8 @@ export const WarningMap = memo(function WarningMap(props: WarningMapProps): Reac
     if (scene.view && region.longitudeDelta > 0) handle(cameraOf(region, scene.view.width));
   };
   const onPress = ({ nativeEvent }: MapPressEvent): void => {
+    // A marker's or a polygon's own press bubbles up to here too, before `onMarkerPress` is called.
+    if (nativeEvent.action !== 'press') return;
     const isEcho = performance.now() - markerPressedAt.current < TAP_ECHO_MS;
     if (!isEcho) scene.pressAt(fromCoordinate(nativeEvent.coordinate));
   };
@@ -74,7 +76,7 @@ export const WarningMap = memo(function WarningMap(props: WarningMapProps): Reac
             <AreaCircle key={area.id} area={area} />
           ))}
           {scene.cell && <CellOutline cell={scene.cell} />}
-          {walker && <Halo walker={walker} />}
+          {scene.halo && <Halo walker={scene.halo} />}
         </Fragment>
         <MapMarkers Anchor={MapKitAnchor} map={props} scene={scene} />
       </MapView>

@@ -12,9 +12,10 @@ import { useMapStyles } from './warningMap.styles';
 
 /** The browser's map, on Leaflet. */
 export const WarningMap = memo(function WarningMap(props: WarningMapProps): ReactElement {
-  const { tileUrl, walker } = props;
+  const { tileUrl } = props;
   const styles = useMapStyles();
   const { attach, map, scene } = useLeafletMap(props);
+  const { halo } = scene;
   return (
     <View style={styles.ground} onLayout={scene.onLayout}>
       <div ref={attach} className="warning-map" />
@@ -27,7 +28,7 @@ export const WarningMap = memo(function WarningMap(props: WarningMapProps): Reac
               <AreaCircle key={area.id} area={area} />
             ))}
             {scene.cell && <CellOutline cell={scene.cell} />}
-            {walker && <Halo lat={walker.lat} lng={walker.lng} accuracyM={walker.accuracyM} />}
+            {halo && <Halo lat={halo.lat} lng={halo.lng} accuracyM={halo.accuracyM} />}
             <MapMarkers Anchor={LeafletAnchor} map={props} scene={scene} />
           </ViewLngContext>
         </LeafletMapContext>

@@ -13,6 +13,8 @@ export interface MapScene extends CameraTracking {
   readonly badges: readonly WarningArea[];
   readonly veil: readonly Bounds[];
   readonly cell: Bounds | null;
+  /** The walker, unless the phone gave no accuracy: no library can draw an endless circle. */
+  readonly halo: WarningMapProps['walker'];
   readonly tilesWanted: boolean;
   /** Rises when the tile host is back, since no library asks again for a tile that failed. */
   readonly tileRound: number;
@@ -55,6 +57,7 @@ export function useMapScene(props: WarningMapProps, jumpTo: JumpTo | null): MapS
     [pressAreasAt],
   );
 
+  const halo = Number.isFinite(props.walker?.accuracyM) ? props.walker : null;
   const tilesWanted = onScreen && view !== null;
-  return { ...camera, circles, badges, veil, cell, tilesWanted, tileRound, pressAt, pressAreasAt };
+  return { ...camera, circles, badges, veil, cell, halo, tilesWanted, tileRound, pressAt, pressAreasAt };
 }

@@ -59,6 +59,7 @@ const library = {
   rest: (place, zoom) => report('onRegionDidChange', place, zoom),
   tap: ({ lat, lng }) => emit('onPress', { nativeEvent: { lngLat: [lng, lat] } }),
   circleCount: () => LEVEL_SOURCES.flatMap(rings).length,
+  haloCount: () => rings('halo').length,
   outlines: () =>
     LEVEL_SOURCES.map((id) => {
       const { 'line-width': width, 'line-dasharray': dash } = byId('Layer', `${id}-outline`).paint;

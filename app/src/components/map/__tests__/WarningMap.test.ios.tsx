@@ -52,8 +52,9 @@ const library = {
   drag: () => emit('onPanDrag', { nativeEvent: {} }),
   move: (place, zoom) => report('onRegionChange', place, zoom),
   rest: (place, zoom) => report('onRegionChangeComplete', place, zoom),
-  tap: (place) => emit('onPress', { nativeEvent: { coordinate: coordinate(place) } }),
+  tap: (place) => emit('onPress', { nativeEvent: { action: 'press', coordinate: coordinate(place) } }),
   circleCount: () => areaCircles().length,
+  haloCount: () => all('Circle').length,
   outlines: () =>
     areaCircles().map((circle) => ({ width: circle.strokeWidth, dash: circle.lineDashPattern })),
   requestsTiles: () => !all('UrlTile')[0].offlineMode,
@@ -119,15 +120,23 @@ test('a tap on a marker counts once, though the map hears it too', async () => {
   });
   for (const marker of all('Marker')) {
     act(() => marker.onPress());
+    emit('onPress', { nativeEvent: { action: 'marker-press', coordinate: marker.coordinate } });
     emit('onMarkerPress');
     await wait(350);
-    emit('onPress', { nativeEvent: { coordinate: marker.coordinate } });
+    emit('onPress', { nativeEvent: { action: 'press', coordinate: marker.coordinate } });
   }
   expect(props.onAreasPress.mock.calls).toEqual([[[area]]]);
   expect(props.onContactPress.mock.calls).toEqual([['ana']]);
   await wait(1000);
   library.tap(HOME);
   expect(props.onAreasPress).toHaveBeenCalledTimes(2);
+});
+
+test('a tap inside a polygon counts once, though the polygon hears it too', async () => {
+  const { props } = await open({ areas: [areaAt('a', HOME)], loadedTileIds: [] });
+  emit('onPress', { nativeEvent: { action: 'polygon-press', coordinate: coordinate(HOME) } });
+  library.tap(HOME);
+  expect(props.onAreasPress).toHaveBeenCalledTimes(1);
 });
 
 test('one update redraws one circle', async () => {

@@ -27,6 +27,14 @@ export function behavesLikeAWarningMap(library) {
     expectCamera(ELSEWHERE, 13);
   });
 
+  test('a fix of unknown accuracy has a dot and no halo', async () => {
+    const { update } = await open({ areas: [] });
+    expect(library.haloCount()).toBe(1);
+    update({ walker: { ...HOME, accuracyM: Infinity } });
+    expect(library.haloCount()).toBe(0);
+    expect(screen.getByTestId('walker')).toBeTruthy();
+  });
+
   test("follows at the user's zoom, and takes only gestures for the user's moves", async () => {
     const { props, update } = await open();
     update({ focus: { ...ELSEWHERE, zoom: null } });

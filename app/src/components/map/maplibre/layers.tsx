@@ -4,7 +4,6 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { useTheme } from '../../../theme/theme';
 import { circleRing, cornersOf } from '../geometry/rings';
 import { TILE_SIZE } from '../geometry/viewport';
-import type { WarningMapProps } from '../mapProps';
 import { useShapeStyles, type ShapeStyle } from '../shapeStyles';
 import { MAX_TILE_ZOOM } from '../tiles/tileRequests';
 import type { MapScene } from '../useMapScene';
@@ -62,10 +61,10 @@ const Polygons = memo(function Polygons({ id, data, style }: PolygonsProps): Rea
   );
 });
 
-type ShapesProps = Pick<MapScene, 'veil' | 'circles' | 'cell'> & Pick<WarningMapProps, 'walker'>;
+type ShapesProps = Pick<MapScene, 'veil' | 'circles' | 'cell' | 'halo'>;
 
 /** Layers stack in the order of their mounting, so each stays mounted even when it is empty. */
-export function Shapes({ veil, circles, cell, walker }: ShapesProps): ReactElement {
+export function Shapes({ veil, circles, cell, halo }: ShapesProps): ReactElement {
   const styles = useShapeStyles();
   const veilData = useMemo(() => featureCollection(veil.map(cornersOf).map(polygonFeature)), [veil]);
   const levels = useMemo(
@@ -77,7 +76,7 @@ export function Shapes({ veil, circles, cell, walker }: ShapesProps): ReactEleme
     [circles],
   );
   const cellData = featureCollection(cell ? [polygonFeature(cornersOf(cell))] : []);
-  const haloData = featureCollection(walker ? [polygonFeature(circleRing(walker, walker.accuracyM))] : []);
+  const haloData = featureCollection(halo ? [polygonFeature(circleRing(halo, halo.accuracyM))] : []);
   return (
     <>
       <Polygons id="veil" data={veilData} style={styles.veil} />
