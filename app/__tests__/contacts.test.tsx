@@ -129,9 +129,10 @@ test('acceptance 12: an ended pairing goes on both phones, and no further fix ar
 
 test('a fix older than 15 minutes is greyed as stale', async () => {
   const { ana, ben } = await anaShares('1 h');
-  await happen(() => ana.phone.setNetwork('down'), 16 * MINUTE_MS);
+  await happen(() => ana.phone.setNetwork('down'), 16.2 * MINUTE_MS);
   expect(ben.map().contacts).toMatchObject([{ stale: true, age: '16 minutes ago · stale' }]);
   expect(ana.shows('Your position last went out 16 minutes ago')).toBe(true);
+  expect(ana.shows('Offline – no positions or alerts are sent or received')).toBe(true);
 });
 
 test('the map says who can see the user, and offers Stop', async () => {
@@ -150,6 +151,31 @@ test('a rename shows in the list, and a bad one says why and changes nothing', a
   expect(ana.shows('Use at most 30 characters.')).toBe(true);
   await ana.tap('Back');
   expect(ana.shows('Benji')).toBe(true);
+});
+
+test('one contact’s alert, tapped on another’s page, carries nothing over', async () => {
+  const ana = await world.phone({ contactAlertsOn: true });
+  await pairPhones(ana, await world.phone());
+  const [pairingId] = await pairPhones(ana, await world.phone(), ['Ana', 'Cleo']);
+  const app = await openApp(ana);
+  await app.tap('Contacts');
+  expect(app.shows(/alerts arrive only while this app is open/)).toBe(true);
+  await app.tap(/^Ben/);
+  await app.tap('End Pairing');
+  await happen(() => ana.tapNotification({ target: { pairingId } }));
+  expect(app.shows(/^End the pairing with/)).toBe(false);
+  expect(app.getByLabelText('Nickname')).toHaveDisplayValue('Cleo');
+});
+
+test('whoever confirmed a pairing that the other did not is told', async () => {
+  const [ana, ben] = [await onPairScreen('Show QR'), await onPairScreen('Scan QR')];
+  await scan(ben, qrOf(ana).value);
+  await ana.type('Nickname', 'Ben');
+  await ana.tap('The codes match');
+  await ben.tap('Cancel');
+  expect(ana.shows('Not confirmed on the other phone, so pair again: Ben')).toBe(true);
+  await ana.tap('OK');
+  expect(ana.shows(/^Not confirmed/)).toBe(false);
 });
 
 test('in dark mode the QR is black on white, with a quiet margin and a label', async () => {

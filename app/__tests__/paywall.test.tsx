@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@cwm/core';
+import { manageSubscription } from '../src/store/commands/subscription';
 import { startSharing } from '../src/store/contacts/commands';
 import { freshApp, happen, openApp, subscribedApp, wait } from '../test/openApp';
 import { pairPhones } from '../test/pairPhones';
@@ -138,6 +139,23 @@ test('a lapse locks the Map, stops alerts with one notice, and leaves contacts a
     null,
     null,
   ]);
+  expect(app.button('Share with Ben')).toBeDisabled();
+  expect([app.shows('Pair'), app.shows('Pairing and new shares need an active subscription.')]).toEqual([
+    false,
+    true,
+  ]);
+});
+
+test('an alert that was opened before a lapse does not open again after the renewal', async () => {
+  const app = await subscribedApp(world, { alertsOn: true });
+  await happen(() => world.reportAt(0, 0));
+  await happen(() => app.phone.tapNotification(app.os.notifications[0]));
+  await wait(SECOND_MS);
+  await app.tap('Close');
+  await happen(() => manageSubscription(app.phone.runtime));
+  await app.tap(/Monthly/);
+  await wait(SECOND_MS);
+  expect([isUnlocked(app), app.shows('Warning area')]).toEqual([true, false]);
 });
 
 test('a plan that has run out leads to the Paywall', async () => {

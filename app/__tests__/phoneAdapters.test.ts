@@ -53,7 +53,8 @@ beforeEach(() => {
       setNotificationHandler: jest.fn(),
       setNotificationChannelAsync: jest.fn(),
       getNotificationChannelsAsync: jest.fn(async () => []),
-      getPermissionsAsync: granted,
+      getPermissionsAsync: jest.fn(granted),
+      cancelScheduledNotificationAsync: jest.fn(),
       requestPermissionsAsync: jest.fn(),
       SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
       scheduleNotificationAsync: (request) => mockSystem[request.identifier ? 'scheduled' : 'shown'](request),
@@ -100,7 +101,7 @@ test('acceptance 7: through the background task, walking towards an area brings 
 
   expect(shownAtEdgeM).toEqual([195]);
   expect(scheduled.mock.lastCall).toMatchObject([
-    { identifier: 'watchdog', trigger: { type: 'timeInterval', seconds: 600, channelId: 'status' } },
+    { identifier: 'watchdog-alerts', trigger: { type: 'timeInterval', seconds: 600, channelId: 'status' } },
   ]);
   expect(shown).toHaveBeenCalledWith({
     content: {
@@ -130,6 +131,20 @@ test('a task call with an error and no fixes still refreshes the areas', async (
 });
 
 describe('adapters', () => {
+  test('a notification that the system would swallow counts as not shown', async () => {
+    const show = () =>
+      services()
+        .notifications.show({ channel: 'level1', title: 'T', body: 'B' })
+        .then(
+          () => true,
+          () => false,
+        );
+    mockSystem.notifications.getPermissionsAsync.mockResolvedValueOnce({ status: 'denied' });
+    expect(await show()).toBe(false);
+    mockSystem.notifications.setNotificationChannelAsync.mockResolvedValueOnce({ importance: 2 });
+    expect([await show(), await show()]).toEqual([!isAndroid, true]);
+  });
+
   test('alerts alone ask for balanced accuracy, with no distance filter and no pausing', async () => {
     await services().locationTask.start({ accuracy: 'balanced', notice: { title: 'T', body: 'B' } });
     expect(mockSystem.location.startLocationUpdatesAsync.mock.calls[0][1]).toMatchObject({

@@ -140,13 +140,15 @@ test('unreadable data gets a screen with Retry instead of a fresh start', async 
   expect(app.shows('Report')).toBe(true);
 });
 
-test('data that stays unreadable can be erased', async () => {
+test('data that stays unreadable can be erased, with the keys', async () => {
   const phone = fakePhone(world.server);
   phone.os.storage.items.set('persist:user', '{');
+  phone.os.secureStorage.items.set('identity', '{}');
   const app = await openApp(phone);
   await app.tap('Reset App');
+  expect(app.shows(/Your contacts cannot be told/)).toBe(true);
   await app.tap('Erase everything');
-  expect(app.shows('Continue')).toBe(true);
+  expect([app.shows('Continue'), phone.os.secureStorage.items.size]).toEqual([true, 0]);
 });
 
 describe('the emergency button', () => {

@@ -57,7 +57,7 @@ function fakeSystem() {
     watchers: new Set<(fix: PrecisePosition) => void>(),
     prompts: [] as string[],
     notifications: [] as any[],
-    watchdog: null as { title: string; firesAt: number } | null,
+    watchdogs: {} as Record<string, { title: string; firesAt: number }>,
     opened: [] as string[],
     vibrations: [] as string[],
     launchTap: null as any,
@@ -103,6 +103,7 @@ export function fakePhone(server: any, { push = createLocalPushGateway(), ...cha
 
   const services: any = {
     billing: { ...localBilling, ...Object.fromEntries(storeCalls) },
+    claimStorage: async () => undefined,
     config: {
       serverUrl: 'ws://127.0.0.1:1/v1',
       tileUrl: 'http://127.0.0.1:2/{z}/{x}/{y}.png',
@@ -132,10 +133,13 @@ export function fakePhone(server: any, { push = createLocalPushGateway(), ...cha
     notifications: {
       getPermission: async () => os.access.notifications,
       requestPermission: prompt('notifications'),
-      show: async (notification: object) => void os.notifications.push({ ...notification, at: Date.now() }),
-      setWatchdog: async (notification: { title: string }, afterMs: number) =>
-        void (os.watchdog = { ...notification, firesAt: Date.now() + afterMs }),
-      cancelWatchdog: async () => void (os.watchdog = null),
+      async show(notification: object) {
+        if (os.access.notifications !== 'granted') throw new Error('notifications are off');
+        os.notifications.push({ ...notification, at: Date.now() });
+      },
+      setWatchdog: async (id: string, notification: { title: string }, afterMs: number) =>
+        void (os.watchdogs[id] = { ...notification, firesAt: Date.now() + afterMs }),
+      cancelWatchdog: async (id: string) => void delete os.watchdogs[id],
       dismissAll: async () => void os.notifications.splice(0),
       onTap(listener: any) {
         if (os.launchTap) listener(os.launchTap);

@@ -3,8 +3,9 @@ import { join } from 'node:path';
 import type { LatLng } from '@cwm/core';
 import type { Browser, BrowserContextOptions, Locator, Page } from '@playwright/test';
 import type en from '../../app/src/locales/en.json';
+import { START } from '../../demo/start';
 
-export const HOME: LatLng = { lat: 37.7665, lng: -122.4475 };
+export const HOME: LatLng = START;
 
 export interface PhoneOptions extends BrowserContextOptions {
   readonly at?: LatLng;

@@ -4,7 +4,7 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContactDetailScreen } from '../features/contacts/view/ContactDetailScreen';
@@ -28,6 +28,11 @@ function HomeScreen(): ReactElement {
   return useAppSelector(selectIsUnlocked) ? <WarningMapScreen /> : <PaywallScreen />;
 }
 
+// A tapped alert can swap the contact. The other's typed nickname and open dialog must not carry over.
+function ContactDetailRoute({ route }: NativeStackScreenProps<Routes, 'ContactDetail'>): ReactElement {
+  return <ContactDetailScreen key={route.params.pairingId} />;
+}
+
 export function RootNavigator(): ReactElement {
   const { t } = useTranslation();
   const { dark, page } = useTheme();
@@ -35,6 +40,7 @@ export function RootNavigator(): ReactElement {
   const navigator = useNavigationContainerRef<Routes>();
   const [ready, setReady] = useState(false);
   const ageConfirmed = useAppSelector((state) => state.settings.ageConfirmed);
+  const isUnlocked = useAppSelector(selectIsUnlocked);
   const tapped = useAppSelector((state) => state.session.tapped);
 
   useEffect(() => {
@@ -60,8 +66,8 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
             <Stack.Screen name="Contacts" component={ContactsScreen} />
-            <Stack.Screen name="Pair" component={PairScreen} />
-            <Stack.Screen name="ContactDetail" component={ContactDetailScreen} />
+            {isUnlocked && <Stack.Screen name="Pair" component={PairScreen} />}
+            <Stack.Screen name="ContactDetail" component={ContactDetailRoute} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

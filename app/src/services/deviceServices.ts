@@ -1,6 +1,7 @@
 import { createLocalPushGateway } from '@cwm/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createLocalBilling } from './billing';
+import { claimStorage } from './claimStorage';
 import { config } from './config';
 import { crypto } from './crypto';
 import { location } from './location';
@@ -13,6 +14,7 @@ import type { Services } from './types';
 
 export const deviceServices: Services = {
   billing: createLocalBilling(AsyncStorage, system.now),
+  claimStorage,
   config,
   crypto,
   location,

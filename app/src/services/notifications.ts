@@ -3,7 +3,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 import { t } from '../locales/i18n';
-import type { LocalNotification, NotificationChannel, NotificationService } from './types';
+import type { LocalNotification, NotificationChannel, NotificationService, WatchdogId } from './types';
 
 const { DEFAULT, HIGH, MAX, NONE } = Notifications.AndroidImportance;
 
@@ -19,7 +19,7 @@ const CHANNELS: Record<
   status: { importance: DEFAULT, vibrationPattern: [0, 150] },
 };
 
-const WATCHDOG_ID = 'watchdog';
+const identifierOf = (id: WatchdogId): string => `watchdog-${id}`;
 
 const targetSchema = z.union([z.object({ areaId: z.string() }), z.object({ pairingId: z.string() })]);
 
@@ -44,9 +44,10 @@ function contentOf({
   return { title, body, data: { ...target }, sound: true, interruptionLevel };
 }
 
-async function ensureChannel(id: NotificationChannel): Promise<void> {
-  if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(id, {
+/** The answer has the importance that the user chose. Null on iOS, which has no channels. */
+async function ensureChannel(id: NotificationChannel): Promise<Notifications.NotificationChannel | null> {
+  if (Platform.OS !== 'android') return null;
+  return Notifications.setNotificationChannelAsync(id, {
     name: t(`channels.${id}`),
     enableVibrate: true,
     ...CHANNELS[id],
@@ -70,27 +71,32 @@ export const notifications: NotificationService = {
     await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
   },
   async show(notification) {
-    await ensureChannel(notification.channel);
+    const [channel, { status }] = await Promise.all([
+      ensureChannel(notification.channel),
+      Notifications.getPermissionsAsync(),
+    ]);
+    // Both systems would take it without complaint, and show nothing.
+    if (status !== 'granted' || channel?.importance === NONE) throw new Error('Notifications are off');
     await Notifications.scheduleNotificationAsync({
       content: contentOf(notification),
       trigger: Platform.OS === 'android' ? { channelId: notification.channel } : null,
     });
   },
-  async setWatchdog(notification, afterMs) {
+  async setWatchdog(id, notification, afterMs) {
     await ensureChannel(notification.channel);
     await Notifications.scheduleNotificationAsync({
-      identifier: WATCHDOG_ID,
+      identifier: identifierOf(id),
       content: contentOf(notification),
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
-        seconds: afterMs / SECOND_MS,
+        seconds: Math.ceil(afterMs / SECOND_MS),
         channelId: notification.channel,
       },
     });
     // One that has already fired is no longer true.
-    await Notifications.dismissNotificationAsync(WATCHDOG_ID);
+    await Notifications.dismissNotificationAsync(identifierOf(id));
   },
-  cancelWatchdog: () => Notifications.cancelScheduledNotificationAsync(WATCHDOG_ID),
+  cancelWatchdog: (id) => Notifications.cancelScheduledNotificationAsync(identifierOf(id)),
   dismissAll: () => Notifications.dismissAllNotificationsAsync(),
   onTap(listener) {
     const open = (response: Notifications.NotificationResponse | null): void => {

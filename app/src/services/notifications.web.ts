@@ -1,8 +1,8 @@
-import type { NotificationService, NotificationTarget } from './types';
+import type { NotificationService, NotificationTarget, WatchdogId } from './types';
 
 const shown = new Set<Notification>();
 const tapListeners = new Set<(target: NotificationTarget) => void>();
-let watchdog: ReturnType<typeof setTimeout> | undefined;
+const watchdogs = new Map<WatchdogId, ReturnType<typeof setTimeout>>();
 
 export const notifications: NotificationService = {
   getPermission: async () =>
@@ -11,6 +11,7 @@ export const notifications: NotificationService = {
     await Notification.requestPermission();
   },
   async show({ title, body, target }) {
+    if (Notification.permission !== 'granted') throw new Error('Notifications are off');
     const notification = new Notification(title, { body });
     shown.add(notification);
     notification.onclose = () => shown.delete(notification);
@@ -19,11 +20,14 @@ export const notifications: NotificationService = {
       if (target) tapListeners.forEach((listener) => listener(target));
     };
   },
-  async setWatchdog(notification, afterMs) {
-    clearTimeout(watchdog);
-    watchdog = setTimeout(() => void notifications.show(notification), afterMs);
+  async setWatchdog(id, notification, afterMs) {
+    clearTimeout(watchdogs.get(id));
+    watchdogs.set(
+      id,
+      setTimeout(() => void Promise.allSettled([notifications.show(notification)]), afterMs),
+    );
   },
-  cancelWatchdog: async () => clearTimeout(watchdog),
+  cancelWatchdog: async (id) => clearTimeout(watchdogs.get(id)),
   dismissAll: async () => shown.forEach((notification) => notification.close()),
   onTap(listener) {
     tapListeners.add(listener);

@@ -12,6 +12,8 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>;
 }
 
+export class StorageInUse extends Error {}
+
 export interface LocationAccess {
   readonly foreground: Permission;
   readonly background: Permission;
@@ -53,13 +55,16 @@ export interface LocalNotification {
   readonly target?: NotificationTarget;
 }
 
+export type WatchdogId = 'alerts' | 'sharing';
+
 export interface NotificationService {
   getPermission(): Promise<Permission>;
   requestPermission(): Promise<void>;
+  /** Rejects when the user would not see it. */
   show(notification: LocalNotification): Promise<void>;
   /** Has the system show this later, even if the app is gone by then. It replaces the one set before. */
-  setWatchdog(notification: LocalNotification, afterMs: number): Promise<void>;
-  cancelWatchdog(): Promise<void>;
+  setWatchdog(id: WatchdogId, notification: LocalNotification, afterMs: number): Promise<void>;
+  cancelWatchdog(id: WatchdogId): Promise<void>;
   dismissAll(): Promise<void>;
   /** Also reports the tap that started the app. */
   onTap(listener: (target: NotificationTarget) => void): Unsubscribe;
@@ -97,6 +102,8 @@ export interface AppConfig {
 /** Everything outside the store. The store is handed these, so it runs the same with no phone. */
 export interface Services {
   readonly billing: Billing;
+  /** Rejects with `StorageInUse` when another copy of the app is running on the same data. */
+  readonly claimStorage: () => Promise<void>;
   readonly config: AppConfig;
   readonly crypto: CryptoService;
   readonly location: LocationService;

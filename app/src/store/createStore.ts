@@ -3,6 +3,7 @@ import { contactsSlice } from './contacts/contactsSlice';
 import { pairingFlowSlice } from './contacts/pairingFlowSlice';
 import { alertsSlice } from './slices/alerts';
 import { areasSlice } from './slices/areas';
+import { coverageSlice } from './slices/coverage';
 import { deviceSlice } from './slices/device';
 import { entitlementSlice } from './slices/entitlement';
 import { linkSlice } from './slices/link';
@@ -16,6 +17,7 @@ const reducer = combineSlices(
   alertsSlice,
   areasSlice,
   contactsSlice,
+  coverageSlice,
   deviceSlice,
   entitlementSlice,
   linkSlice,

@@ -12,7 +12,8 @@ export const selectAlertsActive = (state: State): boolean =>
 export const selectNeedsBackground = (state: State): boolean =>
   selectAlertsActive(state) || selectIsSharing(state);
 
-export const selectIsAwake = (state: State): boolean => state.device.inFront || selectNeedsBackground(state);
+export const selectIsAwake = (state: State): boolean =>
+  state.device.inFront || state.device.saveFailed || selectNeedsBackground(state);
 
 /** A running share goes on after a lapse, and still tells contacts about areas. */
 export const selectNeedsAreas = (state: State): boolean => selectIsUnlocked(state) || selectIsSharing(state);

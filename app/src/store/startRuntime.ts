@@ -1,5 +1,5 @@
 import { chooseLanguage } from '../locales/i18n';
-import type { Services } from '../services/types';
+import { StorageInUse, type Services } from '../services/types';
 import { contactEffects } from './contacts/contactEffects';
 import { createStore } from './createStore';
 import { createEffectLoop } from './effectLoop';
@@ -7,7 +7,7 @@ import { watchAccess } from './effects/access';
 import { watchAlertHealth } from './effects/alertHealth';
 import { putOffWatchdog } from './effects/alertWatchdog';
 import { raiseApproachAlerts } from './effects/approachAlerts';
-import { absorbClockChanges } from './effects/clockChanges';
+import { watchClock } from './effects/clockChanges';
 import { checkEntitlement } from './effects/entitlement';
 import { forgetExpired } from './effects/forgetExpired';
 import { runLocationTask } from './effects/locationTask';
@@ -15,12 +15,13 @@ import { followPosition, watchPositionInFront } from './effects/position';
 import { retrySave } from './effects/retrySave';
 import { createIdentityKeeper } from './identity';
 import { createLink } from './link/link';
-import { persistChanges, readStoredState } from './persistence';
+import { persistChanges } from './storage/persistChanges';
+import { readStoredState } from './storage/storedState';
 import type { BaseRuntime, Runtime } from './runtime';
 import { deviceChanged } from './slices/device';
 import { sessionChanged } from './slices/session';
 
-function listenToPhone({ services, dispatch, together, link }: Runtime): (() => void)[] {
+function listenToPhone({ services, dispatch, together, link, track, save }: Runtime): (() => void)[] {
   const { system, notifications } = services;
   const setInFront = (inFront: boolean): void => {
     chooseLanguage(system.languages());
@@ -29,14 +30,19 @@ function listenToPhone({ services, dispatch, together, link }: Runtime): (() => 
   };
   together(() => setInFront(system.isInFront()));
   return [
-    system.onFrontChange(setInFront),
+    system.onFrontChange((inFront) => {
+      setInFront(inFront);
+      // The writers' timers may not run again.
+      if (!inFront) void track(save());
+    }),
     system.onNetworkChange((connected) => link.restart(connected ? 'connecting' : 'offline')),
     notifications.onTap((tapped) => dispatch(sessionChanged({ tapped }))),
   ];
 }
 
-/** Rejects, and writes nothing, when the stored data cannot be read. */
+/** Rejects, and writes nothing, when the stored data cannot be read or is in use. */
 async function startRuntime(services: Services): Promise<Runtime> {
+  await services.claimStorage();
   const store = createStore(await readStoredState(services.storage));
   const persistence = persistChanges(store, services.storage);
   const loop = createEffectLoop(store);
@@ -71,7 +77,7 @@ async function startRuntime(services: Services): Promise<Runtime> {
   const unsubscribes = listenToPhone(runtime);
 
   loop.start([
-    absorbClockChanges(runtime),
+    watchClock(runtime),
     forgetExpired(runtime),
     followPosition(runtime),
     raiseApproachAlerts(runtime),
@@ -98,3 +104,6 @@ export function runtimeLoader(services: Services): () => Promise<Runtime> {
       throw error;
     }));
 }
+
+export const whyNotStarted = (error: unknown): 'inUse' | 'unreadable' =>
+  error instanceof StorageInUse ? 'inUse' : 'unreadable';

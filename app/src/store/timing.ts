@@ -1,3 +1,8 @@
+import { SECOND_MS } from '@cwm/core';
+
+/** Clocks that differ by less than this agree. */
+export const CLOCK_SLACK_MS = 5 * SECOND_MS;
+
 /** A clock that was set back counts as time having passed, so that nothing waits for it to catch up. */
 export function hasElapsed(durationMs: number, since: number | null, now: number): boolean {
   return since === null || Math.abs(now - since) >= durationMs;
@@ -14,4 +19,14 @@ export async function within<T>(durationMs: number, work: Promise<T>): Promise<T
   } finally {
     clearTimeout(timer);
   }
+}
+
+/** Gives a function that runs calls one at a time, so that a later one cannot overtake an earlier. */
+export function createQueue(): <T>(call: () => Promise<T>) => Promise<T> {
+  let last: Promise<unknown> = Promise.resolve();
+  return (call) => {
+    const result = last.then(call);
+    last = Promise.allSettled([result]);
+    return result;
+  };
 }

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { categorySchema, warningAreaSchema } from '../areas/warningArea';
 import { cellIdSchema, tileIdSchema } from '../geo/grid';
-import { MINUTE_MS } from '../time';
+import { DAY_MS, MINUTE_MS } from '../time';
 
 export const SOCKET_PATH = '/v1';
 export const REFRESH_INTERVAL_MS = MINUTE_MS;
+/** How long the relay keeps a `pairConfirm`. */
+export const CONFIRMATION_HELD_MS = DAY_MS;
 
 /** Limits on what one connection of the app may send. */
 export const WIRE_LIMITS = {
@@ -39,7 +41,12 @@ export const relaySchema = z.object({
 export type RelayMessage = z.infer<typeof relaySchema>;
 
 export const clientMessageSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('subscribe'), regionTileIds: z.array(tileIdSchema).max(WIRE_LIMITS.tiles) }),
+  z.object({
+    kind: z.literal('subscribe'),
+    regionTileIds: z.array(tileIdSchema).max(WIRE_LIMITS.tiles),
+    /** The app already has every area of these tiles that was last updated before this time. */
+    since: z.number().optional(),
+  }),
   z.object({
     kind: z.literal('report'),
     cellId: cellIdSchema,

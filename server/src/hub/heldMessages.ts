@@ -1,9 +1,10 @@
-import { DAY_MS, MINUTE_MS, RELAY_TYPES, type RelayType } from '@cwm/core';
+import { CONFIRMATION_HELD_MS, DAY_MS, MINUTE_MS, RELAY_TYPES, type RelayType } from '@cwm/core';
 import { ExpiringMap } from './expiringMap';
 
 const HOLD_MS: Record<RelayType, number> = {
   pair: 5 * MINUTE_MS,
-  pairConfirm: 5 * MINUTE_MS,
+  // Whoever confirmed first may have pocketed the phone, and hears the answer only on opening the app.
+  pairConfirm: CONFIRMATION_HELD_MS,
   fix: 15 * MINUTE_MS,
   areaEnter: 15 * MINUTE_MS,
   shareStop: 7 * DAY_MS,

@@ -131,7 +131,7 @@ export class Hub {
     const message = parsed.value;
     switch (message.kind) {
       case 'subscribe':
-        return this.subscriptions.subscribe(connection, message.regionTileIds);
+        return this.subscriptions.subscribe(connection, message.regionTileIds, message.since);
       case 'report':
         return this.report(connection, message, now);
       case 'join':

@@ -40,9 +40,11 @@ export class Snapshots {
   }
 
   /** Each page as it is when asked for, so it is never older than an update sent meanwhile. */
-  *frames(tileId: TileId): Generator<Frame, void> {
+  *frames(tileId: TileId, since = -Infinity): Generator<Frame, void> {
     for (const page of this.tiles.get(tileId) ?? []) {
-      yield (page.frame ??= frameOf({ kind: 'areas', tileId, areas: [...page.areas.values()] }));
+      const areas = [...page.areas.values()].filter(({ updatedAt }) => updatedAt >= since);
+      if (areas.length === page.areas.size) yield (page.frame ??= frameOf({ kind: 'areas', tileId, areas }));
+      else if (areas.length > 0) yield frameOf({ kind: 'areas', tileId, areas });
     }
   }
 

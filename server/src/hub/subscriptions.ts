@@ -6,8 +6,8 @@ import { TileFeed } from './tileFeed';
 
 /** What a connection is still owed in answer to its `subscribe`. */
 interface Answer {
-  /** The tiles whose areas it lacks, each with the rest of its pages once sending has begun. */
-  readonly snapshots: Map<TileFeed, Iterator<Frame, void> | undefined>;
+  /** The tiles whose areas it lacks, each with the rest of its pages. */
+  readonly snapshots: Map<TileFeed, Iterator<Frame, void>>;
   /** How many `subscribed` frames end it: more than one only if the client did not wait. */
   endings: number;
 }
@@ -54,7 +54,7 @@ export class Subscriptions {
     for (const [tileId, ids] of idsByTile) this.feeds.get(tileId)?.remove(ids);
   }
 
-  subscribe(subscriber: Subscriber, tileIds: readonly TileId[]): Refusal | undefined {
+  subscribe(subscriber: Subscriber, tileIds: readonly TileId[], since?: number): Refusal | undefined {
     const wanted = new Set(tileIds);
     const dropped = subscriber.feeds.filter((feed) => !wanted.has(feed.tileId));
     const opened = [...wanted].filter((tileId) => !this.feeds.has(tileId)).length;
@@ -65,7 +65,7 @@ export class Subscriptions {
     const answer = (subscriber.answer ??= { snapshots: new Map(), endings: 0 });
     answer.endings += 1;
     for (const feed of dropped) this.leaveFeed(subscriber, feed);
-    subscriber.feeds = [...wanted].map((tileId) => this.joinFeed(subscriber.peer, answer, tileId));
+    subscriber.feeds = [...wanted].map((tileId) => this.joinFeed(subscriber.peer, answer, tileId, since));
     // A snapshot that goes out in this same turn already holds whatever its tile is gathering.
     this.sendAnswer(subscriber, kept);
     return undefined;
@@ -89,10 +89,9 @@ export class Subscriptions {
   private sendAnswer(subscriber: Subscriber, feedsBehind: readonly TileFeed[]): void {
     const { peer, answer } = subscriber;
     if (!answer) return;
-    for (const [feed, begun] of answer.snapshots) {
-      const frames = begun ?? this.snapshots.frames(feed.tileId);
+    for (const [feed, frames] of answer.snapshots) {
       for (;;) {
-        if (peer.isCongested) return void answer.snapshots.set(feed, frames);
+        if (peer.isCongested) return;
         const next = frames.next();
         if (next.done) break;
         peer.send(next.value);
@@ -106,12 +105,12 @@ export class Subscriptions {
     for (let sent = 0; sent < answer.endings; sent++) peer.send(ending);
   }
 
-  private joinFeed(peer: Peer, answer: Answer, tileId: TileId): TileFeed {
+  private joinFeed(peer: Peer, answer: Answer, tileId: TileId, since?: number): TileFeed {
     const feed = this.feeds.get(tileId) ?? new TileFeed(tileId);
     if (feed.subscribers.has(peer)) return feed;
     this.feeds.set(tileId, feed);
     feed.subscribers.add(peer);
-    answer.snapshots.set(feed, undefined);
+    answer.snapshots.set(feed, this.snapshots.frames(tileId, since));
     return feed;
   }
 

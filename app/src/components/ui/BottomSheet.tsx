@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { CONTENT_WIDTH, themed } from '../../theme/theme';
+import { Overlay } from './Overlay';
 import { RoundButton } from './RoundButton';
 import { Text } from './Text';
 
@@ -85,14 +86,7 @@ export function BottomSheet({
   const followDrag = useAnimatedStyle(() => ({ transform: [{ translateY: dragged.get() }] }));
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       {/* On Android a modal is a window of its own, so gestures need their own root. */}
       <GestureHandlerRootView style={[styles.root, dimsBehind && styles.scrim]}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
@@ -119,6 +113,6 @@ export function BottomSheet({
           </View>
         </Animated.View>
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { themed, useTheme } from '../../theme/theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import type { NoticeAction } from './Notice';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 const useStyles = themed((theme) =>
@@ -42,14 +43,7 @@ export function Dialog({ icon, title, message, danger = false, confirm, dismiss 
   const theme = useTheme();
   const color = danger ? theme.danger : theme.accent;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={dismiss.onPress}
-    >
+    <Overlay label={title} onClose={dismiss.onPress}>
       <SafeAreaView style={styles.scrim}>
         <ScrollView contentContainerStyle={styles.centre}>
           <View style={styles.card}>
@@ -67,6 +61,6 @@ export function Dialog({ icon, title, message, danger = false, confirm, dismiss 
           </View>
         </ScrollView>
       </SafeAreaView>
-    </Modal>
+    </Overlay>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { TOUCH_TARGET } from '../../theme/theme';
+import { spaceKeyProps } from './spaceKey';
 
 const styles = StyleSheet.create({
   target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET },
@@ -17,6 +18,7 @@ export function Tappable({ style, role = 'button', ...props }: TappableProps): R
   return (
     <Pressable
       {...props}
+      {...spaceKeyProps({ ...props, role })}
       role={role}
       style={({ pressed }) => [
         styles.target,

@@ -182,6 +182,16 @@ test('an alert that could not be shown is tried again', async () => {
   expect(titles(phone)).toHaveLength(1);
 });
 
+test('an alert that met switched-off notifications comes once they are on', async () => {
+  const { phone, area } = await walkerAndFight();
+  phone.os.access = { ...phone.os.access, notifications: 'denied' };
+  await phone.moveTo(southOfEdge(area, 150));
+  await rest(phone, MINUTE_MS);
+  phone.os.access = { ...phone.os.access, notifications: 'granted' };
+  await pass(6 * SECOND_MS);
+  expect(titles(phone)).toHaveLength(1);
+});
+
 test.each([2, -2])('areas expire by the server’s clock with the phone’s %i hours off', async (hours) => {
   const { phone, area } = await walkerAndFight({}, { clockErrorMs: hours * HOUR_MS });
   await pocketAndKill(phone);
@@ -293,19 +303,28 @@ describe('never looking protected when not', () => {
     const phone = await world.phone({ alertsOn: true });
     phone.setInFront(false);
     await rest(phone, 30 * MINUTE_MS);
-    expect(phone.os.watchdog.firesAt - Date.now()).toBeGreaterThanOrEqual(9 * MINUTE_MS);
+    expect(phone.os.watchdogs.alerts.firesAt - Date.now()).toBeGreaterThanOrEqual(9 * MINUTE_MS);
     await breakDown(phone);
     await (phone.os.accuracyM > 200 ? rest(phone, 11 * MINUTE_MS) : pass(11 * MINUTE_MS));
-    expect(phone.os.watchdog.title).toBe('Approach alerts are not working');
-    expect(phone.os.watchdog.firesAt).toBeLessThanOrEqual(Date.now());
+    expect(phone.os.watchdogs.alerts.title).toBe('Approach alerts are not working');
+    expect(phone.os.watchdogs.alerts.firesAt).toBeLessThanOrEqual(Date.now());
+  });
+
+  test('that notice comes within a minute when location is switched off in the pocket', async () => {
+    const phone = await world.phone({ alertsOn: true });
+    phone.setInFront(false);
+    await rest(phone, 5 * MINUTE_MS);
+    phone.os.access = { ...phone.os.access, servicesOn: false };
+    await pass(MINUTE_MS + SECOND_MS);
+    expect(phone.os.watchdogs.alerts.firesAt).toBeLessThanOrEqual(Date.now());
   });
 
   test('that notice is set even before a first fix, and taken back when alerts are switched off', async () => {
     const phone = await world.phone({ alertsOn: true }, { position: null });
-    expect(phone.os.watchdog).not.toBeNull();
+    expect(phone.os.watchdogs.alerts).toBeDefined();
     phone.runtime.dispatch(settingsChanged({ alertsOn: false }));
     await pass();
-    expect(phone.os.watchdog).toBeNull();
+    expect(phone.os.watchdogs).toEqual({});
   });
 
   test('time during which the system had stopped the app is owned up to', async () => {

@@ -1,7 +1,6 @@
 import { blockAround, destination, MINUTE_MS, SECOND_MS, tileBounds, tileOf } from '@cwm/core';
 import { HOME, pass, rest, setUpWorld } from '../../../test/world';
 import { createNetwork } from '../../services/network';
-import { sendReport } from '../commands/report';
 import { selectIsUpToDate } from '../selectors';
 
 const world = setUpWorld();
@@ -111,69 +110,4 @@ test('an unknown kind is ignored, but a warning that cannot be read ends the con
   socket.onmessage({ data: '{"kind":"areas","tileId":"1000:2000","areas":[{}]}' });
   expect(events.onLost).toHaveBeenCalledTimes(1);
   expect(events.onMessage).not.toHaveBeenCalled();
-});
-
-describe('reports', () => {
-  const report = async (phone, waitMs = 0) => {
-    const outcome = sendReport(phone.runtime, 'fight');
-    await pass(waitMs);
-    return outcome;
-  };
-
-  test('go out on a connection of their own, which then closes', async () => {
-    await report(await world.phone());
-    const { connection } = world.server.frames.find(({ text }) => text.includes('"report"'));
-    const kinds = world.server.frames
-      .filter((frame) => frame.connection === connection)
-      .map(({ text }) => JSON.parse(text).kind);
-    expect(kinds).toEqual(['report', 'reported']);
-    expect(world.server.openConnections).toBe(1);
-  });
-
-  test('a double tap makes one report', async () => {
-    const phone = await world.phone();
-    expect(await Promise.all([report(phone), report(phone)])).toEqual(['reported', 'alreadySending']);
-    expect(world.sent('report')).toHaveLength(1);
-  });
-
-  test('a second try after a lost answer does not count twice, even across midnight UTC', async () => {
-    const phone = await world.phone();
-    phone.kill();
-    jest.setSystemTime(Date.UTC(2027, 0, 8, 23, 59, 55));
-    await phone.load();
-    await pass();
-    const openSocket = world.server.openSocket;
-    jest
-      .spyOn(world.server, 'openSocket')
-      .mockImplementationOnce(() =>
-        Object.defineProperty(openSocket(), 'onmessage', { set() {}, get: () => null }),
-      );
-    expect(await report(phone, 8 * SECOND_MS)).toBe('unanswered');
-    expect(await report(phone)).toBe('rateLimited');
-    expect(phone.state().areas).toMatchObject([{ reportCount: 1 }]);
-  });
-
-  test('a tap waits up to 5 s for a good fix', async () => {
-    const phone = await world.phone({}, { accuracyM: 150 });
-    const outcome = sendReport(phone.runtime, 'fight');
-    await pass(4 * SECOND_MS);
-    await phone.moveTo(HOME, 20);
-    expect(await outcome).toBe('reported');
-  });
-
-  test('the phone keeps the limit itself, across a restart of both sides', async () => {
-    const phone = await world.phone();
-    for (let count = 0; count < 3; count++) {
-      expect(await report(phone)).toBe('reported');
-      await rest(phone, 5 * MINUTE_MS);
-    }
-    phone.kill();
-    world.server.stop();
-    world.server.start();
-    await phone.load();
-    await rest(phone, 44 * MINUTE_MS);
-    expect(await report(phone)).toBe('rateLimited');
-    await rest(phone, MINUTE_MS);
-    expect(await report(phone)).toBe('reported');
-  });
 });

@@ -4,6 +4,7 @@ import { pass, setUpWorld } from '../../../test/world';
 import { selectContacts } from '../contacts/selectors';
 import { settingsChanged } from '../slices/settings';
 import format1 from './storedFormat1.json';
+import format2 from './storedFormat2.json';
 
 const world = setUpWorld();
 
@@ -53,7 +54,7 @@ test('a slow read erases nothing, and holds the task for less than 10 s', async 
 
 test.each([
   ['damaged', '{"settings":'],
-  ['from a newer version', '{"version":"2"}'],
+  ['from a newer version', '{"version":"3"}'],
 ])('data that is %s is left as it is', async (_, text) => {
   const { phone } = await stoppedPhone();
   phone.os.storage.items.set('persist:user', text);
@@ -85,12 +86,15 @@ test('a failed write is known, and made good once storage works', async () => {
   expect(phone.state().settings.minLevel).toBe(3);
 });
 
-// The file was written by the first release. Never regenerate it: add one for each new format.
-test('data stored in format 1 opens whole', async () => {
-  jest.setSystemTime(format1.savedAt);
+// Each file was written by the app of its day. Never regenerate one: add one for each new format.
+test.each([
+  [1, format1],
+  [2, format2],
+])('data stored in format %i opens whole', async (_, stored) => {
+  jest.setSystemTime(stored.savedAt);
   const phone = fakePhone(world.server, { network: 'down' });
   for (const name of ['storage', 'secureStorage'])
-    phone.os[name].items = new Map(Object.entries(format1[name]));
+    phone.os[name].items = new Map(Object.entries(stored[name]));
   await phone.load();
   await pass(SECOND_MS);
   expect(phone.state()).toMatchObject({
@@ -98,6 +102,7 @@ test('data stored in format 1 opens whole', async () => {
     entitlement: { status: 'active' },
     areas: [{ category: 'fight' }],
     reports: { times: [expect.any(Number)] },
+    contacts: { unconfirmedNicknames: [] },
   });
   expect(selectContacts(phone.state())).toMatchObject([
     { nickname: 'Ben', state: 'active', myShare: { endsAt: null }, theirFix: { lat: expect.any(Number) } },

@@ -16,6 +16,7 @@ import { findPlaces, readRecord } from '../../../test/findPlaces';
 import { HOME, pass, setUpWorld } from '../../../test/world';
 import { sendReport } from '../commands/report';
 import { reportLimitsChanged } from '../slices/reports';
+import { settingsChanged } from '../slices/settings';
 
 const world = setUpWorld();
 const spot = fc.tuple(fraction, fraction);
@@ -114,7 +115,7 @@ describe('an hour of walking with alerts on', () => {
     expect(logRows.filter(({ ageMs }) => ageMs >= ALERT_REPEAT_MS)).toEqual([]);
 
     await pass(HOUR_MS);
-    expect(readRecord(phone.os.storage.items.get('persist:areas')).areas).toEqual([]);
+    expect(readRecord(phone.os.storage.items.get('persist:areas')).cache.areas).toEqual([]);
     expect(readRecord(phone.os.storage.items.get('persist:user'))).toMatchObject({ reports: { times: [] } });
     expect(readRecord(phone.os.storage.items.get('persist:user')).alerts.log).toEqual({});
   });
@@ -141,3 +142,36 @@ describe('an hour of walking with alerts on', () => {
     expect((await walk(plant)).traces.length).toBeGreaterThan(1);
   });
 });
+
+test.each([false, true])(
+  'with alerts off, storage never shows where the user reported (alerts were on: %s)',
+  async (alertsOn) => {
+    const neighbours = world.reportAt(0, 2000);
+    const phone = await world.phone({ alertsOn });
+    await pass(MINUTE_MS);
+    await sendReport(phone.runtime, 'fight');
+    await pass(5 * SECOND_MS);
+    phone.runtime.dispatch(settingsChanged({ alertsOn: false }));
+    const own = phone.state().areas.find(({ id }) => id !== neighbours);
+    const leaveAndRead = async () => {
+      phone.setInFront(false);
+      await pass();
+      phone.kill();
+      return [...phone.os.storage.items.values()].join();
+    };
+
+    for (let opening = 0; opening < 2; opening++) {
+      const stored = await leaveAndRead();
+      expect([own.id, own.cellId, neighbours].map((trace) => stored.includes(trace))).toEqual([
+        false,
+        false,
+        true,
+      ]);
+      await pass(3 * MINUTE_MS);
+      phone.os.inFront = true;
+      await phone.load();
+      await pass();
+      expect(phone.state().areas).toHaveLength(2);
+    }
+  },
+);

@@ -1,6 +1,9 @@
-import { PrecisePosition } from '@cwm/core';
+import { PrecisePosition, SECOND_MS } from '@cwm/core';
 import type { Runtime } from '../runtime';
 import { fixesReceived } from '../slices/position';
+import { CLOCK_SLACK_MS } from '../timing';
+
+const DELIVERED_WITHIN_MS = 30 * SECOND_MS;
 
 export function receiveFixes(runtime: Runtime, fixes: readonly PrecisePosition[]): void {
   const phoneNow = runtime.services.system.now();
@@ -8,8 +11,17 @@ export function receiveFixes(runtime: Runtime, fixes: readonly PrecisePosition[]
   // Android may stamp a fix with satellite time while the phone's own clock is wrong.
   const byPhoneClock = ({ lat, lng, accuracyM, takenAt }: PrecisePosition): PrecisePosition => {
     const corrected = takenAt - clockOffsetMs;
-    const likelier = Math.abs(phoneNow - corrected) < Math.abs(phoneNow - takenAt) ? corrected : takenAt;
-    return new PrecisePosition(lat, lng, accuracyM, Math.min(phoneNow, likelier));
+    const isJustTaken = (time: number): boolean =>
+      time > phoneNow - DELIVERED_WITHIN_MS && time < phoneNow + CLOCK_SLACK_MS;
+    // Any looser, and an old fix would pass as new on a phone whose clock is ahead.
+    const isSatelliteTime =
+      takenAt > phoneNow + CLOCK_SLACK_MS || (!isJustTaken(takenAt) && isJustTaken(corrected));
+    return new PrecisePosition(
+      lat,
+      lng,
+      accuracyM,
+      Math.min(phoneNow, isSatelliteTime ? corrected : takenAt),
+    );
   };
   runtime.together(() => {
     runtime.dispatch(fixesReceived({ fixes: fixes.map(byPhoneClock), phoneNow }));

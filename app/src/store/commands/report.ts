@@ -2,16 +2,17 @@ import {
   cellOf,
   dailyDeviceHash,
   fixFault,
+  nextReportAt,
   REPORT_FIX,
   SECOND_MS,
   type Category,
   type CellId,
 } from '@cwm/core';
-import type { ReportAnswer } from '../../services/network';
+import type { State } from '../createStore';
 import type { Runtime } from '../runtime';
 import { selectCanReport, selectNextReportAt } from '../selectors';
 import { alertsLogged } from '../slices/alerts';
-import { reportAccepted, reportLimitsChanged } from '../slices/reports';
+import { REPORT_TRANSIT_MS, reportAccepted, reportLimitsChanged } from '../slices/reports';
 import { sessionChanged } from '../slices/session';
 import { within } from '../timing';
 import { requestFix } from './fixes';
@@ -20,7 +21,8 @@ const WAIT_FOR_FIX_MS = 5 * SECOND_MS;
 
 export type ReportFailure =
   'unavailable' | 'noFix' | 'impreciseFix' | 'noIdentity' | 'notSent' | 'unanswered' | 'error';
-export type ReportOutcome = 'reported' | 'rateLimited' | 'alreadySending' | ReportFailure;
+/** `reportedEarlier`: the try before this one had arrived after all. */
+type ReportOutcome = 'reported' | 'reportedEarlier' | 'rateLimited' | 'alreadySending' | ReportFailure;
 
 /** The cell that a report would name now. */
 export function reportableCell({ getState, services }: Runtime): CellId | null {
@@ -67,12 +69,17 @@ export async function currentDeviceHash(runtime: Runtime): Promise<string> {
   return dailyDeviceHash(deviceId, time, runtime.services.crypto.sha256);
 }
 
+/** The server counts only what it accepts, so a limit that dates from a lost report proves its arrival. */
+function provesArrival({ times }: State['reports'], unansweredAt: number, blockedUntil: number): boolean {
+  return Math.abs(nextReportAt([...times, unansweredAt]) - blockedUntil) <= REPORT_TRANSIT_MS;
+}
+
 async function sendCell(
   runtime: Runtime,
   cellId: CellId,
   category: Category,
   deviceHash: string,
-): Promise<ReportAnswer['kind']> {
+): Promise<ReportOutcome> {
   const { dispatch, getState, now } = runtime;
   const before = { muted: getState().session.muted, unansweredAt: getState().reports.unansweredAt };
   // The area can arrive before the answer, and the reporter's phone must stay quiet.
@@ -83,12 +90,17 @@ async function sendCell(
   if (answer.kind === 'reported') {
     dispatch(alertsLogged({ areaIds: [answer.areaId], at: now() }));
     dispatch(reportAccepted(now()));
-  } else if (answer.kind !== 'unanswered') {
-    const blockedUntil = answer.kind === 'rateLimited' ? now() + answer.retryInSeconds * SECOND_MS : null;
-    dispatch(reportLimitsChanged({ blockedUntil, unansweredAt: before.unansweredAt }));
-    dispatch(sessionChanged({ muted: before.muted }));
   }
-  return answer.kind;
+  if (answer.kind === 'reported' || answer.kind === 'unanswered') return answer.kind;
+
+  const { muted, unansweredAt } = before;
+  const blockedUntil = answer.kind === 'rateLimited' ? now() + answer.retryInSeconds * SECOND_MS : null;
+  dispatch(reportLimitsChanged({ blockedUntil, unansweredAt }));
+  dispatch(sessionChanged({ muted }));
+  if (!unansweredAt || !blockedUntil || !provesArrival(getState().reports, unansweredAt, blockedUntil))
+    return answer.kind;
+  dispatch(reportAccepted(unansweredAt));
+  return 'reportedEarlier';
 }
 
 export async function sendReport(runtime: Runtime, category: Category): Promise<ReportOutcome> {

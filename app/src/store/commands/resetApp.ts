@@ -1,6 +1,9 @@
+import type { Services } from '../../services/types';
 import { endAllPairings } from '../contacts/commands';
 import { appReset } from '../events';
+import { createIdentityKeeper } from '../identity';
 import type { Runtime } from '../runtime';
+import { eraseStoredState } from '../storage/storedState';
 
 /** Rejects when the keys or the data could not be erased. */
 export async function resetApp(runtime: Runtime): Promise<void> {
@@ -10,4 +13,11 @@ export async function resetApp(runtime: Runtime): Promise<void> {
   runtime.dispatch(appReset());
   await Promise.allSettled([runtime.services.notifications.dismissAll()]);
   if (!(await runtime.save())) throw new Error('The reset could not be saved');
+}
+
+/** The reset for data that cannot be read. With the pairings unknown, no contact can be told. */
+export async function eraseUnreadableApp(services: Services): Promise<void> {
+  await createIdentityKeeper(services).erase();
+  await eraseStoredState(services.storage);
+  await Promise.allSettled([services.notifications.dismissAll()]);
 }

@@ -1,22 +1,15 @@
-import { ALERT_FIX, cellTagOf, fixFault, nextStay, type AreaEntry, type WarningArea } from '@cwm/core';
+import { ALERT_FIX, cellTagOf, fixFault, nextStay, type WarningArea } from '@cwm/core';
 import { changeWatcher } from '../changeWatcher';
 import type { Effect, Runtime } from '../runtime';
 import { selectAreas } from '../selectors';
-import { hasElapsed } from '../timing';
 import { contactActions } from './contactsSlice';
 import type { Keyring } from './keyring';
-import { FIX_INTERVAL_MS, type Pairing } from './records';
+import { unsentEntryOf, type Pairing } from './records';
 import { selectIsSharing, selectPairings } from './selectors';
 
-function entryInto(
-  { category, level }: WarningArea,
-  { myShare, entries }: Pairing,
-  now: number,
-): AreaEntry | null {
-  const last = myShare?.lastEntry;
-  // A fix carries one entry, so one that still waits for its turn gives way only to one as urgent.
-  const isWaiting = last && last.serial > entries.sent && !hasElapsed(FIX_INTERVAL_MS, last.at, now);
-  return isWaiting && last.level > level ? null : { serial: entries.made + 1, category, level, at: now };
+/** A fix carries one entry. One that has not gone out gives way only to one as urgent; others wait. */
+function mustWait({ level }: WarningArea, pairing: Pairing): boolean {
+  return (unsentEntryOf(pairing)?.level ?? 0) > level;
 }
 
 /** Notes each entry into an area while sharing, whatever the user's own alert settings. */
@@ -28,7 +21,8 @@ export function noteAreaEntries(runtime: Runtime, keyring: Keyring): Effect {
     const state = getState();
     const keys = keyring.current();
     const position = state.position.forAlerts;
-    if (!keys || !position || !selectIsSharing(state)) return;
+    // Areas that a wrong clock dropped would be left and entered again.
+    if (!keys || !position || !selectIsSharing(state) || state.link.isTimeInDoubt) return;
     if (!hasChanged(position, state.areas, selectPairings(state))) return;
     if (fixFault(position, ALERT_FIX, services.system.now())) return;
 
@@ -37,8 +31,14 @@ export function noteAreaEntries(runtime: Runtime, keyring: Keyring): Effect {
       if (!pairing.myShare) continue;
       const { insideTags } = pairing.myShare;
       const { tags, entered } = nextStay(insideTags, position, selectAreas(state), tagOf);
-      if (tags.join() === insideTags.join()) continue;
-      const entry = entered && entryInto(entered, pairing, runtime.now());
+      if (tags.join() === insideTags.join() || (entered && mustWait(entered, pairing))) continue;
+      const serial = pairing.entries.made + 1;
+      const entry = entered && {
+        serial,
+        category: entered.category,
+        level: entered.level,
+        at: runtime.now(),
+      };
       dispatch(contactActions.stayChanged({ pairingId: pairing.pairingId, tags, entry }));
     }
   };

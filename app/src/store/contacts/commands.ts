@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS, nicknameSchema } from '@cwm/core';
+import type { Action } from '@reduxjs/toolkit';
 import { requestFix } from '../commands/fixes';
 import type { Runtime } from '../runtime';
 import { contactActions } from './contactsSlice';
@@ -6,6 +7,7 @@ import { sealFarewells } from './farewells';
 import { keysOf, readIdentity } from './keyring';
 import { leavePairing } from './pairingCommands';
 import { selectNeedsKey, selectPairing, selectPairings } from './selectors';
+import { saveStop } from './unsavedStops';
 
 export { confirmPairing, leavePairing, scanOffer, showOffer } from './pairingCommands';
 
@@ -34,9 +36,18 @@ export async function startSharing(
   return 'started';
 }
 
+function end(
+  runtime: Runtime,
+  pairingId: string,
+  ending: (when: { pairingId: string; now: number }) => Action,
+): void {
+  const pairing = selectPairing(runtime.getState(), pairingId);
+  runtime.dispatch(ending({ pairingId, now: runtime.now() }));
+  if (pairing) void runtime.track(saveStop(runtime, pairing));
+}
+
 export function stopSharing(runtime: Runtime, pairingId: string): void {
-  runtime.dispatch(contactActions.shareStopped({ pairingId, now: runtime.now() }));
-  saveNow(runtime);
+  end(runtime, pairingId, contactActions.shareStopped);
 }
 
 /** Throws for a nickname that `nicknameSchema` refuses. */
@@ -49,8 +60,7 @@ export function setContactAlerts(runtime: Runtime, pairingId: string, enabled: b
 }
 
 export function endPairing(runtime: Runtime, pairingId: string): void {
-  runtime.dispatch(contactActions.pairingEnded({ pairingId, now: runtime.now() }));
-  saveNow(runtime);
+  end(runtime, pairingId, contactActions.pairingEnded);
 }
 
 /** Resolves once the farewells are sealed, so that the key can be erased. They go out when they can. */
@@ -69,4 +79,8 @@ export async function endAllPairings(runtime: Runtime): Promise<void> {
 
 export function acknowledgeEnded(runtime: Runtime): void {
   runtime.dispatch(contactActions.endedAcknowledged());
+}
+
+export function acknowledgeUnconfirmed(runtime: Runtime): void {
+  runtime.dispatch(contactActions.unconfirmedAcknowledged());
 }

@@ -9,10 +9,17 @@ interface ContactsState {
   pairings: Pairing[];
   /** Newest first. */
   farewells: Farewell[];
+  /** Of pairings that the user has yet to hear of: ended by the other side, and never confirmed by it. */
   endedNicknames: string[];
+  unconfirmedNicknames: string[];
 }
 
-const initialState: ContactsState = { pairings: [], farewells: [], endedNicknames: [] };
+const initialState: ContactsState = {
+  pairings: [],
+  farewells: [],
+  endedNicknames: [],
+  unconfirmedNicknames: [],
+};
 
 /** A reducer for one pairing. It does nothing when that pairing has gone meanwhile. */
 function onPairing<Payload = unknown>(
@@ -50,12 +57,32 @@ function remove(state: ContactsState, { pairingId }: Pairing): void {
   state.pairings = state.pairings.filter((pairing) => pairing.pairingId !== pairingId);
 }
 
-function activateIfConfirmed(state: ContactsState, pairing: Pairing): void {
-  if (pairing.state !== 'pending' || !pairing.peerConfirmed) return;
-  // Pairing with the same phone again replaces the earlier pairing, on both phones alike.
-  state.pairings = state.pairings.filter(
-    (other) => other.state !== 'active' || other.peerPublicKey !== pairing.peerPublicKey,
+function findWithSamePhone(
+  state: ContactsState,
+  pairing: Pairing,
+  step: Pairing['state'],
+): Pairing | undefined {
+  return state.pairings.find(
+    (other) => other.state === step && other.peerPublicKey === pairing.peerPublicKey,
   );
+}
+
+/** Pairing with the same phone again replaces the earlier pairing. The user's choices for it hold. */
+function handOver(state: ContactsState, earlier: Pairing, later: Pairing): void {
+  later.alertsEnabled = earlier.alertsEnabled;
+  // Ids and serials belong to a pairing's counters, and none of the later one's is 0.
+  later.myShare = earlier.myShare && { ...earlier.myShare, id: 0, lastEntry: null };
+  remove(state, earlier);
+}
+
+function activateIfConfirmed(state: ContactsState, pairing: Pairing, now: number): void {
+  if (pairing.state !== 'pending' || !pairing.peerConfirmed) return;
+  const earlier = findWithSamePhone(state, pairing, 'active');
+  if (earlier) {
+    // Should the other phone miss this pairing, it must not go on sharing into the earlier one.
+    draftFarewell(state, earlier, 'unpair', now);
+    handOver(state, earlier, pairing);
+  }
   pairing.state = 'active';
 }
 
@@ -78,15 +105,15 @@ export const contactsSlice = createSlice({
         theirFix: null,
       });
     },
-    userConfirmed: onPairing<{ nickname: string }>((pairing, { nickname }, state) => {
+    userConfirmed: onPairing<{ nickname: string; now: number }>((pairing, { nickname, now }, state) => {
       pairing.nickname = nickname;
       pairing.state = 'pending';
-      activateIfConfirmed(state, pairing);
+      activateIfConfirmed(state, pairing, now);
     }),
-    peerConfirmed: onPairing<{ counter: number }>((pairing, { counter }, state) => {
+    peerConfirmed: onPairing<{ counter: number; now: number }>((pairing, { counter, now }, state) => {
       pairing.heard.confirm = counter;
       pairing.peerConfirmed = true;
-      activateIfConfirmed(state, pairing);
+      activateIfConfirmed(state, pairing, now);
     }),
     contactChanged: onPairing<Partial<Pick<Pairing, 'nickname' | 'alertsEnabled'>>>((pairing, changes) => {
       Object.assign(pairing, changes);
@@ -96,14 +123,26 @@ export const contactsSlice = createSlice({
       draftFarewell(state, pairing, 'unpair', now);
       remove(state, pairing);
     }),
+    pairingUnconfirmed: onPairing<{ now: number }>((pairing, { now }, state) => {
+      if (pairing.state !== 'pending') return;
+      state.unconfirmedNicknames.push(pairing.nickname);
+      draftFarewell(state, pairing, 'unpair', now);
+      remove(state, pairing);
+    }),
     /** Ended by something other than this user, who has to be told. */
     pairingLost: onPairing((pairing, _, state) => {
-      if (pairing.state !== 'comparing') state.endedNicknames.push(pairing.nickname);
       dropFarewell(state, pairing);
+      const later = pairing.state === 'active' && findWithSamePhone(state, pairing, 'pending');
+      if (later) return handOver(state, pairing, later);
+      if (pairing.state === 'active') state.endedNicknames.push(pairing.nickname);
+      if (pairing.state === 'pending') state.unconfirmedNicknames.push(pairing.nickname);
       remove(state, pairing);
     }),
     endedAcknowledged(state) {
       state.endedNicknames = [];
+    },
+    unconfirmedAcknowledged(state) {
+      state.unconfirmedNicknames = [];
     },
 
     shareStarted: onPairing<{ now: number; endsAt: number | null }>((pairing, { now, endsAt }, state) => {

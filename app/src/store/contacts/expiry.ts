@@ -1,54 +1,71 @@
-import { MINUTE_MS, REFRESH_INTERVAL_MS } from '@cwm/core';
+import { CONFIRMATION_HELD_MS, MINUTE_MS } from '@cwm/core';
 import type { Effect, Runtime } from '../runtime';
-import { hasElapsed } from '../timing';
 import { contactActions } from './contactsSlice';
 import type { Keyring } from './keyring';
 import { flowActions } from './pairingFlowSlice';
-import { CONFIRM_WITHIN_MS } from './records';
-import { selectIsSharing, selectPairingFlow, selectPairings } from './selectors';
+import { CONFIRM_WITHIN_MS, type Pairing } from './records';
+import { selectPairingFlow, selectPairings } from './selectors';
 
 // A scan in an offer's last second must hear "expired" and not silence.
 const REFUSE_AFTER_EXPIRY_MS = MINUTE_MS;
-const CLOCK_SLACK_MS = MINUTE_MS;
+const AHEAD_SLACK_MS = MINUTE_MS;
 
-/** Ends whatever has run out, apart from the user's own shares. */
+/** Ends whatever has run out, apart from pending pairings and the user's own shares. */
 export function expirePairings({ getState, dispatch, now: clock }: Runtime): Effect {
   return () => {
-    const { contacts, pairingFlow } = getState();
+    const { contacts, link, pairingFlow } = getState();
     const now = clock();
     if (pairingFlow.scan && pairingFlow.scan.until <= now) dispatch(flowActions.failed('noAnswer'));
     const expiredBy = now - REFUSE_AFTER_EXPIRY_MS;
     if (pairingFlow.offers.some(({ expiresAt }) => expiresAt <= expiredBy))
       dispatch(flowActions.offersForgotten(expiredBy));
-    if (contacts.farewells.some(({ keepUntil }) => keepUntil <= now))
+    if (!link.isTimeInDoubt && contacts.farewells.some(({ keepUntil }) => keepUntil <= now))
       dispatch(contactActions.farewellsExpired(now));
 
     for (const { pairingId, state, createdAt, theirFix } of contacts.pairings) {
       if ((theirFix?.endsAt ?? Infinity) <= now) dispatch(contactActions.peerShareRanOut({ pairingId }));
-      if (state === 'active') continue;
+      if (state !== 'comparing') continue;
       const isLate = now >= createdAt + CONFIRM_WITHIN_MS;
       // The user left the screen, or the app was closed while it showed the code.
-      const isAbandoned = state === 'comparing' && selectPairingFlow(getState()).step !== 'comparing';
+      const isAbandoned = selectPairingFlow(getState()).step !== 'comparing';
       if (isLate || isAbandoned) dispatch(contactActions.pairingEnded({ pairingId, now }));
-      if (isLate && state === 'comparing' && !isAbandoned) dispatch(flowActions.failed('timedOut'));
+      if (isLate && !isAbandoned) dispatch(flowActions.failed('timedOut'));
     }
   };
 }
 
 /**
- * A phone that slept and one whose clock was changed look alike until the server has told the time.
- * So a share ends only once the server has answered or proved out of reach; no fix leaves before that.
+ * The other's confirmation may have come in time while this phone was in a pocket. So a pending pairing
+ * ends only once the relay has handed over what it holds, or can hold it no longer.
  */
-export function expireShares({ getState, dispatch, link, services, now: clock }: Runtime): Effect {
-  let ranAt = services.system.now();
+export function expirePendingPairings({ getState, dispatch, link, now }: Runtime, keyring: Keyring): Effect {
+  let isAsking = false;
+  const end = ({ pairingId }: Pairing): void =>
+    void dispatch(contactActions.pairingUnconfirmed({ pairingId, now: now() }));
+  const pendingFor = (durationMs: number): Pairing[] =>
+    selectPairings(getState()).filter(
+      ({ state, createdAt }) => state === 'pending' && now() >= createdAt + durationMs,
+    );
 
   return () => {
-    const hasJumped = hasElapsed(2 * REFRESH_INTERVAL_MS, ranAt, services.system.now());
-    ranAt = services.system.now();
-    if (!selectIsSharing(getState())) return;
-    if (hasJumped) link.restart('connecting');
-    const { status } = getState().link;
-    if (status !== 'live' && status !== 'offline') return;
+    const { status, isTimeInDoubt } = getState().link;
+    if (status === 'offline' && !isTimeInDoubt)
+      pendingFor(CONFIRM_WITHIN_MS + CONFIRMATION_HELD_MS).forEach(end);
+    const late = pendingFor(CONFIRM_WITHIN_MS);
+    if (late.length === 0 || isAsking || status !== 'live' || !keyring.current()) return;
+    isAsking = true;
+    void link.deliver().then((hasAnswered) => {
+      if (hasAnswered) late.forEach(end);
+      isAsking = false;
+    });
+  };
+}
+
+/** No share ends, and no fix leaves, while the time is in doubt. */
+export function expireShares({ getState, dispatch, now: clock }: Runtime): Effect {
+  return () => {
+    const { status, isTimeInDoubt } = getState().link;
+    if (isTimeInDoubt) return;
 
     const now = clock();
     for (const { pairingId, myShare } of selectPairings(getState())) {
@@ -57,7 +74,7 @@ export function expireShares({ getState, dispatch, link, services, now: clock }:
       const aheadMs = startedAt - now;
       if (endsAt !== null && endsAt <= now) dispatch(contactActions.shareStopped({ pairingId, now }));
       // It began offline by a clock that was ahead, and would otherwise run that much too long.
-      else if (status === 'live' && aheadMs > CLOCK_SLACK_MS)
+      else if (status === 'live' && aheadMs > AHEAD_SLACK_MS)
         dispatch(contactActions.shareStarted({ pairingId, now, endsAt: endsAt && endsAt - aheadMs }));
     }
   };

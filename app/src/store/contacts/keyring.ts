@@ -3,6 +3,7 @@ import type { DeviceIdentity } from '../identity';
 import type { Effect, Runtime } from '../runtime';
 import { hasElapsed, within } from '../timing';
 import { selectNeedsKey, selectPairings } from './selectors';
+import { redoUnsavedStops } from './unsavedStops';
 
 const READ_WITHIN_MS = 3 * SECOND_MS;
 const RETRY_MS = 5 * SECOND_MS;
@@ -50,8 +51,11 @@ export function createKeyring(runtime: Runtime): Keyring {
   let seenPairings = selectPairings(getState());
 
   const load = async (): Promise<void> => {
-    const [identity] = await Promise.allSettled([readIdentity(runtime)]);
-    if (identity.status === 'rejected') return;
+    const [identity, stops] = await Promise.allSettled([
+      readIdentity(runtime),
+      within(READ_WITHIN_MS, redoUnsavedStops(runtime)),
+    ]);
+    if (identity.status === 'rejected' || stops.status === 'rejected') return;
     keys ??= keysOf(identity.value);
     runtime.tick();
   };

@@ -76,7 +76,11 @@ export async function scanOffer(runtime: Runtime, text: string): Promise<void> {
 export function confirmPairing(runtime: Runtime, nickname: string): void {
   const comparison = selectComparison(runtime.getState());
   if (!comparison) return;
-  const confirmed = { pairingId: comparison.pairingId, nickname: nicknameSchema.parse(nickname) };
+  const confirmed = {
+    pairingId: comparison.pairingId,
+    nickname: nicknameSchema.parse(nickname),
+    now: runtime.now(),
+  };
   runtime.together(() => {
     runtime.dispatch(contactActions.userConfirmed(confirmed));
     runtime.dispatch(flowActions.left());

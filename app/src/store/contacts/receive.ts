@@ -54,7 +54,7 @@ function receiveLetter(runtime: Runtime, keys: Keys, pairing: Pairing, message: 
 
   if (body.type === 'unpair') return receiveUnpair(runtime, pairing);
   if (body.type === 'confirm' && counter > heard.confirm) {
-    runtime.dispatch(contactActions.peerConfirmed({ pairingId, counter }));
+    runtime.dispatch(contactActions.peerConfirmed({ pairingId, counter, now: runtime.now() }));
     if (state !== 'comparing' && !body.isAnswer) answerConfirmation(runtime, keys, pairingId);
   }
 
@@ -63,7 +63,8 @@ function receiveLetter(runtime: Runtime, keys: Keys, pairing: Pairing, message: 
     runtime.dispatch(contactActions.peerShareChanged({ pairingId, counter, fix: null }));
   if (body.type === 'fix' || body.type === 'areaEnter') {
     // Only an active pairing sends fixes, so one stands in for a confirmation that was lost.
-    if (state === 'pending') runtime.dispatch(contactActions.peerConfirmed({ pairingId, counter }));
+    if (state === 'pending')
+      runtime.dispatch(contactActions.peerConfirmed({ pairingId, counter, now: runtime.now() }));
     receiveFix(runtime, pairing, counter, body);
   }
 }

@@ -3,7 +3,6 @@ import { MINUTE_MS, type AreaEntry, type Channel, type RelayMessage } from '@cwm
 /** Half of a connection's channels. The rest is for farewells and QR codes. */
 export const MAX_PAIRINGS = 32;
 export const CONFIRM_WITHIN_MS = 10 * MINUTE_MS;
-export const FIX_INTERVAL_MS = MINUTE_MS;
 export const SHOWER_SIDE = 0;
 export const SCANNER_SIDE = 1;
 
@@ -50,6 +49,10 @@ export interface Pairing extends NewPairing {
   stops: number;
   myShare: Share | null;
   theirFix: PeerFix | null;
+}
+
+export function unsentEntryOf({ myShare, entries }: Pairing): AreaEntry | null {
+  return myShare?.lastEntry && myShare.lastEntry.serial > entries.sent ? myShare.lastEntry : null;
 }
 
 /** A `shareStop` or `unpair` that is sent again on each connection. A channel has at most one. */

@@ -53,6 +53,8 @@ export const selectIsSharing = (state: State): boolean =>
 
 export const selectEndedNicknames = (state: State): string[] => state.contacts.endedNicknames;
 
+export const selectUnconfirmedNicknames = (state: State): string[] => state.contacts.unconfirmedNicknames;
+
 export const selectPairingFlow = (state: State): PairingFlow => state.pairingFlow.flow;
 
 /** What to join. Past the connection's limit, the oldest farewells wait for room. */

@@ -3,10 +3,11 @@ import type { Effect, Runtime } from '../runtime';
 import { hasElapsed } from '../timing';
 import { contactActions } from './contactsSlice';
 import type { Keyring, Keys } from './keyring';
-import { FIX_INTERVAL_MS, type Pairing, type Share } from './records';
+import { unsentEntryOf, type Pairing, type Share } from './records';
 import { selectIsSharing, selectPairings } from './selectors';
 import { sendLetter } from './sendLetter';
 
+const FIX_INTERVAL_MS = MINUTE_MS;
 const FIX_AFTER_M = 50;
 // Where the user was earlier than this before a share began is not the contact's to know.
 const BEFORE_START_MS = MINUTE_MS;
@@ -17,23 +18,26 @@ interface Attempt {
   readonly position: PrecisePosition;
   readonly at: number;
   readonly connectionId: number;
+  /** Of the entry that was waiting to go out. */
+  readonly entrySerial: number | undefined;
   isDelivered: boolean;
 }
 
 type Candidate = Omit<Attempt, 'isDelivered'>;
 
 /** A process that has just started cannot tell how far the user has moved, so it sends. */
-function isDue(next: Candidate, last: Attempt | undefined, isEntryWaiting: boolean): boolean {
+function isDue(next: Candidate, last: Attempt | undefined, endsAt: number | null): boolean {
   if (last?.shareId !== next.shareId) return true;
   if (!last.isDelivered && last.connectionId !== next.connectionId) return true;
   if (distanceM(last.position, next.position) >= FIX_AFTER_M) return true;
+  const isEntryWaiting = next.entrySerial !== undefined;
+  // Near the share's end, the next turn may never come.
+  const isLastChance = endsAt !== null && endsAt - next.at < 2 * FIX_INTERVAL_MS;
+  if (isEntryWaiting && isLastChance && next.entrySerial !== last.entrySerial) return true;
   // Repeating a fix would tell the user that all is well while the phone has lost its position.
   const hasNews = next.position.takenAt !== last.position.takenAt || !last.isDelivered || isEntryWaiting;
   return hasNews && hasElapsed(FIX_INTERVAL_MS, last.at, next.at);
 }
-
-const hasUnsentEntry = ({ entries }: Pairing, { lastEntry }: Share): boolean =>
-  lastEntry !== null && lastEntry.serial > entries.sent;
 
 const takenAt = ({ getState }: Runtime, position: PrecisePosition): number =>
   Math.round(position.takenAt + getState().sync.clockOffsetMs);
@@ -48,7 +52,7 @@ async function sendFix(
   const { pairingId } = pairing;
   const { id: shareId, endsAt, lastEntry } = share;
   const body = {
-    type: hasUnsentEntry(pairing, share) ? 'areaEnter' : 'fix',
+    type: unsentEntryOf(pairing) ? 'areaEnter' : 'fix',
     position: offsetPosition(attempt.position, keys.secretKey),
     at: takenAt(runtime, attempt.position),
     endsAt,
@@ -82,8 +86,9 @@ export function sendFixes(runtime: Runtime, keyring: Keyring): Effect {
       const { pairingId, myShare } = pairing;
       if (!myShare || pairing.state !== 'active') continue;
       if (takenAt(runtime, position) < myShare.startedAt - BEFORE_START_MS) continue;
-      const next = { shareId: myShare.id, position, at: runtime.now(), connectionId };
-      if (!isDue(next, attempts.get(pairingId), hasUnsentEntry(pairing, myShare))) continue;
+      const entrySerial = unsentEntryOf(pairing)?.serial;
+      const next = { shareId: myShare.id, position, at: runtime.now(), connectionId, entrySerial };
+      if (!isDue(next, attempts.get(pairingId), myShare.endsAt)) continue;
       const attempt = { ...next, isDelivered: false };
       attempts.set(pairingId, attempt);
       void runtime.track(sendFix(runtime, keys, pairing, myShare, attempt));

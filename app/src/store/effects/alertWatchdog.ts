@@ -1,44 +1,33 @@
-import { ALERT_FIX, fixFault, MINUTE_MS } from '@cwm/core';
-import { t } from '../../locales/i18n';
+import { ALERT_FIX, fixFault, MINUTE_MS, SECOND_MS } from '@cwm/core';
 import type { Effect, Runtime } from '../runtime';
-import { selectAlertsActive } from '../selectors';
+import { selectAlertsActive, selectLocationProblem } from '../selectors';
 import { hasElapsed } from '../timing';
+import { createWatchdog, SILENCE_MS } from '../watchdog';
 
-const SILENCE_MS = 10 * MINUTE_MS;
-
-/**
- * An app that the system has ended, or left without fixes, cannot say so. So the notice is handed to the
- * system in advance, and put off for as long as usable fixes keep coming.
- */
-export function putOffWatchdog({ getState, services, track }: Runtime): Effect {
-  const { notifications, system } = services;
+/** Puts off "Approach alerts are not working" for as long as usable fixes keep coming. */
+export function putOffWatchdog(runtime: Runtime): Effect {
+  const watchdog = createWatchdog(runtime, 'alerts');
   let setAt: number | null = null;
-  let isCancelled = false;
-  let queue: Promise<unknown> = Promise.resolve();
-  // In order, so that a cancellation cannot be overtaken.
-  const enqueue = (call: () => Promise<void>): void =>
-    void (queue = track(Promise.allSettled([queue.then(call)])));
+  let hadProblem = false;
 
   return () => {
-    const state = getState();
+    const state = runtime.getState();
     if (!selectAlertsActive(state)) {
-      if (!isCancelled) enqueue(() => notifications.cancelWatchdog());
-      isCancelled = true;
       setAt = null;
-      return;
+      return watchdog.cancel();
     }
-    const now = system.now();
+    const hasProblem = selectLocationProblem(state) !== null;
+    // The open app has a notice of its own. In a pocket, a known cause need not wait for the silence.
+    const isCutOff = hasProblem && !hadProblem && !state.device.inFront && setAt !== null;
+    hadProblem = hasProblem;
+    if (isCutOff) return watchdog.set(SECOND_MS);
+
+    const now = runtime.services.system.now();
     const fix = state.position.forAlerts;
-    const isWorking = fix !== null && !fixFault(fix, { ...ALERT_FIX, ageMs: MINUTE_MS }, now);
+    const isWorking = !hasProblem && fix !== null && !fixFault(fix, { ...ALERT_FIX, ageMs: MINUTE_MS }, now);
     const isStarting = setAt === null && state.device.inFront;
     if (!(isWorking || isStarting) || !hasElapsed(MINUTE_MS, setAt, now)) return;
     setAt = now;
-    isCancelled = false;
-    enqueue(() =>
-      notifications.setWatchdog(
-        { channel: 'status', title: t('alerts.silent.title'), body: t('alerts.silent.body') },
-        SILENCE_MS,
-      ),
-    );
+    watchdog.set(SILENCE_MS);
   };
 }

@@ -3,6 +3,7 @@ import { approachNotification } from '../../locales/describe';
 import { changeWatcher } from '../changeWatcher';
 import { notify } from '../commands/notify';
 import type { Effect, Runtime } from '../runtime';
+import { REPORT_TRANSIT_MS } from '../slices/reports';
 import { selectAlertsActive, selectAreas } from '../selectors';
 import { alertsForgotten, alertsLogged } from '../slices/alerts';
 import { hasElapsed } from '../timing';
@@ -17,7 +18,13 @@ function logQuietAreas({ getState, dispatch }: Runtime): void {
     const alertedAt = alerts.log[id];
     if (alertedAt !== undefined) quietSince.set(cellId, alertedAt);
   }
-  if (session.muted && !session.sendingReport) quietSince.set(session.muted.cellId, session.muted.since);
+  const own = session.sendingReport ? null : session.muted;
+  // A later update of that cell is a neighbour's report, which the user's may never have joined.
+  if (
+    own &&
+    areas.some(({ cellId, updatedAt }) => cellId === own.cellId && updatedAt <= own.since + REPORT_TRANSIT_MS)
+  )
+    quietSince.set(own.cellId, own.since);
   for (const { id, cellId } of areas) {
     const at = quietSince.get(cellId);
     if (at !== undefined && alerts.log[id] === undefined) dispatch(alertsLogged({ areaIds: [id], at }));
@@ -50,13 +57,16 @@ export function raiseApproachAlerts(runtime: Runtime): Effect {
     const position = state.position.forAlerts;
     if (!position || fixFault(position, ALERT_FIX, services.system.now())) return;
     const now = runtime.now();
+    const reportingCellId = session.sendingReport ? session.muted?.cellId : undefined;
     const [first, ...others] = dueAlerts({
       position,
       areas: selectAreas(state),
       rule: state.settings,
       log: state.alerts.log,
       now,
-    }).filter(({ area }) => area.cellId !== session.muted?.cellId);
+    })
+      // A row that looks old is still there only while the time is in doubt.
+      .filter(({ area }) => area.cellId !== reportingCellId && state.alerts.log[area.id] === undefined);
     if (!first) return;
 
     const cellIds = new Set([first, ...others].map(({ area }) => area.cellId));

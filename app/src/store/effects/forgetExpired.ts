@@ -15,9 +15,11 @@ const selectNextExpiry = createSelector([(state: State) => state.areas], (areas)
 /** Drops everything the moment it has served, so that no history builds up. */
 export function forgetExpired({ getState, dispatch, now: clock }: Runtime): Effect {
   return () => {
-    const { alerts, reports, session } = getState();
+    const { alerts, link, reports, session } = getState();
     const now = clock();
     if (selectNextExpiry(getState()) <= now) dispatch(areasExpired(now));
+    // The server sends an area again if it was dropped by a wrong clock. The rest would be gone for good.
+    if (link.isTimeInDoubt) return;
 
     const oldAlerts = Object.keys(alerts.log).filter((id) => !isRecentAlert(alerts.log[id], now));
     if (oldAlerts.length > 0) dispatch(alertsForgotten(oldAlerts));

@@ -2,16 +2,25 @@ import { SECOND_MS } from '@cwm/core';
 import { t } from '../../locales/i18n';
 import type { LocationTaskOptions } from '../../services/types';
 import { selectIsSharing } from '../contacts/selectors';
+import type { State } from '../createStore';
 import type { Effect, Runtime } from '../runtime';
-import { selectCanLocate, selectNeedsBackground } from '../selectors';
+import { selectAlertsActive, selectCanLocate, selectNeedsBackground } from '../selectors';
 import { deviceChanged } from '../slices/device';
-import { hasElapsed } from '../timing';
+import { createQueue, hasElapsed } from '../timing';
 
 const CHECK_EVERY_MS = 10 * SECOND_MS;
 
-function optionsFor(purpose: 'alerts' | 'sharing'): LocationTaskOptions {
+/** The task cannot be changed from a pocket, so the notice for `both` stays true when the share ends there. */
+type Purpose = 'alerts' | 'sharing' | 'both';
+
+function purposeOf(state: State): Purpose {
+  if (!selectIsSharing(state)) return 'alerts';
+  return selectAlertsActive(state) ? 'both' : 'sharing';
+}
+
+function optionsFor(purpose: Purpose): LocationTaskOptions {
   return {
-    accuracy: purpose === 'sharing' ? 'high' : 'balanced',
+    accuracy: purpose === 'alerts' ? 'balanced' : 'high',
     notice: { title: t(`task.${purpose}.title`), body: t(`task.${purpose}.body`) },
   };
 }
@@ -21,15 +30,15 @@ export function runLocationTask(runtime: Runtime): Effect {
   const { getState, dispatch, services } = runtime;
   const task = services.locationTask;
   // What the task was last told. Null when it has to be told again.
-  let told: 'alerts' | 'sharing' | 'stop' | null = null;
+  let told: Purpose | 'stop' | null = null;
   let checkedAt: number | null = null;
-  let queue = Promise.resolve();
+  const inOrder = createQueue();
 
   // One call at a time, so that a quick off and on cannot end with the task stopped.
   const enqueue = (call: () => Promise<void>): void => {
     checkedAt = services.system.now();
-    queue = runtime.track(
-      queue.then(call).then(
+    void runtime.track(
+      inOrder(call).then(
         () => void dispatch(deviceChanged({ taskStopped: false })),
         () => void dispatch(deviceChanged({ taskStopped: true })),
       ),
@@ -46,7 +55,7 @@ export function runLocationTask(runtime: Runtime): Effect {
       // It cannot be started now, and may die meanwhile, so it is set right at the next chance.
       told = null;
     } else {
-      const purpose = selectIsSharing(state) ? 'sharing' : 'alerts';
+      const purpose = purposeOf(state);
       const start = (): Promise<void> => task.start(optionsFor(purpose));
       if (told !== purpose) enqueue(start);
       else if (isCheckDue)

@@ -4,8 +4,11 @@ import { selectIsSharing } from '../contacts/selectors';
 import { synced } from '../events';
 import type { BaseRuntime } from '../runtime';
 import { selectNeedsLink, selectWantedTileIds } from '../selectors';
-import { linkWentDown, type LinkStatus } from '../slices/link';
+import { coverageLost } from '../slices/coverage';
+import { linkWentDown, timeAssumed, timeDoubted, type LinkStatus } from '../slices/link';
+import { phoneClockChanged } from '../slices/sync';
 import { hasElapsed } from '../timing';
+import { catchUpFrom, leavesGaps } from './catchUp';
 import { createDeliveries } from './deliveries';
 import { openSession, type Session } from './openSession';
 
@@ -22,6 +25,8 @@ export interface Link {
   maintain(): void;
   /** Drops the connection, which may be dead without showing it, and retries at once. */
   restart(status: 'connecting' | 'offline'): void;
+  /** Reconnects, and counts the time as unknown until that has worked or failed. */
+  startOver(): void;
   /** Skips the wait before the next attempt, or checks a connection that looks fine. */
   hurry(): void;
   stop(): void;
@@ -61,9 +66,10 @@ export function createLink(runtime: BaseRuntime): Link {
   const fail = (): void => {
     backoff = { since: services.system.now(), forMs: retryDelayMs(++failures) };
     drop('offline');
+    dispatch(timeAssumed());
   };
 
-  // Android may start the app anew for each batch of fixes, and each connection downloads every area.
+  // Android may start the app anew for each batch of fixes, and each would make a connection.
   const canPutOffFirstConnection = (): boolean => {
     const state = getState();
     const isNeededNow = state.device.inFront || selectIsSharing(state) || !deliveries.isEmpty();
@@ -75,7 +81,7 @@ export function createLink(runtime: BaseRuntime): Link {
 
   const connect = (): void => {
     if (backoff && !hasElapsed(backoff.forMs, backoff.since, services.system.now())) return;
-    if (canPutOffFirstConnection()) return;
+    if (canPutOffFirstConnection()) return void dispatch(timeAssumed());
     connectionId++;
     session = openSession(runtime, {
       onOpen: runtime.tick,
@@ -101,11 +107,21 @@ export function createLink(runtime: BaseRuntime): Link {
     // The refused frame may have been a join. Under a new id, the channels are joined again.
     if (isDue && wasRefused) connectionId++;
     wasRefused &&= !isDue;
-    current.refresh(tileIds, walker, (serverNow) => {
+
+    const isFirst = !current.hasSubscribed();
+    const since = isFirst ? catchUpFrom(state.coverage, tileIds, runtime.now()) : undefined;
+    const firstKind = since === undefined ? 'whole' : 'catchUp';
+    const onAnswer = (serverNow: number): void => {
       failures = 0;
       settle?.(true);
-      dispatch(synced({ tileIds, serverNow, phoneNow: services.system.now(), connectionId }));
-    });
+      const believedNow = runtime.now();
+      if (!leavesGaps(getState().coverage, { kind: isFirst ? firstKind : 'refresh', serverNow, believedNow }))
+        return void dispatch(synced({ tileIds, serverNow, phoneNow: services.system.now(), connectionId }));
+      dispatch(phoneClockChanged(believedNow - serverNow));
+      dispatch(coverageLost());
+      restart('connecting');
+    };
+    current.refresh({ tileIds, since, walker, onAnswer });
   };
 
   const restart: Link['restart'] = (status) => {
@@ -127,15 +143,21 @@ export function createLink(runtime: BaseRuntime): Link {
     },
     onRelay: (listener) => void relayListeners.add(listener),
     maintain() {
-      if (!selectNeedsLink(getState()) && deliveries.isEmpty()) return drop('idle');
+      const isWanted = selectNeedsLink(getState()) || !deliveries.isEmpty();
       const health = session?.health();
-      if (health === 'dormant') restart('connecting');
+      if (!isWanted || health === 'slow') dispatch(timeAssumed());
+      if (!isWanted) return drop('idle');
       if (health === 'dead') fail();
       if (health === 'slow') goDown('offline');
       if (!session) connect();
       else if (!session.isWaiting()) refresh(session);
     },
     restart,
+    startOver: () =>
+      runtime.together(() => {
+        dispatch(timeDoubted());
+        restart('connecting');
+      }),
     hurry() {
       backoff = null;
       checkRequested = true;

@@ -17,15 +17,22 @@ const REFRESH_AFTER_M = 1000;
 const SLOW_AFTER_MS = 6 * SECOND_MS;
 const DEAD_AFTER_MS = 12 * SECOND_MS;
 
-/** `dormant`: the app was suspended past a heartbeat, so the socket cannot be trusted. */
-export type Health = 'fine' | 'slow' | 'dead' | 'dormant';
+type Health = 'fine' | 'slow' | 'dead';
+
+interface Refresh {
+  readonly tileIds: TileId[];
+  readonly since: number | undefined;
+  readonly walker: LatLng | null;
+  readonly onAnswer: (serverNow: number) => void;
+}
 
 /** One connection, from opening to closing. It has at most one `subscribe` under way. */
 export interface Session {
   health(): Health;
   isWaiting(): boolean;
+  hasSubscribed(): boolean;
   isRefreshDue(tileIds: TileId[], walker: LatLng | null): boolean;
-  refresh(tileIds: TileId[], walker: LatLng | null, onAnswer: (serverNow: number) => void): void;
+  refresh(request: Refresh): void;
   send(message: StandingMessage): void;
   close(): void;
 }
@@ -40,12 +47,7 @@ interface SessionEvents {
 export function openSession(runtime: BaseRuntime, events: SessionEvents): Session {
   const { dispatch, services } = runtime;
   let lastActivityAt = services.system.now();
-  let lastRefresh: {
-    at: number;
-    tileIds: TileId[];
-    walker: LatLng | null;
-    onAnswer: (serverNow: number) => void;
-  } | null = null;
+  let lastRefresh: (Omit<Refresh, 'walker'> & { at: number; walker: LatLng | null }) | null = null;
   // Ends the wait for the socket to open, or for the answer to a `subscribe`.
   let endWait: (() => void) | null = null;
   // Held until the answer is complete, so that areas which arrive together make one notification.
@@ -65,6 +67,9 @@ export function openSession(runtime: BaseRuntime, events: SessionEvents): Sessio
       else dispatch(areasReceived(message.areas));
     } else if (message.kind === 'subscribed' && lastRefresh) {
       const { onAnswer } = lastRefresh;
+      // An answer that lay waiting while the phone slept tells an old time. The effects then close this.
+      runtime.tick();
+      if (!endWait) return;
       finishWait();
       // Together, since the areas mean nothing without the clock, nor "up to date" without the areas.
       runtime.together(() => {
@@ -94,11 +99,11 @@ export function openSession(runtime: BaseRuntime, events: SessionEvents): Sessio
   return {
     health() {
       const quietFor = (ms: number): boolean => hasElapsed(ms, lastActivityAt, services.system.now());
-      if (quietFor(2 * REFRESH_INTERVAL_MS)) return 'dormant';
       if (!endWait || !quietFor(SLOW_AFTER_MS)) return 'fine';
       return quietFor(DEAD_AFTER_MS) ? 'dead' : 'slow';
     },
     isWaiting: () => endWait !== null,
+    hasSubscribed: () => lastRefresh !== null,
     isRefreshDue(tileIds, walker) {
       if (!lastRefresh || lastRefresh.tileIds.join() !== tileIds.join()) return true;
       lastRefresh.walker ??= walker;
@@ -107,10 +112,10 @@ export function openSession(runtime: BaseRuntime, events: SessionEvents): Sessio
         movedM >= REFRESH_AFTER_M || hasElapsed(REFRESH_INTERVAL_MS, lastRefresh.at, services.system.now())
       );
     },
-    refresh(tileIds, walker, onAnswer) {
+    refresh(request) {
       lastActivityAt = services.system.now();
-      lastRefresh = { at: lastActivityAt, tileIds, walker, onAnswer };
-      connection.send({ kind: 'subscribe', regionTileIds: tileIds });
+      lastRefresh = { ...request, at: lastActivityAt };
+      connection.send({ kind: 'subscribe', regionTileIds: request.tileIds, since: request.since });
       wait();
     },
     send: connection.send,

@@ -11,9 +11,16 @@ interface LinkState {
   connectionId: number | null;
   /** The tiles whose areas have arrived. They stay through an outage, under the offline banner. */
   loadedTileIds: TileId[];
+  /** The phone's clock may have been changed unseen, and the server is being asked for the time. */
+  isTimeInDoubt: boolean;
 }
 
-const initialState: LinkState = { status: 'idle', connectionId: null, loadedTileIds: [] };
+const initialState: LinkState = {
+  status: 'idle',
+  connectionId: null,
+  loadedTileIds: [],
+  isTimeInDoubt: true,
+};
 
 export const linkSlice = createSlice({
   name: 'link',
@@ -24,13 +31,17 @@ export const linkSlice = createSlice({
       state.connectionId = null;
       if (payload === 'idle' && state.loadedTileIds.length > 0) state.loadedTileIds = [];
     },
+    timeDoubted: (state) => void (state.isTimeInDoubt = true),
+    /** The server will not be asked, or does not answer, so the phone's clock has to do. */
+    timeAssumed: (state) => void (state.isTimeInDoubt = false),
   },
   extraReducers: (builder) =>
     builder.addCase(synced, (state, { payload }) => {
       state.status = 'live';
+      state.isTimeInDoubt = false;
       state.connectionId = payload.connectionId;
       if (state.loadedTileIds.join() !== payload.tileIds.join()) state.loadedTileIds = payload.tileIds;
     }),
 });
 
-export const { linkWentDown } = linkSlice.actions;
+export const { linkWentDown, timeDoubted, timeAssumed } = linkSlice.actions;

@@ -1,7 +1,10 @@
+import { SECOND_MS } from '@cwm/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { appReset } from '../events';
 
-/** Only times, and only those of the last hour: no place and no category. */
+/** The server's time for a report lies within this of the phone's. */
+export const REPORT_TRANSIT_MS = 15 * SECOND_MS;
+
+/** Only times, and only those of the last hour: no place and no category. Reset App does not lift the limit. */
 interface ReportsState {
   times: number[];
   /** Set when the server refused. */
@@ -25,7 +28,6 @@ export const reportsSlice = createSlice({
       ...payload,
     }),
   },
-  extraReducers: (builder) => builder.addCase(appReset, () => initialState),
 });
 
 export const { reportAccepted, reportLimitsChanged } = reportsSlice.actions;

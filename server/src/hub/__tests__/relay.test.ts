@@ -58,7 +58,7 @@ test('each join hands over the newest message per type in arrival order, deliver
 
 test.each<[RelayType, number]>([
   ['pair', 5 * MINUTE_MS],
-  ['pairConfirm', 5 * MINUTE_MS],
+  ['pairConfirm', DAY_MS],
   ['fix', 15 * MINUTE_MS],
   ['areaEnter', 15 * MINUTE_MS],
   ['shareStop', 7 * DAY_MS],

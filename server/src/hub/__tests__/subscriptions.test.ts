@@ -17,6 +17,20 @@ test("a new subscriber gets its own tiles' areas, then the server's clock", () =
   expect(answer.map((message) => serverMessageSchema.parse(message))).toEqual(answer);
 });
 
+test('with `since`, only the areas updated from then on are sent, and others still get all', () => {
+  const { connect, report } = createTestHub();
+  [0, 1, 1600].forEach((index) => report(cell(index)));
+  jest.advanceTimersByTime(MINUTE_MS);
+  [1, 2].forEach((index) => report(cell(index)));
+  const cellsSince = (since) =>
+    areasIn(connect().say({ kind: 'subscribe', regionTileIds: [tile(0), tile(1)], since })).map(
+      ({ cellId }) => cellId,
+    );
+  expect(cellsSince(START + MINUTE_MS)).toEqual([1, 2].map(cell));
+  expect(cellsSince(START + MINUTE_MS + 1)).toEqual([]);
+  expect(cellsSince(undefined)).toEqual([0, 1, 2, 1600].map(cell));
+});
+
 test('a refresh sends nothing for kept tiles, and a dropped tile goes quiet', () => {
   const { connect, report } = createTestHub();
   report(cell(0));

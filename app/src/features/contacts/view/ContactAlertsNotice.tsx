@@ -1,18 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/ui/Notice';
+import { Text } from '../../../components/ui/Text';
 import { PermissionDialog } from '../../permissions/view/PermissionDialog';
 import { usePermissionFlow } from '../../permissions/viewModel/usePermissionFlow';
 import { useContactAlertsReach } from '../viewModel/useContactNotices';
 import { useOpenSettings } from '../../permissions/viewModel/useOpenSettings';
 
-/** Shown where the user would otherwise believe that a contact's alerts will reach them. */
-export function ContactAlertsNotice(): ReactElement | null {
+/** Shown where the user would otherwise believe that a contact's alerts always reach them. */
+export function ContactAlertsNotice(): ReactElement {
   const { t } = useTranslation();
   const flow = usePermissionFlow();
   const settings = useOpenSettings();
   const reach = useContactAlertsReach();
-  if (reach === 'fine') return null;
+  if (reach === 'fine') return <Text variant="detail">{t('contact.alertsReach')}</Text>;
   const turnOn = { label: t('map.turnOnAlerts'), onPress: () => flow.set('contactAlertsOn', true) };
   return (
     <>

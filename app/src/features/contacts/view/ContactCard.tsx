@@ -12,12 +12,13 @@ import { useSharingWords } from '../viewModel/useSharingWords';
 
 interface Props {
   readonly contact: Contact;
+  readonly canShare: boolean;
   readonly onOpen: () => void;
   readonly onShare: () => void;
   readonly onStop: () => void;
 }
 
-export function ContactCard({ contact, onOpen, onShare, onStop }: Props): ReactElement {
+export function ContactCard({ contact, canShare, onOpen, onShare, onStop }: Props): ReactElement {
   const { t } = useTranslation();
   const { nickname: name, myShare, theirFix } = contact;
   const words = useSharingWords(contact);
@@ -30,7 +31,7 @@ export function ContactCard({ contact, onOpen, onShare, onStop }: Props): ReactE
         detail={isPending ? t('contacts.pending') : words.lastFix}
         onPress={onOpen}
       />
-      {!isPending && (
+      {(!isPending || myShare) && (
         <>
           <Badges>
             <Badge icon="north-east" active={myShare !== null} text={words.mine} />
@@ -53,6 +54,7 @@ export function ContactCard({ contact, onOpen, onShare, onStop }: Props): ReactE
               icon="share-location"
               label={t('contacts.share')}
               aria-label={t('contacts.shareWith', { name })}
+              disabled={!canShare}
               onPress={onShare}
             />
           )}

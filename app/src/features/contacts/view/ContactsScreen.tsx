@@ -9,7 +9,7 @@ import { Text } from '../../../components/ui/Text';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useSaveNotice } from '../../shell/viewModel/useSaveNotice';
 import { useContactStyles } from '../styles/contacts.styles';
-import { useEndedNotice } from '../viewModel/useContactNotices';
+import { useContactsOfflineNotice, useEndedNotice } from '../viewModel/useContactNotices';
 import { useContacts } from '../viewModel/useContacts';
 import { ContactAlertsNotice } from './ContactAlertsNotice';
 import { ContactCard } from './ContactCard';
@@ -19,7 +19,7 @@ export function ContactsScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useContactStyles();
   const navigation = useAppNavigation();
-  const { contacts, choosingFor, chooseDuration, share, stop } = useContacts();
+  const { contacts, isUnlocked, choosingFor, chooseDuration, share, stop } = useContacts();
   const pair = (): void => navigation.navigate('Pair');
   return (
     <Screen
@@ -28,12 +28,22 @@ export function ContactsScreen(): ReactElement {
       subtitle={t('contacts.subtitle')}
       onBack={navigation.goBack}
       floating={
-        <Button icon="qr-code-2" label={t('contacts.pair')} onPress={pair} style={styles.pairButton} />
+        isUnlocked && (
+          <Button icon="qr-code-2" label={t('contacts.pair')} onPress={pair} style={styles.pairButton} />
+        )
       }
     >
-      <Notices notices={[useEndedNotice(), useSaveNotice()]} />
+      <Notices
+        notices={[
+          isUnlocked ? null : { icon: 'lock', text: t('contacts.locked') },
+          useContactsOfflineNotice(),
+          useEndedNotice('ended'),
+          useEndedNotice('unconfirmed'),
+          useSaveNotice(),
+        ]}
+      />
       {contacts.length === 0 && (
-        <Tappable onPress={pair} style={styles.empty}>
+        <Tappable disabled={!isUnlocked} onPress={pair} style={styles.empty}>
           <Disc icon="person-add" size={60} />
           <Text variant="label" centred>
             {t('contacts.empty')}
@@ -44,6 +54,7 @@ export function ContactsScreen(): ReactElement {
         <ContactCard
           key={contact.pairingId}
           contact={contact}
+          canShare={isUnlocked}
           onOpen={() => navigation.navigate('ContactDetail', { pairingId: contact.pairingId })}
           onShare={() => chooseDuration(contact.pairingId)}
           onStop={() => stop(contact.pairingId)}

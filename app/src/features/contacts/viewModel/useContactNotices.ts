@@ -1,8 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import type { NoticeProps } from '../../../components/ui/Notice';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
-import { acknowledgeEnded, stopSharing } from '../../../store/contacts/commands';
-import { selectContacts, selectEndedNicknames } from '../../../store/contacts/selectors';
+import { acknowledgeEnded, acknowledgeUnconfirmed, stopSharing } from '../../../store/contacts/commands';
+import {
+  selectContacts,
+  selectEndedNicknames,
+  selectUnconfirmedNicknames,
+} from '../../../store/contacts/selectors';
 
 export function useSharingNotice(): NoticeProps | null {
   const { t } = useTranslation();
@@ -21,16 +25,28 @@ export function useSharingNotice(): NoticeProps | null {
   };
 }
 
-export function useEndedNotice(): NoticeProps | null {
+const ENDINGS = {
+  ended: { select: selectEndedNicknames, acknowledge: acknowledgeEnded },
+  unconfirmed: { select: selectUnconfirmedNicknames, acknowledge: acknowledgeUnconfirmed },
+};
+
+export function useEndedNotice(how: keyof typeof ENDINGS): NoticeProps | null {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const nicknames = useAppSelector(selectEndedNicknames);
+  const { select, acknowledge } = ENDINGS[how];
+  const nicknames = useAppSelector(select);
   if (nicknames.length === 0) return null;
   return {
     icon: 'person-off',
-    text: t('contacts.ended', { names: nicknames.join(', ') }),
-    actions: [{ label: t('common.ok'), onPress: () => acknowledgeEnded(runtime) }],
+    text: t(`contacts.${how}`, { names: nicknames.join(', ') }),
+    actions: [{ label: t('common.ok'), onPress: () => acknowledge(runtime) }],
   };
+}
+
+export function useContactsOfflineNotice(): NoticeProps | null {
+  const { t } = useTranslation();
+  const isOffline = useAppSelector((state) => state.link.status === 'offline');
+  return isOffline ? { icon: 'cloud-off', text: t('contacts.offline') } : null;
 }
 
 export function useContactAlertsReach(): 'fine' | 'off' | 'blocked' {

@@ -3,12 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
 import { startSharing, stopSharing } from '../../../store/contacts/commands';
 import { selectContacts, type Contact } from '../../../store/contacts/selectors';
+import { selectIsUnlocked } from '../../../store/selectors';
 import { toastShown } from '../../../store/slices/session';
 
 export { SHARE_DURATIONS_MS } from '../../../store/contacts/commands';
 
 interface Contacts {
   readonly contacts: readonly Contact[];
+  /** Pairing and new shares need a subscription. Ending either never does. */
+  readonly isUnlocked: boolean;
   /** The contact whose Share Sheet is open. */
   readonly choosingFor: Contact | null;
   readonly chooseDuration: (pairingId: string | null) => void;
@@ -20,10 +23,12 @@ export function useContacts(): Contacts {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const contacts = useAppSelector(selectContacts);
+  const isUnlocked = useAppSelector(selectIsUnlocked);
   const [choosingId, chooseDuration] = useState<string | null>(null);
   return {
     contacts,
-    choosingFor: contacts.find(({ pairingId }) => pairingId === choosingId) ?? null,
+    isUnlocked,
+    choosingFor: contacts.find(({ pairingId }) => isUnlocked && pairingId === choosingId) ?? null,
     chooseDuration,
     share(pairingId, durationMs) {
       chooseDuration(null);

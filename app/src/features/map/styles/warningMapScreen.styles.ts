@@ -4,6 +4,7 @@ import { CONTENT_WIDTH, themed } from '../../../theme/theme';
 export const useMapScreenStyles = themed((theme) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: theme.page },
+    hidden: { opacity: 0 },
     controls: {
       flex: 1,
       width: '100%',

@@ -20,8 +20,17 @@ export function MapControls({ model }: { readonly model: WarningMapModel }): Rea
   const { top, bottom } = useSafeAreaInsets();
   const flow = usePermissionFlow();
   const notices = useMapNotices(model.conditions, () => flow.set('alertsOn', true));
+  // They give way to the outlined square, but stay mounted so that the focus can return to them.
+  const isHidden = model.sheet?.kind === 'report';
   return (
-    <View style={[styles.controls, { paddingTop: top + 10, paddingBottom: bottom + 4 }]}>
+    <View
+      aria-hidden={isHidden}
+      style={[
+        styles.controls,
+        isHidden && styles.hidden,
+        { paddingTop: top + 10, paddingBottom: bottom + 4 },
+      ]}
+    >
       <TopBar />
       {notices.some(Boolean) && (
         <ScrollView tabIndex={0} style={styles.notices} contentContainerStyle={styles.noticeList}>

@@ -36,8 +36,8 @@ export function WarningMapScreen(): ReactElement {
       <View style={StyleSheet.absoluteFill}>
         <WarningMap {...map} insets={insets} />
       </View>
-      {/* While reporting, the controls give way to the outlined square. */}
-      {isReporting ? (
+      <MapControls key={model.controlsKey} model={model} />
+      {isReporting && (
         <>
           <MapCredit style={[styles.creditOverSheet, { top: safe.top + 2 }]} />
           <ReportSheet
@@ -46,8 +46,6 @@ export function WarningMapScreen(): ReactElement {
             onClose={closeSheet}
           />
         </>
-      ) : (
-        <MapControls key={model.controlsKey} model={model} />
       )}
       {sheet && sheet.kind !== 'report' && (
         <BottomSheet title={t(SHEET_TITLES[sheet.kind])} dimsBehind={false} onClose={closeSheet}>

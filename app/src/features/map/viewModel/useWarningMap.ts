@@ -9,8 +9,8 @@ import {
 } from '@cwm/core';
 import { useIsFocused, useRoute, type RouteProp } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { Platform } from 'react-native';
 import type { WarningMapProps } from '../../../components/map/mapProps';
+import { OVERLAY_GONE_MS } from '../../../components/ui/Overlay';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
 import { describeArea } from '../../../locales/describe';
 import { useAppNavigation, type Routes } from '../../../navigation/routes';
@@ -24,9 +24,6 @@ import { useViewedRegion } from './useViewedRegion';
 
 // Zoomed far out, a finger covers a whole city.
 const MAX_LISTED = 50;
-
-// iOS never shows a modal that was opened while another was still leaving.
-const MODAL_GONE_MS = Platform.OS === 'ios' ? 600 : 0;
 
 type MapSheet =
   | { readonly kind: 'report' }
@@ -80,14 +77,15 @@ export function useWarningMap(): WarningMapModel {
   }
   useEffect(() => {
     if (!show) return;
-    if ('areaId' in show) {
-      const timer = setTimeout(() => setSheet({ kind: 'detail', areaId: show.areaId }), MODAL_GONE_MS);
-      return () => clearTimeout(timer);
-    }
-    const fix = selectPairing(runtime.getState(), show.pairingId)?.theirFix;
+    const timer = setTimeout(() => {
+      if ('areaId' in show) setSheet({ kind: 'detail', areaId: show.areaId });
+      // The route outlives the map, which would show this again after a renewal.
+      navigation.setParams({ show: undefined });
+    }, OVERLAY_GONE_MS);
+    const fix = 'pairingId' in show && selectPairing(runtime.getState(), show.pairingId)?.theirFix;
     if (fix) lookAt(fix);
-    return undefined;
-  }, [show, lookAt, runtime]);
+    return () => clearTimeout(timer);
+  }, [show, lookAt, navigation, runtime]);
 
   return {
     map: {

@@ -37,9 +37,10 @@ export function useReportSheet(onReported: () => void): ReportSheet {
     setFailure(null);
     const outcome = await sendReport(runtime, category);
     if (outcome === 'alreadySending') return;
-    runtime.services.system.vibrate(outcome === 'reported' ? 'success' : 'failure');
-    if (outcome === 'reported') {
-      runtime.dispatch(toastShown(t('report.thanks')));
+    const hasArrived = outcome === 'reported' || outcome === 'reportedEarlier';
+    runtime.services.system.vibrate(hasArrived ? 'success' : 'failure');
+    if (hasArrived) {
+      runtime.dispatch(toastShown(t(outcome === 'reported' ? 'report.thanks' : 'report.arrivedEarlier')));
       if (isOpen.current) onReported();
     } else if (outcome !== 'rateLimited') {
       setFailure(outcome);

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../../components/ui/Dialog';
 
 interface Props {
+  readonly warning: string;
   readonly onReset: () => void;
   readonly onClose: () => void;
 }
 
-export function ResetDialog({ onReset, onClose }: Props): ReactElement {
+export function ResetDialog({ warning, onReset, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const confirm = (): void => {
     onClose();
@@ -18,7 +19,7 @@ export function ResetDialog({ onReset, onClose }: Props): ReactElement {
       danger
       icon="delete-forever"
       title={t('settings.resetTitle')}
-      message={t('settings.resetWarning')}
+      message={warning}
       confirm={{ label: t('settings.resetConfirm'), onPress: confirm }}
       dismiss={{ label: t('common.cancel'), onPress: onClose }}
     />

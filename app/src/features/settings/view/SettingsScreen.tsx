@@ -42,7 +42,9 @@ export function SettingsScreen(): ReactElement {
       <Card>
         <Disclaimer />
       </Card>
-      {dialog === 'reset' && <ResetDialog onReset={reset} onClose={closeDialog} />}
+      {dialog === 'reset' && (
+        <ResetDialog warning={t('settings.resetWarning')} onReset={reset} onClose={closeDialog} />
+      )}
       {dialog === 'testSubscription' && (
         <Dialog
           icon="science"

@@ -93,6 +93,40 @@ test('an area that appears around a resting sharer is an entry, and a lesser one
   expect(bodies(b)).toEqual([expect.stringMatching(/^Fight/)]);
 });
 
+test('an urgent entry made offline is not displaced by a lesser one, however late, and both arrive', async () => {
+  world.reportAt(0, 4000, 'weather');
+  const { a, b } = await sharingNearFight();
+  const [fight, weather] = ['fight', 'weather'].map((kind) =>
+    a.state().areas.find(({ category }) => category === kind),
+  );
+  a.setNetwork('down');
+  await moveTo(a, areaCentre(fight));
+  await pass(3 * MINUTE_MS);
+  await moveTo(a, areaCentre(weather));
+  a.setNetwork('up');
+  await rest(a, 2 * MINUTE_MS);
+  expect(bodies(b)).toEqual(['Fight · level 2 · 3 minutes ago', expect.stringMatching(/^Weather/)]);
+});
+
+test('an entry in a share’s last minute goes out before the end', async () => {
+  const { a, b, area } = await sharingNearFight();
+  await moveTo(a, southOfEdge(area, 10));
+  await share(a, 15 * MINUTE_MS);
+  await rest(a, 14.5 * MINUTE_MS);
+  await moveTo(a, southOfEdge(area, -10));
+  await pass(2 * MINUTE_MS);
+  expect([bodies(b).length, (await entriesTo(b)).length]).toEqual([1, 1]);
+});
+
+test('an entry that met switched-off notifications is shown once they are on', async () => {
+  const { a, b, area } = await sharingNearFight();
+  b.os.access = { ...b.os.access, notifications: 'denied' };
+  await moveTo(a, areaCentre(area));
+  b.os.access = { ...b.os.access, notifications: 'granted' };
+  await rest(a, 3 * MINUTE_MS);
+  expect(bodies(b)).toHaveLength(1);
+});
+
 test('a new end for a running share is no new entry', async () => {
   const { a, b, area } = await sharingNearFight();
   await moveTo(a, areaCentre(area));

@@ -81,6 +81,34 @@ describe.each([
     await a.load();
     expect(selectIsSharing(a.state())).toBe(false);
   });
+
+  test('stays in force when the app is ended before storage works again', async () => {
+    const { a, b, idOnA } = await sharing();
+    a.os.storage.failWrites = true;
+    end(a.runtime, idOnA);
+    await pass();
+    a.kill();
+    a.os.storage.failWrites = false;
+    await a.load();
+    await moveTo(a, destination(HOME, 0, 500));
+    expect([selectIsSharing(a.state()), hasHeard(b), relayed(world, 'fix').length]).toEqual([false, true, 1]);
+    expect([...a.os.secureStorage.items.keys()]).toEqual(['identity']);
+  });
+});
+
+test('a Stop that was saved late does not end a later share', async () => {
+  const { a, idOnA } = await sharing();
+  a.os.storage.failWrites = true;
+  stopSharing(a.runtime, idOnA);
+  a.setInFront(false);
+  await pass(SECOND_MS);
+  a.os.storage.failWrites = false;
+  await pass(MINUTE_MS);
+  expect(a.state().device.saveFailed).toBe(false);
+  a.setInFront(true);
+  await share(a);
+  await restart(a);
+  expect(selectIsSharing(a.state())).toBe(true);
 });
 
 test('End Pairing stops both directions, and the contact is told once, until they have seen it', async () => {
@@ -175,6 +203,11 @@ describe('Reset App', () => {
     const reset = resetApp(a.runtime);
     await pass(3 * SECOND_MS);
     await reset;
-    expect(a.state().contacts).toEqual({ pairings: [], farewells: [], endedNicknames: [] });
+    expect(a.state().contacts).toEqual({
+      pairings: [],
+      farewells: [],
+      endedNicknames: [],
+      unconfirmedNicknames: [],
+    });
   });
 });

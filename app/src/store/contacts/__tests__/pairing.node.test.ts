@@ -1,11 +1,31 @@
-import { formatOffer, HOUR_MS, MINUTE_MS, parseOffer, SECOND_MS, toText, type Offer } from '@cwm/core';
+import {
+  DAY_MS,
+  destination,
+  formatOffer,
+  HOUR_MS,
+  MINUTE_MS,
+  parseOffer,
+  SECOND_MS,
+  toText,
+  type Offer,
+} from '@cwm/core';
 import { pairPhones, scanCode, showCode } from '../../../../test/pairPhones';
-import { pass, setUpWorld } from '../../../../test/world';
+import { HOME, pass, setUpWorld } from '../../../../test/world';
 import { confirmPairing, endPairing, leavePairing, renameContact, scanOffer, showOffer } from '../commands';
 import { contactActions } from '../contactsSlice';
 import { MAX_PAIRINGS } from '../records';
-import { selectContactsNeedLink, selectEndedNicknames } from '../selectors';
-import { contactOf, contactsOf, flowOf, loseRelays, pairedPhones, relayed, restart, share } from './helpers';
+import { selectContactsNeedLink, selectEndedNicknames, selectUnconfirmedNicknames } from '../selectors';
+import {
+  contactOf,
+  contactsOf,
+  flowOf,
+  loseRelays,
+  moveTo,
+  pairedPhones,
+  relayed,
+  restart,
+  share,
+} from './helpers';
 
 const world = setUpWorld();
 const failed = (reason) => ({ step: 'failed', reason });
@@ -228,7 +248,7 @@ describe('confirming', () => {
     confirmPairing(a.runtime, 'Ben');
     await restart(b);
     expect([contactsOf(a), b.state().contacts.pairings]).toEqual([[], []]);
-    expect(selectEndedNicknames(a.state())).toEqual(['Ben']);
+    expect(selectUnconfirmedNicknames(a.state())).toEqual(['Ben']);
   });
 
   test('leaving before the code is ready shows none', async () => {
@@ -277,5 +297,76 @@ describe('confirming', () => {
     await pass(SECOND_MS);
     expect(contactsOf(a)).toEqual([]);
     expect(flowOf(b)).toEqual(failed('timedOut'));
+    expect(selectUnconfirmedNicknames(a.state())).toEqual(['Ben']);
+  });
+
+  test.each([false, true])(
+    'whoever confirmed first may pocket the phone for hours (app ended: %s)',
+    async (isEnded) => {
+      const { a, b } = await comparing();
+      confirmPairing(a.runtime, 'Ben');
+      await pass(SECOND_MS);
+      a.setInFront(false);
+      await pass(MINUTE_MS);
+      confirmPairing(b.runtime, 'Ana');
+      await pass(SECOND_MS);
+      b.setInFront(false);
+      await pass(3 * HOUR_MS);
+      if (isEnded) await restart(a);
+      for (const phone of [a, b]) phone.setInFront(true);
+      await pass(SECOND_MS);
+      expect([contactOf(a).state, contactOf(b).state]).toEqual(['active', 'active']);
+    },
+  );
+
+  test('offline, a pending pairing waits only as long as the relay could hold the answer', async () => {
+    const { a } = await comparing();
+    confirmPairing(a.runtime, 'Ben');
+    a.setNetwork('down');
+    await pass(11 * MINUTE_MS);
+    expect(contactOf(a).state).toBe('pending');
+    a.kill();
+    jest.setSystemTime(Date.now() + DAY_MS);
+    await a.load();
+    await pass();
+    expect([contactsOf(a), selectUnconfirmedNicknames(a.state())]).toEqual([[], ['Ben']]);
+  });
+});
+
+describe('pairing with the same phone again', () => {
+  /** Ana shares with Ben, they scan a new code, and she has confirmed it. */
+  async function halfWay() {
+    const { a, b } = await pairedPhones(world);
+    await share(a, HOUR_MS);
+    await scanCode(b, await showCode(a));
+    confirmPairing(a.runtime, 'Benji');
+    await pass();
+    return { a, b };
+  }
+
+  test.each(['confirmation', 'unpair'])('keeps a running share, when the %s arrives first', async (first) => {
+    const { a, b } = await halfWay();
+    const { endsAt } = contactOf(a).myShare!;
+    const mend = loseRelays(b, ({ type }) => first === 'unpair' && type === 'pairConfirm');
+    confirmPairing(b.runtime, 'Ana');
+    await pass();
+    mend();
+    await pass(10 * SECOND_MS);
+    await moveTo(a, destination(HOME, 0, 500));
+    expect(contactsOf(a)).toMatchObject([{ nickname: 'Benji', state: 'active', myShare: { endsAt } }]);
+    expect(contactsOf(b)).toMatchObject([{ theirFix: { at: Date.now() } }]);
+    expect([a, b].flatMap((phone) => selectEndedNicknames(phone.state()))).toEqual([]);
+  });
+
+  test('leaves nobody sharing into a dead channel when the new pairing fails on one phone', async () => {
+    const { a, b } = await halfWay();
+    loseRelays(b, ({ type }) => type === 'pairConfirm');
+    confirmPairing(b.runtime, 'Ana');
+    await pass(10 * MINUTE_MS + SECOND_MS);
+    expect([contactsOf(a), contactsOf(b), selectUnconfirmedNicknames(a.state())]).toEqual([
+      [],
+      [],
+      ['Benji'],
+    ]);
   });
 });

@@ -1,5 +1,6 @@
 import { areaCentre, cellOf, destination, MINUTE_MS, sharedKeyOf, toText } from '@cwm/core';
 import { base64 } from '@scure/base';
+import { findPlaces, readRecord } from '../../../../test/findPlaces';
 import { pairPhones } from '../../../../test/pairPhones';
 import { HOME, pass, rest, setUpWorld } from '../../../../test/world';
 import { endPairing, stopSharing } from '../commands';
@@ -144,7 +145,12 @@ test('from pairing to unpairing, no frame or write gives away a position, a name
   const wire = [...frames, ...boxes.map((box) => box.toString('latin1'))].join();
   // The area cache holds the public list of areas, and the next line shows that nothing else is in it.
   const cache = a.os.storage.writes.filter(({ key }) => key === 'persist:areas');
-  expect(Object.keys(JSON.parse(cache.at(-1)!.value)).sort()).toEqual(['areas', 'version']);
+  expect(
+    findPlaces(
+      cache.map(({ value }) => readRecord(value)),
+      a.state().areas,
+    ),
+  ).toEqual([]);
   const written = [...a.os.storage.writes, ...a.os.secureStorage.writes].filter(
     (write) => !cache.includes(write),
   );

@@ -2,6 +2,7 @@ import { destination, distanceM, HOUR_MS, MINUTE_MS, SECOND_MS } from '@cwm/core
 import { pairPhones, scanCode, showCode } from '../../../../test/pairPhones';
 import { HOME, pass, rest, setUpWorld } from '../../../../test/world';
 import { storeAnswered } from '../../slices/entitlement';
+import { settingsChanged } from '../../slices/settings';
 import { startSharing, stopSharing } from '../commands';
 import { isStale, selectContacts, selectIsSharing } from '../selectors';
 import { contactOf, flowOf, lettersTo, moveTo, pairedPhones, relayed, restart, share } from './helpers';
@@ -257,5 +258,46 @@ describe('a wrong clock', () => {
     a.setNetwork('up');
     await pass();
     expect(contactOf(a).myShare!.endsAt).toBe(Date.now() + 15 * MINUTE_MS);
+  });
+});
+
+describe('in a pocket', () => {
+  test.each([
+    ['the network goes', (phone) => phone.setNetwork('down')],
+    ['only poor fixes come', (phone) => (phone.os.accuracyM = 800)],
+  ])('a notice falls due within 10 minutes when %s, and is taken back at Stop', async (_, breakDown) => {
+    const { a, idOnA } = await pairedPhones(world);
+    await share(a);
+    a.setInFront(false);
+    await rest(a, 20 * MINUTE_MS);
+    expect(a.os.watchdogs.sharing.firesAt - Date.now()).toBeGreaterThanOrEqual(8 * MINUTE_MS);
+    breakDown(a);
+    await rest(a, 11 * MINUTE_MS);
+    expect(a.os.watchdogs.sharing.title).toBe('Your location is not going out');
+    expect(a.os.watchdogs.sharing.firesAt).toBeLessThanOrEqual(Date.now());
+    stopSharing(a.runtime, idOnA);
+    await pass();
+    expect(a.os.watchdogs).toEqual({});
+  });
+
+  test('no such notice is left for after the share’s end', async () => {
+    const { a } = await pairedPhones(world);
+    await share(a, 15 * MINUTE_MS);
+    await rest(a, 6 * MINUTE_MS);
+    expect(a.os.watchdogs).toEqual({});
+  });
+
+  test('the system’s notice does not say "You are sharing" after a share has ended there', async () => {
+    const { a } = await pairedPhones(world);
+    await share(a, 15 * MINUTE_MS);
+    expect(a.os.task.notice.title).toBe('You are sharing your location');
+    a.runtime.dispatch(settingsChanged({ alertsOn: true }));
+    await pass();
+    a.setInFront(false);
+    await rest(a, 16 * MINUTE_MS);
+    expect(a.os.task.notice.title).toBe('Approach alerts are on');
+    a.setInFront(true);
+    await pass();
+    expect(a.os.task.accuracy).toBe('balanced');
   });
 });

@@ -1,0 +1,29 @@
+import { MINUTE_MS } from '@cwm/core';
+import type { Effect, Runtime } from '../runtime';
+import { hasElapsed } from '../timing';
+import { createWatchdog, SILENCE_MS } from '../watchdog';
+import { selectPairings } from './selectors';
+
+/** Puts off "Your location is not going out" for as long as fixes keep reaching the server. */
+export function putOffShareWatchdog(runtime: Runtime): Effect {
+  const watchdog = createWatchdog(runtime, 'sharing');
+  let setFor: number | null = null;
+
+  return () => {
+    const deadlines = selectPairings(runtime.getState()).flatMap(({ myShare }) => {
+      if (!myShare) return [];
+      const deadline = (myShare.lastSentAt ?? myShare.startedAt) + SILENCE_MS;
+      return deadline < (myShare.endsAt ?? Infinity) ? [deadline] : [];
+    });
+    if (deadlines.length === 0) {
+      setFor = null;
+      return watchdog.cancel();
+    }
+    const deadline = Math.min(...deadlines);
+    const afterMs = deadline - runtime.now();
+    // One that is past has been shown, or is about to be.
+    if (afterMs <= 0 || !hasElapsed(MINUTE_MS, setFor, deadline)) return;
+    setFor = deadline;
+    watchdog.set(afterMs);
+  };
+}

@@ -1,0 +1,31 @@
+import { MINUTE_MS } from '@cwm/core';
+import { t } from '../locales/i18n';
+import type { WatchdogId } from '../services/types';
+import type { Runtime } from './runtime';
+import { createQueue } from './timing';
+
+export const SILENCE_MS = 10 * MINUTE_MS;
+
+interface Watchdog {
+  set(afterMs: number): void;
+  cancel(): void;
+}
+
+/** An app that the system has ended cannot say so. So the notice is handed to the system in advance. */
+export function createWatchdog({ services: { notifications }, track }: Runtime, id: WatchdogId): Watchdog {
+  const inOrder = createQueue();
+  const call = (request: () => Promise<void>): void => void track(Promise.allSettled([inOrder(request)]));
+  // An earlier process may have left one.
+  let mayBeSet = true;
+  return {
+    set(afterMs) {
+      mayBeSet = true;
+      const words = { title: t(`watchdog.${id}.title`), body: t(`watchdog.${id}.body`) };
+      call(() => notifications.setWatchdog(id, { channel: 'status', ...words }, afterMs));
+    },
+    cancel() {
+      if (mayBeSet) call(() => notifications.cancelWatchdog(id));
+      mayBeSet = false;
+    },
+  };
+}
