@@ -90,6 +90,11 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await weak.button(words.common.notNow).click();
     await expect(weak.text(words.status.weak)).toBeVisible();
     await inspect(weak.page, `${look}/17-weak`);
+
+    const secondTab = await weak.page.context().newPage();
+    await secondTab.goto(town.server.url);
+    await secondTab.getByText(words.storage.inUseTitle).waitFor();
+    await inspect(secondTab, `${look}/27-second-tab`);
   });
 
   test(`the contact screens are accessible and clip nothing: ${look}`, async ({ town }) => {
@@ -126,6 +131,15 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await button(words.contact.showOnMap).click();
     await page.getByTestId('contact-pin').waitFor();
     await see('25-sharing');
+
+    await town.server.kill();
+    await button(words.settings.title).click();
+    await button(startingWith(words.settings.manage)).click();
+    await button(words.settings.endTest).click();
+    await button(words.common.back).click();
+    await button(words.contacts.title).click();
+    await phone.text(words.contacts.offline).waitFor();
+    await see('26-lapsed-offline');
     await camera.browser.close();
   });
 }

@@ -8,6 +8,7 @@ import {
   SECOND_MS,
   tileOf,
 } from '@cwm/core';
+import { AccessibilityInfo } from 'react-native';
 import { within } from '@testing-library/react-native';
 import { freshApp, happen, openApp, subscribedApp, wait } from '../test/openApp';
 import { fakePhone } from '../test/fakePhone';
@@ -167,6 +168,13 @@ test('the whole job can be done in words: status card, list, detail', async () =
     /community hints/,
   ];
   expect(details.filter((text) => !app.shows(text))).toEqual([]);
+});
+
+test('a phone’s screen reader is told when the app goes offline', async () => {
+  const app = await subscribedApp(world);
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  await happen(() => app.phone.setNetwork('down'), MINUTE_MS);
+  expect(announce.mock.calls).toEqual([[expect.stringMatching(/^Offline – areas may be outdated/)]]);
 });
 
 test('a ticking countdown does not redraw the map', async () => {

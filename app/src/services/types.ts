@@ -38,7 +38,7 @@ export interface LocationTaskOptions {
 }
 
 export interface LocationTask {
-  /** Starts the task or changes its options. Works only while the app is in front. */
+  /** Starts the task or changes its options. Android allows this only while the app is in front. */
   start(options: LocationTaskOptions): Promise<void>;
   stop(): Promise<void>;
   isRunning(): Promise<boolean>;

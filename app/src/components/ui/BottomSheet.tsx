@@ -77,9 +77,9 @@ export function BottomSheet({
       'worklet';
       dragged.set(Math.max(0, translationY));
     },
-    onDeactivate: ({ translationY }) => {
+    onDeactivate: ({ translationY, canceled }) => {
       'worklet';
-      if (translationY > CLOSE_AFTER_DRAG) scheduleOnRN(onClose);
+      if (!canceled && translationY > CLOSE_AFTER_DRAG) scheduleOnRN(onClose);
       else dragged.set(withTiming(0));
     },
   });

@@ -5,6 +5,7 @@ import { useIsCramped } from '../../theme/useIsCramped';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const useStyles = themed((theme) =>
   StyleSheet.create({
@@ -60,6 +61,7 @@ export function Notice({
   const styles = useStyles();
   const theme = useTheme();
   const isCramped = useIsCramped();
+  useAnnouncement(quiet ? null : text);
   const color = danger ? theme.danger : theme.accent;
   return (
     <View style={[styles.box, danger && styles.danger]}>

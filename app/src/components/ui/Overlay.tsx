@@ -6,9 +6,11 @@ export const OVERLAY_GONE_MS = Platform.OS === 'ios' ? 600 : 0;
 /** The second half of a double tap would land on whatever has just appeared under the finger. */
 const TAP_GUARD_MS = 400;
 
+const styles = StyleSheet.create({ content: { flex: 1 } });
+
 interface Props {
   readonly label: string;
-  /** Called for the system's back button. */
+  /** Called for the system's back button and VoiceOver's back gesture. */
   readonly onClose: () => void;
   readonly children: ReactNode;
 }
@@ -29,7 +31,9 @@ export function Overlay({ label, onClose, children }: Props): ReactElement {
       aria-label={label}
       onRequestClose={onClose}
     >
-      {children}
+      <View style={styles.content} onAccessibilityEscape={onClose}>
+        {children}
+      </View>
       {isGuarded && (
         <View testID="tap-guard" style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} />
       )}

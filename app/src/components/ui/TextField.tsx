@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { scaledText } from '../../theme/textScale';
 import { themed, useTheme } from '../../theme/theme';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const useStyles = themed((theme) =>
   StyleSheet.create({
@@ -30,6 +31,7 @@ interface Props extends TextInputProps {
 export function TextField({ label, hint, error, ...input }: Props): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text variant="label">{label}</Text>

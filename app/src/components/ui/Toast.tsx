@@ -1,8 +1,9 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themed, useTheme } from '../../theme/theme';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const useStyles = themed((theme) =>
   StyleSheet.create({
@@ -21,7 +22,7 @@ export function Toast({ text }: { readonly text: string }): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
   const { bottom } = useSafeAreaInsets();
-  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+  useAnnouncement(text);
   return (
     // High enough to clear the map's Report button.
     <View style={[styles.place, { bottom: bottom + 236 }]}>
