@@ -52,6 +52,8 @@ function fakeSystem() {
     answers: { foreground: 'granted', background: 'granted', notifications: 'granted' },
     /** `down` refuses connections; `silent` leaves them open and loses everything. */
     network: 'up' as 'up' | 'down' | 'silent',
+    /** Of a connection's download. */
+    bytesPerSecond: Infinity,
     storeReachable: true,
     task: null as { accuracy: string } | null,
     watchers: new Set<(fix: PrecisePosition) => void>(),
@@ -75,6 +77,13 @@ function socketThrough(os: ReturnType<typeof fakeSystem>, server: any) {
   for (const event of ['onopen', 'onmessage', 'onclose', 'onerror']) {
     real[event] = (data: unknown) => os.network !== 'silent' && socket[event]?.(data);
   }
+  const receive = real.onmessage;
+  let busyUntil = 0;
+  real.onmessage = (event: { data: string }) => {
+    if (os.bytesPerSecond === Infinity) return receive(event);
+    busyUntil = Math.max(busyUntil, Date.now()) + (1000 * event.data.length) / os.bytesPerSecond;
+    setTimeout(() => receive(event), busyUntil - Date.now());
+  };
   return Object.assign(socket, {
     send: (text: string) => os.network !== 'silent' && real.send(text),
     close: () => real.close(),

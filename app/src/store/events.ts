@@ -5,7 +5,6 @@ import { createAction } from '@reduxjs/toolkit';
 export const synced = createAction<{
   tileIds: TileId[];
   serverNow: number;
-  phoneNow: number;
   connectionId: number;
 }>('synced');
 

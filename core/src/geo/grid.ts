@@ -102,7 +102,8 @@ export function blockAround(centreTileId: TileId): TileId[] {
       const middle = colAt(lng, cols);
       return [-1, 0, 1].map((step) => `${row}:${(middle + step + cols) % cols}` as TileId);
     });
-  return [...new Set(tileIds)];
+  // The centre first, since the server sends the tiles in this order.
+  return [...new Set([centreTileId, ...tileIds])];
 }
 
 function distanceToTileM(point: LatLng, tileId: TileId): number {

@@ -81,5 +81,7 @@ export class HeldMessages {
 }
 
 function supersededBy(type: RelayType): RelayType[] {
-  return type === 'shareStop' || type === 'unpair' ? [type, 'fix'] : [type];
+  // A confirmation that was taken back must not replace a working pairing on its way.
+  if (type === 'unpair') return [type, 'fix', 'pairConfirm'];
+  return type === 'shareStop' ? [type, 'fix'] : [type];
 }

@@ -40,11 +40,14 @@ export class Snapshots {
   }
 
   /** Each page as it is when asked for, so it is never older than an update sent meanwhile. */
-  *frames(tileId: TileId, since = -Infinity): Generator<Frame, void> {
+  *frames(tileId: TileId, since?: number): Generator<Frame, void> {
     for (const page of this.tiles.get(tileId) ?? []) {
+      if (since === undefined) {
+        yield (page.frame ??= frameOf({ kind: 'areas', tileId, areas: [...page.areas.values()] }));
+        continue;
+      }
       const areas = [...page.areas.values()].filter(({ updatedAt }) => updatedAt >= since);
-      if (areas.length === page.areas.size) yield (page.frame ??= frameOf({ kind: 'areas', tileId, areas }));
-      else if (areas.length > 0) yield frameOf({ kind: 'areas', tileId, areas });
+      if (areas.length > 0) yield frameOf({ kind: 'areas', tileId, areas });
     }
   }
 

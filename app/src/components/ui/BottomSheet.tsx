@@ -32,6 +32,7 @@ const useStyles = themed((theme) =>
       width: 44,
       height: 5,
       marginTop: 8,
+      marginBottom: 4,
       borderRadius: 3,
       backgroundColor: theme.border,
     },

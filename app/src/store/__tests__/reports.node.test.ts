@@ -98,6 +98,18 @@ test('a report that never arrived does not silence a neighbour’s in the same c
   expect(phone.os.notifications).toMatchObject([{ title: 'You are inside: Fight · level 2' }]);
 });
 
+test('a report that never arrived does not silence an older area that later rises to the user’s level', async () => {
+  world.reportAt(0, 0, 'weather');
+  const phone = await world.phone({ alertsOn: true, minLevel: 2 });
+  await rest(phone, MINUTE_MS);
+  lose('report');
+  await report(phone, 8 * SECOND_MS);
+  await rest(phone, MINUTE_MS);
+  world.reportAt(0, 0);
+  await pass();
+  expect(phone.os.notifications).toHaveLength(1);
+});
+
 test('Reset App does not lift the limit', async () => {
   const phone = await world.phone();
   await report(phone);

@@ -12,7 +12,7 @@ import type { State } from '../createStore';
 import type { Runtime } from '../runtime';
 import { selectCanReport, selectNextReportAt } from '../selectors';
 import { alertsLogged } from '../slices/alerts';
-import { REPORT_TRANSIT_MS, reportAccepted, reportLimitsChanged } from '../slices/reports';
+import { isSameReport, reportAccepted, reportLimitsChanged } from '../slices/reports';
 import { sessionChanged } from '../slices/session';
 import { within } from '../timing';
 import { requestFix } from './fixes';
@@ -71,7 +71,7 @@ export async function currentDeviceHash(runtime: Runtime): Promise<string> {
 
 /** The server counts only what it accepts, so a limit that dates from a lost report proves its arrival. */
 function provesArrival({ times }: State['reports'], unansweredAt: number, blockedUntil: number): boolean {
-  return Math.abs(nextReportAt([...times, unansweredAt]) - blockedUntil) <= REPORT_TRANSIT_MS;
+  return isSameReport(blockedUntil, nextReportAt([...times, unansweredAt]));
 }
 
 async function sendCell(

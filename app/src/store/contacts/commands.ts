@@ -7,7 +7,7 @@ import { sealFarewells } from './farewells';
 import { keysOf, readIdentity } from './keyring';
 import { leavePairing } from './pairingCommands';
 import { selectNeedsKey, selectPairing, selectPairings } from './selectors';
-import { saveStop } from './unsavedStops';
+import { saveEnding } from './unsavedEndings';
 
 export { confirmPairing, leavePairing, scanOffer, showOffer } from './pairingCommands';
 
@@ -43,7 +43,7 @@ function end(
 ): void {
   const pairing = selectPairing(runtime.getState(), pairingId);
   runtime.dispatch(ending({ pairingId, now: runtime.now() }));
-  if (pairing) void runtime.track(saveStop(runtime, pairing));
+  if (pairing) void runtime.track(saveEnding(runtime, pairing));
 }
 
 export function stopSharing(runtime: Runtime, pairingId: string): void {

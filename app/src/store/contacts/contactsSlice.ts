@@ -1,7 +1,14 @@
 import { DAY_MS, type AreaEntry, type RelayMessage } from '@cwm/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { appReset } from '../events';
-import { CONFIRM_WITHIN_MS, type Farewell, type NewPairing, type Pairing, type PeerFix } from './records';
+import {
+  CONFIRM_WITHIN_MS,
+  unsentEntryOf,
+  type Farewell,
+  type NewPairing,
+  type Pairing,
+  type PeerFix,
+} from './records';
 
 const KEEP_FAREWELL_MS = 7 * DAY_MS;
 
@@ -70,8 +77,10 @@ function findWithSamePhone(
 /** Pairing with the same phone again replaces the earlier pairing. The user's choices for it hold. */
 function handOver(state: ContactsState, earlier: Pairing, later: Pairing): void {
   later.alertsEnabled = earlier.alertsEnabled;
-  // Ids and serials belong to a pairing's counters, and none of the later one's is 0.
-  later.myShare = earlier.myShare && { ...earlier.myShare, id: 0, lastEntry: null };
+  // Ids and serials belong to a pairing's counters, and no share that the later one starts has the id 0.
+  const unsent = unsentEntryOf(earlier);
+  const lastEntry = unsent && { ...unsent, serial: ++later.entries.made };
+  later.myShare = earlier.myShare && { ...earlier.myShare, id: 0, lastEntry };
   remove(state, earlier);
 }
 

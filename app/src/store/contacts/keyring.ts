@@ -3,7 +3,7 @@ import type { DeviceIdentity } from '../identity';
 import type { Effect, Runtime } from '../runtime';
 import { hasElapsed, within } from '../timing';
 import { selectNeedsKey, selectPairings } from './selectors';
-import { redoUnsavedStops } from './unsavedStops';
+import { redoUnsavedEndings } from './unsavedEndings';
 
 const READ_WITHIN_MS = 3 * SECOND_MS;
 const RETRY_MS = 5 * SECOND_MS;
@@ -51,11 +51,11 @@ export function createKeyring(runtime: Runtime): Keyring {
   let seenPairings = selectPairings(getState());
 
   const load = async (): Promise<void> => {
-    const [identity, stops] = await Promise.allSettled([
+    const [identity, endings] = await Promise.allSettled([
       readIdentity(runtime),
-      within(READ_WITHIN_MS, redoUnsavedStops(runtime)),
+      within(READ_WITHIN_MS, redoUnsavedEndings(runtime)),
     ]);
-    if (identity.status === 'rejected' || stops.status === 'rejected') return;
+    if (identity.status === 'rejected' || endings.status === 'rejected') return;
     keys ??= keysOf(identity.value);
     runtime.tick();
   };

@@ -34,8 +34,11 @@ export function watchAlertHealth(runtime: Runtime): Effect {
       dispatch(alertHealthChanged({ pausedAt: lastRunAt }));
     if (hasElapsed(MINUTE_MS, lastRunAt, phoneNow)) dispatch(alertHealthChanged({ lastRunAt: phoneNow }));
 
+    const { link, sync } = state;
+    // A download may be too slow to end before the system ends the app, and then never counts as offline.
+    const isStuck = link.status === 'connecting' && !link.isTimeInDoubt && sync.syncedAt !== null;
     const isOutdated =
-      state.link.status === 'offline' && hasElapsed(OUTDATED_AFTER_MS, state.sync.syncedAt, runtime.now());
+      (link.status === 'offline' || isStuck) && hasElapsed(OUTDATED_AFTER_MS, sync.syncedAt, runtime.now());
     if (isOutdated && !outdatedNoticeSent) {
       dispatch(alertHealthChanged({ outdatedNoticeSent: true }));
       void notify(runtime, {

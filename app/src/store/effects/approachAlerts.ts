@@ -3,7 +3,7 @@ import { approachNotification } from '../../locales/describe';
 import { changeWatcher } from '../changeWatcher';
 import { notify } from '../commands/notify';
 import type { Effect, Runtime } from '../runtime';
-import { REPORT_TRANSIT_MS } from '../slices/reports';
+import { isSameReport } from '../slices/reports';
 import { selectAlertsActive, selectAreas } from '../selectors';
 import { alertsForgotten, alertsLogged } from '../slices/alerts';
 import { hasElapsed } from '../timing';
@@ -19,10 +19,10 @@ function logQuietAreas({ getState, dispatch }: Runtime): void {
     if (alertedAt !== undefined) quietSince.set(cellId, alertedAt);
   }
   const own = session.sendingReport ? null : session.muted;
-  // A later update of that cell is a neighbour's report, which the user's may never have joined.
+  // Any other update of that cell is a neighbour's report, which the user's may never have joined.
   if (
     own &&
-    areas.some(({ cellId, updatedAt }) => cellId === own.cellId && updatedAt <= own.since + REPORT_TRANSIT_MS)
+    areas.some(({ cellId, updatedAt }) => cellId === own.cellId && isSameReport(updatedAt, own.since))
   )
     quietSince.set(own.cellId, own.since);
   for (const { id, cellId } of areas) {

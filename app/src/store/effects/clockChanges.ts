@@ -1,6 +1,6 @@
 import { REFRESH_INTERVAL_MS } from '@cwm/core';
 import type { Effect, Runtime } from '../runtime';
-import { phoneClockChanged } from '../slices/sync';
+import { clockCorrected } from '../slices/sync';
 import { CLOCK_SLACK_MS, hasElapsed } from '../timing';
 
 // Past a missed heartbeat, the socket cannot be trusted either.
@@ -23,8 +23,7 @@ export function watchClock({ getState, dispatch, link, services: { system } }: R
     const wasAwake = last.inFront && current.inFront;
     const hasJumped = hasElapsed(JUMP_MS, last.now, current.now);
     last = current;
-    if (stepMs < -CLOCK_SLACK_MS || (wasAwake && stepMs > CLOCK_SLACK_MS))
-      dispatch(phoneClockChanged(stepMs));
+    if (stepMs < -CLOCK_SLACK_MS || (wasAwake && stepMs > CLOCK_SLACK_MS)) dispatch(clockCorrected(stepMs));
     if (hasJumped) link.startOver();
   };
 }

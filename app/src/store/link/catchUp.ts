@@ -10,19 +10,25 @@ export function catchUpFrom(coverage: Coverage, tileIds: readonly TileId[], now:
   return Math.floor((coverage.at - CLOCK_SLACK_MS) / MINUTE_MS) * MINUTE_MS;
 }
 
-interface Answer {
-  /** `whole`: every area was sent. `catchUp`: those after `since`. `refresh`: none that the connection had. */
-  readonly kind: 'whole' | 'catchUp' | 'refresh';
+interface RoundTrip {
+  /** When the `subscribe` left and its answer ended, by what the phone took to be the server's clock. */
+  readonly sentAt: number;
+  readonly answeredAt: number;
   readonly serverNow: number;
-  /** What the phone took the server's time to be. */
-  readonly believedNow: number;
 }
 
-/** Whether the areas that the server left out of its answer may be missing here. */
-export function leavesGaps(coverage: Coverage, { kind, serverNow, believedNow }: Answer): boolean {
-  if (kind === 'whole') return false;
-  const droppedLiveAreas = coverage.expiredBy > serverNow + CLOCK_SLACK_MS;
+/**
+ * How far the phone's idea of the time is ahead, at the least. The server read its clock at some point
+ * of the round trip, so a slow download proves nothing about the clocks.
+ */
+export function clockErrorOf({ sentAt, answeredAt, serverNow }: RoundTrip): number {
+  return Math.max(0, Math.min(sentAt, answeredAt) - serverNow) + Math.min(0, answeredAt - serverNow);
+}
+
+/** Whether areas that the server will not send again may be missing here. */
+export function leavesGaps(coverage: Coverage, trip: RoundTrip, since: number | undefined): boolean {
+  const errorMs = clockErrorOf(trip);
+  const droppedLiveAreas = coverage.expiredBy > trip.answeredAt - errorMs + CLOCK_SLACK_MS;
   // It may have been the server's clock that moved, and then `since` means nothing to it.
-  const clocksDisagree = Math.abs(believedNow - serverNow) > CLOCK_SLACK_MS;
-  return droppedLiveAreas || (kind === 'catchUp' && clocksDisagree);
+  return droppedLiveAreas || (since !== undefined && Math.abs(errorMs) > CLOCK_SLACK_MS);
 }

@@ -6,9 +6,9 @@ import type { BaseRuntime } from '../runtime';
 import { selectNeedsLink, selectWantedTileIds } from '../selectors';
 import { coverageLost } from '../slices/coverage';
 import { linkWentDown, timeAssumed, timeDoubted, type LinkStatus } from '../slices/link';
-import { phoneClockChanged } from '../slices/sync';
+import { clockCorrected } from '../slices/sync';
 import { hasElapsed } from '../timing';
-import { catchUpFrom, leavesGaps } from './catchUp';
+import { catchUpFrom, clockErrorOf, leavesGaps } from './catchUp';
 import { createDeliveries } from './deliveries';
 import { openSession, type Session } from './openSession';
 
@@ -110,14 +110,16 @@ export function createLink(runtime: BaseRuntime): Link {
 
     const isFirst = !current.hasSubscribed();
     const since = isFirst ? catchUpFrom(state.coverage, tileIds, runtime.now()) : undefined;
-    const firstKind = since === undefined ? 'whole' : 'catchUp';
+    // What was dropped so far is about to be sent again.
+    if (isFirst && since === undefined) dispatch(coverageLost());
+    const sentAt = runtime.now();
     const onAnswer = (serverNow: number): void => {
       failures = 0;
       settle?.(true);
-      const believedNow = runtime.now();
-      if (!leavesGaps(getState().coverage, { kind: isFirst ? firstKind : 'refresh', serverNow, believedNow }))
-        return void dispatch(synced({ tileIds, serverNow, phoneNow: services.system.now(), connectionId }));
-      dispatch(phoneClockChanged(believedNow - serverNow));
+      const trip = { sentAt, answeredAt: runtime.now(), serverNow };
+      dispatch(clockCorrected(clockErrorOf(trip)));
+      if (!leavesGaps(getState().coverage, trip, since))
+        return void dispatch(synced({ tileIds, serverNow, connectionId }));
       dispatch(coverageLost());
       restart('connecting');
     };
@@ -145,7 +147,7 @@ export function createLink(runtime: BaseRuntime): Link {
     maintain() {
       const isWanted = selectNeedsLink(getState()) || !deliveries.isEmpty();
       const health = session?.health();
-      if (!isWanted || health === 'slow') dispatch(timeAssumed());
+      if (!isWanted || session?.hasHadItsTime()) dispatch(timeAssumed());
       if (!isWanted) return drop('idle');
       if (health === 'dead') fail();
       if (health === 'slow') goDown('offline');

@@ -14,6 +14,7 @@ import { areaRemoved, areasReceived } from '../slices/areas';
 import { hasElapsed } from '../timing';
 
 const REFRESH_AFTER_M = 1000;
+const HOLD_AREAS_MS = 2 * SECOND_MS;
 const SLOW_AFTER_MS = 6 * SECOND_MS;
 const DEAD_AFTER_MS = 12 * SECOND_MS;
 
@@ -29,6 +30,8 @@ interface Refresh {
 /** One connection, from opening to closing. It has at most one `subscribe` under way. */
 export interface Session {
   health(): Health;
+  /** It is old enough to have had its first answer, on any but a slow link. */
+  hasHadItsTime(): boolean;
   isWaiting(): boolean;
   hasSubscribed(): boolean;
   isRefreshDue(tileIds: TileId[], walker: LatLng | null): boolean;
@@ -46,7 +49,8 @@ interface SessionEvents {
 
 export function openSession(runtime: BaseRuntime, events: SessionEvents): Session {
   const { dispatch, services } = runtime;
-  let lastActivityAt = services.system.now();
+  const openedAt = services.system.now();
+  let lastActivityAt = openedAt;
   let lastRefresh: (Omit<Refresh, 'walker'> & { at: number; walker: LatLng | null }) | null = null;
   // Ends the wait for the socket to open, or for the answer to a `subscribe`.
   let endWait: (() => void) | null = null;
@@ -63,8 +67,10 @@ export function openSession(runtime: BaseRuntime, events: SessionEvents): Sessio
   const onMessage = (message: ServerMessage): void => {
     lastActivityAt = services.system.now();
     if (message.kind === 'areas') {
-      if (endWait) snapshot = snapshot.concat(message.areas);
-      else dispatch(areasReceived(message.areas));
+      snapshot = snapshot.concat(message.areas);
+      // On a slow link, a warning must not wait for the rest of the download.
+      if (!endWait || hasElapsed(HOLD_AREAS_MS, lastRefresh?.at ?? null, lastActivityAt))
+        dispatch(areasReceived(takeSnapshot()));
     } else if (message.kind === 'subscribed' && lastRefresh) {
       const { onAnswer } = lastRefresh;
       // An answer that lay waiting while the phone slept tells an old time. The effects then close this.
@@ -102,6 +108,7 @@ export function openSession(runtime: BaseRuntime, events: SessionEvents): Sessio
       if (!endWait || !quietFor(SLOW_AFTER_MS)) return 'fine';
       return quietFor(DEAD_AFTER_MS) ? 'dead' : 'slow';
     },
+    hasHadItsTime: () => hasElapsed(SLOW_AFTER_MS, openedAt, services.system.now()),
     isWaiting: () => endWait !== null,
     hasSubscribed: () => lastRefresh !== null,
     isRefreshDue(tileIds, walker) {

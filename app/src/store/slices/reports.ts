@@ -1,8 +1,11 @@
 import { SECOND_MS } from '@cwm/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-/** The server's time for a report lies within this of the phone's. */
-export const REPORT_TRANSIT_MS = 15 * SECOND_MS;
+const TRANSIT_MS = 15 * SECOND_MS;
+
+/** Whether the server's time and the phone's are close enough to stem from one report. */
+export const isSameReport = (serverTime: number, phoneTime: number): boolean =>
+  Math.abs(serverTime - phoneTime) <= TRANSIT_MS;
 
 /** Only times, and only those of the last hour: no place and no category. Reset App does not lift the limit. */
 interface ReportsState {

@@ -17,8 +17,8 @@ export const syncSlice = createSlice({
   name: 'sync',
   initialState,
   reducers: {
-    phoneClockChanged(state, { payload: stepMs }: PayloadAction<number>) {
-      state.clockOffsetMs -= stepMs;
+    clockCorrected(state, { payload: aheadMs }: PayloadAction<number>) {
+      state.clockOffsetMs -= aheadMs;
     },
     centreTileChanged(state, { payload }: PayloadAction<TileId>) {
       state.centreTileId = payload;
@@ -27,10 +27,9 @@ export const syncSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(synced, (state, { payload }) => {
-        state.clockOffsetMs = payload.serverNow - payload.phoneNow;
         if (payload.tileIds.length > 0) state.syncedAt = payload.serverNow;
       })
       .addCase(appReset, ({ clockOffsetMs }) => ({ ...initialState, clockOffsetMs })),
 });
 
-export const { centreTileChanged, phoneClockChanged } = syncSlice.actions;
+export const { centreTileChanged, clockCorrected } = syncSlice.actions;

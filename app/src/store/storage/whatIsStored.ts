@@ -2,7 +2,7 @@ import { blockAround, tileOfCell, type WarningArea } from '@cwm/core';
 import type { State } from '../createStore';
 import { selectAlertsActive } from '../selectors';
 import { NO_COVERAGE } from '../slices/coverage';
-import { REPORT_TRANSIT_MS } from '../slices/reports';
+import { isSameReport } from '../slices/reports';
 import { USER_SLICES, type AreaCache } from './formats';
 
 // Android cannot read back a value of more than 2 MB.
@@ -22,7 +22,7 @@ export function areaCacheOf(state: State): AreaCache {
   const block = new Set(sync.centreTileId && blockAround(sync.centreTileId));
   const reportTimes = selectAlertsActive(state) ? [] : [...reports.times, reports.unansweredAt ?? -Infinity];
   const mayBeOwn = ({ updatedAt }: WarningArea): boolean =>
-    reportTimes.some((time) => Math.abs(updatedAt - time) <= REPORT_TRANSIT_MS);
+    reportTimes.some((time) => isSameReport(updatedAt, time));
 
   const inBlock = areas.filter((area) => block.has(tileOfCell(area.cellId)));
   const kept = inBlock.filter((area) => !mayBeOwn(area)).slice(-MAX_CACHED_AREAS);

@@ -85,10 +85,14 @@ describe.each([
   test('stays in force when the app is ended before storage works again', async () => {
     const { a, b, idOnA } = await sharing();
     a.os.storage.failWrites = true;
+    a.setNetwork('down');
+    stopSharing(a.runtime, idOnA);
+    await pass(SECOND_MS);
+    await share(a);
     end(a.runtime, idOnA);
     await pass();
     a.kill();
-    a.os.storage.failWrites = false;
+    Object.assign(a.os, { network: 'up' }).storage.failWrites = false;
     await a.load();
     await moveTo(a, destination(HOME, 0, 500));
     expect([selectIsSharing(a.state()), hasHeard(b), relayed(world, 'fix').length]).toEqual([false, true, 1]);

@@ -358,6 +358,30 @@ describe('pairing with the same phone again', () => {
     expect([a, b].flatMap((phone) => selectEndedNicknames(phone.state()))).toEqual([]);
   });
 
+  test('keeps an area entry that had not gone out yet', async () => {
+    const { a, b } = await halfWay();
+    world.reportAt(0, 0);
+    await pass();
+    confirmPairing(b.runtime, 'Ana');
+    await pass(2 * MINUTE_MS);
+    expect([a, b].map((phone) => phone.os.notifications.length)).toEqual([0, 1]);
+  });
+
+  test('keeps the earlier pairing when the new one times out while one phone is offline', async () => {
+    const { a, b } = await pairedPhones(world);
+    await share(a);
+    await scanCode(b, await showCode(a));
+    a.setNetwork('down');
+    for (const phone of [a, b]) confirmPairing(phone.runtime, 'New');
+    await pass(11 * MINUTE_MS);
+    a.setNetwork('up');
+    await pass(SECOND_MS);
+    expect([contactsOf(a), contactsOf(b)]).toMatchObject([
+      [{ nickname: 'Ben', myShare: { endsAt: null } }],
+      [{ nickname: 'Ana' }],
+    ]);
+  });
+
   test('leaves nobody sharing into a dead channel when the new pairing fails on one phone', async () => {
     const { a, b } = await halfWay();
     loseRelays(b, ({ type }) => type === 'pairConfirm');
