@@ -41,8 +41,7 @@ const config: ExpoConfig = {
     './config/withEndpoints.ts',
     './config/withUnusedPermissionsRemoved.ts',
     './config/withoutDeviceTransfer.ts',
-    './config/withMemoryOnlyUrlCache.ts',
-    './config/withoutCookies.ts',
+    './config/withForgetfulTileRequests.ts',
     './config/withScreenlessStart.ts',
     [
       'expo-location',

@@ -4,8 +4,6 @@ import type { State } from '../createStore';
 import type { PairingFlow } from './pairingFlowSlice';
 import { SCANNER_SIDE, SHOWER_SIDE, type Pairing } from './records';
 
-export type { PairingFailure, PairingFlow } from './pairingFlowSlice';
-
 const STALE_AFTER_MS = 15 * MINUTE_MS;
 
 /** A pairing as the screens see it. */

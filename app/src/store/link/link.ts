@@ -4,11 +4,9 @@ import { selectIsSharing } from '../contacts/selectors';
 import { synced } from '../events';
 import type { BaseRuntime } from '../runtime';
 import { selectNeedsLink, selectWantedTileIds } from '../selectors';
-import { coverageLost } from '../slices/coverage';
 import { linkWentDown, timeAssumed, timeDoubted, type LinkStatus } from '../slices/link';
-import { clockCorrected } from '../slices/sync';
 import { hasElapsed } from '../timing';
-import { catchUpFrom, clockErrorOf, leavesGaps } from './catchUp';
+import { beginCatchUp } from './catchUp';
 import { createDeliveries } from './deliveries';
 import { openSession, type Session } from './openSession';
 
@@ -108,20 +106,12 @@ export function createLink(runtime: BaseRuntime): Link {
     if (isDue && wasRefused) connectionId++;
     wasRefused &&= !isDue;
 
-    const isFirst = !current.hasSubscribed();
-    const since = isFirst ? catchUpFrom(state.coverage, tileIds, runtime.now()) : undefined;
-    // What was dropped so far is about to be sent again.
-    if (isFirst && since === undefined) dispatch(coverageLost());
-    const sentAt = runtime.now();
+    const { since, finish } = beginCatchUp(runtime, tileIds, !current.hasSubscribed());
     const onAnswer = (serverNow: number): void => {
       failures = 0;
       settle?.(true);
-      const trip = { sentAt, answeredAt: runtime.now(), serverNow };
-      dispatch(clockCorrected(clockErrorOf(trip)));
-      if (!leavesGaps(getState().coverage, trip, since))
-        return void dispatch(synced({ tileIds, serverNow, connectionId }));
-      dispatch(coverageLost());
-      restart('connecting');
+      if (finish(serverNow)) dispatch(synced({ tileIds, serverNow, connectionId }));
+      else restart('connecting');
     };
     current.refresh({ tileIds, since, walker, onAnswer });
   };
