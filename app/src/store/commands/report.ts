@@ -90,8 +90,9 @@ async function sendCell(
   if (answer.kind === 'reported') {
     dispatch(alertsLogged({ areaIds: [answer.areaId], at: now() }));
     dispatch(reportAccepted(now()));
+    return 'reported';
   }
-  if (answer.kind === 'reported' || answer.kind === 'unanswered') return answer.kind;
+  if (answer.kind === 'unanswered') return 'unanswered';
 
   const { muted, unansweredAt } = before;
   const blockedUntil = answer.kind === 'rateLimited' ? now() + answer.retryInSeconds * SECOND_MS : null;

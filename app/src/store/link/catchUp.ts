@@ -27,14 +27,6 @@ function clockErrorOf({ sentAt, answeredAt, serverNow }: RoundTrip): number {
   return Math.max(0, Math.min(sentAt, answeredAt) - serverNow) + Math.min(0, answeredAt - serverNow);
 }
 
-/** Whether areas that the server will not send again may be missing here. */
-function leavesGaps(coverage: Coverage, trip: RoundTrip, since: number | undefined): boolean {
-  const errorMs = clockErrorOf(trip);
-  const droppedLiveAreas = coverage.expiredBy > trip.answeredAt - errorMs + CLOCK_SLACK_MS;
-  // It may have been the server's clock that moved, and then `since` means nothing to it.
-  return droppedLiveAreas || (since !== undefined && Math.abs(errorMs) > CLOCK_SLACK_MS);
-}
-
 interface CatchUp {
   readonly since: number | undefined;
   /** Sets the clock by the answer. False when the areas have gaps, which only a new connection fills. */
@@ -54,9 +46,12 @@ export function beginCatchUp(
   return {
     since,
     finish(serverNow) {
-      const trip = { sentAt, answeredAt: now(), serverNow };
-      dispatch(clockCorrected(clockErrorOf(trip)));
-      const hasGaps = leavesGaps(getState().coverage, trip, since);
+      const answeredAt = now();
+      const errorMs = clockErrorOf({ sentAt, answeredAt, serverNow });
+      dispatch(clockCorrected(errorMs));
+      const droppedLiveAreas = getState().coverage.expiredBy > answeredAt - errorMs + CLOCK_SLACK_MS;
+      // It may have been the server's clock that moved, and then `since` means nothing to it.
+      const hasGaps = droppedLiveAreas || (since !== undefined && Math.abs(errorMs) > CLOCK_SLACK_MS);
       if (hasGaps) dispatch(coverageLost());
       return !hasGaps;
     },

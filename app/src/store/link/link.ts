@@ -61,10 +61,15 @@ export function createLink(runtime: BaseRuntime): Link {
       goDown(status);
     });
 
+  // `maintain` runs after every change of state, and a dispatch goes through every reducer and screen.
+  const assumeTime = (): void => {
+    if (getState().link.isTimeInDoubt) dispatch(timeAssumed());
+  };
+
   const fail = (): void => {
     backoff = { since: services.system.now(), forMs: retryDelayMs(++failures) };
     drop('offline');
-    dispatch(timeAssumed());
+    assumeTime();
   };
 
   // Android may start the app anew for each batch of fixes, and each would make a connection.
@@ -79,7 +84,7 @@ export function createLink(runtime: BaseRuntime): Link {
 
   const connect = (): void => {
     if (backoff && !hasElapsed(backoff.forMs, backoff.since, services.system.now())) return;
-    if (canPutOffFirstConnection()) return void dispatch(timeAssumed());
+    if (canPutOffFirstConnection()) return assumeTime();
     connectionId++;
     session = openSession(runtime, {
       onOpen: runtime.tick,
@@ -137,7 +142,7 @@ export function createLink(runtime: BaseRuntime): Link {
     maintain() {
       const isWanted = selectNeedsLink(getState()) || !deliveries.isEmpty();
       const health = session?.health();
-      if (!isWanted || session?.hasHadItsTime()) dispatch(timeAssumed());
+      if (!isWanted || session?.hasHadItsTime()) assumeTime();
       if (!isWanted) return drop('idle');
       if (health === 'dead') fail();
       if (health === 'slow') goDown('offline');

@@ -54,7 +54,7 @@ export function openSession(runtime: BaseRuntime, events: SessionEvents): Sessio
   let lastRefresh: (Omit<Refresh, 'walker'> & { at: number; walker: LatLng | null }) | null = null;
   // Ends the wait for the socket to open, or for the answer to a `subscribe`.
   let endWait: (() => void) | null = null;
-  // Held until the answer is complete, so that areas which arrive together make one notification.
+  // Held briefly during an answer, so that areas which arrive together make one notification.
   let snapshot: WarningArea[] = [];
 
   const wait = (): void => void runtime.track(new Promise<void>((resolve) => (endWait = resolve)));
@@ -73,9 +73,6 @@ export function openSession(runtime: BaseRuntime, events: SessionEvents): Sessio
         dispatch(areasReceived(takeSnapshot()));
     } else if (message.kind === 'subscribed' && lastRefresh) {
       const { onAnswer } = lastRefresh;
-      // An answer that lay waiting while the phone slept tells an old time. The effects then close this.
-      runtime.tick();
-      if (!endWait) return;
       finishWait();
       // Together, since the areas mean nothing without the clock, nor "up to date" without the areas.
       runtime.together(() => {
