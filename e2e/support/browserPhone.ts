@@ -1,8 +1,6 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import type { LatLng } from '@cwm/core';
 import type { Browser, BrowserContextOptions, Locator, Page } from '@playwright/test';
-import type en from '../../app/src/locales/en.json';
+import { TRANSLATIONS, type Texts } from '../../app/src/locales/translations';
 import { START } from '../../demo/start';
 
 export const HOME: LatLng = START;
@@ -16,7 +14,7 @@ export interface PhoneOptions extends BrowserContextOptions {
 export interface BrowserPhone {
   readonly page: Page;
   /** The texts of this phone's language. */
-  readonly words: typeof en;
+  readonly words: Texts;
   /** WebSocket frames in both directions, and the URL of every request. */
   readonly traffic: { sent: string[]; received: string[]; requests: string[] };
   readonly errors: string[];
@@ -56,9 +54,7 @@ export async function openPhone(
   });
   await context.addInitScript(RECORD_NOTIFICATIONS);
   const language = options.locale?.slice(0, 2) ?? 'en';
-  const words: typeof en = JSON.parse(
-    readFileSync(join(__dirname, `../../app/src/locales/${language}.json`), 'utf8'),
-  );
+  const words = TRANSLATIONS[language as keyof typeof TRANSLATIONS];
   const page = await context.newPage();
   const phone: BrowserPhone = {
     page,

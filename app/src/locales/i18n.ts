@@ -1,16 +1,11 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
-import en from './en.json';
-import es from './es.json';
-import fr from './fr.json';
-import pt from './pt.json';
-
-export const TRANSLATIONS = { en, es, fr, pt };
+import { TRANSLATIONS, type Texts } from './translations';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: Texts };
   }
 }
 

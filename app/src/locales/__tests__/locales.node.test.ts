@@ -1,7 +1,8 @@
 import { MINUTE_MS } from '@cwm/core';
 import { describeDistance } from '../describe';
-import { chooseLanguage, t, TRANSLATIONS } from '../i18n';
+import { chooseLanguage, t } from '../i18n';
 import { formatAgo, formatCountdown } from '../times';
+import { TRANSLATIONS } from '../translations';
 
 /** Each key, with the placeholders of its text. */
 const outline = (texts, prefix = '') =>

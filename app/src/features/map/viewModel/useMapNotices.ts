@@ -42,7 +42,7 @@ export function useMapNotices(
     useEndedNotice('ended'),
     useEndedNotice('unconfirmed'),
     useSaveNotice(),
-    tilesAvailable || offline ? null : { icon: 'layers-clear', text: t('map.tilesUnavailable') },
+    tilesAvailable || offline ? null : { icon: 'layers-clear', text: t('streets.unavailable') },
     partlyUnloaded ? { icon: 'blur-on', text: t('map.notLoaded') } : null,
   ];
   if (!shouldOffer || notices.some(Boolean)) return notices;

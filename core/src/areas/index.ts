@@ -1,0 +1,4 @@
+export * from './approach';
+export * from './areaRules';
+export * from './rateLimit';
+export * from './warningArea';

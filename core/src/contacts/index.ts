@@ -1,0 +1,6 @@
+export * from './entries';
+export * from './keys';
+export * from './letters';
+export * from './nickname';
+export * from './offer';
+export * from './sealing';

@@ -1,0 +1,3 @@
+export * from './deviceHash';
+export * from './offset';
+export * from './precisePosition';

@@ -1,0 +1,2 @@
+export * from './emergencyNumber';
+export * from './regionView';
