@@ -3,6 +3,8 @@ import type { Bounds, CellId, LatLng, TileId, WarningArea } from '@cwm/core';
 export interface MapFocus extends LatLng {
   /** As in a tile URL. Null keeps the zoom that the map has. */
   readonly zoom: number | null;
+  /** The map zooms out, if it must, until a circle of this radius fits between the insets. */
+  readonly fitRadiusM?: number;
 }
 
 export interface ContactPin extends LatLng {
@@ -22,20 +24,36 @@ export interface WarningMapProps {
   readonly onScreen: boolean;
   /** The map moves here whenever this is a new object. */
   readonly focus: MapFocus;
-  /** Points covered by the screen's own controls. The focus is centred between them. */
+  /**
+   * Points covered by the screen's own controls, notices and sheets. The focus is centred between them,
+   * badges keep between them, and the scale stands under the top one, on the left.
+   */
   readonly insets: { readonly top: number; readonly bottom: number };
   /** Every known area, one per cell. The map mounts only those in view. */
   readonly areas: readonly WarningArea[];
   /** Regions whose areas are known. Everything else is veiled, so that it does not look clear. */
   readonly loadedTileIds: readonly TileId[];
   readonly walker: (LatLng & { readonly accuracyM: number }) | null;
+  /** Which way the walker faces, in degrees clockwise from north. Null draws a plain dot. */
+  readonly headingDeg?: number | null;
+  /** The scale is in feet and miles. */
+  readonly usesFeet?: boolean;
   readonly contacts: readonly ContactPin[];
+  /** The cell of the area that the user has chosen, which is drawn marked. */
+  readonly markedCellId?: CellId | null;
+  /** The square that a report would name. */
   readonly outlinedCellId: CellId | null;
+  /**
+   * Squares that the user may choose instead. While there are any, a tap chooses a square or does nothing.
+   * They are not offered to screen readers: the screen does that with controls of its own.
+   */
+  readonly offeredCellIds?: readonly CellId[];
+  readonly onCellPress?: (cellId: CellId) => void;
   readonly describeArea: (area: WarningArea) => string;
   /** Every area under the finger, most urgent first; never empty. */
   readonly onAreasPress: (areas: readonly WarningArea[]) => void;
   readonly onContactPress: (id: string) => void;
-  /** The user began to move or zoom the map. */
+  /** The user moved the map away from its focus. Zooming alone does not. */
   readonly onUserMove: () => void;
   /** The map came to rest. `east` is greater than `west`, so either may lie past ±180. */
   readonly onViewChange: (view: Bounds) => void;

@@ -1,4 +1,12 @@
-import { centreOf, regionView, tileBounds, type LatLng, type PrecisePosition } from '@cwm/core';
+import {
+  areaCentre,
+  centreOf,
+  regionView,
+  tileBounds,
+  type LatLng,
+  type PrecisePosition,
+  type WarningArea,
+} from '@cwm/core';
 import { useCallback, useEffect, useState } from 'react';
 import type { MapFocus } from '../../../components/map/mapProps';
 import { useRuntime } from '../../../hooks/useRuntime';
@@ -14,6 +22,8 @@ export interface MapFollowing {
   readonly follow: () => void;
   readonly letGo: () => void;
   readonly lookAt: (place: LatLng) => void;
+  /** Stops following, and brings the whole area into view between the map's insets. */
+  readonly showArea: (area: WarningArea) => void;
 }
 
 export const atStreetLevel = ({ lat, lng }: LatLng): MapFocus => ({ lat, lng, zoom: STREET_ZOOM });
@@ -52,5 +62,9 @@ export function useMapFocus(): MapFollowing {
     setFollowing(false);
     setFocus(atStreetLevel(place));
   }, []);
-  return { focus, following, follow, letGo, lookAt };
+  const showArea = useCallback((area: WarningArea) => {
+    setFollowing(false);
+    setFocus({ ...atStreetLevel(areaCentre(area)), fitRadiusM: area.radiusM });
+  }, []);
+  return { focus, following, follow, letGo, lookAt, showArea };
 }
