@@ -1,7 +1,14 @@
 import { pointInDisc, type LatLng } from '../geo/distance';
 import { cellBounds, centreOf, type CellId } from '../geo/grid';
 import { MINUTE_MS } from '../time';
-import { areaCentre, CATEGORIES, type Category, type Level, type WarningArea } from './warningArea';
+import {
+  areaCentre,
+  CATEGORIES,
+  categoriesBeside,
+  type Category,
+  type Level,
+  type WarningArea,
+} from './warningArea';
 
 export const AREA_LIFETIME_MS = 30 * MINUTE_MS;
 export const MAX_JITTER_M = 100;
@@ -54,17 +61,24 @@ function countReport(minutes: readonly MinuteCounts[], report: Report): MinuteCo
 
 function summarise(
   minutes: readonly MinuteCounts[],
-): Pick<WarningArea, 'category' | 'level' | 'reportCount'> {
+): Pick<WarningArea, 'category' | 'otherCategories' | 'level' | 'reportCount'> {
   let score = 0;
   let reportCount = 0;
+  const counted: Category[] = [];
   let leader: { category: Category; count: number } = { category: CATEGORIES[0], count: 0 };
   for (const category of CATEGORIES) {
     const count = minutes.reduce((sum, counts) => sum + counts[category], 0);
     score += count * WEIGHTS[category];
     reportCount += count;
+    if (count > 0) counted.push(category);
     if (count > leader.count) leader = { category, count };
   }
-  return { category: leader.category, level: levelOfScore(score), reportCount };
+  return {
+    category: leader.category,
+    ...categoriesBeside(leader.category, counted),
+    level: levelOfScore(score),
+    reportCount,
+  };
 }
 
 function jitteredCentre(cellId: CellId, randomness: AreaRandomness): LatLng {
@@ -82,16 +96,14 @@ export function foldReport(
   const live = previous && previous.area.expiresAt > report.receivedAt ? previous : undefined;
   const centre = live ? areaCentre(live.area) : jitteredCentre(report.cellId, randomness);
   const minutes = countReport(live?.minutes ?? [], report);
-  const { category, level, reportCount } = summarise(minutes);
+  const summary = summarise(minutes);
   const area: WarningArea = {
     id: live?.area.id ?? randomness.newId(),
     cellId: report.cellId,
     centerLat: centre.lat,
     centerLng: centre.lng,
-    radiusM: RADIUS_M[level],
-    category,
-    level,
-    reportCount,
+    radiusM: RADIUS_M[summary.level],
+    ...summary,
     updatedAt: report.receivedAt,
     expiresAt: report.receivedAt + AREA_LIFETIME_MS,
   };

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { LatLng } from '../geo/distance';
 import { cellIdSchema, type CellId } from '../geo/grid';
 
-/** Ordered so that the earlier category wins a tie. */
+/** Ordered by weight. The earlier category wins a tie. */
 export const CATEGORIES = ['fight', 'police', 'gathering', 'weather'] as const;
 export const categorySchema = z.enum(CATEGORIES);
 export type Category = z.infer<typeof categorySchema>;
@@ -18,6 +18,8 @@ export const warningAreaSchema = z.object({
   centerLng: z.number().min(-180).max(180),
   radiusM: z.int().min(150).max(400),
   category: categorySchema,
+  /** What else was reported here, heaviest first. Absent when there is nothing else. */
+  otherCategories: z.array(categorySchema).optional(),
   level: levelSchema,
   reportCount: z.int().positive(),
   updatedAt: z.number(),
@@ -30,8 +32,8 @@ export function areaCentre(area: WarningArea): LatLng {
 }
 
 /**
- * After a server restart a cell can hold two areas. They are one warning: the higher level's circle,
- * lasting as long as either. An area that is alone in its cell comes back as the same object.
+ * After a server restart a cell can hold two areas. They are one warning: the higher level's, which
+ * also names the other's categories. An area that is alone in its cell comes back as the same object.
  */
 export function onePerCell(areas: readonly WarningArea[]): WarningArea[] {
   const byCell = new Map<CellId, WarningArea>();
@@ -43,9 +45,16 @@ export function onePerCell(areas: readonly WarningArea[]): WarningArea[] {
 }
 
 function combine(first: WarningArea, second: WarningArea): WarningArea {
-  return {
-    ...(second.level > first.level ? second : first),
-    updatedAt: Math.max(first.updatedAt, second.updatedAt),
-    expiresAt: Math.max(first.expiresAt, second.expiresAt),
-  };
+  const [leader, lesser] = second.level > first.level ? [second, first] : [first, second];
+  const named = [leader, lesser].flatMap((area) => [area.category, ...(area.otherCategories ?? [])]);
+  return { ...leader, ...categoriesBeside(leader.category, named) };
+}
+
+/** An area's `otherCategories`: those of `counted` but `category`, heaviest first. */
+export function categoriesBeside(
+  category: Category,
+  counted: readonly Category[],
+): Pick<WarningArea, 'otherCategories'> {
+  const otherCategories = CATEGORIES.filter((other) => other !== category && counted.includes(other));
+  return otherCategories.length > 0 ? { otherCategories } : {};
 }

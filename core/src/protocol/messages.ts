@@ -40,36 +40,56 @@ export const relaySchema = z.object({
 });
 export type RelayMessage = z.infer<typeof relaySchema>;
 
+/** A client may number a frame, and the answer then carries the same number. */
+export const numberedSchema = z.object({
+  id: z
+    .int()
+    .min(0)
+    .max(2 ** 31 - 1)
+    .optional(),
+});
+
 export const clientMessageSchema = z.discriminatedUnion('kind', [
-  z.object({
+  numberedSchema.extend({
     kind: z.literal('subscribe'),
     regionTileIds: z.array(tileIdSchema).max(WIRE_LIMITS.tiles),
     /** The app already has every area of these tiles that was last updated before this time. */
     since: z.number().optional(),
   }),
-  z.object({
+  numberedSchema.extend({
     kind: z.literal('report'),
     cellId: cellIdSchema,
     category: categorySchema,
     deviceHash: hex256Schema,
   }),
-  z.object({
+  numberedSchema.extend({
     kind: z.literal('join'),
     channels: z.array(channelSchema).max(WIRE_LIMITS.channels),
     pushToken: z.string().min(1).max(256).optional(),
   }),
-  relaySchema,
+  relaySchema.extend(numberedSchema.shape),
 ]);
 export type ClientMessage = z.infer<typeof clientMessageSchema>;
 export type ReportMessage = Extract<ClientMessage, { kind: 'report' }>;
 
 export const serverMessageSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('areas'), tileId: tileIdSchema, areas: z.array(warningAreaSchema) }),
-  z.object({ kind: z.literal('subscribed'), now: z.number() }),
+  numberedSchema.extend({
+    kind: z.literal('subscribed'),
+    now: z.number(),
+    /** The service knows nothing of reports from before this time. */
+    knownSince: z.number().optional(),
+  }),
   z.object({ kind: z.literal('areaRemoved'), id: z.string() }),
-  z.object({ kind: z.literal('reported'), areaId: z.string() }),
-  z.object({ kind: z.literal('rateLimited'), retryInSeconds: z.number().nonnegative() }),
-  z.object({ kind: z.literal('error'), code: z.string(), message: z.string() }),
+  numberedSchema.extend({ kind: z.literal('reported'), areaId: z.string() }),
+  numberedSchema.extend({
+    kind: z.literal('rateLimited'),
+    retryInSeconds: z.number().nonnegative(),
+    /** Whose limit was reached. Absent means the device's. */
+    scope: z.enum(['device', 'network']).optional(),
+  }),
+  numberedSchema.required().extend({ kind: z.literal('ack') }),
+  numberedSchema.extend({ kind: z.literal('error'), code: z.string(), message: z.string() }),
   relaySchema,
 ]);
 export type ServerMessage = z.infer<typeof serverMessageSchema>;

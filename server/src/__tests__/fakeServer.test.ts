@@ -78,3 +78,19 @@ test('an oversized frame closes the socket as the real server does', async () =>
   await settle();
   expect(events).toEqual(['open', 'close 1009']);
 });
+
+test('it has known of reports for an hour, and after a restart only since then', async () => {
+  const uptimeOf = async (server: FakeServer) => {
+    const { socket } = watch(server);
+    await settle();
+    socket.send(SUBSCRIBE);
+    await settle();
+    return Date.now() - JSON.parse(server.frames.at(-1)!.text).knownSince;
+  };
+  const server = createFakeServer();
+  expect(await uptimeOf(server)).toBe(3_600_000);
+  server.stop();
+  server.start();
+  expect(await uptimeOf(server)).toBe(0);
+  expect(await uptimeOf(createFakeServer({ uptimeMs: 5 }))).toBe(5);
+});

@@ -3,10 +3,12 @@ import {
   AREA_LIFETIME_MS,
   clientMessageSchema,
   foldReport,
+  numberedSchema,
   parseJson,
   WIRE_LIMITS,
   type AreaRandomness,
   type CellId,
+  type ClientMessage,
   type PushGateway,
   type ReportMessage,
   type TalliedArea,
@@ -27,6 +29,8 @@ export interface HubOptions {
   readonly randomness: AreaRandomness;
   readonly pushGateway: PushGateway;
   readonly caps?: Partial<Caps>;
+  /** Since when the service knows of reports. By default that is now. */
+  readonly knownSince?: number;
 }
 
 export type Usage = Record<
@@ -36,6 +40,11 @@ export type Usage = Record<
 
 const TOO_FAST = refusal('tooFast', `Send at most ${WIRE_LIMITS.framesPerSecond} frames a second.`);
 const NOT_TEXT = refusal('badFrame', 'Frames must be JSON text, not binary.');
+
+function idIn(text: string): number | undefined {
+  const parsed = parseJson(text, numberedSchema);
+  return parsed.ok ? parsed.value.id : undefined;
+}
 
 /** The whole service, with no transport: text frames come in, and frames go out through each `Peer`. */
 export class Hub {
@@ -49,13 +58,13 @@ export class Hub {
   private readonly subscriptions: Subscriptions;
   private readonly relay: Relay;
 
-  constructor({ now, randomness, pushGateway, caps }: HubOptions) {
+  constructor({ now, randomness, pushGateway, caps, knownSince = now() }: HubOptions) {
     this.now = now;
     this.randomness = randomness;
     this.caps = { ...DEFAULT_CAPS, ...caps };
     this.salt = randomness.newId() + randomness.newId();
     this.roster = new Roster(this.caps, now, (silent) => this.drop(silent, CLOSE_CODES.policy, 'silent'));
-    this.subscriptions = new Subscriptions(this.caps.watchedTiles, now);
+    this.subscriptions = new Subscriptions(this.caps.watchedTiles, now, knownSince);
     this.areas = new ExpiringMap(AREA_LIFETIME_MS, now, (expired) =>
       this.subscriptions.withdraw(expired.map(({ area }) => area)),
     );
@@ -90,16 +99,24 @@ export class Hub {
   /** `text` is null for a binary frame. */
   receive(connection: Connection, text: string | null): void {
     const now = this.now();
-    if (!this.admitFrame(connection, now)) return;
-    const refused = text === null ? NOT_TEXT : this.handle(connection, text, now);
-    if (refused) connection.peer.send(frameOf(refused));
+    if (!this.admitFrame(connection, now, text)) return;
+    if (text === null) return connection.peer.send(frameOf(NOT_TEXT));
+    const parsed = parseJson(text, clientMessageSchema);
+    if (!parsed.ok)
+      return connection.peer.send(frameOf({ ...refusal('badFrame', parsed.problem), id: idIn(text) }));
+
+    const { id, kind } = parsed.value;
+    const refused = this.handle(connection, parsed.value, now);
+    if (refused) connection.peer.send(frameOf({ ...refused, id }));
+    else if (id !== undefined && (kind === 'join' || kind === 'relay'))
+      connection.peer.send(frameOf({ kind: 'ack', id }));
   }
 
   /** Counts a frame against the rate. The transport calls it itself only for pings. */
-  admitFrame(connection: Connection, now = this.now()): boolean {
+  admitFrame(connection: Connection, now = this.now(), text: string | null = null): boolean {
     if (!this.roster.connections.has(connection)) return false;
     const verdict = connection.countFrame(now);
-    if (verdict === 'tooFast') connection.peer.send(frameOf(TOO_FAST));
+    if (verdict === 'tooFast') connection.peer.send(frameOf({ ...TOO_FAST, id: idIn(text ?? '') }));
     if (verdict === 'flooding') this.drop(connection, CLOSE_CODES.policy, 'flooding');
     return verdict === 'allowed';
   }
@@ -121,23 +138,21 @@ export class Hub {
     for (const part of [this.areas, this.limits, this.subscriptions, this.relay]) part.clear();
   }
 
-  private handle(connection: Connection, text: string, now: number): Refusal | undefined {
-    const parsed = parseJson(text, clientMessageSchema);
-    if (!parsed.ok) return refusal('badFrame', parsed.problem);
-
+  private handle(connection: Connection, message: ClientMessage, now: number): Refusal | undefined {
     this.areas.expire(now);
     this.limits.expire(now);
     this.relay.expire(now);
-    const message = parsed.value;
     switch (message.kind) {
       case 'subscribe':
-        return this.subscriptions.subscribe(connection, message.regionTileIds, message.since);
+        return this.subscriptions.subscribe(connection, message.regionTileIds, message.since, message.id);
       case 'report':
         return this.report(connection, message, now);
       case 'join':
         return this.relay.join(connection, message.channels, message.pushToken);
-      case 'relay':
-        return this.relay.forward(connection, message, now);
+      case 'relay': {
+        const { id, ...letter } = message;
+        return this.relay.forward(connection, letter, now);
+      }
     }
   }
 
@@ -153,7 +168,7 @@ export class Hub {
     // Only after the clock was set back can an expired area still be here.
     if (previous && previous.area.id !== tallied.area.id) this.subscriptions.withdraw([previous.area]);
     this.areas.set(cellId, tallied, now);
-    peer.send(frameOf({ kind: 'reported', areaId: tallied.area.id }));
+    peer.send(frameOf({ kind: 'reported', areaId: tallied.area.id, id: message.id }));
     this.subscriptions.publish(tallied.area);
     return undefined;
   }

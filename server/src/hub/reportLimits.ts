@@ -41,8 +41,13 @@ export class ReportLimits {
   admit({ device, network, opensArea }: ReportAttempt, now: number): Refusal | undefined {
     const times = this.devices.get(device);
     const counter = network === null ? undefined : this.networks.get(network);
-    const allowedAt = Math.max(nextReportAt(times ?? []), this.networkAllowedAt(counter, opensArea));
-    if (allowedAt > now) return { kind: 'rateLimited', retryInSeconds: secondsUntil(allowedAt, now) };
+    const allowedAt = {
+      device: nextReportAt(times ?? []),
+      network: this.networkAllowedAt(counter, opensArea),
+    };
+    const scope = allowedAt.device > now ? 'device' : 'network';
+    if (allowedAt[scope] > now)
+      return { kind: 'rateLimited', retryInSeconds: secondsUntil(allowedAt[scope], now), scope };
 
     const isNewNetwork = network !== null && !counter;
     const noRoomForDevice = !times && this.devices.size >= this.maxEntries;

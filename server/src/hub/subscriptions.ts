@@ -8,8 +8,8 @@ import { TileFeed } from './tileFeed';
 interface Answer {
   /** The tiles whose areas it lacks, each with the rest of its pages. */
   readonly snapshots: Map<TileFeed, Iterator<Frame, void>>;
-  /** How many `subscribed` frames end it: more than one only if the client did not wait. */
-  endings: number;
+  /** The ids of the `subscribed` frames that end it: more than one only if the client did not wait. */
+  readonly endings: (number | undefined)[];
 }
 
 export interface Subscriber {
@@ -26,6 +26,7 @@ export class Subscriptions {
   constructor(
     private readonly maxWatchedTiles: number,
     private readonly now: () => number,
+    private readonly knownSince: number,
   ) {}
 
   get watchedTiles(): number {
@@ -54,7 +55,12 @@ export class Subscriptions {
     for (const [tileId, ids] of idsByTile) this.feeds.get(tileId)?.remove(ids);
   }
 
-  subscribe(subscriber: Subscriber, tileIds: readonly TileId[], since?: number): Refusal | undefined {
+  subscribe(
+    subscriber: Subscriber,
+    tileIds: readonly TileId[],
+    since?: number,
+    id?: number,
+  ): Refusal | undefined {
     const wanted = new Set(tileIds);
     const dropped = subscriber.feeds.filter((feed) => !wanted.has(feed.tileId));
     const opened = [...wanted].filter((tileId) => !this.feeds.has(tileId)).length;
@@ -62,8 +68,8 @@ export class Subscriptions {
     if (this.feeds.size + opened - closed > this.maxWatchedTiles) return serverFull('tiles');
 
     const kept = subscriber.feeds.filter((feed) => wanted.has(feed.tileId));
-    const answer = (subscriber.answer ??= { snapshots: new Map(), endings: 0 });
-    answer.endings += 1;
+    const answer: Answer = (subscriber.answer ??= { snapshots: new Map(), endings: [] });
+    answer.endings.push(id);
     for (const feed of dropped) this.leaveFeed(subscriber, feed);
     subscriber.feeds = [...wanted].map((tileId) => this.joinFeed(subscriber.peer, answer, tileId, since));
     // A snapshot that goes out in this same turn already holds whatever its tile is gathering.
@@ -101,8 +107,9 @@ export class Subscriptions {
     subscriber.answer = undefined;
     // `subscribed` says "you are up to date", which is false while an update waits in a window.
     for (const feed of feedsBehind) feed.bringUpToDate(peer);
-    const ending = frameOf({ kind: 'subscribed', now: this.now() });
-    for (let sent = 0; sent < answer.endings; sent++) peer.send(ending);
+    const { knownSince } = this;
+    for (const id of answer.endings)
+      peer.send(frameOf({ kind: 'subscribed', now: this.now(), knownSince, id }));
   }
 
   private joinFeed(peer: Peer, answer: Answer, tileId: TileId, since?: number): TileFeed {

@@ -46,6 +46,15 @@ describe('area rules', () => {
     expect(areaAfter(...reports)).toMatchObject({ level, radiusM, category, reportCount: reports.length });
   });
 
+  test('an area names its other categories, heaviest first, for as long as they count', () => {
+    expect(areaAfter('weather', 'weather', 'gathering', 'fight').otherCategories).toEqual([
+      'fight',
+      'gathering',
+    ]);
+    expect(areaAfter('fight', 'fight')).not.toHaveProperty('otherCategories');
+    expect(areaAfter('fight', ['weather', 20], ['weather', 40])).not.toHaveProperty('otherCategories');
+  });
+
   test('a trickle of weather reports does not keep an old fight red', () => {
     expect(areaAfter('fight', 'fight', ['weather', 20])).toMatchObject({
       level: 3,
@@ -93,11 +102,10 @@ describe('area rules', () => {
     );
   });
 
-  test('two areas in one cell are one warning at the higher level', () => {
+  test('two areas in one cell are one warning, with the higher level’s own times and count', () => {
     const [red, yellow] = [areaAfter('fight', 'fight'), areaAfter(['weather', 10])];
-    expect(onePerCell([yellow, red])).toEqual([
-      { ...red, updatedAt: yellow.updatedAt, expiresAt: yellow.expiresAt },
-    ]);
+    expect(onePerCell([yellow, red])).toEqual([{ ...red, otherCategories: ['weather'] }]);
+    expect(onePerCell([red, areaAfter(['fight', 10])])).toStrictEqual([red]);
     expect(onePerCell([red])[0]).toBe(red);
   });
 });

@@ -37,7 +37,11 @@ describe('a network', () => {
     const { report } = spend(address);
     jest.advanceTimersByTime(10 * MINUTE_MS);
     const deviceHash = newDevice();
-    expect(report(cell(30), { address, deviceHash })).toEqual({ kind: 'rateLimited', retryInSeconds: 1200 });
+    expect(report(cell(30), { address, deviceHash })).toEqual({
+      kind: 'rateLimited',
+      retryInSeconds: 1200,
+      scope: 'network',
+    });
     expect(report(cell(0), { address, deviceHash }).kind).toBe('reported');
     jest.advanceTimersByTime(20 * MINUTE_MS);
     expect(report(cell(30), { address }).kind).toBe('reported');
