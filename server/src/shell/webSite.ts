@@ -28,6 +28,7 @@ function securityHeaders(tileUrl: string): Map<string, string> {
     // react-native-web writes its styles into the page.
     "style-src 'self' 'unsafe-inline'",
     `img-src 'self' data: blob: ${new URL(tileUrl).origin}`,
+    `connect-src 'self' ${new URL(tileUrl).origin}`,
     "object-src 'none'",
     "base-uri 'none'",
     "form-action 'none'",

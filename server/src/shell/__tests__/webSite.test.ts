@@ -48,6 +48,7 @@ test('the page may reach only its server and the tile host, which learns only th
     "script-src 'self' 'wasm-unsafe-eval'",
     "style-src 'self' 'unsafe-inline'",
     "img-src 'self' data: blob: http://127.0.0.1:9",
+    "connect-src 'self' http://127.0.0.1:9",
     "object-src 'none'",
     "base-uri 'none'",
     "form-action 'none'",
