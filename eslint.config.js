@@ -2,6 +2,7 @@ const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 const typescript = require('typescript-eslint');
+const noImportCycles = require('./scripts/noImportCycles');
 
 const TESTS = ['**/__tests__/**', 'app/test/**', 'e2e/**'];
 const DEVICE = ['react', 'react-*', 'expo', 'expo-*', '@expo/*', '@react-native*/*', '@react-navigation/*'];
@@ -31,7 +32,9 @@ module.exports = defineConfig(
     files: ['**/*.{ts,tsx}'],
     ignores: TESTS,
     extends: [{ rules: Object.assign({}, ...typescript.configs.strict.map((config) => config.rules)) }],
+    plugins: { own: { rules: { 'no-import-cycles': noImportCycles } } },
     rules: {
+      'own/no-import-cycles': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/no-dynamic-delete': 'off',
@@ -51,8 +54,18 @@ module.exports = defineConfig(
   forbid(
     ['app/src/features/*/viewModel/**'],
     { group: ['**/view/**', '**/styles/**'], message: 'A view model knows no view.' },
-    { group: ['**/services/**'], allowTypeImports: true, message: 'Go through the store.' },
+    { group: ['**/services/**', 'expo', 'expo-*'], allowTypeImports: true, message: 'Go through the store.' },
   ),
+  {
+    files: ['app/src/{features,navigation,hooks}/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'services', message: 'Call a command of the store.' },
+      ],
+    },
+  },
   forbid(['app/src/features/*/view/**', 'app/src/components/**'], {
     group: ['**/store/**', '**/services/**'],
     allowTypeImports: true,

@@ -5,14 +5,10 @@ import { happen, openApp, subscribedApp, wait } from '../test/openApp';
 import { pairPhones } from '../test/pairPhones';
 import { HOME, setUpWorld } from '../test/world';
 
-const { camera } = jest.requireMock('expo-camera');
 const world = setUpWorld();
 const EMPTY = 'No contacts yet – pair with someone you trust';
 
-afterEach(() => {
-  jest.restoreAllMocks();
-  Object.assign(camera, { status: 'granted' });
-});
+afterEach(() => jest.restoreAllMocks());
 
 async function onPairScreen(tab) {
   const app = await subscribedApp(world);
@@ -187,8 +183,10 @@ test('in dark mode the QR is black on white, with a quiet margin and a label', a
 });
 
 test('the camera is asked for after a tap; a refusal is explained, with a settings link', async () => {
-  Object.assign(camera, { status: 'undetermined', answer: 'denied' });
   const app = await onPairScreen('Scan QR');
+  app.os.access = { ...app.os.access, camera: 'undetermined' };
+  app.os.answers.camera = 'denied';
+  await wait(5 * SECOND_MS);
   await app.tap('Allow camera');
   await app.tap('Open system settings');
   expect([app.shows(/^Camera access is denied/), app.os.opened]).toEqual([true, ['settings']]);

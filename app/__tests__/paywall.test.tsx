@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@cwm/core';
-import { manageSubscription } from '../src/store/commands/subscription';
+import { manageSubscription } from '../src/store/account/subscription';
 import { startSharing } from '../src/store/contacts/commands';
 import { freshApp, happen, openApp, subscribedApp, wait } from '../test/openApp';
 import { pairPhones } from '../test/pairPhones';

@@ -9,7 +9,13 @@ jest.mock('expo', () => ({ registerRootComponent: () => undefined }));
 jest.mock('expo-constants', () => ({
   expoConfig: { extra: { serverUrl: 'ws://127.0.0.1:1/v1', tileUrl: 'http://127.0.0.1:2/{z}/{x}/{y}.png' } },
 }));
-jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en', regionCode: 'US' }] }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'en', regionCode: 'US', measurementSystem: 'metric' }],
+  getCalendars: () => [{ timeZone: 'UTC' }],
+}));
+jest.mock('expo-camera', () => ({
+  Camera: { getCameraPermissionsAsync: async () => ({ status: 'granted' }) },
+}));
 jest.mock('expo-linking', () => ({}));
 jest.mock('expo-haptics', () => ({}));
 jest.mock('@react-native-async-storage/async-storage', () => mockSystem.storage);
@@ -105,7 +111,7 @@ test('acceptance 7: through the background task, walking towards an area brings 
   ]);
   expect(shown).toHaveBeenCalledWith({
     content: {
-      title: 'Fight · level 2 · 190 m north',
+      title: 'Fight · level 2 · 190\u00a0m north',
       body: 'Avoid if you can',
       data: { areaId: area.id },
       sound: true,

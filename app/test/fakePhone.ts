@@ -1,12 +1,23 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { createLocalPushGateway, PrecisePosition } from '@cwm/core';
-import { createLocalBilling } from '../src/services/billing';
-import { createNetwork } from '../src/services/network';
+import type { FakeServer } from '@cwm/server/fake';
+import { createNetwork, type Socket } from '../src/services/network';
+import type {
+  AppState,
+  LocalNotification,
+  LocationTaskOptions,
+  NotificationTarget,
+  Permission,
+  Services,
+} from '../src/services/types';
+import { settingsEvents, type Settings, type SettingSwitch } from '../src/store/account/settingsSlice';
+import { purchasePlan } from '../src/store/account/subscription';
 import { runBackgroundCheck } from '../src/store/backgroundCheck';
-import { purchasePlan } from '../src/store/commands/subscription';
+import type { PermissionKind } from '../src/store/device/access';
+import type { Access } from '../src/store/device/deviceSlice';
 import type { Runtime } from '../src/store/runtime';
-import { settingsChanged } from '../src/store/slices/settings';
 import { runtimeLoader } from '../src/store/startRuntime';
+import { fakeBilling } from './fakeBilling';
 
 export const HOME = { lat: 37.7665, lng: -122.4475 };
 
@@ -41,77 +52,118 @@ function fakeSystem() {
     inFront: true,
     languages: ['en'],
     region: 'US' as string | null,
+    timeZone: null as string | null,
+    usesFeet: false,
     access: {
       foreground: 'granted',
       background: 'granted',
       notifications: 'granted',
+      camera: 'granted',
       precise: true,
       servicesOn: true,
-    } as any,
+    } as Access,
     /** What the user will answer to each prompt. */
-    answers: { foreground: 'granted', background: 'granted', notifications: 'granted' },
+    answers: {
+      foreground: 'granted',
+      background: 'granted',
+      notifications: 'granted',
+      camera: 'granted',
+    } as Record<PermissionKind, Permission>,
     /** `down` refuses connections; `silent` leaves them open and loses everything. */
     network: 'up' as 'up' | 'down' | 'silent',
     /** Of a connection's download. */
     bytesPerSecond: Infinity,
     storeReachable: true,
-    task: null as { accuracy: string } | null,
+    task: null as LocationTaskOptions | null,
     watchers: new Set<(fix: PrecisePosition) => void>(),
+    compasses: new Set<(degrees: number | null) => void>(),
     prompts: [] as string[],
-    notifications: [] as any[],
+    notifications: [] as (LocalNotification & { at: number })[],
     watchdogs: {} as Record<string, { title: string; firesAt: number }>,
     opened: [] as string[],
     vibrations: [] as string[],
-    launchTap: null as any,
+    launchTap: null as NotificationTarget | null,
     storage: memoryStorage(),
     secureStorage: memoryStorage(),
-    listeners: { front: new Set<any>(), network: new Set<any>(), tap: new Set<any>() },
+    listeners: {
+      appState: new Set<(appState: AppState) => void>(),
+      network: new Set<(connected: boolean) => void>(),
+      tap: new Set<(target: NotificationTarget) => void>(),
+    },
   };
 }
 
-function socketThrough(os: ReturnType<typeof fakeSystem>, server: any) {
-  const socket: any = { send: () => undefined, close: () => undefined };
-  if (os.network === 'down') void Promise.resolve().then(() => socket.onclose?.({}));
-  if (os.network !== 'up') return socket;
-  const real = server.openSocket();
-  for (const event of ['onopen', 'onmessage', 'onclose', 'onerror']) {
-    real[event] = (data: unknown) => os.network !== 'silent' && socket[event]?.(data);
-  }
-  const receive = real.onmessage;
-  let busyUntil = 0;
-  real.onmessage = (event: { data: string }) => {
-    if (os.bytesPerSecond === Infinity) return receive(event);
-    busyUntil = Math.max(busyUntil, Date.now()) + (1000 * event.data.length) / os.bytesPerSecond;
-    setTimeout(() => receive(event), busyUntil - Date.now());
+type FakeSystem = ReturnType<typeof fakeSystem>;
+
+function socketThrough(os: FakeSystem, server: FakeServer): Socket {
+  const socket: Socket = {
+    send: () => undefined,
+    close: () => undefined,
+    onopen: null,
+    onmessage: null,
+    onclose: null,
+    onerror: null,
   };
+  const fire = (name: 'onopen' | 'onmessage' | 'onclose' | 'onerror') => (event: object) => {
+    if (os.network !== 'silent') (socket[name] as ((event: object) => void) | null)?.(event);
+  };
+  if (os.network === 'down') void Promise.resolve({}).then(fire('onclose'));
+  if (os.network !== 'up') return socket;
+  let busyUntil = 0;
+  const real = Object.assign(server.openSocket(), {
+    onopen: fire('onopen'),
+    onclose: fire('onclose'),
+    onerror: fire('onerror'),
+    onmessage(event: { data: string }) {
+      if (os.bytesPerSecond === Infinity) return fire('onmessage')(event);
+      busyUntil = Math.max(busyUntil, Date.now()) + (1000 * event.data.length) / os.bytesPerSecond;
+      setTimeout(() => fire('onmessage')(event), busyUntil - Date.now());
+    },
+  });
   return Object.assign(socket, {
     send: (text: string) => os.network !== 'silent' && real.send(text),
     close: () => real.close(),
   });
 }
 
+type Choices = Partial<Omit<Settings, 'pushToken'>>;
+
+/** The events of a user who makes these choices. */
+function eventsFor({ ageConfirmed, alertsOffered, alertRadiusM, minLevel, ...switches }: Choices) {
+  return [
+    ...Object.entries(switches).map(([setting, on]) =>
+      settingsEvents.switchTurned({ setting: setting as SettingSwitch, on }),
+    ),
+    alertRadiusM && settingsEvents.alertRadiusChosen(alertRadiusM),
+    minLevel && settingsEvents.minLevelChosen(minLevel),
+    alertsOffered && settingsEvents.alertsOfferAnswered(),
+    ageConfirmed && settingsEvents.ageConfirmed(),
+  ].flatMap((event) => event || []);
+}
+
 /** A phone that runs the app's real store and network code against a fake server. Use it with fake timers. */
-export function fakePhone(server: any, { push = createLocalPushGateway(), ...changes }: any = {}) {
-  const os = Object.assign(fakeSystem(), changes as Partial<ReturnType<typeof fakeSystem>>);
+export function fakePhone(
+  server: FakeServer,
+  { push = createLocalPushGateway(), ...changes }: Partial<FakeSystem & Pick<Services, 'push'>> = {},
+) {
+  const os = Object.assign(fakeSystem(), changes);
   const now = () => Date.now() + os.clockErrorMs;
   const fix = () => new PrecisePosition(os.position!.lat, os.position!.lng, os.accuracyM, now());
-  const listen = (listeners: Set<any>) => (listener: any) => {
-    listeners.add(listener);
-    return () => void listeners.delete(listener);
-  };
+  const listen =
+    <Listener>(listeners: Set<Listener>) =>
+    (listener: Listener) => {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    };
   const prompt = (kind: keyof typeof os.answers) => async () => {
     os.prompts.push(kind);
     os.access = { ...os.access, [kind]: os.answers[kind] };
   };
-  const localBilling: any = createLocalBilling(os.storage, now);
-  const storeCalls = ['getPlans', 'purchase', 'restore', 'getEntitlement', 'manage'].map((name) => [
-    name,
-    (plan: string) =>
-      os.storeReachable ? localBilling[name](plan) : Promise.reject(new Error('store away')),
-  ]);
+  const appState = (): AppState => (os.inFront ? 'active' : 'background');
 
-  const services: any = {
-    billing: { ...localBilling, ...Object.fromEntries(storeCalls) },
+  const services: Services = {
+    billing: fakeBilling(os, now),
+    camera: { getPermission: async () => os.access.camera, requestPermission: prompt('camera') },
     claimStorage: async () => undefined,
     config: {
       serverUrl: 'ws://127.0.0.1:1/v1',
@@ -127,11 +179,12 @@ export function fakePhone(server: any, { push = createLocalPushGateway(), ...cha
       getAccess: async () => os.access,
       requestForeground: prompt('foreground'),
       requestBackground: prompt('background'),
-      watch: async (onFix: any) => listen(os.watchers)(onFix),
+      watch: async (onFix) => listen(os.watchers)(onFix),
+      watchHeading: async (onHeading) => listen(os.compasses)(onHeading),
       getFix: async () => fix(),
     },
     locationTask: {
-      async start(options: any) {
+      async start(options) {
         if (!os.inFront) throw new Error('not in front');
         os.task = options;
       },
@@ -142,15 +195,15 @@ export function fakePhone(server: any, { push = createLocalPushGateway(), ...cha
     notifications: {
       getPermission: async () => os.access.notifications,
       requestPermission: prompt('notifications'),
-      async show(notification: object) {
+      async show(notification) {
         if (os.access.notifications !== 'granted') throw new Error('notifications are off');
         os.notifications.push({ ...notification, at: Date.now() });
       },
-      setWatchdog: async (id: string, notification: { title: string }, afterMs: number) =>
+      setWatchdog: async (id, notification, afterMs) =>
         void (os.watchdogs[id] = { ...notification, firesAt: Date.now() + afterMs }),
       cancelWatchdog: async (id: string) => void delete os.watchdogs[id],
       dismissAll: async () => void os.notifications.splice(0),
-      onTap(listener: any) {
+      onTap(listener) {
         if (os.launchTap) listener(os.launchTap);
         os.launchTap = null;
         return listen(os.listeners.tap)(listener);
@@ -162,11 +215,15 @@ export function fakePhone(server: any, { push = createLocalPushGateway(), ...cha
     system: {
       now,
       uptimeMs: () => performance.now(),
-      isInFront: () => os.inFront,
-      onFrontChange: listen(os.listeners.front),
+      appState,
+      onAppStateChange: listen(os.listeners.appState),
       onNetworkChange: listen(os.listeners.network),
-      languages: () => os.languages,
-      region: () => os.region,
+      locale: () => ({
+        languages: os.languages,
+        region: os.region,
+        timeZone: os.timeZone,
+        usesFeet: os.usesFeet,
+      }),
       openSettings: async () => void os.opened.push('settings'),
       dial: async (number: string) => void os.opened.push(`tel:${number}`),
       vibrate: (outcome: string) => void os.vibrations.push(outcome),
@@ -182,28 +239,31 @@ export function fakePhone(server: any, { push = createLocalPushGateway(), ...cha
     /** Starts the app's process, if it is not running. */
     load: async () => (phone.runtime = await loader()),
     /** Starts the app as someone who is past onboarding and has paid. */
-    async subscribe(settings = {}) {
+    async subscribe(settings: Choices = {}) {
       await phone.load();
       await purchasePlan(phone.runtime, 'yearly');
-      phone.runtime.dispatch(settingsChanged({ ageConfirmed: true, ...settings }));
+      phone.choose({ ageConfirmed: true, ...settings });
       return phone;
     },
+    choose: (choices: Choices): void =>
+      phone.runtime.together(() => eventsFor(choices).forEach(phone.runtime.dispatch)),
     /** Ends the process. Storage and the registered location task stay. */
     kill() {
       phone.runtime.stop();
       os.watchers.clear();
+      os.compasses.clear();
       loader = runtimeLoader(services);
     },
     setInFront(inFront: boolean) {
       os.inFront = inFront;
-      os.listeners.front.forEach((listener) => listener(inFront));
+      os.listeners.appState.forEach((listener) => listener(appState()));
     },
     setNetwork(network: typeof os.network) {
       os.network = network;
       if (network !== 'silent') os.listeners.network.forEach((listener) => listener(network === 'up'));
     },
-    tapNotification: (notification: any) =>
-      os.listeners.tap.forEach((listener) => listener(notification.target)),
+    tapNotification: ({ target }: LocalNotification) =>
+      os.listeners.tap.forEach((listener) => target && listener(target)),
     /** Delivers a fix as the system would: to the open app's watchers, or else to the location task. */
     async moveTo(position: { lat: number; lng: number }, accuracyM = 10) {
       Object.assign(os, { position, accuracyM });

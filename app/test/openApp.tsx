@@ -11,18 +11,9 @@ jest.mock('../src/components/map/WarningMap', () => {
   const WarningMap = (props) => createElement('WarningMap', { ...props, testID: 'map', render: {} });
   return { WarningMap: memo(WarningMap) };
 });
-jest.mock('../src/components/map/tileCache', () => ({ clearTileCache: jest.fn(async () => undefined) }));
 jest.mock('expo-camera', () => {
-  const { createElement, useCallback, useState } = require('react');
-  const camera = { status: 'granted', answer: 'granted' };
-  return {
-    camera,
-    CameraView: (props) => createElement('CameraView', { ...props, testID: 'camera' }),
-    useCameraPermissions() {
-      const [status, setStatus] = useState(camera.status);
-      return [{ status }, async () => setStatus(camera.answer), useCallback(async () => undefined, [])];
-    },
-  };
+  const { createElement } = require('react');
+  return { CameraView: (props) => createElement('CameraView', { ...props, testID: 'camera' }) };
 });
 
 /** Makes something happen outside the screens, and lets them catch up. */

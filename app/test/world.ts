@@ -49,3 +49,11 @@ export async function rest(phone, ms) {
     await pass();
   }
 }
+
+/** Ends the app once it has saved, and starts it again. */
+export async function restart(phone) {
+  await phone.runtime.save();
+  phone.kill();
+  await phone.load();
+  await pass();
+}

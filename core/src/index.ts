@@ -6,3 +6,4 @@ export * from './protocol';
 export * from './push';
 export * from './regions';
 export * from './time';
+export * from './walker';

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { useSelector } from 'react-redux';
-import type { State } from '../store/createStore';
 import type { Runtime } from '../store/runtime';
+import type { State } from '../store/state';
 
 export const RuntimeContext = createContext<Runtime | null>(null);
 

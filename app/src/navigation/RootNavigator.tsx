@@ -16,8 +16,8 @@ import { PaywallScreen } from '../features/paywall/view/PaywallScreen';
 import { PrivacyScreen } from '../features/privacy/view/PrivacyScreen';
 import { SettingsScreen } from '../features/settings/view/SettingsScreen';
 import { useAppSelector, useRuntime } from '../hooks/useRuntime';
-import { selectIsUnlocked } from '../store/selectors';
-import { sessionChanged } from '../store/slices/session';
+import { selectIsUnlocked } from '../store/account/selectors';
+import { tapAnswered } from '../store/device/screenSlice';
 import { useTheme } from '../theme/theme';
 import type { Routes } from './routes';
 
@@ -41,11 +41,11 @@ export function RootNavigator(): ReactElement {
   const [ready, setReady] = useState(false);
   const ageConfirmed = useAppSelector((state) => state.settings.ageConfirmed);
   const isUnlocked = useAppSelector(selectIsUnlocked);
-  const tapped = useAppSelector((state) => state.session.tapped);
+  const tapped = useAppSelector((state) => state.screen.tapped);
 
   useEffect(() => {
     if (!ready || !tapped) return;
-    dispatch(sessionChanged({ tapped: null }));
+    dispatch(tapAnswered());
     if (!ageConfirmed) return;
     if ('areaId' in tapped) navigator.navigate('Home', { show: tapped }, { pop: true });
     else navigator.navigate('ContactDetail', tapped);

@@ -1,7 +1,7 @@
 import { parseJson } from '@cwm/core';
 import { addMonths } from 'date-fns/addMonths';
 import { z } from 'zod';
-import type { KeyValueStorage } from './types';
+import type { KeyValueStorage } from './keyValueStorage';
 
 const PLAN_IDS = ['monthly', 'yearly'] as const;
 export type PlanId = (typeof PLAN_IDS)[number];
@@ -12,7 +12,7 @@ export interface Plan {
   readonly price: string;
 }
 
-const purchaseSchema = z.object({ plan: z.enum(PLAN_IDS), expiresAt: z.number() });
+export const purchaseSchema = z.object({ plan: z.enum(PLAN_IDS), expiresAt: z.number() });
 type Purchase = z.infer<typeof purchaseSchema>;
 export type Entitlement = Purchase & { readonly active: boolean };
 

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@cwm/core';
-import { StorageInUse } from './types';
+import { StorageInUse } from './keyValueStorage';
 
 let isHeld = false;
 

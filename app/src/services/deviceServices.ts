@@ -1,6 +1,7 @@
 import { createLocalPushGateway } from '@cwm/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createLocalBilling } from './billing';
+import { camera } from './camera';
 import { claimStorage } from './claimStorage';
 import { config } from './config';
 import { crypto } from './crypto';
@@ -14,6 +15,7 @@ import type { Services } from './types';
 
 export const deviceServices: Services = {
   billing: createLocalBilling(AsyncStorage, system.now),
+  camera,
   claimStorage,
   config,
   crypto,

@@ -31,5 +31,12 @@ export const location: LocationService = {
     const subscription = await Location.watchPositionAsync(ON_THE_MAP, (reading) => onFix(toFix(reading)));
     return () => subscription.remove();
   },
+  async watchHeading(onHeading) {
+    // An accuracy of 0 is an error of more than 50 degrees, and a negative heading an unknown one.
+    const subscription = await Location.watchHeadingAsync(({ trueHeading, accuracy }) =>
+      onHeading(accuracy > 0 && trueHeading >= 0 ? trueHeading : null),
+    );
+    return () => subscription.remove();
+  },
   getFix: async () => toFix(await Location.getCurrentPositionAsync(ON_THE_MAP)),
 };

@@ -48,5 +48,12 @@ export const location: LocationService = {
       clearInterval(timer);
     };
   },
+  async watchHeading(onHeading) {
+    // `alpha` runs anticlockwise.
+    const onTurn = ({ alpha }: DeviceOrientationEvent): void =>
+      onHeading(alpha === null ? null : (360 - alpha) % 360);
+    window.addEventListener('deviceorientationabsolute', onTurn);
+    return () => window.removeEventListener('deviceorientationabsolute', onTurn);
+  },
   getFix,
 };

@@ -1,5 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
-import type { KeyValueStorage } from './types';
+import type { KeyValueStorage } from './keyValueStorage';
 
 // The location task needs the key while the phone is locked, and no backup may carry it away.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };

@@ -1,22 +1,24 @@
 import NetInfo from '@react-native-community/netinfo';
 import * as Haptics from 'expo-haptics';
 import * as Linking from 'expo-linking';
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
-import type { SystemService } from './types';
+import type { AppState as AppStateName, SystemService } from './types';
 
 // Left on, this polls Google. Our own socket tells whether the server can be reached.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
-// iOS is "inactive" under a permission prompt or the control centre, with the app still on screen.
-const isInFront = (): boolean => AppState.currentState === 'active' || AppState.currentState === 'inactive';
+function appState(): AppStateName {
+  const state = AppState.currentState;
+  return state === 'active' || state === 'inactive' ? state : 'background';
+}
 
 export const system: SystemService = {
   now: () => Date.now(),
   uptimeMs: () => performance.now(),
-  isInFront,
-  onFrontChange(listener) {
-    const subscription = AppState.addEventListener('change', () => listener(isInFront()));
+  appState,
+  onAppStateChange(listener) {
+    const subscription = AppState.addEventListener('change', () => listener(appState()));
     return () => subscription.remove();
   },
   onNetworkChange(listener) {
@@ -28,8 +30,17 @@ export const system: SystemService = {
       previous = current;
     });
   },
-  languages: () => getLocales().flatMap(({ languageCode }) => languageCode ?? []),
-  region: () => getLocales()[0].regionCode,
+  locale() {
+    const locales = getLocales();
+    const { regionCode, measurementSystem } = locales[0];
+    return {
+      languages: locales.flatMap(({ languageCode }) => languageCode ?? []),
+      region: regionCode,
+      timeZone: getCalendars()[0].timeZone,
+      // A browser names no system of measurement.
+      usesFeet: measurementSystem ? measurementSystem === 'us' : regionCode === 'US',
+    };
+  },
   openSettings: () => Linking.openSettings(),
   async dial(number) {
     await Linking.openURL(`tel:${number}`);

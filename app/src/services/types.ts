@@ -1,18 +1,10 @@
 import type { Level, PrecisePosition, PushGateway, Sha256 } from '@cwm/core';
 import type { Billing } from './billing';
+import type { KeyValueStorage } from './keyValueStorage';
 import type { Network } from './network';
 
 export type Unsubscribe = () => void;
 export type Permission = 'undetermined' | 'granted' | 'denied';
-
-export interface KeyValueStorage {
-  /** Null means that nothing is stored. A read that fails rejects. */
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
-}
-
-export class StorageInUse extends Error {}
 
 export interface LocationAccess {
   readonly foreground: Permission;
@@ -28,7 +20,14 @@ export interface LocationService {
   requestBackground(): Promise<void>;
   /** Delivers fixes while the app is in front. */
   watch(onFix: (fix: PrecisePosition) => void): Promise<Unsubscribe>;
+  /** Degrees from true north that the top of the phone points to. Null while the compass is unsure. */
+  watchHeading(onHeading: (degrees: number | null) => void): Promise<Unsubscribe>;
   getFix(): Promise<PrecisePosition>;
+}
+
+export interface CameraService {
+  getPermission(): Promise<Permission>;
+  requestPermission(): Promise<void>;
 }
 
 export interface LocationTaskOptions {
@@ -76,18 +75,27 @@ export interface CryptoService {
   readonly sha256: Sha256;
 }
 
+/** `inactive`: still on screen, but under a system prompt or in the app switcher. */
+export type AppState = 'active' | 'inactive' | 'background';
+
+export interface Locale {
+  /** Language codes, most preferred first. */
+  readonly languages: string[];
+  readonly region: string | null;
+  readonly timeZone: string | null;
+  readonly usesFeet: boolean;
+}
+
 export interface SystemService {
   /** The phone's own clock, which may be wrong. */
   now(): number;
   /** Unmoved by changes to that clock, but it may stand still while the phone sleeps. */
   uptimeMs(): number;
-  isInFront(): boolean;
-  onFrontChange(listener: (inFront: boolean) => void): Unsubscribe;
+  appState(): AppState;
+  onAppStateChange(listener: (appState: AppState) => void): Unsubscribe;
   /** Fires when the phone gains, loses or changes its network. */
   onNetworkChange(listener: (connected: boolean) => void): Unsubscribe;
-  /** Language codes, most preferred first. */
-  languages(): string[];
-  region(): string | null;
+  locale(): Locale;
   openSettings(): Promise<void>;
   dial(number: string): Promise<void>;
   vibrate(outcome: 'success' | 'failure'): void;
@@ -102,6 +110,7 @@ export interface AppConfig {
 /** Everything outside the store. The store is handed these, so it runs the same with no phone. */
 export interface Services {
   readonly billing: Billing;
+  readonly camera: CameraService;
   /** Rejects with `StorageInUse` when another copy of the app is running on the same data. */
   readonly claimStorage: () => Promise<void>;
   readonly config: AppConfig;

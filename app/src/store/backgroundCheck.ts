@@ -1,5 +1,5 @@
 import { SECOND_MS, type PrecisePosition } from '@cwm/core';
-import { receiveFixes } from './commands/fixes';
+import { receiveFixes } from './position/commands';
 import type { Runtime } from './runtime';
 import { within } from './timing';
 

@@ -1,8 +1,11 @@
 import { SECOND_MS } from '@cwm/core';
 import type { Store } from '@reduxjs/toolkit';
-import type { State } from './createStore';
+import { selectIsAwake } from './needs';
 import type { Effect } from './runtime';
-import { selectIsAwake } from './selectors';
+import type { State } from './state';
+
+// Far more than any real chain of effects takes.
+const MAX_ROUNDS = 50;
 
 export interface EffectLoop {
   start(effects: readonly Effect[]): void;
@@ -37,15 +40,30 @@ export function createEffectLoop(store: Store<State>): EffectLoop {
     }
   };
 
+  const runUntilSettled = (): void => {
+    let running = effects;
+    for (let round = 1; due; round++) {
+      due = false;
+      const restless = running.filter((effect) => {
+        const before = store.getState();
+        runGuarded(effect);
+        return store.getState() !== before;
+      });
+      if (round % MAX_ROUNDS > 0) continue;
+      // Left to run, they would freeze the app. They sit out the rest of this pass only.
+      console.error(
+        new Error(`Effects ${restless.map((effect) => effects.indexOf(effect)).join()} do not settle`),
+      );
+      running = restless.length > 0 ? running.filter((effect) => !restless.includes(effect)) : [];
+    }
+  };
+
   const together = (changes: () => void): void => {
     if (busy) return changes();
     busy = true;
     try {
       changes();
-      while (due) {
-        due = false;
-        effects.forEach(runGuarded);
-      }
+      runUntilSettled();
     } finally {
       busy = false;
     }

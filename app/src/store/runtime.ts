@@ -1,17 +1,37 @@
+import type { RelayMessage } from '@cwm/core';
 import type { Dispatch, Store } from '@reduxjs/toolkit';
-import type { Services } from '../services/types';
-import type { State } from './createStore';
-import type { IdentityKeeper } from './identity';
-import type { Link } from './link/link';
+import type { AppConfig, Services } from '../services/types';
+import type { IdentityKeeper } from './account/identity';
+import type { State } from './state';
 
-export interface BaseRuntime {
+/** The standing connection to the server. */
+export interface Link {
+  /** True once the server has acknowledged it. False when it was refused, or may be lost. */
+  send(message: RelayMessage): Promise<boolean>;
+  /**
+   * Brings the link up for a fresh answer. True means that the server has told the time and handed over
+   * what it holds for the channels.
+   */
+  roundTrip(): Promise<boolean>;
+  onRelay(listener: (message: RelayMessage) => void): void;
+  /** Drops the connection, which may be dead without showing it, and retries at once. */
+  restart(): void;
+}
+
+/** The running app without its screens. The map and the background task share one. */
+export interface Runtime {
+  /** For the store alone. A view model calls a command. */
   readonly services: Services;
+  readonly config: AppConfig;
   readonly store: Store<State>;
   readonly identity: IdentityKeeper;
+  readonly link: Link;
   readonly getState: () => State;
   readonly dispatch: Dispatch;
   /** The server's clock, as well as it is known. */
   readonly now: () => number;
+  /** The same, but null while the server is being asked for it. Whatever cannot be undone waits for that. */
+  readonly knownNow: () => number | null;
   /** Runs every effect. */
   readonly tick: () => void;
   /** Holds the effects back until all these changes are made. */
@@ -20,13 +40,8 @@ export interface BaseRuntime {
   readonly track: <T>(work: Promise<T>) => Promise<T>;
   /** Resolves when no tracked work is left. */
   readonly settled: () => Promise<void>;
-  /** Writes to storage now. False when that failed. */
+  /** Writes what is waiting for storage. False when that failed. */
   readonly save: () => Promise<boolean>;
-}
-
-/** The running app without its screens. The map and the background task share one. */
-export interface Runtime extends BaseRuntime {
-  readonly link: Link;
   readonly stop: () => void;
 }
 

@@ -1,60 +1,43 @@
-import { chooseLanguage } from '../locales/i18n';
-import { StorageInUse, type Services } from '../services/types';
+import { StorageInUse } from '../services/keyValueStorage';
+import type { Services } from '../services/types';
+import { checkEntitlement } from './account/effects';
+import { createIdentityKeeper } from './account/identity';
+import { alertEffects } from './alerts/effects';
+import { expireAreas, followWalker } from './areas/effects';
+import { createClock } from './clock/clock';
 import { contactEffects } from './contacts/contactEffects';
-import { createStore } from './createStore';
+import { watchAccess } from './device/access';
+import { listenToPhone } from './device/phone';
 import { createEffectLoop } from './effectLoop';
-import { watchAccess } from './effects/access';
-import { watchAlertHealth } from './effects/alertHealth';
-import { putOffWatchdog } from './effects/alertWatchdog';
-import { raiseApproachAlerts } from './effects/approachAlerts';
-import { watchClock } from './effects/clockChanges';
-import { checkEntitlement } from './effects/entitlement';
-import { forgetExpired } from './effects/forgetExpired';
-import { runLocationTask } from './effects/locationTask';
-import { followPosition, watchPositionInFront } from './effects/position';
-import { retrySave } from './effects/retrySave';
-import { createIdentityKeeper } from './identity';
 import { createLink } from './link/link';
+import { judgePosition, watchPositionInFront } from './position/effects';
+import { runLocationTask } from './position/locationTask';
+import { keepOwnReports } from './reports/memory';
+import type { Runtime } from './runtime';
+import { createStore } from './state';
+import { readStoredState } from './storage/formats';
 import { persistChanges } from './storage/persistChanges';
-import { readStoredState } from './storage/storedState';
-import type { BaseRuntime, Runtime } from './runtime';
-import { deviceChanged } from './slices/device';
-import { sessionChanged } from './slices/session';
-
-function listenToPhone({ services, dispatch, together, link, track, save }: Runtime): (() => void)[] {
-  const { system, notifications } = services;
-  const setInFront = (inFront: boolean): void => {
-    chooseLanguage(system.languages());
-    if (inFront) link.hurry();
-    dispatch(deviceChanged({ inFront }));
-  };
-  together(() => setInFront(system.isInFront()));
-  return [
-    system.onFrontChange((inFront) => {
-      setInFront(inFront);
-      // The writers' timers may not run again.
-      if (!inFront) void track(save());
-    }),
-    system.onNetworkChange((connected) => link.restart(connected ? 'connecting' : 'offline')),
-    notifications.onTap((tapped) => dispatch(sessionChanged({ tapped }))),
-  ];
-}
+import { streetEffects } from './streets/effects';
 
 /** Rejects, and writes nothing, when the stored data cannot be read or is in use. */
 async function startRuntime(services: Services): Promise<Runtime> {
   await services.claimStorage();
-  const store = createStore(await readStoredState(services.storage));
-  const persistence = persistChanges(store, services.storage);
+  const stored = await readStoredState(services.storage);
+  const store = createStore(stored.state);
+  const persistence = persistChanges(store, services, stored.isCurrent);
   const loop = createEffectLoop(store);
+  const clock = createClock(store, services.system);
   const pending = new Set<Promise<unknown>>();
 
-  const base: BaseRuntime = {
+  const base: Omit<Runtime, 'link' | 'stop'> = {
     services,
+    config: services.config,
     store,
     identity: createIdentityKeeper(services),
     getState: store.getState,
     dispatch: store.dispatch,
-    now: () => services.system.now() + store.getState().sync.clockOffsetMs,
+    now: clock.now,
+    knownNow: clock.knownNow,
     tick: loop.tick,
     together: loop.together,
     track(work) {
@@ -67,30 +50,31 @@ async function startRuntime(services: Services): Promise<Runtime> {
     },
     save: persistence.save,
   };
+  const link = createLink(base);
   const runtime: Runtime = {
     ...base,
-    link: createLink(base),
-    stop() {
-      [...unsubscribes, loop.stop, persistence.stop, runtime.link.stop].forEach((stop) => stop());
-    },
+    link,
+    stop: () => [...unsubscribes, loop.stop, persistence.stop, link.stop].forEach((stop) => stop()),
   };
   const unsubscribes = listenToPhone(runtime);
 
   loop.start([
-    watchClock(runtime),
-    forgetExpired(runtime),
-    followPosition(runtime),
-    raiseApproachAlerts(runtime),
-    watchAlertHealth(runtime),
-    putOffWatchdog(runtime),
+    clock.watch(link),
+    expireAreas(runtime),
+    judgePosition(runtime),
+    followWalker(runtime),
+    keepOwnReports(runtime),
+    ...alertEffects(runtime),
     watchAccess(runtime),
     checkEntitlement(runtime),
     watchPositionInFront(runtime),
     runLocationTask(runtime),
-    retrySave(runtime),
     ...contactEffects(runtime),
-    // Last, so that a round trip confirms whatever the others have just sent.
-    runtime.link.maintain,
+    ...streetEffects(runtime),
+    persistence.maintain(runtime),
+    // Last, so that it stays up for whatever the others have just sent.
+    link.maintain,
+    clock.stopAsking,
   ]);
   return runtime;
 }

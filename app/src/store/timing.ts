@@ -30,3 +30,9 @@ export function createQueue(): <T>(call: () => Promise<T>) => Promise<T> {
     return result;
   };
 }
+
+export const succeeds = (work: Promise<unknown>): Promise<boolean> =>
+  work.then(
+    () => true,
+    () => false,
+  );

@@ -1,5 +1,5 @@
-import { compassPoint, distanceM, METRES_PER_DEGREE, type CompassPoint, type LatLng } from '../geo/distance';
-import { MINUTE_MS } from '../time';
+import { bearingDeg, distanceM, METRES_PER_DEGREE, sideOf, type LatLng } from '../geo/distance';
+import { DAY_MS, MINUTE_MS } from '../time';
 import { areaCentre, type Level, type WarningArea } from './warningArea';
 
 export const ALERT_REPEAT_MS = 20 * MINUTE_MS;
@@ -10,7 +10,8 @@ export interface Approach {
   readonly area: WarningArea;
   /** To the area's edge; negative inside it. */
   readonly edgeM: number;
-  readonly direction: CompassPoint;
+  /** Of the area's centre. */
+  readonly bearingDeg: number;
 }
 
 export interface AlertRule {
@@ -26,7 +27,7 @@ export function approachTo(position: LatLng, area: WarningArea): Approach {
   return {
     area,
     edgeM: distanceM(position, centre) - area.radiusM,
-    direction: compassPoint(position, centre),
+    bearingDeg: bearingDeg(position, centre),
   };
 }
 
@@ -54,14 +55,27 @@ export function isClose(approach: Approach): boolean {
   return approach.edgeM < ALERT_RADIUS_M.max;
 }
 
-/** Areas that hold the walker, then close ones, each by urgency; then the rest by distance. */
-export function nearbyAreas(position: LatLng, areas: readonly WarningArea[]): Approach[] {
-  const nearby = areasWithin(position, areas, NEARBY_M);
-  return [
-    ...nearby.filter(isInside).sort(byUrgency),
-    ...nearby.filter((approach) => isClose(approach) && !isInside(approach)).sort(byUrgency),
-    ...nearby.filter((approach) => !isClose(approach)).sort((a, b) => a.edgeM - b.edgeM),
-  ];
+/**
+ * Areas that hold the walker come first, by urgency. Close ones follow, by urgency, and then the rest,
+ * by distance. Within those two groups, what a moving walker has behind them goes last.
+ */
+export function mostPressingFirst(approaches: readonly Approach[], courseDeg: number | null): Approach[] {
+  const groupOf = (approach: Approach): number => {
+    if (isInside(approach)) return 0;
+    const isBehind = courseDeg !== null && sideOf(approach.bearingDeg, courseDeg) === 'behind';
+    return (isClose(approach) ? 1 : 3) + Number(isBehind);
+  };
+  return [...approaches].sort(
+    (a, b) => groupOf(a) - groupOf(b) || (isClose(a) ? byUrgency(a, b) : a.edgeM - b.edgeM),
+  );
+}
+
+export function nearbyAreas(
+  position: LatLng,
+  areas: readonly WarningArea[],
+  courseDeg: number | null = null,
+): Approach[] {
+  return mostPressingFirst(areasWithin(position, areas, NEARBY_M), courseDeg);
 }
 
 export interface AlertQuestion {
@@ -70,17 +84,30 @@ export interface AlertQuestion {
   readonly rule: AlertRule;
   readonly log: AlertLog;
   readonly now: number;
+  /** The server has not confirmed `now` since the app started or the clock jumped. */
+  readonly isTimeGuessed?: boolean;
 }
 
 /** The areas to alert about now, most urgent first. */
-export function dueAlerts({ position, areas, rule, log, now }: AlertQuestion): Approach[] {
+export function dueAlerts({ position, areas, rule, log, now, isTimeGuessed }: AlertQuestion): Approach[] {
+  const recent = recentAlerts(log, now, isTimeGuessed);
   return areasWithin(position, areas, rule.alertRadiusM)
     .filter(({ area }) => area.level >= rule.minLevel && area.expiresAt > now)
-    .filter(({ area }) => !isRecentAlert(log[area.id], now))
+    .filter(({ area }) => recent[area.id] === undefined)
     .sort(byUrgency);
 }
 
-/** A time far in the future comes from a wrong clock, and must not silence an area until then. */
-export function isRecentAlert(alertedAt: number | undefined, now: number): boolean {
-  return alertedAt !== undefined && Math.abs(now - alertedAt) < ALERT_REPEAT_MS;
+/**
+ * The rows that still bar a repeat, as the same object when that is all of them. A guessed time may be
+ * ahead, so it ends no row until a day has passed.
+ */
+export function recentAlerts(log: AlertLog, now: number, isTimeGuessed = false): AlertLog {
+  const rows = Object.entries(log);
+  const recent = rows.filter(([, at]) => now - at < (isTimeGuessed ? DAY_MS : ALERT_REPEAT_MS));
+  return recent.length === rows.length ? log : Object.fromEntries(recent);
+}
+
+/** A row may have been written by the wrong clock. It is moved so that it neither ends early nor lies ahead. */
+export function correctedAlertTime(alertedAt: number, clockAheadMs: number, now: number): number {
+  return Math.min(now, alertedAt + Math.max(0, -clockAheadMs));
 }

@@ -42,6 +42,12 @@ export function levelOfScore(score: number): Level {
   return score < 6 ? 2 : 3;
 }
 
+/** The most that one report can make of a cell whose area has this level, or that has none. */
+export function highestLevelAfter(level: Level | null, category: Category): Level {
+  const highestScore = level === null ? 0 : 3 * level - 1;
+  return levelOfScore(highestScore + WEIGHTS[category]);
+}
+
 function countReport(minutes: readonly MinuteCounts[], report: Report): MinuteCounts[] {
   const minute = Math.floor(report.receivedAt / MINUTE_MS);
   // The minute on the boundary still counts: a level may stay high a little long, never drop early.

@@ -1,6 +1,6 @@
 import { areasWithin, byUrgency, isInside } from '../areas/approach';
 import type { WarningArea } from '../areas/warningArea';
-import type { PrecisePosition } from '../privacy/precisePosition';
+import type { PrecisePosition } from '../walker/precisePosition';
 
 /** An area is left only this far beyond its edge, plus the fix's error, so resting on the edge is one entry. */
 const LEAVE_MARGIN_M = 50;

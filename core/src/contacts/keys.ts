@@ -1,7 +1,8 @@
 import { base64urlnopad, hex } from '@scure/base';
 import nacl from 'tweetnacl';
 import { z } from 'zod';
-import type { Sha256 } from '../privacy/deviceHash';
+
+export type Sha256 = (bytes: Uint8Array<ArrayBuffer>) => Promise<Uint8Array>;
 
 export const OFFER_ID_BYTES = 16;
 export const SALT_BYTES = 16;

@@ -5,7 +5,7 @@ import type { OffsetPosition } from '../privacy/offset';
 import { channelSchema, type RelayType } from '../protocol/messages';
 import { bytesSchema, publicKeySchema, SALT_BYTES } from './keys';
 
-const entrySchema = z.object({
+export const entrySchema = z.object({
   /** Counts a pairing's entries, so that a repeated one raises no second alert. */
   serial: z.int().positive(),
   category: categorySchema,

@@ -7,7 +7,7 @@ const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
-const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
+export const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 export type CompassPoint = (typeof COMPASS_POINTS)[number];
 
 /** Brings a longitude, or a difference of two, into [-180, 180). */
@@ -33,8 +33,16 @@ export function bearingDeg(from: LatLng, to: LatLng): number {
   return (Math.atan2(east, north) / RADIANS_PER_DEGREE + 360) % 360;
 }
 
-export function compassPoint(from: LatLng, to: LatLng): CompassPoint {
-  return COMPASS_POINTS[Math.round(bearingDeg(from, to) / 45)] ?? 'n';
+export function compassPointOf(bearing: number): CompassPoint {
+  return COMPASS_POINTS[Math.round(bearing / 45)] ?? 'n';
+}
+
+const SIDES = ['ahead', 'right', 'behind', 'left'] as const;
+export type Side = (typeof SIDES)[number];
+
+/** Where a bearing lies for someone who is moving along `courseDeg`. */
+export function sideOf(bearing: number, courseDeg: number): Side {
+  return SIDES[Math.round(((bearing - courseDeg + 360) % 360) / 90)] ?? 'ahead';
 }
 
 export function destination(from: LatLng, bearing: number, metres: number): LatLng {

@@ -1,3 +1,1 @@
-export * from './deviceHash';
 export * from './offset';
-export * from './precisePosition';

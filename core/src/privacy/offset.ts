@@ -1,7 +1,7 @@
 import nacl from 'tweetnacl';
 import { pointInDisc, type LatLng } from '../geo/distance';
 import { cellOf } from '../geo/grid';
-import type { PrecisePosition } from './precisePosition';
+import type { PrecisePosition } from '../walker/precisePosition';
 
 export const MAX_OFFSET_M = 50;
 

@@ -24,7 +24,7 @@ test('the first known language of the phone decides words, plurals, numbers and 
     '0 zone à proximité',
     '2 zones à proximité',
   ]);
-  expect(describeDistance(1290)).toBe('1,2 km');
+  expect(describeDistance(1290)).toBe('1,2\u00a0km');
   expect(formatAgo(0, 5.9 * MINUTE_MS)).toBe('il y a 5 minutes');
   chooseLanguage(['de']);
   expect(t('status.count', { count: 1 })).toBe('1 area nearby');

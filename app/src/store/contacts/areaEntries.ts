@@ -1,7 +1,8 @@
-import { ALERT_FIX, cellTagOf, fixFault, nextStay, type WarningArea } from '@cwm/core';
-import { changeWatcher } from '../changeWatcher';
+import { cellTagOf, nextStay, type WarningArea } from '@cwm/core';
+import { selectAreas } from '../areas/selectors';
+import { changeWatcher } from '../changes';
+import { selectFix } from '../position/selectors';
 import type { Effect, Runtime } from '../runtime';
-import { selectAreas } from '../selectors';
 import { contactActions } from './contactsSlice';
 import type { Keyring } from './keyring';
 import { unsentEntryOf, type Pairing } from './records';
@@ -14,17 +15,16 @@ function mustWait({ level }: WarningArea, pairing: Pairing): boolean {
 
 /** Notes each entry into an area while sharing, whatever the user's own alert settings. */
 export function noteAreaEntries(runtime: Runtime, keyring: Keyring): Effect {
-  const { getState, dispatch, services } = runtime;
+  const { getState, dispatch } = runtime;
   const hasChanged = changeWatcher();
 
   return () => {
     const state = getState();
     const keys = keyring.current();
-    const position = state.position.forAlerts;
+    const position = selectFix(state, 'alert');
     // Areas that a wrong clock dropped would be left and entered again.
-    if (!keys || !position || !selectIsSharing(state) || state.link.isTimeInDoubt) return;
+    if (!keys || !position || !selectIsSharing(state) || runtime.knownNow() === null) return;
     if (!hasChanged(position, state.areas, selectPairings(state))) return;
-    if (fixFault(position, ALERT_FIX, services.system.now())) return;
 
     const tagOf = ({ cellId }: WarningArea): string => cellTagOf(cellId, keys.secretKey);
     for (const pairing of selectPairings(state)) {
@@ -39,7 +39,7 @@ export function noteAreaEntries(runtime: Runtime, keyring: Keyring): Effect {
         level: entered.level,
         at: runtime.now(),
       };
-      dispatch(contactActions.stayChanged({ pairingId: pairing.pairingId, tags, entry }));
+      dispatch(contactActions.areasCrossed({ pairingId: pairing.pairingId, tags, entry }));
     }
   };
 }

@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS, nicknameSchema } from '@cwm/core';
 import type { Action } from '@reduxjs/toolkit';
-import { requestFix } from '../commands/fixes';
+import { selectIsTimeGuessed } from '../clock/clock';
+import { requestFix } from '../position/commands';
 import type { Runtime } from '../runtime';
 import { contactActions } from './contactsSlice';
 import { sealFarewells } from './farewells';
@@ -29,7 +30,14 @@ export async function startSharing(
   if (countStops() === stopsBefore) {
     const now = runtime.now();
     const endsAt = durationMs === null ? null : now + durationMs;
-    runtime.dispatch(contactActions.shareStarted({ pairingId, now, endsAt }));
+    runtime.dispatch(
+      contactActions.shareStarted({
+        pairingId,
+        startedAt: now,
+        endsAt,
+        isTimeGuessed: selectIsTimeGuessed(runtime.getState()),
+      }),
+    );
     requestFix(runtime);
     saveNow(runtime);
   }
@@ -52,11 +60,11 @@ export function stopSharing(runtime: Runtime, pairingId: string): void {
 
 /** Throws for a nickname that `nicknameSchema` refuses. */
 export function renameContact(runtime: Runtime, pairingId: string, nickname: string): void {
-  runtime.dispatch(contactActions.contactChanged({ pairingId, nickname: nicknameSchema.parse(nickname) }));
+  runtime.dispatch(contactActions.contactRenamed({ pairingId, nickname: nicknameSchema.parse(nickname) }));
 }
 
 export function setContactAlerts(runtime: Runtime, pairingId: string, enabled: boolean): void {
-  runtime.dispatch(contactActions.contactChanged({ pairingId, alertsEnabled: enabled }));
+  runtime.dispatch(contactActions.contactAlertsTurned({ pairingId, on: enabled }));
 }
 
 export function endPairing(runtime: Runtime, pairingId: string): void {

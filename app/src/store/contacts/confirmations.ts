@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@cwm/core';
+import { selectConnectionId } from '../link/selectors';
 import type { Effect, Runtime } from '../runtime';
 import { hasElapsed } from '../timing';
 import type { Keyring, Keys } from './keyring';
@@ -12,7 +13,7 @@ export function sendConfirmations(runtime: Runtime, keyring: Keyring): Effect {
   const lastSent = new Map<string, { connectionId: number; at: number }>();
   return () => {
     const state = runtime.getState();
-    const { connectionId } = state.link;
+    const connectionId = selectConnectionId(state);
     const keys = keyring.current();
     if (!keys || connectionId === null) return;
 

@@ -1,22 +1,18 @@
 import type { Effect, Runtime } from '../runtime';
 import { noteAreaEntries } from './areaEntries';
-import { answerWakeUps, joinChannels } from './channels';
 import { sendConfirmations } from './confirmations';
 import { dropOrphanedPairings, expirePairings, expirePendingPairings, expireShares } from './expiry';
 import { sealFarewells, sendFarewells } from './farewells';
 import { sayHello } from './handshake';
 import { createKeyring } from './keyring';
-import { receiveRelay } from './receive';
+import { openMail } from './receive';
 import { sendFixes } from './sendFixes';
 import { putOffShareWatchdog } from './shareWatchdog';
+import { answerWakeUps } from './wakeUps';
 
-/** In order: what has run out ends, the channels are joined, and only then is anything sent. */
+/** In order: what has run out ends, what has arrived is read, and only then is anything sent. */
 export function contactEffects(runtime: Runtime): Effect[] {
   const keyring = createKeyring(runtime);
-  runtime.link.onRelay((message) => {
-    const keys = keyring.current();
-    if (keys) receiveRelay(runtime, keys, message);
-  });
 
   return [
     dropOrphanedPairings(runtime, keyring),
@@ -28,7 +24,7 @@ export function contactEffects(runtime: Runtime): Effect[] {
     },
     keyring.maintain,
     answerWakeUps(runtime),
-    joinChannels(runtime, keyring),
+    openMail(runtime, keyring),
     sayHello(runtime, keyring),
     sendConfirmations(runtime, keyring),
     expirePendingPairings(runtime, keyring),

@@ -1,25 +1,18 @@
 import { DAY_MS, type AreaEntry, type RelayMessage } from '@cwm/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { timeConfirmed } from '../clock/clockSlice';
 import { appReset } from '../events';
 import {
   CONFIRM_WITHIN_MS,
   unsentEntryOf,
-  type Farewell,
+  type ContactsState,
   type NewPairing,
   type Pairing,
   type PeerFix,
+  type Share,
 } from './records';
 
 const KEEP_FAREWELL_MS = 7 * DAY_MS;
-
-interface ContactsState {
-  pairings: Pairing[];
-  /** Newest first. */
-  farewells: Farewell[];
-  /** Of pairings that the user has yet to hear of: ended by the other side, and never confirmed by it. */
-  endedNicknames: string[];
-  unconfirmedNicknames: string[];
-}
 
 const initialState: ContactsState = {
   pairings: [],
@@ -124,9 +117,10 @@ export const contactsSlice = createSlice({
       pairing.peerConfirmed = true;
       activateIfConfirmed(state, pairing, now);
     }),
-    contactChanged: onPairing<Partial<Pick<Pairing, 'nickname' | 'alertsEnabled'>>>((pairing, changes) => {
-      Object.assign(pairing, changes);
-    }),
+    contactRenamed: onPairing<{ nickname: string }>(
+      (pairing, { nickname }) => void (pairing.nickname = nickname),
+    ),
+    contactAlertsTurned: onPairing<{ on: boolean }>((pairing, { on }) => void (pairing.alertsEnabled = on)),
     counterAdvanced: onPairing((pairing) => void pairing.counter++),
     pairingEnded: onPairing<{ now: number }>((pairing, { now }, state) => {
       draftFarewell(state, pairing, 'unpair', now);
@@ -154,18 +148,20 @@ export const contactsSlice = createSlice({
       state.unconfirmedNicknames = [];
     },
 
-    shareStarted: onPairing<{ now: number; endsAt: number | null }>((pairing, { now, endsAt }, state) => {
-      dropFarewell(state, pairing);
-      // Giving a running share a new end is no new entry into the area that the user is in.
-      const kept = pairing.myShare ?? { lastSentAt: null, insideTags: [], lastEntry: null };
-      pairing.myShare = { ...kept, id: ++pairing.counter, startedAt: now, endsAt };
-    }),
+    shareStarted: onPairing<Pick<Share, 'startedAt' | 'endsAt' | 'isTimeGuessed'>>(
+      (pairing, { startedAt, endsAt, isTimeGuessed }, state) => {
+        dropFarewell(state, pairing);
+        // Giving a running share a new end is no new entry into the area that the user is in.
+        const kept = pairing.myShare ?? { lastSentAt: null, insideTags: [], lastEntry: null };
+        pairing.myShare = { ...kept, id: ++pairing.counter, startedAt, endsAt, isTimeGuessed };
+      },
+    ),
     shareStopped: onPairing<{ now: number }>((pairing, { now }, state) => {
       pairing.stops++;
       if (pairing.myShare) draftFarewell(state, pairing, 'shareStop', now);
       pairing.myShare = null;
     }),
-    stayChanged: onPairing<{ tags: string[]; entry: AreaEntry | null }>(
+    areasCrossed: onPairing<{ tags: string[]; entry: AreaEntry | null }>(
       ({ myShare, entries }, { tags, entry }) => {
         if (!myShare) return;
         myShare.insideTags = tags;
@@ -180,7 +176,7 @@ export const contactsSlice = createSlice({
     }),
 
     /** A null fix means that the contact has stopped. */
-    peerShareChanged: onPairing<{ counter: number; fix: PeerFix | null }>((pairing, { counter, fix }) => {
+    peerShareHeard: onPairing<{ counter: number; fix: PeerFix | null }>((pairing, { counter, fix }) => {
       pairing.heard.share = counter;
       pairing.theirFix = fix;
     }),
@@ -196,10 +192,20 @@ export const contactsSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(appReset, ({ farewells }) => ({
-      ...initialState,
-      farewells: farewells.filter(({ sealed }) => sealed !== null),
-    })),
+    builder
+      .addCase(timeConfirmed, ({ pairings }, { payload: { aheadMs } }) => {
+        // Begun by a wrong clock, a share would run that much too long or too short.
+        for (const { myShare } of pairings) {
+          if (!myShare?.isTimeGuessed) continue;
+          myShare.startedAt -= aheadMs;
+          myShare.endsAt &&= myShare.endsAt - aheadMs;
+          myShare.isTimeGuessed = false;
+        }
+      })
+      .addCase(appReset, ({ farewells }) => ({
+        ...initialState,
+        farewells: farewells.filter(({ sealed }) => sealed !== null),
+      })),
 });
 
 export const contactActions = contactsSlice.actions;

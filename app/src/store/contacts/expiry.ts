@@ -8,18 +8,17 @@ import { selectPairingFlow, selectPairings } from './selectors';
 
 // A scan in an offer's last second must hear "expired" and not silence.
 const REFUSE_AFTER_EXPIRY_MS = MINUTE_MS;
-const AHEAD_SLACK_MS = MINUTE_MS;
 
 /** Ends whatever has run out, apart from pending pairings and the user's own shares. */
-export function expirePairings({ getState, dispatch, now: clock }: Runtime): Effect {
+export function expirePairings({ getState, dispatch, now: clock, knownNow }: Runtime): Effect {
   return () => {
-    const { contacts, link, pairingFlow } = getState();
+    const { contacts, pairingFlow } = getState();
     const now = clock();
     if (pairingFlow.scan && pairingFlow.scan.until <= now) dispatch(flowActions.failed('noAnswer'));
     const expiredBy = now - REFUSE_AFTER_EXPIRY_MS;
     if (pairingFlow.offers.some(({ expiresAt }) => expiresAt <= expiredBy))
       dispatch(flowActions.offersForgotten(expiredBy));
-    if (!link.isTimeInDoubt && contacts.farewells.some(({ keepUntil }) => keepUntil <= now))
+    if (knownNow() !== null && contacts.farewells.some(({ keepUntil }) => keepUntil <= now))
       dispatch(contactActions.farewellsExpired(now));
 
     for (const { pairingId, state, createdAt, theirFix } of contacts.pairings) {
@@ -38,7 +37,10 @@ export function expirePairings({ getState, dispatch, now: clock }: Runtime): Eff
  * The other's confirmation may have come in time while this phone was in a pocket. So a pending pairing
  * ends only once the relay has handed over what it holds, or can hold it no longer.
  */
-export function expirePendingPairings({ getState, dispatch, link, now }: Runtime, keyring: Keyring): Effect {
+export function expirePendingPairings(
+  { getState, dispatch, link, now, knownNow }: Runtime,
+  keyring: Keyring,
+): Effect {
   let isAsking = false;
   const end = ({ pairingId }: Pairing): void =>
     void dispatch(contactActions.pairingUnconfirmed({ pairingId, now: now() }));
@@ -48,35 +50,25 @@ export function expirePendingPairings({ getState, dispatch, link, now }: Runtime
     );
 
   return () => {
-    const { status, isTimeInDoubt } = getState().link;
-    if (status === 'offline' && !isTimeInDoubt)
+    const { status } = getState().link;
+    if (status === 'offline' && knownNow() !== null)
       pendingFor(CONFIRM_WITHIN_MS + CONFIRMATION_HELD_MS).forEach(end);
     const late = pendingFor(CONFIRM_WITHIN_MS);
     if (late.length === 0 || isAsking || status !== 'live' || !keyring.current()) return;
     isAsking = true;
-    void link.deliver().then((hasAnswered) => {
+    void link.roundTrip().then((hasAnswered) => {
       if (hasAnswered) late.forEach(end);
       isAsking = false;
     });
   };
 }
 
-/** No share ends, and no fix leaves, while the time is in doubt. */
-export function expireShares({ getState, dispatch, now: clock }: Runtime): Effect {
+export function expireShares({ getState, dispatch, knownNow }: Runtime): Effect {
   return () => {
-    const { status, isTimeInDoubt } = getState().link;
-    if (isTimeInDoubt) return;
-
-    const now = clock();
-    for (const { pairingId, myShare } of selectPairings(getState())) {
-      if (!myShare) continue;
-      const { startedAt, endsAt } = myShare;
-      const aheadMs = startedAt - now;
-      if (endsAt !== null && endsAt <= now) dispatch(contactActions.shareStopped({ pairingId, now }));
-      // It began offline by a clock that was ahead, and would otherwise run that much too long.
-      else if (status === 'live' && aheadMs > AHEAD_SLACK_MS)
-        dispatch(contactActions.shareStarted({ pairingId, now, endsAt: endsAt && endsAt - aheadMs }));
-    }
+    const now = knownNow();
+    if (now === null) return;
+    for (const { pairingId, myShare } of selectPairings(getState()))
+      if ((myShare?.endsAt ?? Infinity) <= now) dispatch(contactActions.shareStopped({ pairingId, now }));
   };
 }
 

@@ -24,7 +24,7 @@ const HELLO_AGAIN_MS = 3 * SECOND_MS;
 /** Letters on the meeting channel need no counter: a repeated one only gets the same answer again. */
 function sendOnMeeting(runtime: Runtime, meeting: Channel, key: Uint8Array, body: OutgoingBody): void {
   const letter = { ...meeting, counter: 0, sentAt: runtime.now(), body };
-  runtime.link.send(seal(letter, key, runtime.services.crypto.randomBytes));
+  void runtime.link.send(seal(letter, key, runtime.services.crypto.randomBytes));
 }
 
 function beginComparison(

@@ -1,5 +1,5 @@
 import { SECOND_MS, sharedKeyOf, toText } from '@cwm/core';
-import type { DeviceIdentity } from '../identity';
+import type { DeviceIdentity } from '../account/identity';
 import type { Effect, Runtime } from '../runtime';
 import { hasElapsed, within } from '../timing';
 import { selectNeedsKey, selectPairings } from './selectors';

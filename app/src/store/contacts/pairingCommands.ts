@@ -19,11 +19,10 @@ import { selectChannels, selectComparison, selectPairingFlow, selectPairings } f
 const ANSWER_WITHIN_MS = 15 * SECOND_MS;
 
 /** A fresh round trip, which also sets the clock that an offer's expiry is judged by. */
-async function reachServer({ link, getState, tick }: Runtime): Promise<boolean> {
-  link.hurry();
-  if (getState().link.status !== 'offline') return link.deliver();
-  tick();
-  return false;
+async function reachServer({ link, getState }: Runtime): Promise<boolean> {
+  const wasOffline = getState().link.status === 'offline';
+  const answer = link.roundTrip();
+  return !wasOffline && answer;
 }
 
 /** Runs a step that needs this phone's public key. Its outcome is dropped if the user has moved on. */

@@ -2,12 +2,12 @@ import { SECOND_MS, unseal, type AreaEntry, type FixBody, type RelayMessage } fr
 import { describeArea } from '../../locales/describe';
 import { t } from '../../locales/i18n';
 import { formatAgo } from '../../locales/times';
-import { notify } from '../commands/notify';
-import type { Runtime } from '../runtime';
+import { notify } from '../device/notifications';
+import type { Effect, Runtime } from '../runtime';
 import { answerConfirmation } from './confirmations';
 import { contactActions } from './contactsSlice';
 import { answerHello, receiveAnswer } from './handshake';
-import type { Keys } from './keyring';
+import type { Keyring, Keys } from './keyring';
 import { flowActions } from './pairingFlowSlice';
 import { CONFIRM_WITHIN_MS, type Pairing } from './records';
 import { selectPairings } from './selectors';
@@ -36,7 +36,7 @@ function receiveFix(runtime: Runtime, pairing: Pairing, counter: number, body: F
   const now = runtime.now();
   const isRunning = endsAt === null || now < endsAt;
   const fix = isRunning ? { ...position, at: Math.min(at, now), endsAt } : null;
-  runtime.dispatch(contactActions.peerShareChanged({ pairingId: pairing.pairingId, counter, fix }));
+  runtime.dispatch(contactActions.peerShareHeard({ pairingId: pairing.pairingId, counter, fix }));
   if (isRunning && entry) alertToEntry(runtime, pairing, entry);
 }
 
@@ -60,7 +60,7 @@ function receiveLetter(runtime: Runtime, keys: Keys, pairing: Pairing, message: 
 
   if (state === 'comparing' || counter <= heard.share) return;
   if (body.type === 'shareStop')
-    runtime.dispatch(contactActions.peerShareChanged({ pairingId, counter, fix: null }));
+    runtime.dispatch(contactActions.peerShareHeard({ pairingId, counter, fix: null }));
   if (body.type === 'fix' || body.type === 'areaEnter') {
     // Only an active pairing sends fixes, so one stands in for a confirmation that was lost.
     if (state === 'pending')
@@ -70,7 +70,7 @@ function receiveLetter(runtime: Runtime, keys: Keys, pairing: Pairing, message: 
 }
 
 /** The channel decides how a message is opened. Its outer type and time are never read. */
-export function receiveRelay(runtime: Runtime, keys: Keys, message: RelayMessage): void {
+function receiveRelay(runtime: Runtime, keys: Keys, message: RelayMessage): void {
   const state = runtime.getState();
   const { offers, scan } = state.pairingFlow;
   const pairing = selectPairings(state).find(({ channelId }) => channelId === message.channelId);
@@ -81,4 +81,24 @@ export function receiveRelay(runtime: Runtime, keys: Keys, message: RelayMessage
   if (pairing) runtime.together(() => receiveLetter(runtime, keys, pairing, message));
   else if (offer) attempt(answerHello(runtime, keys, offer, message));
   else if (scan?.meetingId === message.channelId) attempt(receiveAnswer(runtime, keys, scan, message));
+}
+
+/** Opens what arrives. While the key cannot be read, the newest of each kind waits, as it would at the relay. */
+export function openMail(runtime: Runtime, keyring: Keyring): Effect {
+  const unopened = new Map<string, RelayMessage>();
+  const openAll = (): void => {
+    const keys = keyring.current();
+    if (!keys) return;
+    for (const [slot, message] of unopened) {
+      unopened.delete(slot);
+      receiveRelay(runtime, keys, message);
+    }
+  };
+  runtime.link.onRelay((message) => {
+    const slot = message.channelId + message.type;
+    unopened.delete(slot);
+    unopened.set(slot, message);
+    openAll();
+  });
+  return openAll;
 }

@@ -1,4 +1,5 @@
-import { MINUTE_MS, type AreaEntry, type Channel, type RelayMessage } from '@cwm/core';
+import { channelSchema, entrySchema, MINUTE_MS, relaySchema, type AreaEntry } from '@cwm/core';
+import { z } from 'zod';
 
 /** Half of a connection's channels. The rest is for farewells and QR codes. */
 export const MAX_PAIRINGS = 32;
@@ -6,59 +7,83 @@ export const CONFIRM_WITHIN_MS = 10 * MINUTE_MS;
 export const SHOWER_SIDE = 0;
 export const SCANNER_SIDE = 1;
 
-export interface Share {
+const shareSchema = z.object({
   /** Differs for each start, so that work begun for an earlier share can tell. */
-  id: number;
-  startedAt: number;
-  endsAt: number | null;
+  id: z.number(),
+  startedAt: z.number(),
+  endsAt: z.number().nullable(),
+  /** Those two times come from a clock that the server has yet to confirm. */
+  isTimeGuessed: z.boolean().default(false),
   /** When a fix last reached the server. */
-  lastSentAt: number | null;
+  lastSentAt: z.number().nullable(),
   /** The areas that the user is in, as tags that name no place. */
-  insideTags: string[];
-  lastEntry: AreaEntry | null;
-}
+  insideTags: z.array(z.string()),
+  lastEntry: entrySchema.nullable(),
+});
+export type Share = z.infer<typeof shareSchema>;
 
-export interface PeerFix {
-  lat: number;
-  lng: number;
-  at: number;
-  endsAt: number | null;
-}
+const peerFixSchema = z.object({
+  lat: z.number(),
+  lng: z.number(),
+  at: z.number(),
+  endsAt: z.number().nullable(),
+});
+export type PeerFix = z.infer<typeof peerFixSchema>;
 
-export interface NewPairing extends Channel {
-  pairingId: string;
-  ownPublicKey: string;
-  peerPublicKey: string;
-  safetyCode: string;
-  createdAt: number;
-}
+const newPairingSchema = channelSchema.extend({
+  pairingId: z.string(),
+  ownPublicKey: z.string(),
+  peerPublicKey: z.string(),
+  safetyCode: z.string(),
+  createdAt: z.number(),
+});
+export type NewPairing = z.infer<typeof newPairingSchema>;
 
-export interface Pairing extends NewPairing {
+const pairingSchema = newPairingSchema.extend({
   /** `comparing`: this user has not confirmed the code. `pending`: only the other has not. */
-  state: 'comparing' | 'pending' | 'active';
-  peerConfirmed: boolean;
-  nickname: string;
-  alertsEnabled: boolean;
+  state: z.enum(['comparing', 'pending', 'active']),
+  peerConfirmed: z.boolean(),
+  nickname: z.string(),
+  alertsEnabled: z.boolean(),
   /** Of the last letter sealed here. */
-  counter: number;
+  counter: z.number(),
   /** The highest counters received. Apart, so that a confirmation cannot outdate a late `shareStop`. */
-  heard: { confirm: number; share: number };
+  heard: z.object({ confirm: z.number(), share: z.number() }),
   /** Serials of the last area entry: made here, known to have reached the server, and received. */
-  entries: { made: number; sent: number; heard: number };
+  entries: z.object({ made: z.number(), sent: z.number(), heard: z.number() }),
   /** How often Stop was pressed, so that a start still waiting for the key can tell it was overtaken. */
-  stops: number;
-  myShare: Share | null;
-  theirFix: PeerFix | null;
-}
+  stops: z.number(),
+  myShare: shareSchema.nullable(),
+  theirFix: peerFixSchema.nullable(),
+});
+export type Pairing = z.infer<typeof pairingSchema>;
 
 export function unsentEntryOf({ myShare, entries }: Pairing): AreaEntry | null {
   return myShare?.lastEntry && myShare.lastEntry.serial > entries.sent ? myShare.lastEntry : null;
 }
 
 /** A `shareStop` or `unpair` that is sent again on each connection. A channel has at most one. */
-export interface Farewell extends Channel {
-  keepUntil: number;
+const farewellSchema = channelSchema.extend({
+  keepUntil: z.number(),
   /** Stays a draft only while the secret key cannot be read. */
-  draft: { type: 'shareStop' | 'unpair'; peerPublicKey: string; counter: number; sentAt: number } | null;
-  sealed: RelayMessage | null;
-}
+  draft: z
+    .object({
+      type: z.enum(['shareStop', 'unpair']),
+      peerPublicKey: z.string(),
+      counter: z.number(),
+      sentAt: z.number(),
+    })
+    .nullable(),
+  sealed: relaySchema.nullable(),
+});
+export type Farewell = z.infer<typeof farewellSchema>;
+
+export const storedContactsSchema = z.object({
+  pairings: z.array(pairingSchema),
+  /** Newest first. */
+  farewells: z.array(farewellSchema),
+  /** Of pairings that the user has yet to hear of: ended by the other side, and never confirmed by it. */
+  endedNicknames: z.array(z.string()),
+  unconfirmedNicknames: z.array(z.string()),
+});
+export type ContactsState = z.infer<typeof storedContactsSchema>;

@@ -1,6 +1,6 @@
 import { MINUTE_MS, WIRE_LIMITS, type Channel } from '@cwm/core';
 import { createSelector } from '@reduxjs/toolkit';
-import type { State } from '../createStore';
+import type { State } from '../state';
 import type { PairingFlow } from './pairingFlowSlice';
 import { SCANNER_SIDE, SHOWER_SIDE, type Pairing } from './records';
 

@@ -1,4 +1,7 @@
-import { distanceM, MINUTE_MS, offsetPosition, type PrecisePosition } from '@cwm/core';
+import { distanceM, MINUTE_MS, offsetPosition, SECOND_MS, type PrecisePosition } from '@cwm/core';
+import { toServerTime } from '../clock/clock';
+import { selectConnectionId } from '../link/selectors';
+import { selectFix } from '../position/selectors';
 import type { Effect, Runtime } from '../runtime';
 import { hasElapsed } from '../timing';
 import { contactActions } from './contactsSlice';
@@ -8,6 +11,7 @@ import { selectIsSharing, selectPairings } from './selectors';
 import { sendLetter } from './sendLetter';
 
 const FIX_INTERVAL_MS = MINUTE_MS;
+const RETRY_MS = 10 * SECOND_MS;
 const FIX_AFTER_M = 50;
 // Where the user was earlier than this before a share began is not the contact's to know.
 const BEFORE_START_MS = MINUTE_MS;
@@ -28,19 +32,23 @@ type Candidate = Omit<Attempt, 'isDelivered'>;
 /** A process that has just started cannot tell how far the user has moved, so it sends. */
 function isDue(next: Candidate, last: Attempt | undefined, endsAt: number | null): boolean {
   if (last?.shareId !== next.shareId) return true;
-  if (!last.isDelivered && last.connectionId !== next.connectionId) return true;
+  if (
+    !last.isDelivered &&
+    (last.connectionId !== next.connectionId || hasElapsed(RETRY_MS, last.at, next.at))
+  )
+    return true;
   if (distanceM(last.position, next.position) >= FIX_AFTER_M) return true;
   const isEntryWaiting = next.entrySerial !== undefined;
   // Near the share's end, the next turn may never come.
   const isLastChance = endsAt !== null && endsAt - next.at < 2 * FIX_INTERVAL_MS;
   if (isEntryWaiting && isLastChance && next.entrySerial !== last.entrySerial) return true;
   // Repeating a fix would tell the user that all is well while the phone has lost its position.
-  const hasNews = next.position.takenAt !== last.position.takenAt || !last.isDelivered || isEntryWaiting;
+  const hasNews = next.position.takenAt !== last.position.takenAt || isEntryWaiting;
   return hasNews && hasElapsed(FIX_INTERVAL_MS, last.at, next.at);
 }
 
 const takenAt = ({ getState }: Runtime, position: PrecisePosition): number =>
-  Math.round(position.takenAt + getState().sync.clockOffsetMs);
+  Math.round(toServerTime(getState(), position.takenAt));
 
 async function sendFix(
   runtime: Runtime,
@@ -61,8 +69,7 @@ async function sendFix(
   const isStillSharing = ({ myShare }: Pairing): boolean =>
     myShare?.id === shareId && runtime.now() < (endsAt ?? Infinity);
 
-  if (!(await sendLetter(runtime, keys, pairingId, body, isStillSharing))) return;
-  attempt.isDelivered = await runtime.link.deliver();
+  attempt.isDelivered = await sendLetter(runtime, keys, pairingId, body, isStillSharing);
   if (!attempt.isDelivered) return;
   const entrySerial = lastEntry?.serial ?? 0;
   runtime.dispatch(contactActions.fixDelivered({ pairingId, shareId, sentAt: attempt.at, entrySerial }));
@@ -76,11 +83,9 @@ export function sendFixes(runtime: Runtime, keyring: Keyring): Effect {
     const state = runtime.getState();
     if (!selectIsSharing(state)) return attempts.clear();
     const keys = keyring.current();
-    const position = state.position.forAlerts;
-    const { connectionId } = state.link;
-    // A fix from the future means that the clock was changed, so its age is unknown.
-    if (!keys || !position || connectionId === null || position.takenAt > runtime.services.system.now())
-      return;
+    const position = selectFix(state, 'alert');
+    const connectionId = selectConnectionId(state);
+    if (!keys || !position || connectionId === null) return;
 
     for (const pairing of selectPairings(state)) {
       const { pairingId, myShare } = pairing;

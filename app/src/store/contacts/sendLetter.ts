@@ -7,7 +7,7 @@ import { selectPairing } from './selectors';
 
 /**
  * Saves the next counter, then seals and sends. A counter that was used but not saved would be used
- * again after a restart, and the contact would take that letter for a replay.
+ * again after a restart, and the contact would take that letter for a replay. True once the server has it.
  */
 export async function sendLetter(
   runtime: Runtime,

@@ -1,164 +1,120 @@
-import { REFRESH_INTERVAL_MS, SECOND_MS, type RelayMessage } from '@cwm/core';
-import type { StandingMessage } from '../../services/network';
-import { selectIsSharing } from '../contacts/selectors';
-import { synced } from '../events';
-import type { BaseRuntime } from '../runtime';
-import { selectNeedsLink, selectWantedTileIds } from '../selectors';
-import { linkWentDown, timeAssumed, timeDoubted, type LinkStatus } from '../slices/link';
-import { hasElapsed } from '../timing';
-import { beginCatchUp } from './catchUp';
-import { createDeliveries } from './deliveries';
-import { openSession, type Session } from './openSession';
+import type { RelayMessage } from '@cwm/core';
+import type { Connection } from '../../services/network';
+import { areaRemoved, areasReceived } from '../areas/areasSlice';
+import { finishDownload } from '../areas/catchUp';
+import { coverageLost } from '../areas/regionSlice';
+import { isSameRecord } from '../changes';
+import { selectLinkNeeds } from '../needs';
+import type { Effect, Link, Runtime } from '../runtime';
+import { linkMoved } from './linkSlice';
+import { advance, AT_START, isBusy, viewOf } from './machine';
+import type { LinkEvent, LinkOutput, Ticket } from './signals';
 
-const MAX_RETRY_MS = 15 * SECOND_MS;
-
-/** The standing connection to the server. */
-export interface Link {
-  /** False when the link is not live. True is no proof of arrival; `deliver` is. */
-  send(message: Exclude<StandingMessage, { kind: 'subscribe' }>): boolean;
-  /** Keeps the link up for one more round trip. True means that the server has all that was sent before. */
-  deliver(): Promise<boolean>;
-  onRelay(listener: (message: RelayMessage) => void): void;
+interface DrivenLink extends Link {
   /** Opens, refreshes, retries or closes the connection, as the state and the time require. */
-  maintain(): void;
-  /** Drops the connection, which may be dead without showing it, and retries at once. */
-  restart(status: 'connecting' | 'offline'): void;
-  /** Reconnects, and counts the time as unknown until that has worked or failed. */
-  startOver(): void;
-  /** Skips the wait before the next attempt, or checks a connection that looks fine. */
-  hurry(): void;
-  stop(): void;
+  readonly maintain: Effect;
+  readonly stop: () => void;
 }
 
-/** Doubles from 1 s. The jitter keeps a whole city from reconnecting in the same second. */
-function retryDelayMs(failures: number): number {
-  return Math.min(MAX_RETRY_MS, SECOND_MS * 2 ** (failures - 1)) * (0.5 + Math.random() / 2);
-}
-
-/** It has no timers of its own, because Android stops them in the background. */
-export function createLink(runtime: BaseRuntime): Link {
+/** Feeds the state machine its events, and carries out what it puts out. */
+export function createLink(runtime: Omit<Runtime, 'link' | 'stop'>): DrivenLink {
   const { getState, dispatch, services } = runtime;
   const relayListeners = new Set<(message: RelayMessage) => void>();
-  const deliveries = createDeliveries();
-  const tilesAtStart = selectWantedTileIds(getState()).join();
-  let session: Session | null = null;
-  let connectionId = 0;
-  let wasRefused = false;
-  let failures = 0;
-  let backoff: { since: number; forMs: number } | null = null;
-  let checkRequested = false;
+  const waiting = new WeakMap<Ticket, (hasSucceeded: boolean) => void>();
+  // An output can cause an event, which has to wait for the outputs after it.
+  const events: LinkEvent[] = [];
+  let machine = AT_START;
+  let socket: Connection | null = null;
+  let endWait: (() => void) | null = null;
 
-  const goDown = (status: Exclude<LinkStatus, 'live'>): void => {
-    // What went into this connection may be lost, whatever a later one says.
-    if (getState().link.status === 'live') deliveries.current()(false);
-    dispatch(linkWentDown(status));
-  };
+  function carryOut(output: LinkOutput): void {
+    switch (output.type) {
+      case 'open':
+        socket = services.network.connect({
+          onOpen: () => feed({ type: 'opened' }),
+          onMessage: (message) => feed({ type: 'heard', message }),
+          onLost: () => feed({ type: 'lost' }),
+        });
+        return;
+      case 'close':
+        return socket?.close();
+      case 'send':
+        return socket?.send(output.message);
+      case 'settled':
+        return waiting.get(output.ticket)?.(output.hasSucceeded);
+      case 'relay':
+        return relayListeners.forEach((listener) => listener(output.message));
+      case 'areas':
+        return void dispatch(areasReceived(output.areas));
+      case 'areaRemoved':
+        return void dispatch(areaRemoved(output.id));
+      case 'fullDownloadBegan':
+        // What was dropped so far is about to be sent again.
+        return void dispatch(coverageLost());
+      case 'subscribed':
+        if (!finishDownload(runtime, output)) feed({ type: 'restarted' });
+    }
+  }
 
-  const drop = (status: Exclude<LinkStatus, 'live'>): void =>
+  function publish(): void {
+    const view = viewOf(machine);
+    if (!isSameRecord(view, getState().link)) dispatch(linkMoved(view));
+    if (!isBusy(machine)) {
+      endWait?.();
+      endWait = null;
+    } else if (!endWait) {
+      void runtime.track(new Promise<void>((resolve) => (endWait = resolve)));
+    }
+  }
+
+  function feed(event: LinkEvent): void {
+    if (events.push(event) > 1) return;
+    // Together, since areas mean nothing without the clock, nor "live" without the areas.
     runtime.together(() => {
-      session?.close();
-      session = null;
-      goDown(status);
+      try {
+        for (const next of events) {
+          const serverNow = runtime.now();
+          const needs = selectLinkNeeds(getState(), serverNow);
+          const result = advance(machine, next, {
+            needs,
+            serverNow,
+            phoneNow: services.system.now(),
+            random: Math.random(),
+          });
+          machine = result.machine;
+          result.outputs.forEach(carryOut);
+        }
+      } finally {
+        events.length = 0;
+      }
+      publish();
     });
+  }
 
-  // `maintain` runs after every change of state, and a dispatch goes through every reducer and screen.
-  const assumeTime = (): void => {
-    if (getState().link.isTimeInDoubt) dispatch(timeAssumed());
-  };
+  function request(eventFor: (ticket: Ticket) => LinkEvent): Promise<boolean> {
+    const ticket = {};
+    const outcome = new Promise<boolean>((resolve) => waiting.set(ticket, resolve));
+    feed(eventFor(ticket));
+    // The link may have been up for this alone.
+    return runtime.track(outcome.finally(runtime.tick));
+  }
 
-  const fail = (): void => {
-    backoff = { since: services.system.now(), forMs: retryDelayMs(++failures) };
-    drop('offline');
-    assumeTime();
-  };
-
-  // Android may start the app anew for each batch of fixes, and each would make a connection.
-  const canPutOffFirstConnection = (): boolean => {
-    const state = getState();
-    const isNeededNow = state.device.inFront || selectIsSharing(state) || !deliveries.isEmpty();
-    const isUpToDate =
-      !hasElapsed(REFRESH_INTERVAL_MS, state.sync.syncedAt, runtime.now()) &&
-      selectWantedTileIds(state).join() === tilesAtStart;
-    return connectionId === 0 && isUpToDate && !isNeededNow;
-  };
-
-  const connect = (): void => {
-    if (backoff && !hasElapsed(backoff.forMs, backoff.since, services.system.now())) return;
-    if (canPutOffFirstConnection()) return assumeTime();
-    connectionId++;
-    session = openSession(runtime, {
-      onOpen: runtime.tick,
-      onRelay: (message) => relayListeners.forEach((listener) => listener(message)),
-      onRefused() {
-        wasRefused = true;
-        deliveries.current()(false);
-      },
-      onLost: fail,
-    });
-    if (getState().link.status === 'idle') dispatch(linkWentDown('connecting'));
-  };
-
-  const refresh = (current: Session): void => {
-    const state = getState();
-    const tileIds = selectWantedTileIds(state);
-    const walker = state.position.forAlerts;
-    // Only a live link has let the other effects send, so only then can a round trip confirm them.
-    const settle = state.link.status === 'live' && !deliveries.isEmpty() ? deliveries.current() : null;
-    const isDue = current.isRefreshDue(tileIds, walker);
-    if (!isDue && !checkRequested && !settle) return;
-    checkRequested = false;
-    // The refused frame may have been a join. Under a new id, the channels are joined again.
-    if (isDue && wasRefused) connectionId++;
-    wasRefused &&= !isDue;
-
-    const { since, finish } = beginCatchUp(runtime, tileIds, !current.hasSubscribed());
-    const onAnswer = (serverNow: number): void => {
-      failures = 0;
-      settle?.(true);
-      if (finish(serverNow)) dispatch(synced({ tileIds, serverNow, connectionId }));
-      else restart('connecting');
-    };
-    current.refresh({ tileIds, since, walker, onAnswer });
-  };
-
-  const restart: Link['restart'] = (status) => {
-    backoff = null;
-    drop(getState().link.status === 'offline' ? 'offline' : status);
-    runtime.tick();
-  };
+  const unsubscribes = [
+    services.system.onNetworkChange((connected) => feed({ type: connected ? 'restarted' : 'networkLost' })),
+    services.system.onAppStateChange((appState) => appState === 'active' && feed({ type: 'hurried' })),
+  ];
 
   return {
-    send(message) {
-      if (!session || getState().link.status !== 'live') return false;
-      session.send(message);
-      return true;
-    },
-    deliver() {
-      const outcome = deliveries.add().finally(runtime.tick);
-      runtime.tick();
-      return runtime.track(outcome);
-    },
+    send: (message) => request((ticket) => ({ type: 'relayAsked', message, ticket })),
+    roundTrip: () => request((ticket) => ({ type: 'roundTripAsked', ticket })),
     onRelay: (listener) => void relayListeners.add(listener),
-    maintain() {
-      const isWanted = selectNeedsLink(getState()) || !deliveries.isEmpty();
-      const health = session?.health();
-      if (!isWanted || session?.hasHadItsTime()) assumeTime();
-      if (!isWanted) return drop('idle');
-      if (health === 'dead') fail();
-      if (health === 'slow') goDown('offline');
-      if (!session) connect();
-      else if (!session.isWaiting()) refresh(session);
+    restart: () => feed({ type: 'restarted' }),
+    maintain: () => feed({ type: 'ticked' }),
+    stop() {
+      unsubscribes.forEach((unsubscribe) => unsubscribe());
+      feed({ type: 'stopped' });
+      // Work that was under way must not bring the link up again.
+      events.push({ type: 'stopped' });
     },
-    restart,
-    startOver: () =>
-      runtime.together(() => {
-        dispatch(timeDoubted());
-        restart('connecting');
-      }),
-    hurry() {
-      backoff = null;
-      checkRequested = true;
-    },
-    stop: () => drop('idle'),
   };
 }

@@ -1,32 +1,113 @@
-import type { State } from '../createStore';
-import { NO_COVERAGE } from '../slices/coverage';
+import { tileIdSchema } from '@cwm/core';
+import { getStoredState } from 'redux-persist';
+import { z } from 'zod';
+import type { KeyValueStorage } from '../../services/keyValueStorage';
+import { entitlementSchema } from '../account/entitlementSlice';
+import { settingsSchema } from '../account/settingsSlice';
+import { storedAlertsSchema } from '../alerts/alertsSlice';
+import { areaCacheSchema } from '../areas/cache';
+import { regionSlice } from '../areas/regionSlice';
+import { clockSlice } from '../clock/clockSlice';
+import { storedContactsSchema } from '../contacts/records';
+import { reportMemorySchema, reportsSlice } from '../reports/reportsSlice';
+import type { State } from '../state';
 
-/** Raise this, and add a migration, whenever a stored slice changes shape. */
-export const FORMAT_VERSION = 2;
+/** Raise this, and read the old shape beside the new, whenever a stored shape changes. */
+export const FORMAT_VERSION = 3;
 
-/** The position and everything else that is not named here stays in memory. */
-export const USER_SLICES = ['alerts', 'contacts', 'entitlement', 'reports', 'settings', 'sync'] as const;
 export const USER_RECORD = 'user';
 // A record of its own: it is large, changes often, and the server can replace it.
 export const AREA_RECORD = 'areas';
 
-export type AreaCache = Pick<State, 'areas' | 'coverage'>;
+const inEveryFormat = {
+  alerts: storedAlertsSchema,
+  contacts: storedContactsSchema,
+  entitlement: entitlementSchema,
+  settings: settingsSchema,
+};
 
-/** Either record. The cache is one value, so that its areas and their coverage are written together. */
-export type StoredRecord = Partial<State> & { readonly version: unknown; readonly cache?: AreaCache };
+const userSchema = z.union([
+  z.object({
+    version: z.literal(FORMAT_VERSION),
+    ...inEveryFormat,
+    clockOffsetMs: z.number(),
+    centreTileId: tileIdSchema.nullable(),
+    reports: z.undefined().optional(),
+  }),
+  z
+    .object({
+      version: z.literal(2),
+      ...inEveryFormat,
+      sync: z.object({ centreTileId: tileIdSchema.nullable(), clockOffsetMs: z.number() }),
+      // From here they move to secure storage.
+      reports: reportMemorySchema,
+    })
+    .transform(({ sync, ...rest }) => ({ ...rest, ...sync })),
+]);
 
-function fromFormat1({ areas, contacts, ...rest }: StoredRecord): StoredRecord {
+const areasSchema = z.union([
+  z.object({ version: z.literal(FORMAT_VERSION), cache: areaCacheSchema }),
+  z.object({
+    version: z.literal(2),
+    cache: areaCacheSchema.omit({ synced: true }).transform((cache) => ({
+      ...cache,
+      synced: cache.coverage.at > 0 ? { at: cache.coverage.at, centreTileId: null } : null,
+    })),
+  }),
+]);
+
+/** The position and everything else that is not named here stays in memory. */
+export function userRecordOf({
+  alerts,
+  clock,
+  contacts,
+  entitlement,
+  region,
+  settings,
+}: State): Record<string, unknown> {
   return {
-    ...rest,
-    version: 2,
-    ...(areas && { cache: { areas, coverage: NO_COVERAGE } }),
-    ...(contacts && { contacts: { ...contacts, unconfirmedNicknames: [] } }),
+    version: FORMAT_VERSION,
+    alerts,
+    clockOffsetMs: clock.offsetMs,
+    contacts,
+    entitlement,
+    settings,
+    centreTileId: region.centreTileId,
   };
 }
 
-/** Throws for a format that this version of the app does not know. */
-export function migrate(record: StoredRecord): StoredRecord {
-  if (record.version === FORMAT_VERSION) return record;
-  if (record.version === 1) return migrate(fromFormat1(record));
-  throw new Error(`Stored data has the unknown format ${String(record.version)}`);
+async function readRecord<T>(
+  storage: KeyValueStorage,
+  key: string,
+  schema: z.ZodType<T>,
+): Promise<T | undefined> {
+  return schema.optional().parse(await getStoredState({ key, storage }));
+}
+
+/**
+ * Rejects when the user's record cannot be read, is damaged or is from a newer version. `persistReducer`
+ * would go on and overwrite it with the defaults, which is why reading and writing are separate steps.
+ */
+export async function readStoredState(
+  storage: KeyValueStorage,
+): Promise<{ state: Partial<State>; isCurrent: boolean }> {
+  const [user, cached] = await Promise.all([
+    readRecord(storage, USER_RECORD, userSchema),
+    readRecord(storage, AREA_RECORD, areasSchema).catch(() => undefined),
+  ]);
+  if (!user) return { state: {}, isCurrent: true };
+  const { version, centreTileId, clockOffsetMs, reports, ...slices } = user;
+  const { areas = [], ...known } = cached?.cache ?? {};
+  const state = {
+    ...slices,
+    areas,
+    clock: { ...clockSlice.getInitialState(), offsetMs: clockOffsetMs },
+    region: { ...regionSlice.getInitialState(), ...known, centreTileId },
+    reports: { ...reportsSlice.getInitialState(), ...reports },
+  };
+  return { state, isCurrent: version === FORMAT_VERSION };
+}
+
+export async function eraseStoredState(storage: KeyValueStorage): Promise<void> {
+  await Promise.all([USER_RECORD, AREA_RECORD].map((key) => storage.removeItem(`persist:${key}`)));
 }

@@ -1,62 +1,78 @@
-import { SECOND_MS } from '@cwm/core';
+import { MINUTE_MS, SECOND_MS } from '@cwm/core';
 import type { Store } from '@reduxjs/toolkit';
-import { createPersistoid, createTransform } from 'redux-persist';
-import type { KeyValueStorage } from '../../services/types';
-import { changeWatcher } from '../changeWatcher';
-import type { State } from '../createStore';
-import { selectAlertsActive } from '../selectors';
-import { deviceChanged } from '../slices/device';
-import { AREA_RECORD, FORMAT_VERSION, USER_RECORD, USER_SLICES } from './formats';
-import { areaCacheOf, userSlicesOf } from './whatIsStored';
+import { createPersistoid } from 'redux-persist';
+import type { Services } from '../../services/types';
+import { areaCacheOf } from '../areas/cache';
+import { changeWatcher, isSameRecord } from '../changes';
+import { writeFailed, writeSucceeded } from '../device/deviceSlice';
+import { selectIsDozing } from '../needs';
+import type { Effect, Runtime } from '../runtime';
+import type { State } from '../state';
+import { hasElapsed, succeeds } from '../timing';
+import { AREA_RECORD, FORMAT_VERSION, USER_RECORD, userRecordOf } from './formats';
+
+const SAVE_AGAIN_MS = 5 * SECOND_MS;
+// The cache only has to outlive the process, and an older one catches up.
+const CACHE_EVERY_MS = { awake: 2 * SECOND_MS, dozing: 30 * MINUTE_MS };
 
 interface Persistence {
   /** Writes what is waiting. False when the user's record could not be written. */
-  save(): Promise<boolean>;
-  stop(): void;
+  readonly save: () => Promise<boolean>;
+  readonly maintain: (runtime: Runtime) => Effect;
+  readonly stop: () => void;
 }
 
 /** Call this only with a store that was made from a successful read. */
-export function persistChanges(store: Store<State>, storage: KeyValueStorage): Persistence {
-  const reportingStorage: KeyValueStorage = {
-    ...storage,
-    async setItem(key, value) {
-      const [write] = await Promise.allSettled([storage.setItem(key, value)]);
-      store.dispatch(deviceChanged({ saveFailed: write.status === 'rejected' }));
-    },
+export function persistChanges(
+  store: Store<State>,
+  { storage, system }: Services,
+  isStoredCurrent: boolean,
+): Persistence {
+  const { getState, dispatch } = store;
+  const setItem = async (key: string, value: string): Promise<void> =>
+    void dispatch((await succeeds(storage.setItem(key, value))) ? writeSucceeded() : writeFailed());
+  const userWriter = createPersistoid({ key: USER_RECORD, storage: { ...storage, setItem } });
+  // A cache that was not written is an older one, which catches up.
+  const areaWriter = createPersistoid({ key: AREA_RECORD, storage, writeFailHandler: () => undefined });
+
+  let user = isStoredCurrent ? userRecordOf(getState()) : {};
+  const noteUserChanges = (): void => {
+    const record = userRecordOf(getState());
+    if (!isSameRecord(record, user)) userWriter.update((user = record));
   };
-  const userWriter = createPersistoid({ key: USER_RECORD, storage: reportingStorage });
-  const areaWriter = createPersistoid({
-    key: AREA_RECORD,
-    storage,
-    throttle: 2 * SECOND_MS,
-    // Worked out when it is written, not at each of the changes before.
-    transforms: [createTransform(() => areaCacheOf(store.getState()), null, { whitelist: ['cache'] })],
-  });
-  const userRecord = (state: State): object => ({ version: FORMAT_VERSION, ...userSlicesOf(state) });
+  noteUserChanges();
 
-  const userWatcher = changeWatcher();
-  const cacheWatcher = changeWatcher();
-  const findChanges = (state: State): { user: boolean; cache: boolean } => ({
-    user: userWatcher(...USER_SLICES.map((name) => state[name])),
-    cache: cacheWatcher(state.areas, state.reports, selectAlertsActive(state)),
-  });
-  findChanges(store.getState());
+  const cacheSources = (): unknown[] => [getState().areas, getState().region.synced];
+  const hasCacheChanged = changeWatcher();
+  hasCacheChanged(...cacheSources());
+  let cachedAt: number | null = null;
+  const noteCacheChanges = (afterMs: number): void => {
+    const waitMs = selectIsDozing(getState()) ? CACHE_EVERY_MS.dozing : afterMs;
+    if (!hasElapsed(waitMs, cachedAt, system.now()) || !hasCacheChanged(...cacheSources())) return;
+    cachedAt = system.now();
+    areaWriter.update({ version: FORMAT_VERSION, cache: areaCacheOf(getState()) });
+  };
 
-  const stop = store.subscribe(() => {
-    const changed = findChanges(store.getState());
-    if (changed.user) userWriter.update(userRecord(store.getState()));
-    if (changed.cache) areaWriter.update({ version: FORMAT_VERSION, cache: {} });
-  });
+  async function save(): Promise<boolean> {
+    // The writer skips slices that it has seen, so a retry needs one that looks new.
+    if (getState().device.saveFailed) userWriter.update({ ...user, settings: { ...getState().settings } });
+    noteCacheChanges(0);
+    await Promise.all([userWriter.flush(), areaWriter.flush()]);
+    return !getState().device.saveFailed;
+  }
 
   return {
-    async save() {
-      if (store.getState().device.saveFailed) {
-        // The writer skips slices that it has seen, so a retry needs one that looks new.
-        userWriter.update({ ...userRecord(store.getState()), settings: { ...store.getState().settings } });
-      }
-      await Promise.all([userWriter.flush(), areaWriter.flush()]);
-      return !store.getState().device.saveFailed;
+    save,
+    maintain({ track }) {
+      let triedAt: number | null = null;
+      return () => {
+        noteCacheChanges(CACHE_EVERY_MS.awake);
+        // A Stop or a setting that storage has missed would be undone by the next start of the app.
+        if (!getState().device.saveFailed || !hasElapsed(SAVE_AGAIN_MS, triedAt, system.now())) return;
+        triedAt = system.now();
+        void track(save());
+      };
     },
-    stop,
+    stop: store.subscribe(noteUserChanges),
   };
 }

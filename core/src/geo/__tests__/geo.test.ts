@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { bearingDeg, compassPoint, destination, distanceM } from '../distance';
+import { bearingDeg, compassPointOf, destination, distanceM } from '../distance';
 import {
   blockAround,
   cellBounds,
@@ -21,8 +21,8 @@ test('Paris to London is 344 km, to the north-west', () => {
     { lat: 51.5074, lng: -0.1278 },
   ];
   expect(Math.round(distanceM(paris, london) / 1000)).toBe(344);
-  expect(compassPoint(paris, london)).toBe('nw');
-  expect(compassPoint(paris, destination(paris, 359, 100))).toBe('n');
+  expect(compassPointOf(bearingDeg(paris, london))).toBe('nw');
+  expect(compassPointOf(bearingDeg(paris, destination(paris, 359, 100)))).toBe('n');
 });
 
 test('distance and bearing undo destination', () => {

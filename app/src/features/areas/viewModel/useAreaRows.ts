@@ -1,7 +1,7 @@
 import { approachTo, type Approach, type CellId, type WarningArea } from '@cwm/core';
 import { useAppSelector } from '../../../hooks/useRuntime';
-import { selectAreas } from '../../../store/selectors';
-import { selectGoodPosition } from './useSurroundings';
+import { selectAreas } from '../../../store/areas/selectors';
+import { selectFix } from '../../../store/position/selectors';
 
 export interface AreaRow {
   readonly area: WarningArea;
@@ -12,7 +12,7 @@ export interface AreaRow {
 /** The live areas of these cells, in the same order. */
 export function useAreaRows(cellIds: readonly CellId[]): AreaRow[] {
   const areas = useAppSelector(selectAreas);
-  const position = useAppSelector(selectGoodPosition);
+  const position = useAppSelector((state) => selectFix(state, 'screen'));
   const byCell = new Map(areas.map((area) => [area.cellId, area]));
   return cellIds
     .flatMap((cellId) => byCell.get(cellId) ?? [])

@@ -1,8 +1,11 @@
 import { nearbyAreas, type Approach } from '@cwm/core';
 import { createSelector } from '@reduxjs/toolkit';
 import { useAppSelector } from '../../../hooks/useRuntime';
-import type { State } from '../../../store/createStore';
-import { selectAreas, selectIsUpToDate, selectLocationProblem } from '../../../store/selectors';
+import { selectAreas, selectIsUpToDate } from '../../../store/areas/selectors';
+import { selectLocationProblem } from '../../../store/device/selectors';
+import { selectAreasOutage } from '../../../store/link/selectors';
+import { selectCourse, selectFix, selectPositionQuality } from '../../../store/position/selectors';
+import type { State } from '../../../store/state';
 
 /** Why the app cannot say that all is clear. */
 export type Doubt = 'noLocation' | 'weak' | 'locating' | 'offline' | 'loading';
@@ -13,19 +16,18 @@ export interface Surroundings {
   readonly doubt: Doubt | null;
 }
 
-export const selectGoodPosition = ({ position }: State): State['position']['forAlerts'] =>
-  position.quality === 'good' ? position.forAlerts : null;
-
-const selectNearby = createSelector([selectGoodPosition, selectAreas], (position, areas) =>
-  position ? nearbyAreas(position, areas) : [],
+const selectNearby = createSelector(
+  [(state: State) => selectFix(state, 'screen'), selectAreas, selectCourse],
+  (position, areas, courseDeg) => (position ? nearbyAreas(position, areas, courseDeg) : []),
 );
 
 function selectDoubt(state: State): Doubt | null {
   const problem = selectLocationProblem(state);
   if (problem && problem !== 'approximate') return 'noLocation';
-  if (state.position.quality !== 'good') return state.position.quality === 'weak' ? 'weak' : 'locating';
+  const quality = selectPositionQuality(state);
+  if (quality !== 'good') return quality === 'weak' ? 'weak' : 'locating';
   if (selectIsUpToDate(state)) return null;
-  return state.link.status === 'offline' ? 'offline' : 'loading';
+  return selectAreasOutage(state) ? 'offline' : 'loading';
 }
 
 export function useSurroundings(): Surroundings {

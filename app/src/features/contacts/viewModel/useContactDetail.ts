@@ -2,9 +2,9 @@ import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
 import { useAppNavigation, type Routes } from '../../../navigation/routes';
+import { selectIsUnlocked } from '../../../store/account/selectors';
 import { endPairing, renameContact, setContactAlerts } from '../../../store/contacts/commands';
 import { selectContacts, type Contact } from '../../../store/contacts/selectors';
-import { selectIsUnlocked } from '../../../store/selectors';
 
 interface ContactDetail {
   /** Undefined once the pairing has ended. */

@@ -7,6 +7,7 @@ import {
   selectEndedNicknames,
   selectUnconfirmedNicknames,
 } from '../../../store/contacts/selectors';
+import { selectContactsOutage } from '../../../store/link/selectors';
 
 export function useSharingNotice(): NoticeProps | null {
   const { t } = useTranslation();
@@ -45,8 +46,8 @@ export function useEndedNotice(how: keyof typeof ENDINGS): NoticeProps | null {
 
 export function useContactsOfflineNotice(): NoticeProps | null {
   const { t } = useTranslation();
-  const isOffline = useAppSelector((state) => state.link.status === 'offline');
-  return isOffline ? { icon: 'cloud-off', text: t('contacts.offline') } : null;
+  const outage = useAppSelector(selectContactsOutage);
+  return outage && { icon: 'cloud-off', text: t(`contacts.${outage}`) };
 }
 
 export function useContactAlertsReach(): 'fine' | 'off' | 'blocked' {

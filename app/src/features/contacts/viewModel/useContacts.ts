@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
+import { selectIsUnlocked } from '../../../store/account/selectors';
 import { startSharing, stopSharing } from '../../../store/contacts/commands';
 import { selectContacts, type Contact } from '../../../store/contacts/selectors';
-import { selectIsUnlocked } from '../../../store/selectors';
-import { toastShown } from '../../../store/slices/session';
+import { toastShown } from '../../../store/device/screenSlice';
 
 export { SHARE_DURATIONS_MS } from '../../../store/contacts/commands';
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../../../hooks/useNow';
 import { useAppSelector } from '../../../hooks/useRuntime';
 import { formatAgo, formatClock } from '../../../locales/times';
+import { toPhoneTime } from '../../../store/clock/clock';
 import type { Contact } from '../../../store/contacts/selectors';
 import { describeFixAge } from './describeFixAge';
 
@@ -16,19 +17,16 @@ interface SharingWords {
 export function useSharingWords({ myShare, theirFix }: Contact): SharingWords {
   const { t } = useTranslation();
   const now = useNow(10 * SECOND_MS);
-  const clockOffsetMs = useAppSelector((state) => state.sync.clockOffsetMs);
+  const endsAt = useAppSelector((state) => (myShare?.endsAt ? toPhoneTime(state, myShare.endsAt) : null));
   const theirSide = {
     theirs: t(theirFix ? 'contacts.theirsOn' : 'contacts.theirsOff'),
     lastFix: theirFix ? t('contacts.lastFix', { ago: describeFixAge(theirFix, now) }) : undefined,
   };
   if (!myShare) return { ...theirSide, mine: t('contacts.mineOff'), lastSent: undefined };
-  const { endsAt, lastSentAt } = myShare;
+  const { lastSentAt } = myShare;
   return {
     ...theirSide,
-    mine:
-      endsAt === null
-        ? t('contacts.mineOpen')
-        : t('contacts.mineUntil', { time: formatClock(endsAt - clockOffsetMs) }),
+    mine: endsAt === null ? t('contacts.mineOpen') : t('contacts.mineUntil', { time: formatClock(endsAt) }),
     lastSent:
       lastSentAt === null
         ? t('contacts.notSentYet')

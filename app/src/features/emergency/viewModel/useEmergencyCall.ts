@@ -1,6 +1,7 @@
 import { emergencyNumberFor } from '@cwm/core';
 import { useState } from 'react';
-import { useRuntime } from '../../../hooks/useRuntime';
+import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
+import { dial } from '../../../store/device/phone';
 
 interface EmergencyCall {
   readonly number: string;
@@ -10,13 +11,13 @@ interface EmergencyCall {
 }
 
 export function useEmergencyCall(): EmergencyCall {
-  const { system } = useRuntime().services;
+  const runtime = useRuntime();
   const [dialFailed, setDialFailed] = useState(false);
-  const number = emergencyNumberFor(system.region());
+  const number = emergencyNumberFor(useAppSelector((state) => state.device.locale.region));
   return {
     number,
     dialFailed,
-    dial: () => void system.dial(number).catch(() => setDialFailed(true)),
+    dial: () => void dial(runtime, number).then((hasOpened) => setDialFailed(!hasOpened)),
     dismiss: () => setDialFailed(false),
   };
 }

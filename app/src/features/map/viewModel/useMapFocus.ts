@@ -10,8 +10,9 @@ import {
 import { useCallback, useEffect, useState } from 'react';
 import type { MapFocus } from '../../../components/map/mapProps';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { selectLocationProblem } from '../../../store/device/selectors';
+import { selectWalker } from '../../../store/position/selectors';
 import type { Runtime } from '../../../store/runtime';
-import { selectLocationProblem, selectWalker } from '../../../store/selectors';
 
 const STREET_ZOOM = 15;
 const TOWN_ZOOM = 12;
@@ -28,14 +29,14 @@ export interface MapFollowing {
 
 export const atStreetLevel = ({ lat, lng }: LatLng): MapFocus => ({ lat, lng, zoom: STREET_ZOOM });
 
-function firstFocus({ getState, services }: Runtime): MapFocus {
+function firstFocus({ getState }: Runtime): MapFocus {
   const state = getState();
   const walker = selectWalker(state);
   if (walker) return atStreetLevel(walker);
-  const lastTileId = selectLocationProblem(state) ? null : state.sync.centreTileId;
+  const lastTileId = selectLocationProblem(state) ? null : state.region.centreTileId;
   return lastTileId
     ? { ...centreOf(tileBounds(lastTileId)), zoom: TOWN_ZOOM }
-    : regionView(services.system.region());
+    : regionView(state.device.locale.region);
 }
 
 /** The map follows the walker until they move it themselves. */

@@ -2,32 +2,33 @@ import { useTranslation } from 'react-i18next';
 import type { NoticeProps } from '../../../components/ui/Notice';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
 import { formatClock } from '../../../locales/times';
-import { settingsChanged } from '../../../store/slices/settings';
+import { settingsEvents } from '../../../store/account/settingsSlice';
+import { toPhoneTime } from '../../../store/clock/clock';
+import { selectAreasOutage } from '../../../store/link/selectors';
 import { useEndedNotice, useSharingNotice } from '../../contacts/viewModel/useContactNotices';
 import { useAlertNotice, useLocationNotice } from '../../permissions/viewModel/useAccessNotices';
 import { useSaveNotice } from '../../shell/viewModel/useSaveNotice';
 
 export interface MapConditions {
-  readonly tilesAvailable: boolean;
+  readonly streetNotices: readonly (NoticeProps | null)[];
   readonly partlyUnloaded: boolean;
 }
 
 export function useOfflineNotice(): NoticeProps | null {
   const { t } = useTranslation();
-  const isOffline = useAppSelector((state) => state.link.status === 'offline');
-  const { syncedAt, clockOffsetMs } = useAppSelector((state) => state.sync);
-  if (!isOffline) return null;
-  // By the phone's clock, which is the one that the user compares it with.
+  const outage = useAppSelector(selectAreasOutage);
+  const syncedAt = useAppSelector(
+    (state) => state.region.synced && toPhoneTime(state, state.region.synced.at),
+  );
+  if (!outage) return null;
   const text =
-    syncedAt === null
-      ? t('map.offlineNever')
-      : t('map.offline', { time: formatClock(syncedAt - clockOffsetMs) });
+    syncedAt === null ? t(`map.${outage}Never`) : t(`map.${outage}`, { time: formatClock(syncedAt) });
   return { icon: 'cloud-off', text };
 }
 
 /** Most important first. The offer of alerts waits until nothing else needs saying. */
 export function useMapNotices(
-  { tilesAvailable, partlyUnloaded }: MapConditions,
+  { streetNotices, partlyUnloaded }: MapConditions,
   turnOnAlerts: () => void,
 ): (NoticeProps | null)[] {
   const { t } = useTranslation();
@@ -42,12 +43,12 @@ export function useMapNotices(
     useEndedNotice('ended'),
     useEndedNotice('unconfirmed'),
     useSaveNotice(),
-    tilesAvailable || offline ? null : { icon: 'layers-clear', text: t('streets.unavailable') },
+    ...streetNotices,
     partlyUnloaded ? { icon: 'blur-on', text: t('map.notLoaded') } : null,
   ];
   if (!shouldOffer || notices.some(Boolean)) return notices;
   const actions = [
-    { label: t('common.notNow'), onPress: () => dispatch(settingsChanged({ alertsOffered: true })) },
+    { label: t('common.notNow'), onPress: () => dispatch(settingsEvents.alertsOfferAnswered()) },
     { label: t('map.turnOnAlerts'), onPress: turnOnAlerts },
   ];
   return [...notices, { icon: 'notifications-active', text: t('map.offerAlerts'), actions }];

@@ -1,8 +1,9 @@
 import { blockAround, centreOf, tileOf, type Bounds, type TileId } from '@cwm/core';
 import { useEffect, useState } from 'react';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
-import { selectLocationProblem, selectWantedTileIds } from '../../../store/selectors';
-import { sessionChanged } from '../../../store/slices/session';
+import { regionViewed } from '../../../store/areas/regionSlice';
+import { selectWantedTileIds } from '../../../store/areas/selectors';
+import { selectLocationProblem } from '../../../store/device/selectors';
 
 interface ViewedRegion {
   readonly view: Bounds | null;
@@ -19,14 +20,14 @@ function isCovered({ south, west, north, east }: Bounds, tileIds: readonly TileI
 export function useViewedRegion(following: boolean): ViewedRegion {
   const { dispatch } = useRuntime();
   const [view, setView] = useState<Bounds | null>(null);
-  const centreTileId = useAppSelector((state) => state.sync.centreTileId);
+  const centreTileId = useAppSelector((state) => state.region.centreTileId);
   const wantedTileIds = useAppSelector(selectWantedTileIds);
   const isBrowsing = useAppSelector(selectLocationProblem) !== null || !following;
 
   // Looking around inside the walker's block sends nothing, so it cannot narrow down where they are.
   const isElsewhere = view && isBrowsing && !isCovered(view, centreTileId ? blockAround(centreTileId) : []);
   const viewedTileId = isElsewhere ? tileOf(centreOf(view)) : null;
-  useEffect(() => void dispatch(sessionChanged({ viewedTileId })), [viewedTileId, dispatch]);
+  useEffect(() => void dispatch(regionViewed(viewedTileId)), [viewedTileId, dispatch]);
 
   return { view, setView, partlyUnloaded: view !== null && isBrowsing && !isCovered(view, wantedTileIds) };
 }

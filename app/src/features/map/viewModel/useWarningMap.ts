@@ -14,9 +14,11 @@ import { OVERLAY_GONE_MS } from '../../../components/ui/Overlay';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
 import { describeArea } from '../../../locales/describe';
 import { useAppNavigation, type Routes } from '../../../navigation/routes';
-import { reportableCell } from '../../../store/commands/report';
+import { selectAreas } from '../../../store/areas/selectors';
 import { selectPairing } from '../../../store/contacts/selectors';
-import { selectAreas, selectCanReport, selectWalker } from '../../../store/selectors';
+import { selectHeading, selectWalker } from '../../../store/position/selectors';
+import { selectCanReport, selectOwnCell } from '../../../store/reports/selectors';
+import { useStreets } from '../../streets/viewModel/useStreets';
 import { useContactPins } from './useContactPins';
 import { atStreetLevel, useMapFocus } from './useMapFocus';
 import type { MapConditions } from './useMapNotices';
@@ -58,12 +60,12 @@ export function useWarningMap(): WarningMapModel {
   const show = useRoute<RouteProp<Routes, 'Home'>>().params?.show;
   const { focus, following, follow, letGo, lookAt } = useMapFocus();
   const { view, setView, partlyUnloaded } = useViewedRegion(following);
-  const [tilesAvailable, setTilesAvailable] = useState(true);
   const [sheet, setSheet] = useState<MapSheet | null>(null);
   const areas = useAppSelector(selectAreas);
   const inFront = useAppSelector((state) => state.device.inFront);
   const isFocused = useIsFocused();
-  const outlinedCellId = useAppSelector(() => (sheet?.kind === 'report' ? reportableCell(runtime) : null));
+  const outlinedCellId = useAppSelector((state) => (sheet?.kind === 'report' ? selectOwnCell(state) : null));
+  const streets = useStreets(view, isFocused && inFront);
   const cellFocus = useMemo(
     () => outlinedCellId && atStreetLevel(centreOf(cellBounds(outlinedCellId))),
     [outlinedCellId],
@@ -89,12 +91,14 @@ export function useWarningMap(): WarningMapModel {
 
   return {
     map: {
-      tileUrl: runtime.services.config.tileUrl,
+      ...streets.map,
       onScreen: isFocused && inFront,
       focus: cellFocus ?? focus,
       areas,
-      loadedTileIds: useAppSelector((state) => state.link.loadedTileIds),
+      loadedTileIds: useAppSelector((state) => state.region.loadedTileIds),
       walker: useAppSelector(selectWalker),
+      headingDeg: useAppSelector(selectHeading),
+      usesFeet: useAppSelector((state) => state.device.locale.usesFeet),
       contacts: useContactPins(),
       outlinedCellId,
       describeArea,
@@ -105,9 +109,8 @@ export function useWarningMap(): WarningMapModel {
       ),
       onUserMove: letGo,
       onViewChange: setView,
-      onTilesAvailableChange: setTilesAvailable,
     },
-    conditions: { tilesAvailable, partlyUnloaded },
+    conditions: { streetNotices: streets.notices, partlyUnloaded },
     sheet: isFocused ? sheet : null,
     controlsKey: request.count,
     canReport: useAppSelector(selectCanReport),

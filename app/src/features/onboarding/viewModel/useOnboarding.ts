@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useRuntime } from '../../../hooks/useRuntime';
-import { askPermission } from '../../../store/commands/permissions';
-import { settingsChanged } from '../../../store/slices/settings';
+import { settingsEvents } from '../../../store/account/settingsSlice';
+import { askPermission } from '../../../store/device/access';
 
 export function useOnboarding(): { ticked: boolean; toggle: () => void; proceed: () => void } {
   const runtime = useRuntime();
@@ -12,7 +12,7 @@ export function useOnboarding(): { ticked: boolean; toggle: () => void; proceed:
     proceed() {
       // The answer does not decide where to go, so an ignored prompt holds nothing up.
       void askPermission(runtime, 'foreground');
-      runtime.dispatch(settingsChanged({ ageConfirmed: true }));
+      runtime.dispatch(settingsEvents.ageConfirmed());
     },
   };
 }

@@ -2,12 +2,13 @@ import { useEffect, useState } from 'react';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
 import type { Plan, PlanId } from '../../../services/billing';
 import {
+  isTestStore,
   loadPlans,
   purchasePlan,
   refreshEntitlement,
   restorePurchase,
   type StoreOutcome,
-} from '../../../store/commands/subscription';
+} from '../../../store/account/subscription';
 
 interface Paywall {
   readonly plans: readonly Plan[];
@@ -42,7 +43,7 @@ export function usePaywall(): Paywall {
   return {
     plans: Array.isArray(plans) ? plans : [],
     busy: plans === 'loading' || outcome === 'waiting',
-    isTest: runtime.services.billing.isTest,
+    isTest: isTestStore(runtime),
     message: message(),
     buy: (plan) => follow(purchasePlan(runtime, plan)),
     restore: () => follow(restorePurchase(runtime)),

@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import type { NoticeProps } from '../../../components/ui/Notice';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
 import { formatClock } from '../../../locales/times';
-import { askPermission } from '../../../store/commands/permissions';
-import { selectAlertProblem, selectLocationProblem } from '../../../store/selectors';
-import { alertHealthChanged } from '../../../store/slices/alerts';
+import { pauseSeen } from '../../../store/alerts/alertsSlice';
+import { selectAlertProblem } from '../../../store/alerts/selectors';
+import { askPermission } from '../../../store/device/access';
+import { selectLocationProblem } from '../../../store/device/selectors';
 import { useOpenSettings } from './useOpenSettings';
 
 export function useLocationNotice(): NoticeProps | null {
@@ -35,6 +36,6 @@ export function useAlertNotice(): NoticeProps | null {
   return {
     icon: 'notifications-paused',
     text: t('alerts.paused', { time: formatClock(pausedAt) }),
-    actions: [{ label: t('common.ok'), onPress: () => dispatch(alertHealthChanged({ pausedAt: null })) }],
+    actions: [{ label: t('common.ok'), onPress: () => dispatch(pauseSeen()) }],
   };
 }

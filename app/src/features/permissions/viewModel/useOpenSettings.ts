@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import type { NoticeAction } from '../../../components/ui/Notice';
 import { useRuntime } from '../../../hooks/useRuntime';
-import { toastShown } from '../../../store/slices/session';
+import { openSystemSettings } from '../../../store/device/phone';
 
-/** The link to the system's settings. A browser has none, so there it says where to look. */
+/** The link to the system's settings. */
 export function useOpenSettings(): NoticeAction {
   const { t } = useTranslation();
-  const { services, dispatch } = useRuntime();
+  const runtime = useRuntime();
   return {
     label: t('common.openSettings'),
-    onPress: () =>
-      void services.system.openSettings().catch(() => dispatch(toastShown(t('common.settingsByHand')))),
+    onPress: () => openSystemSettings(runtime),
   };
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useRuntime } from '../../../hooks/useRuntime';
-import { askPermission, isGranted, type PermissionKind } from '../../../store/commands/permissions';
-import { settingsChanged } from '../../../store/slices/settings';
+import { settingsEvents } from '../../../store/account/settingsSlice';
+import { askPermission, isGranted, type PermissionKind } from '../../../store/device/access';
 
 const NEEDS = {
   alertsOn: ['foreground', 'notifications', 'background'],
@@ -12,7 +12,7 @@ export type AlertSwitch = keyof typeof NEEDS;
 
 interface Step {
   readonly setting: AlertSwitch;
-  readonly kind: PermissionKind;
+  readonly kind: (typeof NEEDS)[AlertSwitch][number];
   readonly refused: boolean;
 }
 
@@ -31,8 +31,8 @@ export function usePermissionFlow(): PermissionFlow {
   const set = (setting: AlertSwitch, on: boolean): void => {
     const kind = on ? NEEDS[setting].find((needed) => !isGranted(runtime, needed)) : undefined;
     setStep(kind ? { setting, kind, refused: false } : null);
-    if (!kind) runtime.dispatch(settingsChanged({ [setting]: on }));
-    if (setting === 'alertsOn') runtime.dispatch(settingsChanged({ alertsOffered: true }));
+    if (!kind) runtime.dispatch(settingsEvents.switchTurned({ setting, on }));
+    if (setting === 'alertsOn') runtime.dispatch(settingsEvents.alertsOfferAnswered());
   };
 
   return {

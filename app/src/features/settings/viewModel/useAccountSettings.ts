@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { clearTileCache } from '../../../components/map/tileCache';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
 import { formatDate } from '../../../locales/times';
 import { useAppNavigation } from '../../../navigation/routes';
-import { resetApp } from '../../../store/commands/resetApp';
-import { manageSubscription } from '../../../store/commands/subscription';
-import { toastShown } from '../../../store/slices/session';
+import { resetApp } from '../../../store/account/resetApp';
+import { isTestStore, manageSubscription } from '../../../store/account/subscription';
+import { toastShown } from '../../../store/device/screenSlice';
 
 interface AccountSettings {
   readonly plan: string;
@@ -41,14 +40,13 @@ export function useAccountSettings(): AccountSettings {
       : t('paywall.inactive'),
     dialog,
     manage() {
-      if (!runtime.services.billing.isTest) goToStore();
+      if (!isTestStore(runtime)) goToStore();
       else if (active) setDialog('testSubscription');
       else navigation.popToTop();
     },
     endTestSubscription: goToStore,
     askToReset: () => setDialog('reset'),
-    reset: () =>
-      void Promise.all([resetApp(runtime), clearTileCache()]).catch(() => toast(t('settings.resetFailed'))),
+    reset: () => void resetApp(runtime).catch(() => toast(t('settings.resetFailed'))),
     closeDialog: () => setDialog(null),
   };
 }

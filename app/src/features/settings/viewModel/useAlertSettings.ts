@@ -1,11 +1,9 @@
 import { ALERT_RADIUS_M, type Level } from '@cwm/core';
-import { useTranslation } from 'react-i18next';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
-import { notify } from '../../../store/commands/notify';
-import { isGranted, readAccess } from '../../../store/commands/permissions';
-import { selectIsUnlocked } from '../../../store/selectors';
-import { toastShown } from '../../../store/slices/session';
-import { settingsChanged, type Settings } from '../../../store/slices/settings';
+import { selectIsUnlocked } from '../../../store/account/selectors';
+import { settingsEvents, type Settings } from '../../../store/account/settingsSlice';
+import { sendTestAlert } from '../../../store/alerts/commands';
+import { selectPositionQuality } from '../../../store/position/selectors';
 
 export const RADIUS_CHOICES_M = [ALERT_RADIUS_M.min, 200, 300, 400, ALERT_RADIUS_M.max];
 
@@ -20,28 +18,17 @@ interface AlertSettings {
 }
 
 export function useAlertSettings(): AlertSettings {
-  const { t } = useTranslation();
   const runtime = useRuntime();
   const settings = useAppSelector((state) => state.settings);
-
-  const sendTestAlert = async (): Promise<void> => {
-    await readAccess(runtime);
-    const alert = {
-      channel: `level${settings.minLevel}`,
-      title: t('alerts.test.title'),
-      body: t('alerts.test.body'),
-    } as const;
-    // Without the permission, both phones accept a notification and drop it.
-    const shown = isGranted(runtime, 'notifications') && (await notify(runtime, alert));
-    runtime.dispatch(toastShown(t(shown ? 'alerts.test.sent' : 'alerts.test.failed')));
-  };
 
   return {
     settings,
     isUnlocked: useAppSelector(selectIsUnlocked),
-    isSignalWeak: useAppSelector((state) => state.settings.alertsOn && state.position.quality === 'weak'),
-    setRadius: (alertRadiusM) => runtime.dispatch(settingsChanged({ alertRadiusM })),
-    setMinLevel: (minLevel) => runtime.dispatch(settingsChanged({ minLevel })),
-    sendTestAlert: () => void sendTestAlert(),
+    isSignalWeak: useAppSelector(
+      (state) => state.settings.alertsOn && selectPositionQuality(state) === 'weak',
+    ),
+    setRadius: (alertRadiusM) => runtime.dispatch(settingsEvents.alertRadiusChosen(alertRadiusM)),
+    setMinLevel: (minLevel) => runtime.dispatch(settingsEvents.minLevelChosen(minLevel)),
+    sendTestAlert: () => void sendTestAlert(runtime),
   };
 }

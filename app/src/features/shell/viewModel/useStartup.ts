@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
-import { clearTileCache } from '../../../components/map/tileCache';
-import { chooseLanguage } from '../../../locales/i18n';
 import type { Services } from '../../../services/types';
-import { eraseUnreadableApp } from '../../../store/commands/resetApp';
+import { eraseUnreadableApp } from '../../../store/account/resetApp';
+import { readLocale } from '../../../store/device/phone';
 import type { Runtime } from '../../../store/runtime';
 import { whyNotStarted } from '../../../store/startRuntime';
 
@@ -20,7 +19,7 @@ export function useStartup(loadRuntime: () => Promise<Runtime>, services: Servic
 
   useEffect(() => {
     if (failure) return;
-    chooseLanguage(services.system.languages());
+    readLocale(services);
     loadRuntime().then(setRuntime, (error) => setFailure(whyNotStarted(error)));
   }, [failure, loadRuntime, services]);
 
@@ -29,9 +28,6 @@ export function useStartup(loadRuntime: () => Promise<Runtime>, services: Servic
     runtime,
     failure,
     retry,
-    erase: () =>
-      void Promise.all([eraseUnreadableApp(services), clearTileCache()]).then(retry, () =>
-        setFailure('resetFailed'),
-      ),
+    erase: () => void eraseUnreadableApp(services).then(retry, () => setFailure('resetFailed')),
   };
 }

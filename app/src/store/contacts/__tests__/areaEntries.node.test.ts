@@ -1,8 +1,7 @@
 import { areaCentre, cellOf, createLocalPushGateway, destination, MINUTE_MS, SECOND_MS } from '@cwm/core';
 import { pairPhones } from '../../../../test/pairPhones';
 import { pass, rest, setUpWorld, southOfEdge } from '../../../../test/world';
-import { areasReceived } from '../../slices/areas';
-import { settingsChanged } from '../../slices/settings';
+import { areasReceived } from '../../areas/areasSlice';
 import { setContactAlerts } from '../commands';
 import { lettersTo, moveTo, pairedPhones, relayed, restart, share } from './helpers';
 
@@ -26,7 +25,7 @@ async function sharingNearFight({ wakeable = false } = {}) {
 
 test("the contact is alerted to an entry, whatever the sharer's own alert settings", async () => {
   const { a, b, idOnB, area } = await sharingNearFight();
-  a.runtime.dispatch(settingsChanged({ alertsOn: false, minLevel: 3, contactAlertsOn: false }));
+  a.choose({ alertsOn: false, minLevel: 3, contactAlertsOn: false });
   await moveTo(a, southOfEdge(area, 60));
   expect(b.os.notifications).toEqual([]);
   await moveTo(a, southOfEdge(area, -5));
@@ -147,9 +146,7 @@ test.each(['in Settings', 'for this contact'])(
   async (where) => {
     const { a, b, idOnB, area } = await sharingNearFight();
     const turn = (on) =>
-      where === 'in Settings'
-        ? b.runtime.dispatch(settingsChanged({ contactAlertsOn: on }))
-        : setContactAlerts(b.runtime, idOnB, on);
+      where === 'in Settings' ? b.choose({ contactAlertsOn: on }) : setContactAlerts(b.runtime, idOnB, on);
     turn(false);
     await moveTo(a, areaCentre(area));
     turn(true);

@@ -1,7 +1,7 @@
 import { DAY_MS, destination, MINUTE_MS, SECOND_MS } from '@cwm/core';
 import { pairPhones } from '../../../../test/pairPhones';
 import { HOME, pass, setUpWorld } from '../../../../test/world';
-import { resetApp } from '../../commands/resetApp';
+import { resetApp } from '../../account/resetApp';
 import { acknowledgeEnded, endPairing, stopSharing } from '../commands';
 import { selectContactsNeedLink, selectEndedNicknames, selectIsSharing } from '../selectors';
 import { contactOf, contactsOf, moveTo, pairedPhones, relayed, restart, share } from './helpers';

@@ -4,6 +4,8 @@ import { pass } from '../../../../test/world';
 import { startSharing } from '../commands';
 import { selectContacts, selectPairingFlow } from '../selectors';
 
+export { restart } from '../../../../test/world';
+
 export const contactsOf = (phone) => selectContacts(phone.state());
 export const contactOf = (phone) => contactsOf(phone)[0];
 export const flowOf = (phone) => selectPairingFlow(phone.state()) as any;
@@ -25,13 +27,6 @@ export async function share(phone, durationMs: number | null = null) {
 
 export async function moveTo(phone, position, accuracyM = 10) {
   void phone.moveTo(position, accuracyM);
-  await pass();
-}
-
-export async function restart(phone) {
-  await phone.runtime.save();
-  phone.kill();
-  await phone.load();
   await pass();
 }
 
@@ -57,6 +52,6 @@ export async function handTo(phone, world, ...messages) {
 export function loseRelays(phone, isLost) {
   const { link } = phone.runtime;
   const send = link.send;
-  link.send = (message) => (message.kind === 'relay' && isLost(message)) || send(message);
+  link.send = (message) => (isLost(message) ? Promise.resolve(true) : send(message));
   return () => void (link.send = send);
 }

@@ -1,8 +1,7 @@
 import { destination, distanceM, HOUR_MS, MINUTE_MS, SECOND_MS } from '@cwm/core';
 import { pairPhones, scanCode, showCode } from '../../../../test/pairPhones';
 import { HOME, pass, rest, setUpWorld } from '../../../../test/world';
-import { storeAnswered } from '../../slices/entitlement';
-import { settingsChanged } from '../../slices/settings';
+import { storeAnswered } from '../../account/entitlementSlice';
 import { startSharing, stopSharing } from '../commands';
 import { isStale, selectContacts, selectIsSharing } from '../selectors';
 import { contactOf, flowOf, lettersTo, moveTo, pairedPhones, relayed, restart, share } from './helpers';
@@ -291,7 +290,7 @@ describe('in a pocket', () => {
     const { a } = await pairedPhones(world);
     await share(a, 15 * MINUTE_MS);
     expect(a.os.task.notice.title).toBe('You are sharing your location');
-    a.runtime.dispatch(settingsChanged({ alertsOn: true }));
+    a.choose({ alertsOn: true });
     await pass();
     a.setInFront(false);
     await rest(a, 16 * MINUTE_MS);

@@ -1,0 +1,39 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@cwm/core';
+import type { Effect, Runtime } from '../runtime';
+import { hasElapsed } from '../timing';
+import { TRUST_OFFLINE_MS, uncheckedMsOf, uncheckedTimeCounted } from './entitlementSlice';
+import { refreshEntitlement } from './subscription';
+
+const RETRY_MS = 5 * MINUTE_MS;
+// Each count is a write to storage. A clock that is set back gains this much at most.
+const COUNT_EVERY_MS = HOUR_MS;
+
+/** Asks the store when the app comes to the front, daily in the background, and when the plan runs out. */
+export function checkEntitlement(runtime: Runtime): Effect {
+  const { getState, dispatch } = runtime;
+  let askedAt: number | null = null;
+  let wasInFront = false;
+  let wasTrusted = true;
+
+  return () => {
+    const { settings, device, entitlement } = getState();
+    const { status, cached, countedAt } = entitlement;
+    const now = runtime.now();
+    const inFront = device.inFront && settings.ageConfirmed;
+    const cameToFront = inFront && !wasInFront;
+    wasInFront = inFront;
+
+    const uncheckedMs = uncheckedMsOf(entitlement, now);
+    const isTrusted = uncheckedMs < TRUST_OFFLINE_MS;
+    const trustRanOut = status === 'active' && wasTrusted && !isTrusted;
+    wasTrusted = isTrusted;
+    if (status === 'active' && (trustRanOut || hasElapsed(COUNT_EVERY_MS, countedAt, now)))
+      dispatch(uncheckedTimeCounted(now));
+
+    const isDue = status !== 'inactive' && (uncheckedMs >= DAY_MS || (cached?.expiresAt ?? 0) <= now);
+    if (cameToFront || trustRanOut || (isDue && hasElapsed(RETRY_MS, askedAt, now))) {
+      askedAt = now;
+      void runtime.track(refreshEntitlement(runtime));
+    }
+  };
+}

@@ -1,0 +1,34 @@
+import type { Services } from '../../services/types';
+import { endAllPairings } from '../contacts/commands';
+import { appReset } from '../events';
+import { eraseOwnReports } from '../reports/memory';
+import type { Runtime } from '../runtime';
+import { eraseStoredState } from '../storage/formats';
+import { eraseStreets } from '../streets/commands';
+import { succeeds } from '../timing';
+import { createIdentityKeeper } from './identity';
+
+async function eraseTraces(services: Services): Promise<void> {
+  await Promise.all([
+    eraseOwnReports(services),
+    eraseStreets(services),
+    succeeds(services.notifications.dismissAll()),
+  ]);
+}
+
+/** Rejects when the keys or the data could not be erased. */
+export async function resetApp(runtime: Runtime): Promise<void> {
+  // First, because telling the contacts needs the key.
+  await endAllPairings(runtime);
+  await runtime.identity.erase();
+  runtime.dispatch(appReset());
+  const [isSaved] = await Promise.all([runtime.save(), eraseTraces(runtime.services)]);
+  if (!isSaved) throw new Error('The reset could not be saved');
+}
+
+/** The reset for data that cannot be read. With the pairings unknown, no contact can be told. */
+export async function eraseUnreadableApp(services: Services): Promise<void> {
+  await createIdentityKeeper(services).erase();
+  await eraseStoredState(services.storage);
+  await eraseTraces(services);
+}

@@ -1,0 +1,78 @@
+import { tileIdSchema, type TileId } from '@cwm/core';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+import { appReset } from '../events';
+import { linkMoved } from '../link/linkSlice';
+import { areasExpired } from './areasSlice';
+
+/** How complete the known areas are, so that a new connection need not download them all again. */
+export const coverageSchema = z.object({
+  /** No area of these tiles that was last updated before `at` is missing. */
+  tileIds: z.array(tileIdSchema).readonly(),
+  at: z.number(),
+  /** The latest time by which areas were dropped since. A clock that was ahead dropped live ones. */
+  expiredBy: z.number(),
+});
+export type Coverage = z.infer<typeof coverageSchema>;
+
+/** When the areas were last known to be up to date, and around which tile. */
+export const syncedSchema = z.object({ at: z.number(), centreTileId: tileIdSchema.nullable() });
+
+interface RegionState {
+  /** The middle of the subscribed block: the only stored trace of where the walker is. */
+  centreTileId: TileId | null;
+  /** The centre tile of a map that was moved beyond the walker's block. */
+  viewedTileId: TileId | null;
+  /** The tiles whose areas have arrived. They stay through an outage, under the offline banner. */
+  loadedTileIds: readonly TileId[];
+  coverage: Coverage;
+  synced: z.infer<typeof syncedSchema> | null;
+  /** The server knows of no report from before this time. */
+  knownSince: number | null;
+}
+
+const NO_COVERAGE: Coverage = { tileIds: [], at: 0, expiredBy: 0 };
+
+const initialState: RegionState = {
+  centreTileId: null,
+  viewedTileId: null,
+  loadedTileIds: [],
+  coverage: NO_COVERAGE,
+  synced: null,
+  knownSince: null,
+};
+
+export const regionSlice = createSlice({
+  name: 'region',
+  initialState,
+  reducers: {
+    centreTileEntered: (state, { payload }: PayloadAction<TileId>) => void (state.centreTileId = payload),
+    regionViewed: (state, { payload }: PayloadAction<TileId | null>) => void (state.viewedTileId = payload),
+    coverageLost: (state) => ({ ...state, coverage: NO_COVERAGE }),
+    /** The server answered a `subscribe`: the areas of these tiles are up to date. */
+    tilesSynced: (
+      state,
+      {
+        payload: { tileIds, now, knownSince },
+      }: PayloadAction<{ tileIds: readonly TileId[]; now: number; knownSince?: number }>,
+    ) => ({
+      ...state,
+      loadedTileIds: state.loadedTileIds.join() === tileIds.join() ? state.loadedTileIds : tileIds,
+      coverage: { tileIds, at: now, expiredBy: 0 },
+      // A block names its centre first.
+      synced: tileIds[0] ? { at: now, centreTileId: tileIds[0] } : state.synced,
+      knownSince: knownSince ?? null,
+    }),
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(areasExpired, ({ coverage }, { payload: now }) => {
+        coverage.expiredBy = Math.max(coverage.expiredBy, now);
+      })
+      .addCase(linkMoved, (state, { payload: { status } }) => {
+        if (status === 'idle' && state.loadedTileIds.length > 0) state.loadedTileIds = [];
+      })
+      .addCase(appReset, () => initialState),
+});
+
+export const { centreTileEntered, regionViewed, coverageLost, tilesSynced } = regionSlice.actions;

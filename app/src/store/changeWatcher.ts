@@ -1,9 +1,0 @@
-/** Gives a function that tells whether its arguments differ, by identity, from those of its last call. */
-export function changeWatcher(): (...inputs: unknown[]) => boolean {
-  let last: unknown[] | null = null;
-  return (...inputs) => {
-    const hasChanged = last === null || inputs.some((input, index) => input !== last?.[index]);
-    last = inputs;
-    return hasChanged;
-  };
-}

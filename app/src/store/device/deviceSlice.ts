@@ -1,0 +1,54 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { AppState, Locale, LocationAccess, Permission } from '../../services/types';
+
+export interface Access extends LocationAccess {
+  readonly notifications: Permission;
+  readonly camera: Permission;
+}
+
+interface DeviceState {
+  inFront: boolean;
+  /** In front, and not under a system prompt or in the app switcher. */
+  isActive: boolean;
+  locale: Locale;
+  /** Null until the phone has been asked. */
+  access: Access | null;
+  /** The location task should be running and is not. */
+  taskStopped: boolean;
+  /** The last write to storage failed. */
+  saveFailed: boolean;
+}
+
+const initialState: DeviceState = {
+  inFront: false,
+  isActive: false,
+  locale: { languages: [], region: null, timeZone: null, usesFeet: false },
+  access: null,
+  taskStopped: false,
+  saveFailed: false,
+};
+
+export const deviceSlice = createSlice({
+  name: 'device',
+  initialState,
+  reducers: {
+    appStateRead(
+      state,
+      { payload: { appState, locale } }: PayloadAction<{ appState: AppState; locale: Locale }>,
+    ) {
+      state.inFront = appState !== 'background';
+      state.isActive = appState === 'active';
+      state.locale = locale;
+    },
+    accessRead(state, { payload }: PayloadAction<Access>) {
+      state.access = Object.assign(state.access ?? {}, payload);
+    },
+    taskObeyed: (state) => void (state.taskStopped = false),
+    taskFailed: (state) => void (state.taskStopped = true),
+    writeSucceeded: (state) => void (state.saveFailed = false),
+    writeFailed: (state) => void (state.saveFailed = true),
+  },
+});
+
+export const { appStateRead, accessRead, taskObeyed, taskFailed, writeSucceeded, writeFailed } =
+  deviceSlice.actions;

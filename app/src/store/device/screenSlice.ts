@@ -1,0 +1,27 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { NotificationTarget } from '../../services/types';
+import { appReset } from '../events';
+
+/** What the store has for the screens to show. Never stored. */
+interface ScreenState {
+  /** What a tapped notification asked for, until a screen has shown it. */
+  tapped: NotificationTarget | null;
+  toast: { text: string } | null;
+}
+
+const initialState: ScreenState = { tapped: null, toast: null };
+
+export const screenSlice = createSlice({
+  name: 'screen',
+  initialState,
+  reducers: {
+    notificationTapped: (state, { payload }: PayloadAction<NotificationTarget>) =>
+      void (state.tapped = payload),
+    tapAnswered: (state) => void (state.tapped = null),
+    toastShown: (state, { payload: text }: PayloadAction<string>) => void (state.toast = { text }),
+    toastEnded: (state) => void (state.toast = null),
+  },
+  extraReducers: (builder) => builder.addCase(appReset, () => initialState),
+});
+
+export const { notificationTapped, tapAnswered, toastShown, toastEnded } = screenSlice.actions;

@@ -1,0 +1,69 @@
+// What goes into the link's state machine, and what comes out.
+import {
+  SECOND_MS,
+  type Channel,
+  type LatLng,
+  type RelayMessage,
+  type ServerMessage,
+  type TileId,
+  type WarningArea,
+} from '@cwm/core';
+import type { StandingMessage } from '../../services/network';
+
+/** What the rest of the app asks of the link just now. */
+export interface Needs {
+  readonly isWanted: boolean;
+  readonly maxRetryMs: number;
+  readonly tileIds: readonly TileId[];
+  /** For a connection's first `subscribe`. Undefined asks for every area. */
+  readonly since: number | undefined;
+  readonly walker: LatLng | null;
+  readonly channels: readonly Channel[];
+  readonly pushToken: string | undefined;
+}
+
+export interface Moment {
+  readonly needs: Needs;
+  /** Waits go by the phone's clock, which an answer of the server does not move. */
+  readonly phoneNow: number;
+  readonly serverNow: number;
+  /** Uniform in [0, 1). */
+  readonly random: number;
+}
+
+/** Stands for a caller who waits to be told `settled`. */
+export type Ticket = object;
+
+export type LinkEvent =
+  | { readonly type: 'ticked' | 'opened' | 'lost' | 'restarted' | 'networkLost' | 'hurried' | 'stopped' }
+  | { readonly type: 'heard'; readonly message: ServerMessage }
+  | { readonly type: 'relayAsked'; readonly message: RelayMessage; readonly ticket: Ticket }
+  | { readonly type: 'roundTripAsked'; readonly ticket: Ticket };
+
+export interface Download {
+  readonly tileIds: readonly TileId[];
+  readonly since: number | undefined;
+  /** By what the phone took to be the server's clock. */
+  readonly sentAt: number;
+}
+
+export type LinkOutput =
+  | { readonly type: 'open' | 'close' | 'fullDownloadBegan' }
+  | { readonly type: 'send'; readonly message: StandingMessage }
+  | { readonly type: 'settled'; readonly ticket: Ticket; readonly hasSucceeded: boolean }
+  | { readonly type: 'areas'; readonly areas: readonly WarningArea[] }
+  | { readonly type: 'areaRemoved'; readonly id: string }
+  | { readonly type: 'relay'; readonly message: RelayMessage }
+  | {
+      readonly type: 'subscribed';
+      readonly download: Download;
+      readonly now: number;
+      readonly knownSince?: number;
+    };
+
+export type Emit = (output: LinkOutput) => void;
+
+/** Doubles from 1 s. The jitter keeps a whole city from retrying in the same second. */
+export function retryDelayMs(failures: number, { needs, random }: Moment): number {
+  return Math.min(needs.maxRetryMs, SECOND_MS * 2 ** (failures - 1)) * (0.5 + random / 2);
+}

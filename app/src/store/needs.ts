@@ -1,0 +1,61 @@
+import { MINUTE_MS, REFRESH_INTERVAL_MS, SECOND_MS } from '@cwm/core';
+import { selectAlertsActive, selectIsUnlocked } from './account/selectors';
+import { catchUpFrom } from './areas/catchUp';
+import { selectWantedTileIds } from './areas/selectors';
+import {
+  selectChannels,
+  selectContactsNeedLink,
+  selectIsSharing,
+  selectPairings,
+} from './contacts/selectors';
+import type { Needs } from './link/signals';
+import { selectFix, selectIsResting } from './position/selectors';
+import type { State } from './state';
+import { hasElapsed } from './timing';
+
+// What has to run, given what every domain wants.
+
+/** While the walker rests, the areas are refreshed this often: 14 times an hour, and within 5 minutes. */
+const RESTING_REFRESH_MS = 4.25 * MINUTE_MS;
+const MAX_RETRY_MS = 15 * SECOND_MS;
+
+export const selectNeedsBackground = (state: State): boolean =>
+  selectAlertsActive(state) || selectIsSharing(state);
+
+export const selectIsAwake = (state: State): boolean =>
+  state.device.inFront ||
+  state.device.saveFailed ||
+  state.link.status !== 'idle' ||
+  selectNeedsBackground(state);
+
+/** The phone lies in a pocket or on a table, and nobody is waiting for news from it or through it. */
+export const selectIsDozing = (state: State): boolean =>
+  selectIsResting(state) &&
+  !state.device.inFront &&
+  !selectIsSharing(state) &&
+  !selectPairings(state).some(({ theirFix }) => theirFix);
+
+function isLinkWanted(state: State, now: number): boolean {
+  if (selectIsSharing(state)) return true;
+  if (state.device.inFront) return selectIsUnlocked(state) || selectContactsNeedLink(state);
+  if (!selectAlertsActive(state)) return false;
+  const { synced, centreTileId } = state.region;
+  const isOlderThan = (ageMs: number): boolean =>
+    synced?.centreTileId !== centreTileId || hasElapsed(ageMs, synced.at, now);
+  if (selectIsDozing(state)) return isOlderThan(RESTING_REFRESH_MS);
+  // Android may start the app anew for each batch of fixes, and each would make a connection.
+  return state.link.connection > 0 || isOlderThan(REFRESH_INTERVAL_MS);
+}
+
+export function selectLinkNeeds(state: State, now: number): Needs {
+  const tileIds = selectWantedTileIds(state);
+  return {
+    isWanted: isLinkWanted(state, now),
+    maxRetryMs: selectIsDozing(state) ? RESTING_REFRESH_MS : MAX_RETRY_MS,
+    tileIds,
+    since: catchUpFrom(state.region.coverage, tileIds, now),
+    walker: selectFix(state, 'alert'),
+    channels: selectChannels(state),
+    pushToken: state.settings.pushToken ?? undefined,
+  };
+}

@@ -1,0 +1,22 @@
+import { type PrecisePosition, type FixUse } from '@cwm/core';
+import type { State } from '../state';
+
+export const selectFix = ({ position }: State, use: FixUse): PrecisePosition | null => position.judged[use];
+
+/** The fix to draw, however poor. */
+export const selectWalker = (state: State): PrecisePosition | null =>
+  selectFix(state, 'screen') ?? selectFix(state, 'any');
+
+export function selectPositionQuality(state: State): 'none' | 'weak' | 'good' {
+  if (selectFix(state, 'screen')) return 'good';
+  return selectFix(state, 'any') ? 'weak' : 'none';
+}
+
+export const selectIsResting = ({ position }: State): boolean => position.judged.isResting;
+
+/** The bearing that the walker is moving along. Null while they stand. */
+export const selectCourse = ({ position }: State): number | null => position.judged.courseDeg;
+
+/** Which way the walker faces: by the compass, or else by their course. */
+export const selectHeading = (state: State): number | null =>
+  state.position.compassDeg ?? selectCourse(state);

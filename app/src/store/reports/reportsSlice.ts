@@ -1,0 +1,125 @@
+import {
+  HOUR_MS,
+  ownReportSchema,
+  recentReportTimes,
+  REPORT_GAP_MS,
+  withUpdates,
+  type Category,
+  type OwnReport,
+} from '@cwm/core';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+import { areasReceived } from '../areas/areasSlice';
+import { appReset } from '../events';
+import { hasElapsed } from '../timing';
+
+/** The last hour's reports. It says who reported what and where, so it goes only to secure storage. */
+export const reportMemorySchema = z.object({
+  /** Of the reports that arrived, oldest first. */
+  times: z.array(z.number()),
+  /** Set when the server refused for this device's limit. */
+  blockedUntil: z.number().nullable(),
+  /** A report left at this time, and no answer has come. */
+  unansweredAt: z.number().nullable(),
+  own: z.array(ownReportSchema).default([]),
+  deviceHash: z.string().nullable().default(null),
+});
+export type ReportMemory = z.infer<typeof reportMemorySchema>;
+
+export type ReportFailure =
+  'unavailable' | 'noFix' | 'impreciseFix' | 'notSent' | 'unanswered' | 'networkLimited' | 'error';
+
+interface ReportsState extends ReportMemory {
+  /** Secure storage has been asked for what it remembers. */
+  isRecalled: boolean;
+  sending: Category | null;
+  /** Why the last tap warned nobody. */
+  failure: ReportFailure | null;
+}
+
+export const NO_REPORTS: ReportMemory = {
+  times: [],
+  blockedUntil: null,
+  unansweredAt: null,
+  own: [],
+  deviceHash: null,
+};
+const initialState: ReportsState = { ...NO_REPORTS, isRecalled: false, sending: null, failure: null };
+
+export const memoryOf = ({
+  times,
+  blockedUntil,
+  unansweredAt,
+  own,
+  deviceHash,
+}: ReportMemory): ReportMemory => ({
+  times,
+  blockedUntil,
+  unansweredAt,
+  own,
+  deviceHash,
+});
+
+/** What still serves. The hash goes with the last report, so that it links no more than an hour's. */
+export function recentMemory(memory: ReportMemory, now: number): ReportMemory {
+  const keep = <T>(all: T[], recent: T[]): T[] => (recent.length === all.length ? all : recent);
+  const { blockedUntil, unansweredAt } = memory;
+  const own = keep(
+    memory.own,
+    memory.own.filter(({ sentAt }) => !hasElapsed(HOUR_MS, sentAt, now)),
+  );
+  return {
+    times: keep(memory.times, recentReportTimes(memory.times, now)),
+    blockedUntil: blockedUntil !== null && now < blockedUntil ? blockedUntil : null,
+    unansweredAt: hasElapsed(REPORT_GAP_MS, unansweredAt, now) ? null : unansweredAt,
+    own,
+    deviceHash: own.length > 0 ? memory.deviceHash : null,
+  };
+}
+
+export const reportsSlice = createSlice({
+  name: 'reports',
+  initialState,
+  reducers: {
+    reportsRecalled: (state, { payload }: PayloadAction<ReportMemory | null>) =>
+      state.isRecalled ? state : { ...state, ...payload, isRecalled: true },
+    reportsAged: (state, { payload }: PayloadAction<ReportMemory>) => ({ ...state, ...payload }),
+    reportTapped: (state, { payload: sending }: PayloadAction<Category>) => ({
+      ...state,
+      sending,
+      failure: null,
+    }),
+    reportSent(state, { payload }: PayloadAction<{ own: OwnReport; deviceHash: string }>) {
+      state.own.push(payload.own);
+      state.deviceHash = payload.deviceHash;
+      state.unansweredAt ??= payload.own.sentAt;
+    },
+    /** Without an id, it was an earlier try that had arrived. */
+    reportAccepted(state, { payload: { at, areaId } }: PayloadAction<{ at: number; areaId?: string }>) {
+      const last = state.own.at(-1);
+      if (last && areaId) last.areaId = areaId;
+      state.times.push(at);
+      state.unansweredAt = null;
+    },
+    /** The last report is known not to have counted. */
+    reportRefused(state, { payload: blockedUntil }: PayloadAction<number | null>) {
+      if (state.own.pop()?.sentAt === state.unansweredAt) state.unansweredAt = null;
+      state.blockedUntil = blockedUntil;
+    },
+    reportEnded: (state, { payload: failure }: PayloadAction<ReportFailure | null>) => ({
+      ...state,
+      sending: null,
+      failure,
+    }),
+    failureSeen: (state) => void (state.failure = null),
+  },
+  extraReducers: (builder) =>
+    builder
+      // In the same step as the area, which can arrive before the answer, or the reporter's phone would sound.
+      .addCase(areasReceived, (state, { payload: areas }) => {
+        for (const own of state.own) Object.assign(own, withUpdates(own, areas));
+      })
+      .addCase(appReset, () => ({ ...initialState, isRecalled: true })),
+});
+
+export const reportEvents = reportsSlice.actions;

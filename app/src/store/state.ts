@@ -1,0 +1,39 @@
+import { combineSlices, configureStore, Tuple, type Store } from '@reduxjs/toolkit';
+import { entitlementSlice } from './account/entitlementSlice';
+import { settingsSlice } from './account/settingsSlice';
+import { alertsSlice } from './alerts/alertsSlice';
+import { areasSlice } from './areas/areasSlice';
+import { regionSlice } from './areas/regionSlice';
+import { clockSlice } from './clock/clockSlice';
+import { contactsSlice } from './contacts/contactsSlice';
+import { pairingFlowSlice } from './contacts/pairingFlowSlice';
+import { deviceSlice } from './device/deviceSlice';
+import { screenSlice } from './device/screenSlice';
+import { linkSlice } from './link/linkSlice';
+import { positionSlice } from './position/positionSlice';
+import { reportsSlice } from './reports/reportsSlice';
+import { streetsSlice } from './streets/streetsSlice';
+
+const reducer = combineSlices(
+  alertsSlice,
+  areasSlice,
+  clockSlice,
+  contactsSlice,
+  deviceSlice,
+  entitlementSlice,
+  linkSlice,
+  pairingFlowSlice,
+  positionSlice,
+  regionSlice,
+  reportsSlice,
+  screenSlice,
+  settingsSlice,
+  streetsSlice,
+);
+
+export type State = ReturnType<typeof reducer>;
+
+export function createStore(preloadedState: Partial<State>): Store<State> {
+  // No thunks are used, and a debugging extension has no business seeing the position.
+  return configureStore({ reducer, preloadedState, middleware: () => new Tuple(), devTools: false });
+}

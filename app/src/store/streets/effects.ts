@@ -1,0 +1,3 @@
+import type { Effect, Runtime } from '../runtime';
+
+export const streetEffects = (_: Runtime): Effect[] => [];

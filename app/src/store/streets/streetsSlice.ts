@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const streetsSlice = createSlice({ name: 'streets', initialState: {}, reducers: {} });

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { cellIdSchema, type CellId } from '../geo/grid';
+import { SECOND_MS } from '../time';
+import { highestLevelAfter } from './areaRules';
+import { levelSchema, type Category, type WarningArea } from './warningArea';
+
+const TRANSIT_MS = 15 * SECOND_MS;
+
+/** A report that this phone has sent, whether or not it arrived. */
+export const ownReportSchema = z.object({
+  cellId: cellIdSchema,
+  sentAt: z.number(),
+  /** Null until the server has named or shown the area that the report went into. */
+  areaId: z.string().nullable(),
+  /** The level that the report left that area at, or at most. */
+  level: levelSchema,
+});
+export type OwnReport = z.infer<typeof ownReportSchema>;
+
+/** Whether the server's time and the phone's are close enough to stem from one report. */
+export const isSameReport = (serverTime: number, phoneTime: number): boolean =>
+  Math.abs(serverTime - phoneTime) <= TRANSIT_MS;
+
+export function ownReportOf(
+  { cellId, category, sentAt }: { cellId: CellId; category: Category; sentAt: number },
+  areas: readonly WarningArea[],
+): OwnReport {
+  const before = areas.find((area) => area.cellId === cellId);
+  return { cellId, sentAt, areaId: null, level: highestLevelAfter(before?.level ?? null, category) };
+}
+
+/** Any later update of that cell is a neighbour's report, which the user's may never have joined. */
+export function withUpdates(own: OwnReport, updated: readonly WarningArea[]): OwnReport {
+  const area = updated.find(
+    ({ cellId, updatedAt }) => cellId === own.cellId && isSameReport(updatedAt, own.sentAt),
+  );
+  return area ? { ...own, areaId: area.id, level: area.level < own.level ? area.level : own.level } : own;
+}
+
+/** The area is no worse than the user's own report left it, so they know of it. */
+export function isOwnWarning(area: WarningArea, reports: readonly OwnReport[]): boolean {
+  return reports.some(({ areaId, level }) => areaId === area.id && area.level <= level);
+}

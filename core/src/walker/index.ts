@@ -1,0 +1,3 @@
+export * from './heldFixes';
+export * from './motion';
+export * from './precisePosition';
