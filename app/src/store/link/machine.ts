@@ -163,7 +163,7 @@ function settleRoundTrips(machine: Machine, { phoneNow }: Moment, emit: Emit): M
   return { ...machine, roundTrips: machine.roundTrips.filter((trip) => !over.includes(trip)) };
 }
 
-export function step(
+export function advance(
   before: Machine,
   event: LinkEvent,
   moment: Moment,
