@@ -36,6 +36,7 @@ beforeEach(() => {
   Object.assign(mockSystem, {
     tasks: {},
     shown: jest.fn(),
+    rewritten: jest.fn(),
     scheduled: jest.fn(),
     storage: {},
     netInfo: { configure: jest.fn(), addEventListener: jest.fn(() => () => undefined) },
@@ -63,8 +64,12 @@ beforeEach(() => {
       cancelScheduledNotificationAsync: jest.fn(),
       requestPermissionsAsync: jest.fn(),
       SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
-      scheduleNotificationAsync: (request) => mockSystem[request.identifier ? 'scheduled' : 'shown'](request),
-      dismissNotificationAsync: jest.fn(),
+      scheduleNotificationAsync: (request) =>
+        mockSystem[request.trigger?.seconds ? 'scheduled' : request.content.sound ? 'shown' : 'rewritten'](
+          request,
+        ),
+      getPresentedNotificationsAsync: jest.fn(async () => [{ request: { identifier: 'approach' } }]),
+      dismissNotificationAsync: jest.fn(async () => undefined),
       getLastNotificationResponse: jest.fn(() => null),
       clearLastNotificationResponse: jest.fn(),
       addNotificationResponseReceivedListener: () => ({ remove: () => undefined }),
@@ -95,7 +100,10 @@ test('acceptance 7: through the background task, walking towards an area brings 
     const edgeM = Math.max(-100, 405 - step * 42);
     // Android may end the app after each batch, so every fourth one starts it anew.
     if (step % 4 === 0) {
+      // Clearing the timers also winds the clock back.
+      const now = Date.now();
       jest.clearAllTimers();
+      jest.setSystemTime(now);
       coldStart('../index');
     }
     const { lat, lng } = southOfEdge(area, edgeM);
@@ -110,15 +118,29 @@ test('acceptance 7: through the background task, walking towards an area brings 
     { identifier: 'watchdog-alerts', trigger: { type: 'timeInterval', seconds: 600, channelId: 'status' } },
   ]);
   expect(shown).toHaveBeenCalledWith({
+    identifier: 'approach',
     content: {
       title: 'Fight · level 2 · 190\u00a0m north',
-      body: 'Avoid if you can',
+      body: 'Avoid if you can\n1 report · 2\u00a0min ago',
       data: { areaId: area.id },
       sound: true,
       interruptionLevel: 'timeSensitive',
     },
     trigger: isAndroid ? { channelId: 'level2' } : null,
   });
+  expect(mockSystem.rewritten.mock.lastCall).toEqual([
+    {
+      identifier: 'approach',
+      content: {
+        title: 'You are inside: Fight · level 2',
+        body: expect.stringMatching(/^Avoid if you can · Way out 1[01]0\sm south\n1 report · 21\smin ago$/),
+        data: { areaId: area.id },
+        sound: false,
+        interruptionLevel: 'passive',
+      },
+      trigger: isAndroid ? { channelId: 'level2' } : null,
+    },
+  ]);
 });
 
 test('a task call with an error and no fixes still refreshes the areas', async () => {
@@ -152,7 +174,7 @@ describe('adapters', () => {
   });
 
   test('alerts alone ask for balanced accuracy, with no distance filter and no pausing', async () => {
-    await services().locationTask.start({ accuracy: 'balanced', notice: { title: 'T', body: 'B' } });
+    await services().locationTask.start({ pace: 'walking', notice: { title: 'T', body: 'B' } });
     expect(mockSystem.location.startLocationUpdatesAsync.mock.calls[0][1]).toMatchObject({
       accuracy: 3,
       timeInterval: 15_000,
@@ -162,9 +184,42 @@ describe('adapters', () => {
     });
   });
 
+  test('from a pocket the pace changes without the option that Android would refuse', async () => {
+    await services().locationTask.start({ pace: 'resting', notice: null });
+    const [[, options]] = mockSystem.location.startLocationUpdatesAsync.mock.calls;
+    expect([options.accuracy, options.timeInterval, 'foregroundService' in options]).toEqual([
+      3,
+      30_000,
+      false,
+    ]);
+  });
+
+  test('a refresh leaves a notification that was swiped away, and a withdrawal dismisses it', async () => {
+    const { notifications } = services();
+    mockSystem.notifications.getPresentedNotificationsAsync.mockResolvedValue([]);
+    await notifications.show({
+      id: 'approach',
+      delivery: 'refresh',
+      channel: 'level1',
+      title: 'T',
+      body: 'B',
+    });
+    await notifications.withdraw('approach');
+    expect(mockSystem.rewritten).not.toHaveBeenCalled();
+    expect(mockSystem.notifications.dismissNotificationAsync.mock.calls).toEqual([['approach']]);
+  });
+
+  test('in the open app a silent rewrite raises no system banner', async () => {
+    services();
+    const [[{ handleNotification }]] = mockSystem.notifications.setNotificationHandler.mock.calls;
+    const handle = (interruptionLevel) => handleNotification({ request: { content: { interruptionLevel } } });
+    expect(await handle('passive')).toMatchObject({ shouldShowBanner: false, shouldShowList: true });
+    expect(await handle('timeSensitive')).toMatchObject({ shouldShowBanner: true, shouldPlaySound: true });
+  });
+
   test('without network location, the task asks for satellites', async () => {
     mockSystem.location.getProviderStatusAsync.mockResolvedValue({ networkAvailable: false });
-    await services().locationTask.start({ accuracy: 'balanced', notice: { title: 'T', body: 'B' } });
+    await services().locationTask.start({ pace: 'walking', notice: { title: 'T', body: 'B' } });
     expect(mockSystem.location.startLocationUpdatesAsync.mock.calls[0][1].accuracy).toBe(4);
   });
 
@@ -180,7 +235,7 @@ describe('adapters', () => {
     expect(await services().location.getAccess()).toMatchObject({ foreground: 'granted', precise: false });
   });
 
-  test('Android gets a channel per level before the prompt, and a blocked one counts as denied', async () => {
+  test('Android gets a channel per level before the prompt, and a muted one is known', async () => {
     const { notifications } = services();
     const { setNotificationChannelAsync, getNotificationChannelsAsync, requestPermissionsAsync } =
       mockSystem.notifications;
@@ -191,7 +246,7 @@ describe('adapters', () => {
     await notifications.requestPermission();
     expect(channelsAtPrompt).toEqual(isAndroid ? ['level1', 'level2', 'level3', 'contacts', 'status'] : []);
     getNotificationChannelsAsync.mockResolvedValue([{ id: 'level3', importance: 2 }]);
-    expect(await notifications.getPermission()).toBe(isAndroid ? 'denied' : 'granted');
+    expect(await notifications.getMutedChannels()).toEqual(isAndroid ? ['level3'] : []);
   });
 
   test('the tap that started the app is reported once', () => {

@@ -58,6 +58,7 @@ function fakeSystem() {
       foreground: 'granted',
       background: 'granted',
       notifications: 'granted',
+      mutedChannels: [],
       camera: 'granted',
       precise: true,
       servicesOn: true,
@@ -74,11 +75,14 @@ function fakeSystem() {
     /** Of a connection's download. */
     bytesPerSecond: Infinity,
     storeReachable: true,
-    task: null as LocationTaskOptions | null,
+    task: null as (LocationTaskOptions & { accuracy: string }) | null,
     watchers: new Set<(fix: PrecisePosition) => void>(),
     compasses: new Set<(degrees: number | null) => void>(),
     prompts: [] as string[],
+    /** Those that sounded. */
     notifications: [] as (LocalNotification & { at: number })[],
+    /** Those with an id that are on show. */
+    tray: new Map<string, LocalNotification>(),
     watchdogs: {} as Record<string, { title: string; firesAt: number }>,
     opened: [] as string[],
     vibrations: [] as string[],
@@ -185,8 +189,9 @@ export function fakePhone(
     },
     locationTask: {
       async start(options) {
-        if (!os.inFront) throw new Error('not in front');
-        os.task = options;
+        if (!os.inFront && options.notice) throw new Error('not in front');
+        const notice = options.notice ?? os.task?.notice ?? null;
+        os.task = { ...options, notice, accuracy: options.pace === 'sharing' ? 'high' : 'balanced' };
       },
       stop: async () => void (os.task = null),
       isRunning: async () => os.task !== null,
@@ -195,14 +200,19 @@ export function fakePhone(
     notifications: {
       getPermission: async () => os.access.notifications,
       requestPermission: prompt('notifications'),
+      getMutedChannels: async () => [...(os.access.mutedChannels ?? [])],
       async show(notification) {
-        if (os.access.notifications !== 'granted') throw new Error('notifications are off');
-        os.notifications.push({ ...notification, at: Date.now() });
+        const { id, channel, delivery = 'sound' } = notification;
+        if (os.access.notifications !== 'granted' || os.access.mutedChannels?.includes(channel))
+          throw new Error('notifications are off');
+        if (id && (delivery !== 'refresh' || os.tray.has(id))) os.tray.set(id, notification);
+        if (delivery === 'sound') os.notifications.push({ ...notification, at: Date.now() });
       },
+      withdraw: async (id) => void os.tray.delete(id),
       setWatchdog: async (id, notification, afterMs) =>
         void (os.watchdogs[id] = { ...notification, firesAt: Date.now() + afterMs }),
       cancelWatchdog: async (id: string) => void delete os.watchdogs[id],
-      dismissAll: async () => void os.notifications.splice(0),
+      dismissAll: async () => void (os.notifications.splice(0), os.tray.clear()),
       onTap(listener) {
         if (os.launchTap) listener(os.launchTap);
         os.launchTap = null;

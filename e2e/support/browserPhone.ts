@@ -31,13 +31,12 @@ export interface BrowserPhone {
 // Text, because it runs in the page.
 const RECORD_NOTIFICATIONS = `
   window.shownNotifications = [];
-  window.Notification = new Proxy(Notification, {
-    construct(Real, args) {
-      const notification = new Real(...args);
-      window.shownNotifications.push(notification);
-      return notification;
-    },
-  });`;
+  const { showNotification } = ServiceWorkerRegistration.prototype;
+  ServiceWorkerRegistration.prototype.showNotification = async function (title, options) {
+    await showNotification.call(this, title, options);
+    if (!options.silent) window.shownNotifications.push({ title });
+  };
+`;
 
 /** The browser build at phone size, with an emulated position. */
 export async function openPhone(

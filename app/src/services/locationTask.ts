@@ -33,13 +33,13 @@ async function hasOnlySatellites(): Promise<boolean> {
 }
 
 export const locationTask: LocationTask = {
-  start: async ({ accuracy, notice }) =>
+  start: async ({ pace, notice }) =>
     Location.startLocationUpdatesAsync(TASK_NAME, {
       accuracy:
-        accuracy === 'high' || (await hasOnlySatellites())
+        pace === 'sharing' || (await hasOnlySatellites())
           ? Location.Accuracy.High
           : Location.Accuracy.Balanced,
-      timeInterval: 15 * SECOND_MS,
+      timeInterval: (pace === 'resting' ? 30 : 15) * SECOND_MS,
       // The library holds fixes until the newest is this much later than the last one it passed on. Even
       // with 0, setting the clock back an hour would silence an iPhone for an hour. So the task batches them.
       deferredUpdatesInterval: Number.MIN_SAFE_INTEGER,
@@ -47,7 +47,10 @@ export const locationTask: LocationTask = {
       distanceInterval: 0,
       pausesUpdatesAutomatically: false,
       showsBackgroundLocationIndicator: true,
-      foregroundService: { notificationTitle: notice.title, notificationBody: notice.body },
+      // From a pocket the library refuses this option, and without it leaves a running service alone.
+      ...(notice && {
+        foregroundService: { notificationTitle: notice.title, notificationBody: notice.body },
+      }),
     }),
   async stop() {
     if (await isRunning()) await Location.stopLocationUpdatesAsync(TASK_NAME);

@@ -25,9 +25,12 @@ const targetSchema = z.union([z.object({ areaId: z.string() }), z.object({ pairi
 
 // Without a handler, a notification that arrives while the app is open is not shown.
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: true,
+  handleNotification: async ({ request }) => ({
+    shouldShowBanner: !(
+      'interruptionLevel' in request.content && request.content.interruptionLevel === 'passive'
+    ),
     shouldShowList: true,
+    // This only allows the sound of a notification that has one.
     shouldPlaySound: true,
     shouldSetBadge: false,
   }),
@@ -35,13 +38,21 @@ Notifications.setNotificationHandler({
 
 function contentOf({
   channel,
+  delivery = 'sound',
   title,
   body,
   target,
 }: LocalNotification): Notifications.NotificationContentInput {
+  const sound = delivery === 'sound';
   // Only a warning is worth breaking through a Focus at night.
-  const interruptionLevel = channel === 'status' ? 'active' : 'timeSensitive';
-  return { title, body, data: { ...target }, sound: true, interruptionLevel };
+  const ifSounding = channel === 'status' ? 'active' : 'timeSensitive';
+  // With neither a sound nor a vibration of its own, Android posts it silently on any channel.
+  return { title, body, data: { ...target }, sound, interruptionLevel: sound ? ifSounding : 'passive' };
+}
+
+async function isOnShow(id: string | undefined): Promise<boolean> {
+  const presented = await Notifications.getPresentedNotificationsAsync();
+  return presented.some(({ request }) => request.identifier === id);
 }
 
 /** The answer has the importance that the user chose. Null on iOS, which has no channels. */
@@ -54,20 +65,19 @@ async function ensureChannel(id: NotificationChannel): Promise<Notifications.Not
   });
 }
 
-async function isAlertChannelBlocked(): Promise<boolean> {
-  if (Platform.OS !== 'android') return false;
-  const channels = await Notifications.getNotificationChannelsAsync();
-  return channels.some(({ id, importance }) => id.startsWith('level') && importance === NONE);
-}
+const CHANNEL_IDS = Object.keys(CHANNELS) as NotificationChannel[];
 
 export const notifications: NotificationService = {
-  async getPermission() {
-    const { status } = await Notifications.getPermissionsAsync();
-    return (await isAlertChannelBlocked()) ? 'denied' : status;
+  getPermission: async () => (await Notifications.getPermissionsAsync()).status,
+  async getMutedChannels() {
+    const channels = Platform.OS === 'android' ? await Notifications.getNotificationChannelsAsync() : [];
+    return CHANNEL_IDS.filter((id) =>
+      channels.some((channel) => channel.id === id && channel.importance === NONE),
+    );
   },
   async requestPermission() {
     // Android prompts only once a channel exists.
-    await Promise.all((Object.keys(CHANNELS) as NotificationChannel[]).map(ensureChannel));
+    await Promise.all(CHANNEL_IDS.map(ensureChannel));
     await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
   },
   async show(notification) {
@@ -77,11 +87,14 @@ export const notifications: NotificationService = {
     ]);
     // Both systems would take it without complaint, and show nothing.
     if (status !== 'granted' || channel?.importance === NONE) throw new Error('Notifications are off');
+    if (notification.delivery === 'refresh' && !(await isOnShow(notification.id))) return;
     await Notifications.scheduleNotificationAsync({
+      identifier: notification.id,
       content: contentOf(notification),
       trigger: Platform.OS === 'android' ? { channelId: notification.channel } : null,
     });
   },
+  withdraw: (id) => Notifications.dismissNotificationAsync(id),
   async setWatchdog(id, notification, afterMs) {
     await ensureChannel(notification.channel);
     await Notifications.scheduleNotificationAsync({
@@ -96,7 +109,10 @@ export const notifications: NotificationService = {
     // One that has already fired is no longer true.
     await Notifications.dismissNotificationAsync(identifierOf(id));
   },
-  cancelWatchdog: (id) => Notifications.cancelScheduledNotificationAsync(identifierOf(id)),
+  async cancelWatchdog(id) {
+    await Notifications.cancelScheduledNotificationAsync(identifierOf(id));
+    await Notifications.dismissNotificationAsync(identifierOf(id));
+  },
   dismissAll: () => Notifications.dismissAllNotificationsAsync(),
   onTap(listener) {
     const open = (response: Notifications.NotificationResponse | null): void => {

@@ -31,13 +31,13 @@ export interface CameraService {
 }
 
 export interface LocationTaskOptions {
-  readonly accuracy: 'balanced' | 'high';
-  /** Android shows this for as long as the task runs. */
-  readonly notice: { readonly title: string; readonly body: string };
+  readonly pace: 'resting' | 'walking' | 'sharing';
+  /** Android shows this for as long as the task runs. Null, from a pocket, leaves it as it is. */
+  readonly notice: { readonly title: string; readonly body: string } | null;
 }
 
 export interface LocationTask {
-  /** Starts the task or changes its options. Android allows this only while the app is in front. */
+  /** Starts the task or changes its options. Android takes a notice only while the app is in front. */
   start(options: LocationTaskOptions): Promise<void>;
   stop(): Promise<void>;
   isRunning(): Promise<boolean>;
@@ -46,7 +46,14 @@ export interface LocationTask {
 export type NotificationChannel = `level${Level}` | 'contacts' | 'status';
 export type NotificationTarget = { readonly areaId: string } | { readonly pairingId: string };
 
+/** `refresh` is silent too, and only rewrites a notification that the user has not swiped away. */
+export type Delivery = 'sound' | 'silent' | 'refresh';
+
 export interface LocalNotification {
+  /** A notification replaces the one with the same id. */
+  readonly id?: string;
+  /** It sounds unless this says otherwise. */
+  readonly delivery?: Delivery;
   readonly channel: NotificationChannel;
   readonly title: string;
   readonly body: string;
@@ -59,8 +66,11 @@ export type WatchdogId = 'alerts' | 'sharing';
 export interface NotificationService {
   getPermission(): Promise<Permission>;
   requestPermission(): Promise<void>;
+  /** Android lets the user switch off single channels. */
+  getMutedChannels(): Promise<NotificationChannel[]>;
   /** Rejects when the user would not see it. */
   show(notification: LocalNotification): Promise<void>;
+  withdraw(id: string): Promise<void>;
   /** Has the system show this later, even if the app is gone by then. It replaces the one set before. */
   setWatchdog(id: WatchdogId, notification: LocalNotification, afterMs: number): Promise<void>;
   cancelWatchdog(id: WatchdogId): Promise<void>;

@@ -17,7 +17,10 @@ import { hasElapsed } from './timing';
 
 /** While the walker rests, the areas are refreshed this often: 14 times an hour, and within 5 minutes. */
 const RESTING_REFRESH_MS = 4.25 * MINUTE_MS;
-const MAX_RETRY_MS = 15 * SECOND_MS;
+const LONGEST_RETRY_MS = {
+  awake: [7.5 * SECOND_MS, 15 * SECOND_MS],
+  dozing: [RESTING_REFRESH_MS, RESTING_REFRESH_MS + 15 * SECOND_MS],
+} as const;
 
 export const selectNeedsBackground = (state: State): boolean =>
   selectAlertsActive(state) || selectIsSharing(state);
@@ -51,7 +54,7 @@ export function selectLinkNeeds(state: State, now: number): Needs {
   const tileIds = selectWantedTileIds(state);
   return {
     isWanted: isLinkWanted(state, now),
-    maxRetryMs: selectIsDozing(state) ? RESTING_REFRESH_MS : MAX_RETRY_MS,
+    longestRetryMs: LONGEST_RETRY_MS[selectIsDozing(state) ? 'dozing' : 'awake'],
     tileIds,
     since: catchUpFrom(state.region.coverage, tileIds, now),
     walker: selectFix(state, 'alert'),

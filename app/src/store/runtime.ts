@@ -3,6 +3,7 @@ import type { Dispatch, Store } from '@reduxjs/toolkit';
 import type { AppConfig, Services } from '../services/types';
 import type { IdentityKeeper } from './account/identity';
 import type { State } from './state';
+import type { InOrder } from './timing';
 
 /** The standing connection to the server. */
 export interface Link {
@@ -36,6 +37,7 @@ export interface Runtime {
   readonly tick: () => void;
   /** Holds the effects back until all these changes are made. */
   readonly together: (changes: () => void) => void;
+  readonly inOrder: InOrder;
   /** Makes the background task wait for this work. Its rejection is the caller's to handle. */
   readonly track: <T>(work: Promise<T>) => Promise<T>;
   /** Resolves when no tracked work is left. */

@@ -18,6 +18,7 @@ import { createStore } from './state';
 import { readStoredState } from './storage/formats';
 import { persistChanges } from './storage/persistChanges';
 import { streetEffects } from './streets/effects';
+import { createQueues } from './timing';
 
 /** Rejects, and writes nothing, when the stored data cannot be read or is in use. */
 async function startRuntime(services: Services): Promise<Runtime> {
@@ -40,6 +41,7 @@ async function startRuntime(services: Services): Promise<Runtime> {
     knownNow: clock.knownNow,
     tick: loop.tick,
     together: loop.together,
+    inOrder: createQueues(),
     track(work) {
       const done: Promise<unknown> = Promise.allSettled([work]).then(() => pending.delete(done));
       pending.add(done);

@@ -7,6 +7,7 @@ import { regionSlice } from './areas/regionSlice';
 import { clockSlice } from './clock/clockSlice';
 import { contactsSlice } from './contacts/contactsSlice';
 import { pairingFlowSlice } from './contacts/pairingFlowSlice';
+import { bannerSlice } from './device/bannerSlice';
 import { deviceSlice } from './device/deviceSlice';
 import { screenSlice } from './device/screenSlice';
 import { linkSlice } from './link/linkSlice';
@@ -17,6 +18,7 @@ import { streetsSlice } from './streets/streetsSlice';
 const reducer = combineSlices(
   alertsSlice,
   areasSlice,
+  bannerSlice,
   clockSlice,
   contactsSlice,
   deviceSlice,

@@ -21,12 +21,19 @@ export async function within<T>(durationMs: number, work: Promise<T>): Promise<T
   }
 }
 
-/** Gives a function that runs calls one at a time, so that a later one cannot overtake an earlier. */
-export function createQueue(): <T>(call: () => Promise<T>) => Promise<T> {
-  let last: Promise<unknown> = Promise.resolve();
-  return (call) => {
-    const result = last.then(call);
-    last = Promise.allSettled([result]);
+const HOLD_QUEUE_MS = 10 * SECOND_MS;
+
+export type InOrder = <T>(topic: string, call: () => Promise<T>) => Promise<T>;
+
+/** Runs a topic's calls one at a time, so that a later one cannot overtake an earlier. One that hangs is passed. */
+export function createQueues(): InOrder {
+  const lasts = new Map<string, Promise<unknown>>();
+  return (topic, call) => {
+    const result = lasts.get(topic)?.then(call) ?? call();
+    const last: Promise<unknown> = succeeds(within(HOLD_QUEUE_MS, result)).then(
+      () => lasts.get(topic) === last && lasts.delete(topic),
+    );
+    lasts.set(topic, last);
     return result;
   };
 }

@@ -19,7 +19,7 @@ export interface AlertRule {
   readonly minLevel: Level;
 }
 
-/** When each area, by id, last raised an alert. */
+/** When each area, by id, last sounded. */
 export type AlertLog = Readonly<Record<string, number>>;
 
 export function approachTo(position: LatLng, area: WarningArea): Approach {
@@ -42,6 +42,9 @@ export function areasWithin(position: LatLng, areas: readonly WarningArea[], mar
   }
   return approaches;
 }
+
+/** What was entered is left only this far beyond its edge, so that a noisy fix on the edge changes nothing. */
+export const leaveMarginM = ({ accuracyM }: { readonly accuracyM: number }): number => 50 + accuracyM;
 
 export function byUrgency(a: Approach, b: Approach): number {
   return b.area.level - a.area.level || a.edgeM - b.edgeM;

@@ -1,3 +1,4 @@
+export * from './alertPolicy';
 export * from './approach';
 export * from './areaRules';
 export * from './rateLimit';

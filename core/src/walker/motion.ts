@@ -1,13 +1,15 @@
 import { bearingDeg, destination, distanceM, type LatLng } from '../geo/distance';
 import { MINUTE_MS, SECOND_MS } from '../time';
-import { areApart, errorOf, FIX_LIMITS } from './heldFixes';
+import { areApart, errorOf } from './heldFixes';
 import type { PrecisePosition } from './precisePosition';
 
 const REST_WITHIN_M = 100;
 const REST_AFTER_MS = 30 * MINUTE_MS;
 const MIN_STRIDE_M = 20;
-// Over a longer stride, or this long after it, the walker may have turned or stopped.
-const COURSE_LASTS_MS = 90 * SECOND_MS;
+// Over a longer stride the walker may have turned, and a faster one is a jump of the fixes.
+const MAX_STRIDE_MS = 90 * SECOND_MS;
+const MAX_SPEED_M_PER_S = 50;
+const COURSE_LASTS_MS = MINUTE_MS;
 
 /** What the fixes so far say of the walker's movement. It holds places, so it is never stored. */
 export interface Motion {
@@ -23,29 +25,29 @@ const stayAt = (fix: PrecisePosition): Motion['stay'] => ({ centre: fix, fixes: 
 function nextStay(stay: Motion['stay'], fix: PrecisePosition): Motion['stay'] {
   const metres = distanceM(stay.centre, fix);
   if (metres > Math.max(REST_WITHIN_M, errorOf(fix))) return stayAt(fix);
+  if (metres > REST_WITHIN_M) return stay;
   const fixes = stay.fixes + 1;
   return { ...stay, fixes, centre: destination(stay.centre, bearingDeg(stay.centre, fix), metres / fixes) };
 }
 
 function nextStride(stride: Motion['stride'], fix: PrecisePosition): Motion['stride'] {
   const { end } = stride;
-  if (fix.takenAt - end.takenAt > COURSE_LASTS_MS) return { end: fix, courseDeg: null };
-  const hasMoved = areApart(end, fix) && distanceM(end, fix) >= MIN_STRIDE_M;
-  return hasMoved ? { end: fix, courseDeg: bearingDeg(end, fix) } : stride;
+  const durationMs = fix.takenAt - end.takenAt;
+  const metres = distanceM(end, fix);
+  if (durationMs < 0 || durationMs > MAX_STRIDE_MS) return { end: fix, courseDeg: null };
+  if (metres < MIN_STRIDE_M || !areApart(end, fix)) return stride;
+  const isJump = metres > (MAX_SPEED_M_PER_S * durationMs) / SECOND_MS;
+  return { end: fix, courseDeg: isJump ? null : bearingDeg(end, fix) };
 }
 
 export function nextMotion(motion: Motion | null, fix: PrecisePosition): Motion {
-  // Across a gap in the fixes, or a change of the clock, nothing is known of the time between.
-  if (!motion || Math.abs(fix.takenAt - motion.lastFixAt) > FIX_LIMITS.alert.ageMs)
-    return { stay: stayAt(fix), stride: { end: fix, courseDeg: null }, lastFixAt: fix.takenAt };
-  if (fix.takenAt < motion.lastFixAt) return motion;
+  if (!motion) return { stay: stayAt(fix), stride: { end: fix, courseDeg: null }, lastFixAt: fix.takenAt };
   return { stay: nextStay(motion.stay, fix), stride: nextStride(motion.stride, fix), lastFixAt: fix.takenAt };
 }
 
-/** The walker has been within about 100 m for 30 minutes, and fixes still say so. */
-export function isResting(motion: Motion | null, phoneNow: number): boolean {
-  if (!motion || Math.abs(phoneNow - motion.lastFixAt) > FIX_LIMITS.alert.ageMs) return false;
-  return motion.lastFixAt - motion.stay.since >= REST_AFTER_MS;
+/** The fixes have been within about 100 m for 30 minutes. */
+export function isResting(motion: Motion | null): boolean {
+  return motion !== null && motion.lastFixAt - motion.stay.since >= REST_AFTER_MS;
 }
 
 /** The bearing that the walker is moving along. Null unless they are. */

@@ -1,40 +1,54 @@
-import { correctedAlertTime } from '@cwm/core';
+import { correctedAlertTime, levelSchema, MINUTE_MS, type AlertMemory } from '@cwm/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { tilesSynced } from '../areas/regionSlice';
 import { timeConfirmed } from '../clock/clockSlice';
 import { appReset } from '../events';
+import { CLOCK_SLACK_MS } from '../timing';
 
 export const storedAlertsSchema = z.object({
-  /** The AlertLog: when each area, by id, last raised an alert. */
+  /** The AlertLog: when each area, by id, last sounded. */
   log: z.record(z.string(), z.number()),
+  levels: z.record(z.string(), levelSchema).default({}),
+  shownIds: z.array(z.string()).readonly().default([]),
+  /** When alerts were last switched on, or the app opened. An outage is counted from then at the earliest. */
+  watchedAt: z.number().nullable().default(null),
   outdatedNoticeSent: z.boolean(),
-  /** To the minute. Null while alerts are off. */
+  /** Null while alerts are off. It is renewed every `runNotedEveryMs` for as long as they run. */
   lastRunAt: z.number().nullable(),
+  runNotedEveryMs: z.number().default(MINUTE_MS),
   /** When the system last stopped the app with alerts on, until the user has seen that. */
   pausedAt: z.number().nullable(),
+  /** The pause was found by a guessed time. If the clock turns out this far ahead, there was none. */
+  pauseDoubtMs: z.number().nullable().default(null),
 });
 
-const initialState: z.infer<typeof storedAlertsSchema> = {
+export const NO_ALERTS = storedAlertsSchema.parse({
   log: {},
   outdatedNoticeSent: false,
   lastRunAt: null,
   pausedAt: null,
-};
+});
 
 export const alertsSlice = createSlice({
   name: 'alerts',
-  initialState,
+  initialState: NO_ALERTS,
   reducers: {
-    alertsLogged(state, { payload }: PayloadAction<{ areaIds: string[]; at: number }>) {
-      for (const id of payload.areaIds) state.log[id] = payload.at;
-    },
-    alertsForgotten(state, { payload: areaIds }: PayloadAction<string[]>) {
+    alertsDecided: (state, { payload }: PayloadAction<AlertMemory>) => ({ ...state, ...payload }),
+    alertsUnheard(state, { payload: areaIds }: PayloadAction<string[]>) {
       for (const id of areaIds) delete state.log[id];
     },
-    alertsRan: (state, { payload }: PayloadAction<number>) => void (state.lastRunAt = payload),
-    alertsStopped: () => initialState,
-    pauseFound: (state) => void (state.pausedAt = state.lastRunAt),
+    alertsWatched: (state, { payload: now }: PayloadAction<number>) => void (state.watchedAt = now),
+    alertsRan(state, { payload }: PayloadAction<{ now: number; nextInMs: number }>) {
+      state.lastRunAt = payload.now;
+      state.runNotedEveryMs = payload.nextInMs;
+    },
+    alertsStopped: ({ log, levels }) => ({ ...NO_ALERTS, log, levels }),
+    pauseFound(state, { payload: doubtMs }: PayloadAction<number | null>) {
+      if (state.pausedAt !== null) return;
+      state.pausedAt = state.lastRunAt;
+      state.pauseDoubtMs = doubtMs;
+    },
     pauseSeen: (state) => void (state.pausedAt = null),
     outageAnnounced: (state) => void (state.outdatedNoticeSent = true),
   },
@@ -43,18 +57,14 @@ export const alertsSlice = createSlice({
       .addCase(tilesSynced, (state, { payload }) => {
         if (payload.tileIds.length > 0) state.outdatedNoticeSent = false;
       })
-      .addCase(timeConfirmed, ({ log }, { payload: { aheadMs, now } }) => {
-        for (const [id, at] of Object.entries(log)) log[id] = correctedAlertTime(at, aheadMs, now);
+      .addCase(timeConfirmed, (state, { payload: { aheadMs, now } }) => {
+        for (const [id, at] of Object.entries(state.log))
+          state.log[id] = correctedAlertTime(at, aheadMs, now);
+        if (aheadMs >= (state.pauseDoubtMs ?? Infinity)) state.pausedAt = null;
+        state.pauseDoubtMs = null;
+        if (state.lastRunAt !== null && Math.abs(aheadMs) > CLOCK_SLACK_MS) state.lastRunAt = now;
       })
-      .addCase(appReset, () => initialState),
+      .addCase(appReset, () => NO_ALERTS),
 });
 
-export const {
-  alertsLogged,
-  alertsForgotten,
-  alertsRan,
-  alertsStopped,
-  pauseFound,
-  pauseSeen,
-  outageAnnounced,
-} = alertsSlice.actions;
+export const alertEvents = alertsSlice.actions;

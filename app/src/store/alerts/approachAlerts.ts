@@ -1,79 +1,123 @@
-import { dueAlerts, isOwnWarning, recentAlerts, SECOND_MS, type Approach } from '@cwm/core';
-import { describeApproach } from '../../locales/describe';
-import { t } from '../../locales/i18n';
-import type { LocalNotification } from '../../services/types';
+import {
+  decideAlert,
+  isInside,
+  recentAlerts,
+  SECOND_MS,
+  sharedAmongTwins,
+  type AlertDecision,
+  type AlertMemory,
+  type Rest,
+  type Situation,
+} from '@cwm/core';
+import type { Delivery } from '../../services/types';
 import { selectAlertsActive } from '../account/selectors';
 import { selectAreas } from '../areas/selectors';
 import { changeWatcher } from '../changes';
 import { selectIsTimeGuessed } from '../clock/clock';
-import { notify } from '../device/notifications';
-import { selectFix } from '../position/selectors';
+import { notify, withdraw } from '../device/notifications';
+import { selectCourse, selectFix, selectIsResting } from '../position/selectors';
 import type { Effect, Runtime } from '../runtime';
+import type { State } from '../state';
 import { hasElapsed } from '../timing';
-import { alertsForgotten, alertsLogged } from './alertsSlice';
+import { alertNotificationOf } from './alertNotification';
+import { alertEvents } from './alertsSlice';
 
 const RETRY_MS = 5 * SECOND_MS;
-const MAX_LINES = 3;
+// Distances and ages change all the time. They are rewritten this often at most.
+const REFRESH_MS = 10 * SECOND_MS;
 
-function approachNotification(first: Approach, others: readonly Approach[]): LocalNotification {
-  const lines = others.slice(0, MAX_LINES).map((other) => describeApproach(other));
-  if (others.length > MAX_LINES) lines.push(t('alerts.more', { count: others.length - MAX_LINES }));
+function situationOf(state: State, now: number): Situation {
+  const isActive = selectAlertsActive(state);
   return {
-    channel: `level${first.area.level}`,
-    title: describeApproach(first),
-    body: [t(`levels.${first.area.level}`), ...lines].join('\n'),
-    target: { areaId: first.area.id },
+    position: selectFix(state, 'alert'),
+    courseDeg: selectCourse(state),
+    isResting: selectIsResting(state),
+    areas: isActive ? selectAreas(state) : [],
+    ownReports: state.reports.own,
+    rule: state.settings,
+    now,
+    isTimeGuessed: selectIsTimeGuessed(state),
   };
 }
 
-/** An area counts as alerted when it shares a cell with one that was. */
-function logTwins({ getState, dispatch }: Runtime): void {
-  const { areas, alerts } = getState();
-  for (const { id, cellId } of areas) {
-    const at = alerts.log[id];
-    if (at === undefined) continue;
-    const areaIds = areas.flatMap((twin) =>
-      twin.cellId === cellId && !(twin.id in alerts.log) ? twin.id : [],
-    );
-    if (areaIds.length > 0) dispatch(alertsLogged({ areaIds, at }));
-  }
-}
+const isSameMemory = (a: AlertMemory, b: AlertMemory): boolean =>
+  JSON.stringify([a.log, a.levels, a.shownIds]) === JSON.stringify([b.log, b.levels, b.shownIds]);
 
+/** A change of this is news, which brings back even a notification that the user has swiped away. */
+const gistOf = ({ shown }: AlertDecision): string =>
+  shown
+    .map(({ area, approach }) => [area.cellId, area.level, area.category, approach && isInside(approach)])
+    .sort()
+    .join();
+
+/** Keeps the one notification true: raises it, rewrites it and takes it back. */
 export function raiseApproachAlerts(runtime: Runtime): Effect {
   const { getState, dispatch, services } = runtime;
-  const questionChanged = changeWatcher();
+  const hasChanged = changeWatcher();
+  let rest: Rest | null = null;
   let failedAt: number | null = null;
+  // What an earlier process left on show is not known. A gist of '' means that nothing is.
+  let posted: { gist: string | null; text: string; at: number } = {
+    gist: null,
+    text: '',
+    at: services.system.now(),
+  };
+
+  const deliveryOf = (
+    decision: AlertDecision,
+    text: string,
+    shownBefore: readonly string[],
+  ): Delivery | null => {
+    if (decision.sounding.length > 0) return 'sound';
+    const isNews =
+      posted.gist === null
+        ? decision.memory.shownIds.some((id) => !shownBefore.includes(id))
+        : posted.gist !== gistOf(decision);
+    if (isNews) return 'silent';
+    // A process that has just started may not have been handed its fix yet.
+    const isFirst = posted.gist === null && decision.shown.some(({ approach }) => approach);
+    return text !== posted.text && (isFirst || hasElapsed(REFRESH_MS, posted.at, services.system.now()))
+      ? 'refresh'
+      : null;
+  };
 
   return () => {
+    const state = getState();
+    const { alerts, areas, position, reports, settings } = state;
     const now = runtime.now();
-    const isTimeGuessed = selectIsTimeGuessed(getState());
-    const { log } = getState().alerts;
-    const recent = recentAlerts(log, now, isTimeGuessed);
-    if (recent !== log) dispatch(alertsForgotten(Object.keys(log).filter((id) => !(id in recent))));
+    if (!reports.isRecalled || !hasElapsed(RETRY_MS, failedAt, services.system.now())) return;
+    const isTimeGuessed = selectIsTimeGuessed(state);
+    const inputs = [position.judged, areas, settings, reports.own, selectAlertsActive(state), isTimeGuessed];
+    const isRowOver = recentAlerts(alerts.log, now, isTimeGuessed) !== alerts.log;
+    if (
+      !hasChanged(...inputs, failedAt, alerts.shownIds.length && Math.floor(now / REFRESH_MS)) &&
+      !isRowOver
+    )
+      return;
 
-    const { areas, alerts, settings, reports } = getState();
-    const position = selectFix(getState(), 'alert');
-    if (!selectAlertsActive(getState()) || !reports.isRecalled) return;
-    if (!hasElapsed(RETRY_MS, failedAt, services.system.now())) return;
-    if (!questionChanged(position, areas, settings, alerts.log, reports.own)) return;
-    logTwins(runtime);
-    if (!position) return;
-    const [first, ...others] = dueAlerts({
-      position,
-      areas: selectAreas(getState()),
-      rule: settings,
-      log: getState().alerts.log,
-      now,
-      isTimeGuessed,
-    }).filter(({ area }) => !isOwnWarning(area, reports.own));
-    if (!first) return;
+    const situation = situationOf(state, now);
+    const hasTwins = selectAreas(state).length < areas.length;
+    const restBefore = rest;
+    const decision = decideAlert(hasTwins ? sharedAmongTwins(alerts, areas) : alerts, rest, situation);
+    rest = decision.rest;
+    if (!isSameMemory(decision.memory, alerts)) dispatch(alertEvents.alertsDecided(decision.memory));
 
-    const areaIds = [first, ...others].map(({ area }) => area.id);
-    dispatch(alertsLogged({ areaIds, at: now }));
-    void notify(runtime, approachNotification(first, others)).then((shown) => {
-      if (shown) return;
+    const notification = alertNotificationOf(decision.shown, situation);
+    if (!notification) {
+      if (posted.gist !== '') withdraw(runtime, 'approach');
+      posted = { gist: '', text: '', at: services.system.now() };
+      return;
+    }
+    const text = notification.title + notification.body;
+    const delivery = deliveryOf(decision, text, alerts.shownIds);
+    if (!delivery) return;
+    posted = { gist: gistOf(decision), text, at: services.system.now() };
+    void notify(runtime, { ...notification, id: 'approach', delivery }).then((isShown) => {
+      if (isShown) return;
       failedAt = services.system.now();
-      dispatch(alertsForgotten(areaIds));
+      posted = { ...posted, gist: 'failed' };
+      rest = restBefore;
+      dispatch(alertEvents.alertsUnheard(decision.sounding.map(({ id }) => id)));
     });
   };
 }

@@ -1,9 +1,10 @@
 import type { Effect, Runtime } from '../runtime';
 import { raiseApproachAlerts } from './approachAlerts';
-import { putOffWatchdog, watchAlertHealth } from './health';
+import { putOffWatchdog, watchOutage, watchRunning } from './health';
 
 export const alertEffects = (runtime: Runtime): Effect[] => [
   raiseApproachAlerts(runtime),
-  watchAlertHealth(runtime),
+  watchRunning(runtime),
+  watchOutage(runtime),
   putOffWatchdog(runtime),
 ];

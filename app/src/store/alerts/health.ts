@@ -1,55 +1,81 @@
 import { MINUTE_MS, SECOND_MS } from '@cwm/core';
 import { t } from '../../locales/i18n';
 import { selectAlertsActive } from '../account/selectors';
-import { createWatchdog, notify, SILENCE_MS } from '../device/notifications';
+import { selectIsTimeGuessed } from '../clock/clock';
+import { createWatchdog, notify, SILENCE_MS, withdraw } from '../device/notifications';
 import { selectLocationProblem } from '../device/selectors';
 import { selectAreasOutage } from '../link/selectors';
+import { selectIsDozing } from '../needs';
 import { selectFix } from '../position/selectors';
 import type { Effect, Runtime } from '../runtime';
 import { hasElapsed } from '../timing';
-import { alertsRan, alertsStopped, outageAnnounced, pauseFound } from './alertsSlice';
+import { alertEvents } from './alertsSlice';
+
+// Telling the user when alerts are on but are not protecting them.
 
 const OUTDATED_AFTER_MS = 10 * MINUTE_MS;
-// The longest allowed gap between checks, plus the minute to which they are recorded.
-const PAUSED_AFTER_MS = 6 * MINUTE_MS;
+const LONGEST_GAP_MS = 5 * MINUTE_MS;
+// Each note is a write to storage.
+const NOTE_RUN_EVERY_MS = { awake: MINUTE_MS, dozing: 10 * MINUTE_MS };
 
-/** Tells the user when alerts are on but have not been protecting them. */
-export function watchAlertHealth(runtime: Runtime): Effect {
-  const { getState, dispatch, services } = runtime;
+function announce(runtime: Runtime, id: 'lapsed' | 'outdated'): void {
+  void notify(runtime, {
+    id,
+    channel: 'status',
+    title: t(`alerts.${id}.title`),
+    body: t(`alerts.${id}.body`),
+  });
+}
+
+/** Notes that alerts are running, and so finds the times when they were not. */
+export function watchRunning(runtime: Runtime): Effect {
+  const { getState, dispatch } = runtime;
   return () => {
     const state = getState();
-    const { lastRunAt, outdatedNoticeSent } = state.alerts;
+    const { lastRunAt, runNotedEveryMs } = state.alerts;
     if (!selectAlertsActive(state)) {
       if (lastRunAt === null) return;
-      dispatch(alertsStopped());
+      dispatch(alertEvents.alertsStopped());
       // The switch is still on, so it was the subscription that stopped them.
-      if (state.settings.alertsOn)
-        void notify(runtime, {
-          channel: 'status',
-          title: t('alerts.lapsed.title'),
-          body: t('alerts.lapsed.body'),
-        });
+      if (state.settings.alertsOn) announce(runtime, 'lapsed');
       return;
     }
 
-    const phoneNow = services.system.now();
-    if (lastRunAt !== null && phoneNow - lastRunAt > PAUSED_AFTER_MS) dispatch(pauseFound());
-    if (hasElapsed(MINUTE_MS, lastRunAt, phoneNow)) dispatch(alertsRan(phoneNow));
+    const now = runtime.now();
+    if (lastRunAt === null) withdraw(runtime, 'lapsed');
+    const overdueMs = now - (lastRunAt ?? now) - runNotedEveryMs - LONGEST_GAP_MS;
+    if (overdueMs > 0) dispatch(alertEvents.pauseFound(selectIsTimeGuessed(state) ? overdueMs : null));
+    const nextInMs = NOTE_RUN_EVERY_MS[selectIsDozing(state) ? 'dozing' : 'awake'];
+    if (hasElapsed(Math.min(nextInMs, runNotedEveryMs), lastRunAt, now))
+      dispatch(alertEvents.alertsRan({ now, nextInMs }));
+  };
+}
 
-    const { link, region } = state;
+/** Announces an outage once it has lasted, and takes that back when it ends. */
+export function watchOutage(runtime: Runtime): Effect {
+  const { getState, dispatch } = runtime;
+  let wasWatched = false;
+  let wasAnnounced = getState().alerts.outdatedNoticeSent;
+  return () => {
+    const state = getState();
+    const { alerts, device, link, region } = state;
+    if (wasAnnounced && !alerts.outdatedNoticeSent) withdraw(runtime, 'outdated');
+    wasAnnounced = alerts.outdatedNoticeSent;
+    const isActive = selectAlertsActive(state);
+    const isNewlyWatched = isActive && ((device.inFront && !wasWatched) || alerts.watchedAt === null);
+    wasWatched = isActive && device.inFront;
+    if (isNewlyWatched) return void dispatch(alertEvents.alertsWatched(runtime.now()));
+
+    const now = runtime.knownNow();
     // A download may be too slow to end before the system ends the app, and then never counts as offline.
-    const isStuck = link.status === 'connecting' && runtime.knownNow() !== null && region.synced !== null;
-    const isOutdated =
-      (selectAreasOutage(state) || isStuck) &&
-      hasElapsed(OUTDATED_AFTER_MS, region.synced?.at ?? null, runtime.now());
-    if (isOutdated && !outdatedNoticeSent) {
-      dispatch(outageAnnounced());
-      void notify(runtime, {
-        channel: 'status',
-        title: t('alerts.outdated.title'),
-        body: t('alerts.outdated.body'),
-      });
-    }
+    const isFailing = selectAreasOutage(state) !== null || link.status === 'connecting';
+    if (!isActive || !isFailing || now === null || alerts.outdatedNoticeSent) return;
+    const hasLasted = [region.synced?.at ?? null, alerts.watchedAt].every((since) =>
+      hasElapsed(OUTDATED_AFTER_MS, since, now),
+    );
+    if (!hasLasted) return;
+    dispatch(alertEvents.outageAnnounced());
+    announce(runtime, 'outdated');
   };
 }
 
@@ -72,8 +98,7 @@ export function putOffWatchdog(runtime: Runtime): Effect {
     if (isCutOff) return watchdog.set(SECOND_MS);
 
     const now = runtime.services.system.now();
-    const fix = selectFix(state, 'alert');
-    const isWorking = !hasProblem && fix !== null && !hasElapsed(MINUTE_MS, fix.takenAt, now);
+    const isWorking = !hasProblem && !hasElapsed(MINUTE_MS, selectFix(state, 'alert')?.takenAt ?? null, now);
     const isStarting = setAt === null && state.device.inFront;
     if (!(isWorking || isStarting) || !hasElapsed(MINUTE_MS, setAt, now)) return;
     setAt = now;

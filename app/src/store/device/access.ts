@@ -9,12 +9,13 @@ export type PermissionKind = 'foreground' | 'notifications' | 'background' | 'ca
 /** When the phone gives no answer about location, the last one stands. */
 export async function readAccess({ services, dispatch }: Runtime): Promise<void> {
   const orDenied = (answer: Promise<Permission>): Promise<Permission> => answer.catch(() => 'denied');
-  const [location, notifications, camera] = await Promise.all([
+  const [location, notifications, mutedChannels, camera] = await Promise.all([
     services.location.getAccess().catch(() => null),
     orDenied(services.notifications.getPermission()),
+    services.notifications.getMutedChannels().catch(() => []),
     orDenied(services.camera.getPermission()),
   ]);
-  if (location) dispatch(accessRead({ ...location, notifications, camera }));
+  if (location) dispatch(accessRead({ ...location, notifications, mutedChannels, camera }));
 }
 
 export function isGranted(runtime: Runtime, kind: PermissionKind): boolean {

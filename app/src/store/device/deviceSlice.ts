@@ -1,8 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { AppState, Locale, LocationAccess, Permission } from '../../services/types';
+import type { AppState, Locale, LocationAccess, NotificationChannel, Permission } from '../../services/types';
 
 export interface Access extends LocationAccess {
   readonly notifications: Permission;
+  readonly mutedChannels: readonly NotificationChannel[];
   readonly camera: Permission;
 }
 
@@ -41,7 +42,9 @@ export const deviceSlice = createSlice({
       state.locale = locale;
     },
     accessRead(state, { payload }: PayloadAction<Access>) {
-      state.access = Object.assign(state.access ?? {}, payload);
+      // It is read every few seconds, and hardly ever differs.
+      if (JSON.stringify(payload) !== JSON.stringify(state.access)) return { ...state, access: payload };
+      return state;
     },
     taskObeyed: (state) => void (state.taskStopped = false),
     taskFailed: (state) => void (state.taskStopped = true),

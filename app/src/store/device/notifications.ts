@@ -2,18 +2,34 @@ import { MINUTE_MS } from '@cwm/core';
 import { t } from '../../locales/i18n';
 import type { LocalNotification, WatchdogId } from '../../services/types';
 import type { Runtime } from '../runtime';
-import { createQueue, succeeds } from '../timing';
+import { succeeds } from '../timing';
+import { alertShownInFront, notificationWithdrawn } from './bannerSlice';
 
 export const SILENCE_MS = 10 * MINUTE_MS;
 
 /** Shows a notification, then saves, so that a restart does not repeat it. False when it was not shown. */
 export function notify(runtime: Runtime, notification: LocalNotification): Promise<boolean> {
+  const { getState, dispatch, services, inOrder } = runtime;
   const showAndSave = async (): Promise<boolean> => {
-    const shown = await succeeds(runtime.services.notifications.show(notification));
-    if (shown) await runtime.save();
-    return shown;
+    const show = async (): Promise<void> => {
+      await services.notifications.show(notification);
+      if (getState().device.inFront && notification.channel !== 'status')
+        dispatch(alertShownInFront(notification));
+    };
+    const isShown = await succeeds(notification.id ? inOrder(notification.id, show) : show());
+    if (isShown) await runtime.save();
+    return isShown;
   };
   return runtime.track(showAndSave());
+}
+
+/** Takes back a notification that is no longer true. */
+export function withdraw({ dispatch, services, inOrder, track }: Runtime, id: string): void {
+  const takeBack = (): Promise<void> => {
+    dispatch(notificationWithdrawn(id));
+    return services.notifications.withdraw(id);
+  };
+  void track(succeeds(inOrder(id, takeBack)));
 }
 
 interface Watchdog {
@@ -22,9 +38,12 @@ interface Watchdog {
 }
 
 /** An app that the system has ended cannot say so. So the notice is handed to the system in advance. */
-export function createWatchdog({ services: { notifications }, track }: Runtime, id: WatchdogId): Watchdog {
-  const inOrder = createQueue();
-  const call = (request: () => Promise<void>): void => void track(Promise.allSettled([inOrder(request)]));
+export function createWatchdog(
+  { services: { notifications }, inOrder, track }: Runtime,
+  id: WatchdogId,
+): Watchdog {
+  const call = (request: () => Promise<void>): void =>
+    void track(succeeds(inOrder(`watchdog ${id}`, request)));
   // An earlier process may have left one.
   let mayBeSet = true;
   return {

@@ -13,7 +13,8 @@ import type { StandingMessage } from '../../services/network';
 /** What the rest of the app asks of the link just now. */
 export interface Needs {
   readonly isWanted: boolean;
-  readonly maxRetryMs: number;
+  /** The range that the wait between attempts grows to. */
+  readonly longestRetryMs: readonly [from: number, to: number];
   readonly tileIds: readonly TileId[];
   /** For a connection's first `subscribe`. Undefined asks for every area. */
   readonly since: number | undefined;
@@ -65,5 +66,6 @@ export type Emit = (output: LinkOutput) => void;
 
 /** Doubles from 1 s. The jitter keeps a whole city from retrying in the same second. */
 export function retryDelayMs(failures: number, { needs, random }: Moment): number {
-  return Math.min(needs.maxRetryMs, SECOND_MS * 2 ** (failures - 1)) * (0.5 + random / 2);
+  const [from, to] = needs.longestRetryMs;
+  return Math.min(SECOND_MS * 2 ** (failures - 2) * (1 + random), from + random * (to - from));
 }

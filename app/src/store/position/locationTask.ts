@@ -2,67 +2,77 @@ import { SECOND_MS } from '@cwm/core';
 import { t } from '../../locales/i18n';
 import type { LocationTaskOptions } from '../../services/types';
 import { selectAlertsActive } from '../account/selectors';
+import { changeWatcher } from '../changes';
 import { selectIsSharing } from '../contacts/selectors';
 import { taskFailed, taskObeyed } from '../device/deviceSlice';
 import { selectCanLocate } from '../device/selectors';
-import { selectNeedsBackground } from '../needs';
+import { selectIsDozing, selectNeedsBackground } from '../needs';
 import type { Effect, Runtime } from '../runtime';
 import type { State } from '../state';
-import { createQueue, hasElapsed } from '../timing';
+import { hasElapsed, succeeds } from '../timing';
 
 const CHECK_EVERY_MS = 10 * SECOND_MS;
 
-/** The task cannot be changed from a pocket, so the notice for `both` stays true when the share ends there. */
-type Purpose = 'alerts' | 'sharing' | 'both';
-
-function purposeOf(state: State): Purpose {
-  if (!selectIsSharing(state)) return 'alerts';
-  return selectAlertsActive(state) ? 'both' : 'sharing';
+/** The notice cannot be changed from a pocket, so the one for `both` stays true when the share ends there. */
+function noticeOf(state: State): LocationTaskOptions['notice'] {
+  if (!state.device.inFront) return null;
+  const ifSharing = selectAlertsActive(state) ? 'both' : 'sharing';
+  const purpose = selectIsSharing(state) ? ifSharing : 'alerts';
+  return { title: t(`task.${purpose}.title`), body: t(`task.${purpose}.body`) };
 }
 
-function optionsFor(purpose: Purpose): LocationTaskOptions {
-  return {
-    accuracy: purpose === 'alerts' ? 'balanced' : 'high',
-    notice: { title: t(`task.${purpose}.title`), body: t(`task.${purpose}.body`) },
-  };
+function paceOf(state: State): LocationTaskOptions['pace'] {
+  if (selectIsSharing(state)) return 'sharing';
+  return selectIsDozing(state) ? 'resting' : 'walking';
 }
 
-/** Keeps the one location task running exactly while alerts or a share need it. */
-export function runLocationTask(runtime: Runtime): Effect {
-  const { getState, dispatch, services } = runtime;
+/** Keeps the one location task running exactly while alerts or a share need it, and no faster than they do. */
+export function runLocationTask({ getState, dispatch, services, inOrder, track }: Runtime): Effect {
   const task = services.locationTask;
-  // What the task was last told. Null when it has to be told again.
-  let told: Purpose | 'stop' | null = null;
+  const noticeChanged = changeWatcher();
+  // What the task was last told. Null when an earlier process told it.
+  let told: LocationTaskOptions['pace'] | 'stop' | null = null;
   let checkedAt: number | null = null;
-  const inOrder = createQueue();
 
   // One call at a time, so that a quick off and on cannot end with the task stopped.
   const enqueue = (call: () => Promise<void>): void => {
     checkedAt = services.system.now();
-    void runtime.track(
-      inOrder(call).then(
-        () => void dispatch(taskObeyed()),
-        () => void dispatch(taskFailed()),
+    void track(
+      succeeds(inOrder('location task', call)).then((obeyed) =>
+        dispatch(obeyed ? taskObeyed() : taskFailed()),
       ),
     );
   };
 
   return () => {
     const state = getState();
+    const { inFront, taskStopped, access } = state.device;
     const isCheckDue = hasElapsed(CHECK_EVERY_MS, checkedAt, services.system.now());
     if (!selectNeedsBackground(state)) {
-      if (told !== 'stop' || (state.device.taskStopped && isCheckDue)) enqueue(() => task.stop());
+      if (told !== 'stop' || (taskStopped && isCheckDue)) enqueue(() => task.stop());
       told = 'stop';
-    } else if (!state.device.inFront || !selectCanLocate(state)) {
-      // It cannot be started now, and may die meanwhile, so it is set right at the next chance.
-      told = null;
-    } else {
-      const purpose = purposeOf(state);
-      const start = (): Promise<void> => task.start(optionsFor(purpose));
-      if (told !== purpose) enqueue(start);
-      else if (isCheckDue)
-        enqueue(async () => (state.device.taskStopped || !(await task.isRunning()) ? start() : undefined));
-      told = purpose;
+      return;
     }
+    // It may have died while it could not be started, so it is set right at the next chance.
+    const isNoticeNew = noticeChanged(
+      inFront,
+      selectCanLocate(state),
+      selectAlertsActive(state),
+      selectIsSharing(state),
+    );
+    if (!selectCanLocate(state)) return;
+    const pace = paceOf(state);
+    const start = (): Promise<void> => task.start({ pace, notice: noticeOf(getState()) });
+
+    if (inFront) {
+      if (told !== pace || isNoticeNew) enqueue(start);
+      else if (isCheckDue)
+        enqueue(async () => (taskStopped || !(await task.isRunning()) ? start() : undefined));
+    } else if (access?.background !== 'granted') {
+      return;
+    } else if (told !== null && (told !== pace || (taskStopped && isCheckDue))) {
+      enqueue(start);
+    }
+    told = pace;
   };
 }

@@ -33,7 +33,7 @@ export function judge({ held, motion }: Pick<PositionState, 'held' | 'motion'>, 
     screen: fixFor('screen'),
     alert: fixFor('alert'),
     any: fixFor('any'),
-    isResting: fixFor('alert') !== null && isResting(motion, phoneNow),
+    isResting: fixFor('alert') !== null && isResting(motion),
     courseDeg: courseOf(motion, phoneNow),
   };
 }

@@ -2,7 +2,7 @@ import { parseJson, SECOND_MS } from '@cwm/core';
 import type { Services } from '../../services/types';
 import { isSameRecord } from '../changes';
 import type { Effect, Runtime } from '../runtime';
-import { createQueue, hasElapsed, succeeds, within } from '../timing';
+import { hasElapsed, succeeds, within } from '../timing';
 import {
   memoryOf,
   NO_REPORTS,
@@ -21,9 +21,8 @@ export const eraseOwnReports = ({ secureStorage }: Services): Promise<void> =>
   secureStorage.removeItem(STORAGE_KEY);
 
 /** Reads what secure storage remembers, drops what has served, and writes each change back. */
-export function keepOwnReports({ getState, dispatch, knownNow, services, track }: Runtime): Effect {
+export function keepOwnReports({ getState, dispatch, knownNow, services, track, inOrder }: Runtime): Effect {
   const { secureStorage, system } = services;
-  const inOrder = createQueue();
   let written: ReportMemory | null = NO_REPORTS;
   let failedAt: number | null = null;
 
@@ -38,7 +37,7 @@ export function keepOwnReports({ getState, dispatch, knownNow, services, track }
     const isEmpty = memory.own.length + memory.times.length === 0 && memory.blockedUntil === null;
     const store = (): Promise<void> =>
       isEmpty ? eraseOwnReports(services) : secureStorage.setItem(STORAGE_KEY, JSON.stringify(memory));
-    if (await succeeds(inOrder(store))) return;
+    if (await succeeds(inOrder(STORAGE_KEY, store))) return;
     written = null;
     failedAt = system.now();
   };

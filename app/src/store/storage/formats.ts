@@ -3,8 +3,9 @@ import { getStoredState } from 'redux-persist';
 import { z } from 'zod';
 import type { KeyValueStorage } from '../../services/keyValueStorage';
 import { entitlementSchema } from '../account/entitlementSlice';
+import { selectAlertsActive } from '../account/selectors';
 import { settingsSchema } from '../account/settingsSlice';
-import { storedAlertsSchema } from '../alerts/alertsSlice';
+import { NO_ALERTS, storedAlertsSchema } from '../alerts/alertsSlice';
 import { areaCacheSchema } from '../areas/cache';
 import { regionSlice } from '../areas/regionSlice';
 import { clockSlice } from '../clock/clockSlice';
@@ -57,17 +58,12 @@ const areasSchema = z.union([
 ]);
 
 /** The position and everything else that is not named here stays in memory. */
-export function userRecordOf({
-  alerts,
-  clock,
-  contacts,
-  entitlement,
-  region,
-  settings,
-}: State): Record<string, unknown> {
+export function userRecordOf(state: State): Record<string, unknown> {
+  const { alerts, clock, contacts, entitlement, region, settings } = state;
   return {
     version: FORMAT_VERSION,
-    alerts,
+    // With alerts off the app does not run in a pocket, so it could not erase the AlertLog on time.
+    alerts: selectAlertsActive(state) ? alerts : NO_ALERTS,
     clockOffsetMs: clock.offsetMs,
     contacts,
     entitlement,

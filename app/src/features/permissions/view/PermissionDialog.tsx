@@ -1,18 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../../components/ui/Dialog';
-import { useOpenSettings } from '../viewModel/useOpenSettings';
 import type { PermissionFlow } from '../viewModel/usePermissionFlow';
 
 export function PermissionDialog({ flow }: { readonly flow: PermissionFlow }): ReactElement | null {
   const { t } = useTranslation();
-  const settings = useOpenSettings();
-  if (!flow.step) return null;
-  const { kind, refused } = flow.step;
-  const leaveForSettings = (): void => {
-    flow.cancel();
-    settings.onPress();
-  };
+  if (!flow.step || flow.step.stage === 'away') return null;
+  const { kind, stage } = flow.step;
+  const refused = stage === 'refused';
   return (
     <Dialog
       icon={kind === 'notifications' ? 'notifications-active' : 'my-location'}
@@ -20,7 +15,7 @@ export function PermissionDialog({ flow }: { readonly flow: PermissionFlow }): R
       message={t(`permissions.${kind}.${refused ? 'refused' : 'why'}`)}
       confirm={
         refused
-          ? { ...settings, onPress: leaveForSettings }
+          ? { label: t('common.openSettings'), onPress: flow.openSettings }
           : { label: t('common.continue'), onPress: flow.ask }
       }
       dismiss={{ label: t('common.notNow'), onPress: flow.cancel }}

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import type { NoticeProps } from '../../../components/ui/Notice';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
 import { formatClock } from '../../../locales/times';
-import { pauseSeen } from '../../../store/alerts/alertsSlice';
-import { selectAlertProblem } from '../../../store/alerts/selectors';
+import { alertEvents } from '../../../store/alerts/alertsSlice';
+import { selectAlertProblem, selectPausedAt } from '../../../store/alerts/selectors';
 import { askPermission } from '../../../store/device/access';
 import { selectLocationProblem } from '../../../store/device/selectors';
 import { useOpenSettings } from './useOpenSettings';
@@ -28,7 +28,7 @@ export function useAlertNotice(): NoticeProps | null {
   const { dispatch } = useRuntime();
   const settings = useOpenSettings();
   const problem = useAppSelector(selectAlertProblem);
-  const pausedAt = useAppSelector((state) => state.alerts.pausedAt);
+  const pausedAt = useAppSelector(selectPausedAt);
   if (problem === 'location') return null;
   if (problem)
     return { icon: 'notifications-off', text: t(`alerts.problem.${problem}`), actions: [settings] };
@@ -36,6 +36,6 @@ export function useAlertNotice(): NoticeProps | null {
   return {
     icon: 'notifications-paused',
     text: t('alerts.paused', { time: formatClock(pausedAt) }),
-    actions: [{ label: t('common.ok'), onPress: () => dispatch(pauseSeen()) }],
+    actions: [{ label: t('common.ok'), onPress: () => dispatch(alertEvents.pauseSeen()) }],
   };
 }

@@ -7,25 +7,30 @@ import { Choices } from '../../../components/ui/Choices';
 import { Notice } from '../../../components/ui/Notice';
 import { Notices } from '../../../components/ui/Notices';
 import { Row, SwitchRow } from '../../../components/ui/Row';
+import { describeSetDistance } from '../../../locales/describe';
 import { useOfflineNotice } from '../../map/viewModel/useMapNotices';
 import { PermissionDialog } from '../../permissions/view/PermissionDialog';
 import { useAlertNotice, useLocationNotice } from '../../permissions/viewModel/useAccessNotices';
+import { useOpenSettings } from '../../permissions/viewModel/useOpenSettings';
 import { usePermissionFlow } from '../../permissions/viewModel/usePermissionFlow';
 import { RADIUS_CHOICES_M, useAlertSettings } from '../viewModel/useAlertSettings';
 
 export function AlertSettings(): ReactElement {
   const { t } = useTranslation();
-  const { settings, isUnlocked, isSignalWeak, setRadius, setMinLevel, sendTestAlert } = useAlertSettings();
+  const model = useAlertSettings();
+  const { settings, isUnlocked, positionTrouble, setRadius, setMinLevel, sendTestAlert } = model;
   const flow = usePermissionFlow();
-  const weakSignal = isSignalWeak ? ({ icon: 'gps-not-fixed', text: t('status.weakDetail') } as const) : null;
-  const hindrances = [useLocationNotice() ?? weakSignal, useAlertNotice(), useOfflineNotice()];
+  const openSettings = useOpenSettings();
+  const noFix =
+    positionTrouble && ({ icon: 'gps-not-fixed', text: t(`alerts.position.${positionTrouble}`) } as const);
+  const hindrances = [useLocationNotice() ?? noFix, useAlertNotice(), useOfflineNotice()];
   return (
     <>
       <Card>
         <SwitchRow
           lead="notifications-active"
           title={t('settings.alerts')}
-          detail={t('settings.alertsDetail')}
+          detail={t(model.worksInPocket ? 'settings.alertsDetail' : 'alerts.onlyWhileOpen')}
           value={settings.alertsOn}
           onChange={(on) => flow.set('alertsOn', on)}
         />
@@ -34,7 +39,10 @@ export function AlertSettings(): ReactElement {
         ) : (
           <Notice icon="lock" text={t('settings.alertsLocked')} />
         )}
-        <Row title={t('settings.radius')} detail={t('settings.radiusDetail')} />
+        <Row
+          title={t('settings.radius')}
+          detail={t('alerts.radiusDetail', { distance: describeSetDistance(settings.alertRadiusM) })}
+        />
         <Choices
           label={t('settings.radius')}
           options={RADIUS_CHOICES_M}
@@ -53,6 +61,12 @@ export function AlertSettings(): ReactElement {
           describe={String}
           onChange={setMinLevel}
         />
+        <SwitchRow
+          title={t('alerts.rise.title')}
+          detail={t('alerts.rise.detail')}
+          value={settings.soundsOnRise}
+          onChange={model.setSoundsOnRise}
+        />
         {settings.alertsOn && (
           <Button compact variant="outline" label={t('settings.testAlert')} onPress={sendTestAlert} />
         )}
@@ -65,6 +79,9 @@ export function AlertSettings(): ReactElement {
           value={settings.contactAlertsOn}
           onChange={(on) => flow.set('contactAlertsOn', on)}
         />
+        {model.areContactAlertsBlocked && (
+          <Notice icon="notifications-off" text={t('alerts.problem.contacts')} actions={[openSettings]} />
+        )}
       </Card>
       <PermissionDialog flow={flow} />
     </>

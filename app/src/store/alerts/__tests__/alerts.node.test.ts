@@ -40,7 +40,7 @@ test('an alert says what, how urgent, how far and which way', async () => {
     {
       channel: 'level2',
       title: 'Fight · level 2 · 190\u00a0m north',
-      body: 'Avoid if you can',
+      body: 'Avoid if you can\n1 report · just now',
       target: { areaId: area.id },
     },
   ]);
@@ -133,16 +133,19 @@ test('a change of settings is decided on without a new fix', async () => {
   expect(titles(phone)).toHaveLength(1);
 });
 
-test('areas that trigger together make one notification, the most urgent first', async () => {
+test('areas that trigger together make one notification, led by the one that holds the walker', async () => {
   world.reportAt(0, 0, 'weather');
-  world.reportAt(90, 300);
-  world.reportAt(90, 300);
-  const phone = await world.phone({ alertsOn: true });
+  world.reportAt(90, 750);
+  world.reportAt(90, 750);
+  const phone = await world.phone({ alertsOn: true, alertRadiusM: 500 });
+  await pass();
   expect(phone.os.notifications).toMatchObject([
     {
       channel: 'level3',
-      title: expect.stringContaining('Fight · level 3'),
-      body: 'Stay away\nYou are inside: Weather or obstacle · level 1',
+      title: 'You are inside: Weather or obstacle · level 1',
+      body: expect.stringMatching(
+        /^Take care · Way out .*\n1 report · just now\nFight · level 3 · \d+\sm (\w+-)?east$/,
+      ),
     },
   ]);
 });

@@ -160,7 +160,10 @@ describe('one’s own report', () => {
       for (let neighbour = 0; neighbour < 3; neighbour++) world.reportAt(0, 0);
       await outcome;
       await pass(SECOND_MS);
-      expect(titles(phone).at(-1)).toMatch(/^You are inside: Fight/);
+      expect([titles(phone).length, phone.os.tray.get('approach').title]).toEqual([
+        1,
+        'You are inside: Fight · level 3',
+      ]);
     },
   );
 
