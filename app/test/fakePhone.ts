@@ -72,6 +72,8 @@ function fakeSystem() {
     } as Record<PermissionKind, Permission>,
     /** `down` refuses connections; `silent` leaves them open and loses everything. */
     network: 'up' as 'up' | 'down' | 'silent',
+    /** The kinds of request that the server turns away, as when a cap is reached. */
+    refused: [] as string[],
     /** Of a connection's download. */
     bytesPerSecond: Infinity,
     storeReachable: true,
@@ -125,7 +127,12 @@ function socketThrough(os: FakeSystem, server: FakeServer): Socket {
     },
   });
   return Object.assign(socket, {
-    send: (text: string) => os.network !== 'silent' && real.send(text),
+    send(text: string) {
+      const { kind, id } = JSON.parse(text);
+      const data = JSON.stringify({ kind: 'error', id, code: 'serverFull', message: 'Full.' });
+      if (os.refused.includes(kind)) void Promise.resolve({ data }).then(real.onmessage);
+      else if (os.network !== 'silent') real.send(text);
+    },
     close: () => real.close(),
   });
 }

@@ -1,6 +1,9 @@
 import { HOUR_MS, MINUTE_MS, PrecisePosition, SECOND_MS } from '@cwm/core';
+import { pairPhones } from '../../../../test/pairPhones';
 import { HOME, pass, rest, setUpWorld, southOfEdge } from '../../../../test/world';
 import { selectIsUpToDate } from '../../areas/selectors';
+import { startSharing } from '../../contacts/commands';
+import { selectIsSharing } from '../../contacts/selectors';
 import { receiveFixes } from '../../position/commands';
 import { selectOwnCell } from '../../reports/selectors';
 
@@ -86,4 +89,21 @@ describe.each([2, -2])('with the phone’s clock %i hours off', (hours) => {
       expect(usable).toEqual([true, false, false]);
     },
   );
+});
+
+test.each([
+  ['with the app open', () => undefined],
+  ['unseen and offline', (phone) => (phone.setNetwork('down'), phone.kill(), phone.load())],
+])('a 15-minute share begun just after the clock went back 10 minutes %s lasts 15', async (_, then) => {
+  const [a, b] = [await world.phone(), await world.phone()];
+  const [id] = await pairPhones(a, b);
+  await a.runtime.save();
+  a.os.clockErrorMs = -10 * MINUTE_MS;
+  await then(a);
+  await startSharing(a.runtime, id, 15 * MINUTE_MS);
+  a.setNetwork('up');
+  await rest(a, 15 * MINUTE_MS - SECOND_MS);
+  expect(selectIsSharing(a.state())).toBe(true);
+  await pass(SECOND_MS);
+  expect(selectIsSharing(a.state())).toBe(false);
 });

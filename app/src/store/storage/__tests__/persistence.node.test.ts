@@ -1,6 +1,8 @@
-import { HOUR_MS, SECOND_MS } from '@cwm/core';
-import { fakePhone } from '../../../../test/fakePhone';
-import { pass, setUpWorld } from '../../../../test/world';
+import { cellOf, destination, HOUR_MS, SECOND_MS } from '@cwm/core';
+import { fakePhone, HOME } from '../../../../test/fakePhone';
+import { pass, restart, setUpWorld } from '../../../../test/world';
+import { areasReceived } from '../../areas/areasSlice';
+import { areaCacheOf } from '../../areas/cache';
 import { selectContacts } from '../../contacts/selectors';
 import format2 from './storedFormat2.json';
 
@@ -61,6 +63,49 @@ test.each([
   expect(phone.os.storage.items.get('persist:user')).toBe(text);
 });
 
+/** Rewrites one slice of the stored user's record. */
+function damage(phone, slice, change) {
+  const record = JSON.parse(phone.os.storage.items.get('persist:user'));
+  record[slice] = JSON.stringify({ ...JSON.parse(record[slice]), ...change });
+  phone.os.storage.items.set('persist:user', JSON.stringify(record));
+}
+
+test.each([undefined, 'far', 0])(
+  'settings with an alert radius of %j still alert, at the default one',
+  async (alertRadiusM) => {
+    const { phone } = await stoppedPhone();
+    damage(phone, 'settings', { alertRadiusM });
+    await phone.moveTo(destination(HOME, 0, 2000));
+    expect([phone.state().settings.alertRadiusM, phone.os.notifications.length]).toEqual([200, 1]);
+  },
+);
+
+test('contacts of the wrong shape are left as they are', async () => {
+  const { phone } = await stoppedPhone();
+  damage(phone, 'contacts', { pairings: [{ nickname: 'Ben' }] });
+  await expect(phone.load()).rejects.toThrow();
+  await pass(HOUR_MS);
+  expect(phone.os.storage.items.get('persist:user')).toContain('Ben');
+});
+
+test('a full cache keeps the walker’s own tile, and claims to be complete for none', async () => {
+  const { phone } = await stoppedPhone();
+  await phone.load();
+  const [area] = phone.state().areas;
+  const far = cellOf(destination(HOME, 180, 10_000));
+  const copies = (cellId, count) =>
+    Array.from({ length: count }, (_, n) => ({ ...area, id: cellId + n, cellId }));
+  phone.runtime.dispatch(
+    areasReceived([...copies(far, 3000), ...copies(cellOf(HOME), 700), ...copies(far, 6000)]),
+  );
+  const { areas, coverage } = areaCacheOf(phone.state());
+  expect([
+    areas.length,
+    areas.filter(({ cellId }) => cellId === cellOf(HOME)).length,
+    coverage.tileIds,
+  ]).toEqual([5000, 700, []]);
+});
+
 test('a damaged area cache costs nothing but itself', async () => {
   const { phone } = await stoppedPhone();
   phone.os.storage.items.set('persist:areas', '{');
@@ -103,4 +148,20 @@ test.each([[2, format2]])('data stored in format %i opens whole', async (_, stor
     { nickname: 'Ben', state: 'active', myShare: { endsAt: null }, theirFix: { lat: expect.any(Number) } },
   ]);
   expect(phone.os.notifications).toEqual([]);
+  expect((await phone.runtime.identity.get()).deviceId).toBe(
+    JSON.parse(stored.secureStorage.identity).deviceId,
+  );
+
+  // Written again in today's format, it is still whole, and the reports have left ordinary storage.
+  const { settings, contacts, entitlement, areas, region, reports } = phone.state();
+  await restart(phone);
+  expect(phone.state()).toMatchObject({
+    settings,
+    contacts,
+    areas,
+    region,
+    reports,
+    entitlement: { cached: { plan: entitlement.cached.plan } },
+  });
+  expect(JSON.parse(phone.os.storage.items.get('persist:user'))).not.toHaveProperty('reports');
 });
