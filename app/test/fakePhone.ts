@@ -186,6 +186,10 @@ export function fakePhone(
       randomUuid: randomUUID,
       sha256: async (bytes: Uint8Array) => Uint8Array.from(createHash('sha256').update(bytes).digest()),
     },
+    legalPages: {
+      urls: { terms: 'https://127.0.0.1:3/terms', privacyPolicy: 'https://127.0.0.1:3/privacy' },
+      open: async (url) => void os.opened.push(url),
+    },
     location: {
       getAccess: async () => os.access,
       requestForeground: prompt('foreground'),

@@ -5,6 +5,7 @@ import { camera } from './camera';
 import { claimStorage } from './claimStorage';
 import { config } from './config';
 import { crypto } from './crypto';
+import { legalPages } from './legalPages';
 import { location } from './location';
 import { locationTask } from './locationTask';
 import { createNetwork } from './network';
@@ -19,6 +20,7 @@ export const deviceServices: Services = {
   claimStorage,
   config,
   crypto,
+  legalPages,
   location,
   locationTask,
   network: createNetwork(() => new WebSocket(config.serverUrl)),

@@ -1,6 +1,7 @@
 import type { Level, PrecisePosition, PushGateway, Sha256 } from '@cwm/core';
 import type { Billing } from './billing';
 import type { KeyValueStorage } from './keyValueStorage';
+import type { LegalPages } from './legalPages';
 import type { Network } from './network';
 
 export type Unsubscribe = () => void;
@@ -12,6 +13,8 @@ export interface LocationAccess {
   /** False when the user granted only an approximate position. */
   readonly precise: boolean;
   readonly servicesOn: boolean;
+  /** Android only. Without Google Play services the location library gets no position. */
+  readonly lacksPlayServices?: boolean;
 }
 
 export interface LocationService {
@@ -125,6 +128,7 @@ export interface Services {
   readonly claimStorage: () => Promise<void>;
   readonly config: AppConfig;
   readonly crypto: CryptoService;
+  readonly legalPages: LegalPages;
   readonly location: LocationService;
   readonly locationTask: LocationTask;
   readonly network: Network;

@@ -2,6 +2,7 @@ import { StorageInUse } from '../services/keyValueStorage';
 import type { Services } from '../services/types';
 import { checkEntitlement } from './account/effects';
 import { createIdentityKeeper } from './account/identity';
+import { listenToStore } from './account/subscription';
 import { alertEffects } from './alerts/effects';
 import { expireAreas, followWalker } from './areas/effects';
 import { createClock } from './clock/clock';
@@ -58,7 +59,7 @@ async function startRuntime(services: Services): Promise<Runtime> {
     link,
     stop: () => [...unsubscribes, loop.stop, persistence.stop, link.stop].forEach((stop) => stop()),
   };
-  const unsubscribes = listenToPhone(runtime);
+  const unsubscribes = [...listenToPhone(runtime), listenToStore(runtime)];
 
   loop.start([
     clock.watch(link),
