@@ -9,4 +9,6 @@ const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--
 expoExport(['-p', 'ios', '-p', 'android', '--output-dir', join(APP, '../dist/phones'), ...bytecode], {
   SERVER_URL: 'wss://127.0.0.1:8443',
   TILE_URL: 'https://127.0.0.1:8443/{z}/{x}/{y}.png',
+  TERMS_URL: 'https://127.0.0.1:8443/terms',
+  PRIVACY_POLICY_URL: 'https://127.0.0.1:8443/privacy',
 });

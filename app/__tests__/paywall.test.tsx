@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@cwm/core';
 import { manageSubscription } from '../src/store/account/subscription';
 import { startSharing } from '../src/store/contacts/commands';
+import { fakePhone } from '../test/fakePhone';
 import { freshApp, happen, openApp, subscribedApp, wait } from '../test/openApp';
 import { pairPhones } from '../test/pairPhones';
 import { HOME, setUpWorld } from '../test/world';
@@ -161,4 +162,136 @@ test('an alert that was opened before a lapse does not open again after the rene
 test('a plan that has run out leads to the Paywall', async () => {
   const app = await reopenAfter(await subscribedApp(world), 366 * DAY_MS);
   expect([isUnlocked(app), app.shows(/^Your subscription has ended/)]).toEqual([false, true]);
+});
+
+describe('a store that misbehaves', () => {
+  /** Makes this call of the store hang until the returned function answers it. */
+  function hang(app, call) {
+    let answer;
+    app.phone.services.billing[call] = () => new Promise((resolve) => (answer = resolve));
+    return (value) => happen(() => answer(value));
+  }
+  const yearly = () => ({ plan: 'yearly', expiresAt: Date.now() + 365 * DAY_MS, active: true });
+
+  test.each([
+    ['restore', 'Restore'],
+    ['purchase', /Yearly/],
+  ])('a hanging %s ends with the store’s error, and a late answer still counts', async (call, button) => {
+    const app = await atPaywall();
+    const answer = hang(app, call);
+    await app.tap(button);
+    expect(app.button('Restore')).toBeDisabled();
+    await wait(15 * SECOND_MS);
+    expect(app.shows(UNAVAILABLE)).toBe(true);
+    expect(app.button('Restore')).toBeEnabled();
+    await answer(yearly());
+    expect(isUnlocked(app)).toBe(true);
+  });
+
+  test('time spent in the store’s own sheet is no hang', async () => {
+    const app = await atPaywall();
+    const answer = hang(app, 'purchase');
+    await app.tap(/Yearly/);
+    await happen(() => app.phone.setInFront(false), 5 * MINUTE_MS);
+    await happen(() => app.phone.setInFront(true), 5 * SECOND_MS);
+    await answer('cancelled');
+    expect(app.shows(UNAVAILABLE)).toBe(false);
+    expect(app.button('Restore')).toBeEnabled();
+  });
+
+  test('a slow "nothing bought" from before a purchase does not lock the app again', async () => {
+    const app = await atPaywall();
+    const answer = hang(app, 'getEntitlement');
+    await happen(() => app.phone.setInFront(false));
+    await happen(() => app.phone.setInFront(true));
+    await app.tap(/Yearly/);
+    await answer(null);
+    expect(isUnlocked(app)).toBe(true);
+  });
+
+  test.each([false, true])('an approved purchase opens the Map at once (reopened: %s)', async (reopened) => {
+    let app = await atPaywall();
+    app.phone.services.billing.purchase = async () => 'pending';
+    await app.tap(/Monthly/);
+    if (reopened) app = await reopenAfter(app, HOUR_MS);
+    expect(isUnlocked(app)).toBe(false);
+    await happen(() => app.phone.services.billing.approve('monthly'));
+    expect(isUnlocked(app)).toBe(true);
+  });
+
+  describe('Settings says that there is no subscription only when the store said so', () => {
+    const says = (app) => [/^Asking the store/, /^Could not be checked/, /^No active/].map(app.shows);
+
+    test('on a new phone', async () => {
+      const app = await freshApp(world);
+      const { getEntitlement } = app.phone.services.billing;
+      hang(app, 'getEntitlement');
+      await app.tap(/I am 16/, 'checkbox');
+      await app.tap('Continue');
+      await app.tap('Settings');
+      expect(says(app)).toEqual([true, false, false]);
+      await wait(7 * SECOND_MS);
+      expect(says(app)).toEqual([false, true, false]);
+      Object.assign(app.phone.services.billing, { getEntitlement });
+      await wait(5 * MINUTE_MS);
+      expect(says(app)).toEqual([false, false, true]);
+    });
+
+    test('after the 72 hours', async () => {
+      const before = await subscribedApp(world);
+      before.os.storeReachable = false;
+      const app = await reopenAfter(before, 73 * HOUR_MS);
+      await app.tap('Settings');
+      expect(says(app)).toEqual([false, true, false]);
+    });
+  });
+});
+
+test('"Your contacts are kept" is said only while there are some, so not after Reset App', async () => {
+  const [ana, ben] = [await world.phone(), await world.phone()];
+  await pairPhones(ana, ben);
+  await manageSubscription(ana.runtime);
+  const app = await openApp(ana);
+  expect(app.shows(/Your contacts are kept/)).toBe(true);
+  await app.tap('Settings');
+  await app.tap(/Reset App/);
+  await app.tap('Erase everything');
+  await app.tap(/I am 16/, 'checkbox');
+  await app.tap('Continue');
+  expect([app.shows(/^Your subscription has ended/), app.shows(/contacts are kept/)]).toEqual([true, false]);
+});
+
+test.each(['en', 'es', 'fr', 'pt'])(
+  'the age statement in %s does not speak of all minors',
+  async (language) => {
+    const app = await freshApp(world, { languages: [language] });
+    expect(app.shows(/16.*\. (Younger users|Los menores de 16|Les plus jeunes|Os mais novos) /)).toBe(true);
+  },
+);
+
+describe('the terms and the privacy policy', () => {
+  test('open from the Paywall and from Settings', async () => {
+    const app = await atPaywall();
+    await app.tap('Terms of use', 'link');
+    await app.tap(/Monthly/);
+    await app.tap('Settings');
+    await app.tap('Privacy policy', 'link');
+    expect(app.os.opened).toEqual(Object.values(app.phone.services.legalPages.urls));
+  });
+
+  test('give their address when no browser opens', async () => {
+    const app = await atPaywall();
+    app.phone.services.legalPages.open = () => Promise.reject(new Error('no browser'));
+    await app.tap('Terms of use', 'link');
+    expect(app.shows('The page could not be opened. It is at https://127.0.0.1:3/terms')).toBe(true);
+  });
+
+  test('have no link in a build without their addresses', async () => {
+    const phone = fakePhone(world.server);
+    phone.services.legalPages.urls = {};
+    await phone.load();
+    phone.choose({ ageConfirmed: true });
+    const app = await openApp(phone);
+    expect([app.shows('Restore'), app.queryAllByRole('link')]).toEqual([true, []]);
+  });
 });

@@ -1,4 +1,4 @@
-import { cellOf, SECOND_MS, tileOf } from '@cwm/core';
+import { cellOf, MINUTE_MS, SECOND_MS, tileOf } from '@cwm/core';
 import { fakePhone } from '../test/fakePhone';
 import { freshApp, happen, openApp, subscribedApp, wait } from '../test/openApp';
 import { pairPhones } from '../test/pairPhones';
@@ -121,6 +121,44 @@ test('Reset App tells contacts, wipes everything, stops the task and returns to 
   ]);
   expect([...ana.os.storage.items.values()].join()).not.toMatch(new RegExp(`Ben|fight|${tileOf(HOME)}`));
   expect(benApp.shows('Contact ended pairing: Ana')).toBe(true);
+});
+
+describe('a reset that fails', () => {
+  const FAILED = /could not be fully reset/;
+  async function reset(app) {
+    await app.tap(/^Reset App/);
+    await app.tap('Erase everything');
+    await wait(MINUTE_MS);
+  }
+
+  test('to save says so on Onboarding until it has been finished there, and leaves no old data', async () => {
+    const [ana, ben] = [await world.phone(), await world.phone()];
+    await pairPhones(ana, ben);
+    const app = await openApp(ana);
+    await app.tap('Settings');
+    expect([...ana.os.storage.items.values()].join()).toMatch(/Ben/);
+    // redux-persist logs each failed write of the area cache.
+    const log = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    ana.os.storage.failWrites = true;
+    await reset(app);
+    expect([app.shows('Continue'), app.shows(FAILED)]).toEqual([true, true]);
+    expect([...ana.os.storage.items.values()].join()).not.toMatch(/Ben/);
+    ana.os.storage.failWrites = false;
+    log.mockRestore();
+    await app.tap('Reset App');
+    await wait(SECOND_MS);
+    expect([app.shows('Continue'), app.shows(FAILED)]).toEqual([true, false]);
+  });
+
+  test('to erase the key stays in Settings, and says so until it has been repeated', async () => {
+    const app = await openSettings();
+    const remove = jest.spyOn(app.os.secureStorage, 'removeItem').mockRejectedValue(new Error('locked'));
+    await reset(app);
+    expect([app.shows('Continue'), app.shows(FAILED)]).toEqual([false, true]);
+    remove.mockRestore();
+    await reset(app);
+    expect([app.shows('Continue'), app.shows(FAILED)]).toEqual([true, false]);
+  });
 });
 
 test('unreadable data gets a screen with Retry instead of a fresh start', async () => {

@@ -8,6 +8,11 @@ export interface Endpoints {
   readonly tileUrl: string;
 }
 
+interface LegalUrls {
+  readonly terms: string | undefined;
+  readonly privacyPolicy: string | undefined;
+}
+
 const DEVELOPMENT_SERVER = 'ws://127.0.0.1:8080';
 const DEVELOPMENT_TILES = 'https://tile.openstreetmap.org/{z}/{x}/{y}.png';
 const OSM_STANDARD_HOST = /(^|\.)tile\.(openstreetmap|osm)\.org\.?$/;
@@ -46,12 +51,21 @@ function tileUrl(value: string | undefined, release: boolean): string {
 }
 
 /** Expo sets NODE_ENV itself: to production for `expo export` and for Gradle's and Xcode's release builds. */
+const isRelease = (environment: Environment): boolean => environment.NODE_ENV === 'production';
+
 export function endpointsFrom(environment: Environment): Endpoints {
-  const release = environment.NODE_ENV === 'production';
+  const release = isRelease(environment);
   return {
     serverUrl: serverUrl(environment.SERVER_URL || (release ? undefined : DEVELOPMENT_SERVER), release),
     tileUrl: tileUrl(environment.TILE_URL || (release ? undefined : DEVELOPMENT_TILES), release),
   };
+}
+
+/** The stores ask for both pages on the Paywall. A build that is not for them may leave either out. */
+export function legalUrlsFrom(environment: Environment, isForStores: boolean): LegalUrls {
+  const page = (name: string): string | undefined =>
+    isForStores || environment[name] ? checkedUrl(name, environment[name], ['https']).href : undefined;
+  return { terms: page('TERMS_URL'), privacyPolicy: page('PRIVACY_POLICY_URL') };
 }
 
 /** Expo does not tell a config which platform it is for. Anything but a plain web export counts as a phone. */
@@ -65,11 +79,13 @@ export function isWebExport(args: readonly string[]): boolean {
   return positionals[0] === 'export' && platforms.length > 0 && platforms.every((name) => name === 'web');
 }
 
-/** Puts the server and tile URLs into `extra`. The exported browser build gets both from its server instead. */
+/** Puts the URLs into `extra`. The exported browser build gets the server's and the tiles' from its server. */
 const withEndpoints: ConfigPlugin = (config) => {
   if (isWebExport(process.argv.slice(2))) process.env[WEB_EXPORT_MARK] = '1';
-  if (process.env[WEB_EXPORT_MARK]) return config;
-  return { ...config, extra: { ...config.extra, ...endpointsFrom(process.env) } };
+  const isForPhones = !process.env[WEB_EXPORT_MARK];
+  const endpoints = isForPhones ? endpointsFrom(process.env) : {};
+  const legalUrls = legalUrlsFrom(process.env, isForPhones && isRelease(process.env));
+  return { ...config, extra: { ...config.extra, ...endpoints, legalUrls } };
 };
 
 export default withEndpoints;

@@ -1,7 +1,12 @@
-import { endpointsFrom, isWebExport } from '../withEndpoints';
+import { endpointsFrom, isWebExport, legalUrlsFrom } from '../withEndpoints';
 import { EMBED_CONFIG, EXPO, scratchProject } from './scratchProject';
 
-const OWN = { SERVER_URL: 'wss://127.0.0.1:8443', TILE_URL: 'https://127.0.0.1:8443/{z}/{x}/{y}.png' };
+const OWN = {
+  SERVER_URL: 'wss://127.0.0.1:8443',
+  TILE_URL: 'https://127.0.0.1:8443/{z}/{x}/{y}.png',
+  TERMS_URL: 'https://127.0.0.1:8443/terms',
+  PRIVACY_POLICY_URL: 'https://127.0.0.1:8443/privacy',
+};
 const release = (env) => endpointsFrom({ NODE_ENV: 'production', ...OWN, ...env });
 
 test('development needs no setting', () => {
@@ -32,6 +37,19 @@ test.each([
   [{ TILE_URL: 'https://B.Tile.OSM.org:443/{z}/{x}/{y}.png' }, /its own TILE_URL/],
 ])('a release refuses %j', (env, message) => {
   expect(() => release(env)).toThrow(message);
+});
+
+test.each([
+  [{ TERMS_URL: undefined }, /needs TERMS_URL/],
+  [{ PRIVACY_POLICY_URL: '' }, /needs PRIVACY_POLICY_URL/],
+  [{ PRIVACY_POLICY_URL: 'http://a.example/privacy' }, /PRIVACY_POLICY_URL must be .* https:/],
+])('a build for the stores refuses %j', (env, message) => {
+  expect(() => legalUrlsFrom({ ...OWN, ...env }, true)).toThrow(message);
+});
+
+test('any other build takes the legal pages that it is given, and checks them', () => {
+  expect(legalUrlsFrom({ TERMS_URL: OWN.TERMS_URL }, false)).toEqual({ terms: OWN.TERMS_URL });
+  expect(() => legalUrlsFrom({ TERMS_URL: 'terms.html' }, false)).toThrow(/TERMS_URL must be/);
 });
 
 test.each([
@@ -68,10 +86,13 @@ describe("through Expo's own build steps", () => {
     expect(refused.stderr).toContain('A release build needs SERVER_URL');
     expect(refused.status).not.toBe(0);
 
+    expect(embed(platform, 'production', { ...OWN, TERMS_URL: '' }).stderr).toContain('needs TERMS_URL');
+
     expect(embed(platform, 'production', OWN).status).toBe(0);
     expect(JSON.parse(project.read('assets/app.config')).extra).toEqual({
       serverUrl: 'wss://127.0.0.1:8443/v1',
       tileUrl: OWN.TILE_URL,
+      legalUrls: { terms: OWN.TERMS_URL, privacyPolicy: OWN.PRIVACY_POLICY_URL },
     });
   });
 

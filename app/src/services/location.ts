@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import { toFix } from './toFix';
+import { toPermission } from './toPermission';
 import type { LocationService } from './types';
 
 const ON_THE_MAP: Location.LocationOptions = {
@@ -11,6 +12,11 @@ const ON_THE_MAP: Location.LocationOptions = {
   mayShowUserSettingsDialog: false,
 };
 
+// The library has no call that says whether Google Play services are there. Google's client only refuses a
+// fix, in these words.
+const NO_PLAY_SERVICES = /LocationServices\.API is not available/i;
+let lacksPlayServices = false;
+
 export const location: LocationService = {
   async getAccess() {
     const [foreground, background, servicesOn] = await Promise.all([
@@ -19,7 +25,13 @@ export const location: LocationService = {
       Location.hasServicesEnabledAsync(),
     ]);
     const precise = foreground.ios?.accuracy !== 'reduced' && foreground.android?.accuracy !== 'coarse';
-    return { foreground: foreground.status, background: background.status, precise, servicesOn };
+    return {
+      foreground: toPermission(foreground),
+      background: toPermission(background),
+      precise,
+      servicesOn,
+      lacksPlayServices,
+    };
   },
   async requestForeground() {
     await Location.requestForegroundPermissionsAsync();
@@ -38,5 +50,10 @@ export const location: LocationService = {
     );
     return () => subscription.remove();
   },
-  getFix: async () => toFix(await Location.getCurrentPositionAsync(ON_THE_MAP)),
+  async getFix() {
+    const [reading] = await Promise.allSettled([Location.getCurrentPositionAsync(ON_THE_MAP)]);
+    lacksPlayServices = reading.status === 'rejected' && NO_PLAY_SERVICES.test(String(reading.reason));
+    if (reading.status === 'rejected') throw reading.reason;
+    return toFix(reading.value);
+  },
 };

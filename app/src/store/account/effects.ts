@@ -30,7 +30,8 @@ export function checkEntitlement(runtime: Runtime): Effect {
     if (status === 'active' && (trustRanOut || hasElapsed(COUNT_EVERY_MS, countedAt, now)))
       dispatch(uncheckedTimeCounted(now));
 
-    const isDue = status !== 'inactive' && (uncheckedMs >= DAY_MS || (cached?.expiresAt ?? 0) <= now);
+    const isStale = uncheckedMs >= DAY_MS || (cached?.expiresAt ?? 0) <= now;
+    const isDue = status === 'unverified' || (status === 'active' && isStale);
     if (cameToFront || trustRanOut || (isDue && hasElapsed(RETRY_MS, askedAt, now))) {
       askedAt = now;
       void runtime.track(refreshEntitlement(runtime));

@@ -7,8 +7,8 @@ import { appReset } from '../events';
 export const TRUST_OFFLINE_MS = 72 * HOUR_MS;
 
 export const entitlementSchema = z.object({
-  /** `unverified`: it was active, but the store has been out of reach for too long. */
-  status: z.enum(['active', 'inactive', 'unverified']),
+  /** `unverified`: the store is out of reach, and there is no recent "active" to go by. */
+  status: z.enum(['unasked', 'active', 'inactive', 'unverified']),
   cached: purchaseSchema.extend({ active: z.boolean(), checkedAt: z.number() }).nullable(),
   /** Time since the store last answered, up to `countedAt`. */
   uncheckedMs: z.number(),
@@ -20,7 +20,7 @@ type EntitlementState = z.infer<typeof entitlementSchema>;
 export const uncheckedMsOf = ({ uncheckedMs, countedAt }: EntitlementState, now: number): number =>
   uncheckedMs + Math.max(0, now - countedAt);
 
-const initialState: EntitlementState = { status: 'inactive', cached: null, uncheckedMs: 0, countedAt: 0 };
+const initialState: EntitlementState = { status: 'unasked', cached: null, uncheckedMs: 0, countedAt: 0 };
 
 export const entitlementSlice = createSlice({
   name: 'entitlement',
@@ -36,7 +36,7 @@ export const entitlementSlice = createSlice({
       countedAt: now,
     }),
     storeFailed(state) {
-      if (state.status === 'active' && state.uncheckedMs >= TRUST_OFFLINE_MS) state.status = 'unverified';
+      if (state.status !== 'active' || state.uncheckedMs >= TRUST_OFFLINE_MS) state.status = 'unverified';
     },
     uncheckedTimeCounted(state, { payload: now }: PayloadAction<number>) {
       state.uncheckedMs = uncheckedMsOf(state, now);

@@ -1,5 +1,6 @@
 import type { Services } from '../../services/types';
 import { endAllPairings } from '../contacts/commands';
+import { resetFailed } from '../device/deviceSlice';
 import { appReset } from '../events';
 import { eraseOwnReports } from '../reports/memory';
 import type { Runtime } from '../runtime';
@@ -16,14 +17,21 @@ async function eraseTraces(services: Services): Promise<void> {
   ]);
 }
 
-/** Rejects when the keys or the data could not be erased. */
-export async function resetApp(runtime: Runtime): Promise<void> {
+async function eraseEverything(runtime: Runtime): Promise<void> {
   // First, because telling the contacts needs the key.
   await endAllPairings(runtime);
   await runtime.identity.erase();
   runtime.dispatch(appReset());
   const [isSaved] = await Promise.all([runtime.save(), eraseTraces(runtime.services)]);
-  if (!isSaved) throw new Error('The reset could not be saved');
+  if (isSaved) return;
+  // A full disk may still let the old record go, which the next start would otherwise bring back.
+  await eraseStoredState(runtime.services.storage);
+  throw new Error('The reset could not be saved');
+}
+
+/** A failure is kept in the state, because the screen that asked may be gone by then. */
+export async function resetApp(runtime: Runtime): Promise<void> {
+  if (!(await succeeds(eraseEverything(runtime)))) runtime.dispatch(resetFailed());
 }
 
 /** The reset for data that cannot be read. With the pairings unknown, no contact can be told. */

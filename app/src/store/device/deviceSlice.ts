@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { AppState, Locale, LocationAccess, NotificationChannel, Permission } from '../../services/types';
+import { appReset } from '../events';
 
 export interface Access extends LocationAccess {
   readonly notifications: Permission;
@@ -18,6 +19,8 @@ interface DeviceState {
   taskStopped: boolean;
   /** The last write to storage failed. */
   saveFailed: boolean;
+  /** The last Reset App left something behind. */
+  isResetUnfinished: boolean;
 }
 
 const initialState: DeviceState = {
@@ -27,6 +30,7 @@ const initialState: DeviceState = {
   access: null,
   taskStopped: false,
   saveFailed: false,
+  isResetUnfinished: false,
 };
 
 export const deviceSlice = createSlice({
@@ -50,8 +54,10 @@ export const deviceSlice = createSlice({
     taskFailed: (state) => void (state.taskStopped = true),
     writeSucceeded: (state) => void (state.saveFailed = false),
     writeFailed: (state) => void (state.saveFailed = true),
+    resetFailed: (state) => void (state.isResetUnfinished = true),
   },
+  extraReducers: (builder) => builder.addCase(appReset, (state) => void (state.isResetUnfinished = false)),
 });
 
-export const { appStateRead, accessRead, taskObeyed, taskFailed, writeSucceeded, writeFailed } =
+export const { appStateRead, accessRead, taskObeyed, taskFailed, writeSucceeded, writeFailed, resetFailed } =
   deviceSlice.actions;

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
+import { Notices } from '../../../components/ui/Notices';
 import { Row } from '../../../components/ui/Row';
 import { Screen } from '../../../components/ui/Screen';
 import { Tappable } from '../../../components/ui/Tappable';
 import { Text } from '../../../components/ui/Text';
 import { useTheme } from '../../../theme/theme';
 import { EmergencyButton } from '../../emergency/view/EmergencyButton';
+import { useResetNotice } from '../../settings/viewModel/useResetNotice';
 import { useOnboardingStyles } from '../styles/onboarding.styles';
 import { useOnboarding } from '../viewModel/useOnboarding';
 import { Disclaimer } from './Disclaimer';
@@ -17,9 +19,10 @@ export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useOnboardingStyles();
   const theme = useTheme();
-  const { ticked, toggle, proceed } = useOnboarding();
+  const { ticked, toggle, proceed, finishReset } = useOnboarding();
   return (
     <Screen icon="radar" title={t('app.name')} subtitle={t('onboarding.subtitle')} bar={<EmergencyButton />}>
+      <Notices notices={[useResetNotice(finishReset)]} />
       <Card>
         <Disclaimer />
         <Row lead="person" title={t('onboarding.ageTitle')} detail={t('onboarding.age')} />

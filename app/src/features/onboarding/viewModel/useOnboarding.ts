@@ -1,9 +1,18 @@
 import { useState } from 'react';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { resetApp } from '../../../store/account/resetApp';
 import { settingsEvents } from '../../../store/account/settingsSlice';
 import { askPermission } from '../../../store/device/access';
 
-export function useOnboarding(): { ticked: boolean; toggle: () => void; proceed: () => void } {
+interface Onboarding {
+  readonly ticked: boolean;
+  readonly toggle: () => void;
+  readonly proceed: () => void;
+  /** Needs no question, since the user has made nothing since the reset that they confirmed. */
+  readonly finishReset: () => void;
+}
+
+export function useOnboarding(): Onboarding {
   const runtime = useRuntime();
   const [ticked, setTicked] = useState(false);
   return {
@@ -14,5 +23,6 @@ export function useOnboarding(): { ticked: boolean; toggle: () => void; proceed:
       void askPermission(runtime, 'foreground');
       runtime.dispatch(settingsEvents.ageConfirmed());
     },
+    finishReset: () => void resetApp(runtime),
   };
 }

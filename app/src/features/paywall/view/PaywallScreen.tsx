@@ -11,10 +11,11 @@ import { Text } from '../../../components/ui/Text';
 import { useSharingNotice } from '../../contacts/viewModel/useContactNotices';
 import { TopBar } from '../../shell/view/TopBar';
 import { usePaywall } from '../viewModel/usePaywall';
+import { LegalLinks } from './LegalLinks';
 
 export function PaywallScreen(): ReactElement {
   const { t } = useTranslation();
-  const { plans, busy, isTest, message, buy, restore, retry } = usePaywall();
+  const { plans, busy, isTest, lapse, message, buy, restore, retry } = usePaywall();
   const sharing = useSharingNotice();
   const isUnavailable = message === 'unavailable';
   return (
@@ -25,14 +26,7 @@ export function PaywallScreen(): ReactElement {
       bar={<TopBar />}
     >
       <Notices notices={[sharing]} />
-      {message && (
-        <Notice
-          icon="info"
-          danger={isUnavailable}
-          text={t(`paywall.${message}`)}
-          actions={isUnavailable ? [{ label: t('common.retry'), onPress: retry }] : []}
-        />
-      )}
+      {lapse && <Notice icon="info" text={t(`paywall.${lapse}`)} />}
       {isTest && <Notice icon="science" text={t('paywall.test')} />}
       {plans.map(({ id, price }) => (
         <Card key={id}>
@@ -45,13 +39,23 @@ export function PaywallScreen(): ReactElement {
           />
         </Card>
       ))}
-      {busy && <Spinner />}
       <Button label={t('paywall.restore')} variant="outline" disabled={busy} onPress={restore} />
+      {/* Below the controls, so that nothing moves under a second tap. */}
+      {busy && <Spinner />}
+      {message && (
+        <Notice
+          icon="info"
+          danger={isUnavailable}
+          text={t(`paywall.${message}`)}
+          actions={isUnavailable ? [{ label: t('common.retry'), onPress: retry }] : []}
+        />
+      )}
       {!isTest && (
         <Text variant="detail" centred>
           {t('paywall.terms')}
         </Text>
       )}
+      <LegalLinks />
     </Screen>
   );
 }

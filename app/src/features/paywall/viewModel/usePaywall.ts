@@ -9,12 +9,14 @@ import {
   restorePurchase,
   type StoreOutcome,
 } from '../../../store/account/subscription';
+import { selectContacts } from '../../../store/contacts/selectors';
 
 interface Paywall {
   readonly plans: readonly Plan[];
   readonly busy: boolean;
   readonly isTest: boolean;
-  readonly message: 'unavailable' | 'inactive' | 'pending' | 'lapsed' | null;
+  readonly lapse: 'lapsed' | 'lapsedWithContacts' | null;
+  readonly message: 'unavailable' | 'inactive' | 'pending' | null;
   readonly buy: (plan: PlanId) => void;
   readonly restore: () => void;
   readonly retry: () => void;
@@ -23,6 +25,7 @@ interface Paywall {
 export function usePaywall(): Paywall {
   const runtime = useRuntime();
   const { status, cached } = useAppSelector((state) => state.entitlement);
+  const hasContacts = useAppSelector((state) => selectContacts(state).length > 0);
   const [plans, setPlans] = useState<Plan[] | 'loading' | 'unavailable'>('loading');
   const [outcome, setOutcome] = useState<StoreOutcome | 'waiting' | null>(null);
 
@@ -36,14 +39,16 @@ export function usePaywall(): Paywall {
   };
   const message = (): Paywall['message'] => {
     if (plans === 'unavailable' || outcome === 'unavailable' || status === 'unverified') return 'unavailable';
-    if (outcome === 'inactive' || outcome === 'pending') return outcome;
-    return cached ? 'lapsed' : null;
+    return outcome === 'inactive' || outcome === 'pending' ? outcome : null;
   };
+  const hasLapsed = cached !== null && !cached.active;
+  const lapse = hasContacts ? 'lapsedWithContacts' : 'lapsed';
 
   return {
     plans: Array.isArray(plans) ? plans : [],
     busy: plans === 'loading' || outcome === 'waiting',
     isTest: isTestStore(runtime),
+    lapse: hasLapsed ? lapse : null,
     message: message(),
     buy: (plan) => follow(purchasePlan(runtime, plan)),
     restore: () => follow(restorePurchase(runtime)),

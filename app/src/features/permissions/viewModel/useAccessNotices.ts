@@ -15,10 +15,12 @@ export function useLocationNotice(): NoticeProps | null {
   const problem = useAppSelector(selectLocationProblem);
   if (!problem) return null;
   const allow = { label: t('location.allow'), onPress: () => void askPermission(runtime, 'foreground') };
+  // After a first refusal Android still prompts, so that counts as not asked and needs both ways.
+  const actions = problem === 'notAsked' ? [settings, allow] : [settings];
   return {
     icon: 'location-off',
     text: t(`location.${problem}`),
-    actions: [problem === 'notAsked' ? allow : settings],
+    actions: problem === 'noPlayServices' ? [] : actions,
   };
 }
 

@@ -7,8 +7,10 @@ import { LinkRow } from '../../../components/ui/Row';
 import { Screen } from '../../../components/ui/Screen';
 import { useAppNavigation } from '../../../navigation/routes';
 import { Disclaimer } from '../../onboarding/view/Disclaimer';
+import { LegalLinks } from '../../paywall/view/LegalLinks';
 import { useSaveNotice } from '../../shell/viewModel/useSaveNotice';
 import { useAccountSettings } from '../viewModel/useAccountSettings';
+import { useResetNotice } from '../viewModel/useResetNotice';
 import { AlertSettings } from './AlertSettings';
 import { ResetDialog } from './ResetDialog';
 
@@ -23,7 +25,7 @@ export function SettingsScreen(): ReactElement {
       subtitle={t('settings.subtitle')}
       onBack={navigation.goBack}
     >
-      <Notices notices={[useSaveNotice()]} />
+      <Notices notices={[useResetNotice(askToReset), useSaveNotice()]} />
       <AlertSettings />
       <Card>
         <LinkRow
@@ -42,6 +44,7 @@ export function SettingsScreen(): ReactElement {
       <Card>
         <Disclaimer />
       </Card>
+      <LegalLinks />
       {dialog === 'reset' && (
         <ResetDialog warning={t('settings.resetWarning')} onReset={reset} onClose={closeDialog} />
       )}

@@ -21,32 +21,33 @@ export function useAccountSettings(): AccountSettings {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const navigation = useAppNavigation();
-  const active = useAppSelector(({ entitlement }) =>
-    entitlement.status === 'active' ? entitlement.cached : null,
-  );
+  const { status, cached } = useAppSelector((state) => state.entitlement);
   const [dialog, setDialog] = useState<AccountSettings['dialog']>(null);
-  const toast = (text: string): void => void runtime.dispatch(toastShown(text));
 
   const goToStore = (): void => {
     setDialog(null);
     void manageSubscription(runtime).then(
-      (outcome) => outcome === 'unavailable' && toast(t('paywall.unavailable')),
+      (outcome) => outcome === 'unavailable' && runtime.dispatch(toastShown(t('paywall.unavailable'))),
     );
+  };
+  const describePlan = (): string => {
+    if (status === 'unasked') return t('settings.asking');
+    if (status === 'unverified') return t('settings.unverified');
+    if (status === 'inactive' || !cached) return t('paywall.inactive');
+    return t('settings.plan', { plan: t(`paywall.${cached.plan}`), date: formatDate(cached.expiresAt) });
   };
 
   return {
-    plan: active
-      ? t('settings.plan', { plan: t(`paywall.${active.plan}`), date: formatDate(active.expiresAt) })
-      : t('paywall.inactive'),
+    plan: describePlan(),
     dialog,
     manage() {
       if (!isTestStore(runtime)) goToStore();
-      else if (active) setDialog('testSubscription');
+      else if (status === 'active') setDialog('testSubscription');
       else navigation.popToTop();
     },
     endTestSubscription: goToStore,
     askToReset: () => setDialog('reset'),
-    reset: () => void resetApp(runtime).catch(() => toast(t('settings.resetFailed'))),
+    reset: () => void resetApp(runtime),
     closeDialog: () => setDialog(null),
   };
 }
