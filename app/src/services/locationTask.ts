@@ -1,6 +1,7 @@
 import { SECOND_MS, type PrecisePosition } from '@cwm/core';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { FIX_EVERY_MS } from './taskPace';
 import { toFix } from './toFix';
 import type { LocationTask } from './types';
 
@@ -39,7 +40,7 @@ export const locationTask: LocationTask = {
         pace === 'sharing' || (await hasOnlySatellites())
           ? Location.Accuracy.High
           : Location.Accuracy.Balanced,
-      timeInterval: (pace === 'resting' ? 30 : 15) * SECOND_MS,
+      timeInterval: FIX_EVERY_MS[pace],
       // The library holds fixes until the newest is this much later than the last one it passed on. Even
       // with 0, setting the clock back an hour would silence an iPhone for an hour. So the task batches them.
       deferredUpdatesInterval: Number.MIN_SAFE_INTEGER,

@@ -3,6 +3,7 @@ import type { Billing } from './billing';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { LegalPages } from './legalPages';
 import type { Network } from './network';
+import type { TaskPace } from './taskPace';
 
 export type Unsubscribe = () => void;
 export type Permission = 'undetermined' | 'granted' | 'denied';
@@ -34,7 +35,7 @@ export interface CameraService {
 }
 
 export interface LocationTaskOptions {
-  readonly pace: 'resting' | 'walking' | 'sharing';
+  readonly pace: TaskPace;
   /** Android shows this for as long as the task runs. Null, from a pocket, leaves it as it is. */
   readonly notice: { readonly title: string; readonly body: string } | null;
 }

@@ -33,7 +33,8 @@ export function persistChanges(
     void dispatch((await succeeds(storage.setItem(key, value))) ? writeSucceeded() : writeFailed());
   const userWriter = createPersistoid({ key: USER_RECORD, storage: { ...storage, setItem } });
   // A cache that was not written is an older one, which catches up.
-  const areaWriter = createPersistoid({ key: AREA_RECORD, storage, writeFailHandler: () => undefined });
+  const setCache = (key: string, value: string): Promise<boolean> => succeeds(storage.setItem(key, value));
+  const areaWriter = createPersistoid({ key: AREA_RECORD, storage: { ...storage, setItem: setCache } });
 
   let user = isStoredCurrent ? userRecordOf(getState()) : {};
   const noteUserChanges = (): void => {
