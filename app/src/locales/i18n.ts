@@ -1,6 +1,6 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
-import { createInstance } from 'i18next';
+import { createInstance, type PostProcessorModule } from 'i18next';
 import { TRANSLATIONS, type Texts } from './translations';
 
 declare module 'i18next' {
@@ -9,7 +9,16 @@ declare module 'i18next' {
   }
 }
 
-export const i18n = createInstance();
+// i18next searches the text again after each value that it puts in, so a nickname like "{{age}}" would be
+// filled in. A mark after each brace and dollar hides a value's own until the text is done.
+const hideSyntax = (value: string): string => value.replace(/[{$]/g, '$&\uffff');
+const restoreSyntax: PostProcessorModule = {
+  type: 'postProcessor',
+  name: 'restoreSyntax',
+  process: (text) => text.replace(/([{$])\uffff/g, '$1'),
+};
+
+export const i18n = createInstance().use(restoreSyntax);
 void i18n.init({
   resources: Object.fromEntries(
     Object.entries(TRANSLATIONS).map(([code, translation]) => [code, { translation }]),
@@ -18,8 +27,8 @@ void i18n.init({
   fallbackLng: 'en',
   initAsync: false,
   showSupportNotice: false,
-  // Texts are never markup, so a nickname has to come through as typed.
-  interpolation: { escapeValue: false },
+  interpolation: { escape: hideSyntax },
+  postProcess: restoreSyntax.name,
 });
 
 export const t = i18n.t.bind(i18n);

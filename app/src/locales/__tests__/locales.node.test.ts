@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@cwm/core';
+import fc from 'fast-check';
 import { describeDistance } from '../describe';
 import { chooseLanguage, t } from '../i18n';
 import { formatAgo, formatCountdown } from '../times';
@@ -33,6 +34,30 @@ test('the first known language of the phone decides words, plurals, numbers and 
 test('a nickname comes through as typed', () => {
   const name = '<b>$t(app.name) {{name}} $& & ü';
   expect(t('contacts.shareWith', { name })).toBe(`Share with ${name}`);
+});
+
+test('a value is never read as part of the text, whatever it holds', () => {
+  const pieces = fc.constantFrom(
+    '{{age}}',
+    '{{name}}',
+    '{{- age}}',
+    '{',
+    '}',
+    '$',
+    '$&',
+    '$t(app.name)',
+    '\uffff',
+    'a',
+  );
+  const values = fc.string({ unit: pieces });
+  fc.assert(
+    fc.property(
+      values,
+      values,
+      (name, age) => void expect(t('contacts.pin', { name, age })).toBe(`${name}, ${age}`),
+    ),
+    { numRuns: 500 },
+  );
 });
 
 test('no time is negative', () => {
