@@ -1,8 +1,9 @@
 import { Camera } from 'expo-camera';
+import { toPermission } from './toPermission';
 import type { CameraService } from './types';
 
 export const camera: CameraService = {
-  getPermission: async () => (await Camera.getCameraPermissionsAsync()).status,
+  getPermission: async () => toPermission(await Camera.getCameraPermissionsAsync()),
   async requestPermission() {
     await Camera.requestCameraPermissionsAsync();
   },
