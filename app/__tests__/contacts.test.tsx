@@ -1,4 +1,5 @@
 import { destination, MINUTE_MS, SECOND_MS } from '@cwm/core';
+import { fireEvent } from '@testing-library/react-native';
 import * as ReactNative from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { happen, openApp, subscribedApp, wait } from '../test/openApp';
@@ -97,7 +98,7 @@ test('acceptance 11: a contact is notified when the sharer enters an area, and a
   const { ana, ben } = await anaShares('1 h');
   await happen(() => ana.phone.moveTo(destination(HOME, 0, 1000)));
   expect(ben.os.notifications).toMatchObject([
-    { title: 'Ana entered a warning area', body: 'Fight · level 2 · just now' },
+    { title: 'Ana entered a warning area', body: 'Fight · level 2 · at 22:00' },
   ]);
   await happen(() => ben.phone.tapNotification(ben.os.notifications[0]));
   await ben.tap('Show on map');
@@ -143,6 +144,7 @@ test('a rename shows in the list, and a bad one says why and changes nothing', a
   const { ana } = await anaShares('1 h');
   await ana.tap(/^Ben/);
   await ana.type('Nickname', 'Benji');
+  fireEvent(ana.getByLabelText('Nickname'), 'blur');
   await ana.type('Nickname', 'x'.repeat(31));
   expect(ana.shows('Use at most 30 characters.')).toBe(true);
   await ana.tap('Back');

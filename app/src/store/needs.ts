@@ -6,6 +6,7 @@ import {
   selectChannels,
   selectContactsNeedLink,
   selectIsSharing,
+  selectIsStopping,
   selectPairings,
 } from './contacts/selectors';
 import type { Needs } from './link/signals';
@@ -22,8 +23,11 @@ const LONGEST_RETRY_MS = {
   dozing: [RESTING_REFRESH_MS, RESTING_REFRESH_MS + 15 * SECOND_MS],
 } as const;
 
+/** A contact is waiting for a position, or for the Stop that takes it off their map. */
+const selectOwesContact = (state: State): boolean => selectIsSharing(state) || selectIsStopping(state);
+
 export const selectNeedsBackground = (state: State): boolean =>
-  selectAlertsActive(state) || selectIsSharing(state);
+  selectAlertsActive(state) || selectOwesContact(state);
 
 export const selectIsAwake = (state: State): boolean =>
   state.device.inFront ||
@@ -35,11 +39,11 @@ export const selectIsAwake = (state: State): boolean =>
 export const selectIsDozing = (state: State): boolean =>
   selectIsResting(state) &&
   !state.device.inFront &&
-  !selectIsSharing(state) &&
+  !selectOwesContact(state) &&
   !selectPairings(state).some(({ theirFix }) => theirFix);
 
 function isLinkWanted(state: State, now: number): boolean {
-  if (selectIsSharing(state)) return true;
+  if (selectOwesContact(state)) return true;
   if (state.device.inFront) return selectIsUnlocked(state) || selectContactsNeedLink(state);
   if (!selectAlertsActive(state)) return false;
   const { synced, centreTileId } = state.region;

@@ -1,29 +1,74 @@
-import { areasWithin, byUrgency, isInside } from '../areas/approach';
-import type { WarningArea } from '../areas/warningArea';
-import type { PrecisePosition } from '../walker/precisePosition';
+import { z } from 'zod';
+import { categorySchema, levelSchema, type WarningArea } from '../areas/warningArea';
+import { DAY_MS } from '../time';
 
-/** An area is left only this far beyond its edge, plus the fix's error, so resting on the edge is one entry. */
-const LEAVE_MARGIN_M = 50;
+/** As many as a letter has room for. */
+export const MAX_ENTRIES = 4;
+const KEEP_ENTRY_MS = DAY_MS;
 
-export interface Stay {
-  /** The tags of the areas that were entered and not yet left. */
-  readonly tags: string[];
-  /** The most urgent area that was entered with this fix. */
-  readonly entered: WarningArea | null;
+const serialSchema = z.int().positive();
+
+export const entrySchema = z.object({
+  /** Counts a pairing's entries, so that a repeated one raises no second alert. */
+  serial: serialSchema,
+  category: categorySchema,
+  level: levelSchema,
+  at: z.number(),
+  /** The sharer was in the area already, and it got worse. */
+  isRise: z.literal(true).optional(),
+});
+export type AreaEntry = z.infer<typeof entrySchema>;
+
+/** The level decides. Within a level, a fight is worse than anything else. */
+export function severityOf({ level, category }: Pick<WarningArea, 'level' | 'category'>): number {
+  return 2 * level + (category === 'fight' ? 1 : 0);
 }
 
-export function nextStay(
-  tagsBefore: readonly string[],
-  position: PrecisePosition,
-  areas: readonly WarningArea[],
-  tagOf: (area: WarningArea) => string,
-): Stay {
-  const held = areasWithin(position, areas, LEAVE_MARGIN_M + position.accuracyM)
-    .sort(byUrgency)
-    .map((approach) => ({ approach, tag: tagOf(approach.area) }))
-    .filter(({ approach, tag }) => isInside(approach) || tagsBefore.includes(tag));
-  return {
-    tags: held.map(({ tag }) => tag).sort(),
-    entered: held.find(({ tag }) => !tagsBefore.includes(tag))?.approach.area ?? null,
-  };
+/**
+ * The sharer cannot know what the contact has heard, so an entry gives way only to a later one that is
+ * at least as bad. The list therefore runs from the worst and oldest to the newest.
+ */
+export function withEntry(entries: readonly AreaEntry[], entry: AreaEntry): AreaEntry[] {
+  const worse = entries.filter(
+    (earlier) => severityOf(earlier) > severityOf(entry) && entry.at - earlier.at < KEEP_ENTRY_MS,
+  );
+  return [...worse.slice(0, MAX_ENTRIES - 1), entry];
+}
+
+/** A letter's entries: one written out, and the others as rows, which take half the room. */
+export const entryNewsSchema = z.object({
+  entry: entrySchema.nullish(),
+  more: z
+    .array(z.tuple([serialSchema, categorySchema, levelSchema, z.number(), z.literal([0, 1])]))
+    .optional(),
+});
+export type EntryNews = z.infer<typeof entryNewsSchema>;
+
+/** A contact's app may read `entry` alone, so each entry after `sentSerial` gets its turn there. */
+export function packEntries(entries: readonly AreaEntry[], sentSerial: number): EntryNews {
+  const entry = entries.find(({ serial }) => serial > sentSerial) ?? entries.at(-1) ?? null;
+  const more = entries
+    .filter((other) => other !== entry)
+    .map(({ serial, category, level, at, isRise }): NonNullable<EntryNews['more']>[number] => [
+      serial,
+      category,
+      level,
+      at,
+      isRise ? 1 : 0,
+    ]);
+  return { entry, more };
+}
+
+/** Oldest first. */
+export function unpackEntries({ entry, more = [] }: EntryNews): AreaEntry[] {
+  return more
+    .map(([serial, category, level, at, isRise]): AreaEntry => ({
+      serial,
+      category,
+      level,
+      at,
+      ...(isRise === 1 && { isRise: true }),
+    }))
+    .concat(entry ?? [])
+    .sort((a, b) => a.serial - b.serial);
 }

@@ -4,3 +4,4 @@ export * from './letters';
 export * from './nickname';
 export * from './offer';
 export * from './sealing';
+export * from './stays';

@@ -1,18 +1,9 @@
 import { z } from 'zod';
-import { categorySchema, levelSchema } from '../areas/warningArea';
 import type { LatLng } from '../geo/distance';
 import type { OffsetPosition } from '../privacy/offset';
 import { channelSchema, type RelayType } from '../protocol/messages';
-import { bytesSchema, publicKeySchema, SALT_BYTES } from './keys';
-
-export const entrySchema = z.object({
-  /** Counts a pairing's entries, so that a repeated one raises no second alert. */
-  serial: z.int().positive(),
-  category: categorySchema,
-  level: levelSchema,
-  at: z.number(),
-});
-export type AreaEntry = z.infer<typeof entrySchema>;
+import { entryNewsSchema } from './entries';
+import { bytesSchema, publicKeySchema, RECEIPT_BYTES, SALT_BYTES } from './keys';
 
 const fixSchema = z.object({
   type: z.literal(['fix', 'areaEnter']),
@@ -20,19 +11,29 @@ const fixSchema = z.object({
   /** When the position was measured. */
   at: z.number(),
   endsAt: z.number().nullable(),
-  entry: entrySchema.nullable(),
+  ...entryNewsSchema.shape,
 });
-export type FixBody = z.infer<typeof fixSchema>;
+type FixBody = z.infer<typeof fixSchema>;
+
+/** The relay drops a held fix when the share stops, so this letter repeats the entries. */
+const stopSchema = z.object({ type: z.literal('shareStop'), ...entryNewsSchema.shape });
+export type ShareBody = FixBody | z.infer<typeof stopSchema>;
 
 const bodySchema = z.discriminatedUnion('type', [
   /** `until`: when the scanner stops waiting for an answer. */
-  z.object({ type: z.literal('hello'), publicKey: publicKeySchema, until: z.number() }),
-  z.object({ type: z.literal('accept'), salt: bytesSchema(SALT_BYTES) }),
+  z.object({
+    type: z.literal('hello'),
+    publicKey: publicKeySchema,
+    nonce: bytesSchema(SALT_BYTES),
+    until: z.number(),
+  }),
+  /** Every scanner can open it. One whose receipt it does not hold has come too late. */
+  z.object({ type: z.literal('accept'), salt: bytesSchema(SALT_BYTES), receipt: bytesSchema(RECEIPT_BYTES) }),
   z.object({ type: z.literal('refuse') }),
   /** `isAnswer`: the sender has the other's confirmation, and needs no more. */
   z.object({ type: z.literal('confirm'), isAnswer: z.boolean() }),
   fixSchema,
-  z.object({ type: z.literal('shareStop') }),
+  stopSchema,
   z.object({ type: z.literal('unpair') }),
 ]);
 

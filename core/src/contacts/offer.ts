@@ -4,7 +4,7 @@ import { bytesSchema, OFFER_ID_BYTES, publicKeySchema } from './keys';
 
 export const OFFER_LIFETIME_MS = 5 * MINUTE_MS;
 const PREFIX = 'cwm-pair';
-const VERSION = 1;
+const VERSION = 2;
 
 export interface Offer {
   readonly publicKey: string;
@@ -13,7 +13,7 @@ export interface Offer {
   readonly expiresAt: number;
 }
 
-export type OfferFault = 'foreign' | 'newerVersion';
+export type OfferFault = 'foreign' | 'olderVersion' | 'newerVersion';
 
 const numberSchema = z
   .string()
@@ -29,7 +29,8 @@ export function formatOffer({ publicKey, offerId, expiresAt }: Offer): string {
 export function parseOffer(text: string): Offer | OfferFault {
   const [prefix, versionText, ...rest] = text.split(':');
   const version = numberSchema.safeParse(versionText).data ?? 0;
-  if (prefix !== PREFIX || version < VERSION) return 'foreign';
+  if (prefix !== PREFIX || version === 0) return 'foreign';
+  if (version < VERSION) return 'olderVersion';
   if (version > VERSION) return 'newerVersion';
   const fields = fieldsSchema.safeParse(rest);
   if (!fields.success) return 'foreign';

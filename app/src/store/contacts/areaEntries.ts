@@ -1,19 +1,13 @@
-import { cellTagOf, nextStay, type WarningArea } from '@cwm/core';
+import { cellTagOf, nextStay, type AreaEntry, type WarningArea } from '@cwm/core';
 import { selectAreas } from '../areas/selectors';
 import { changeWatcher } from '../changes';
 import { selectFix } from '../position/selectors';
 import type { Effect, Runtime } from '../runtime';
 import { contactActions } from './contactsSlice';
 import type { Keyring } from './keyring';
-import { unsentEntryOf, type Pairing } from './records';
 import { selectIsSharing, selectPairings } from './selectors';
 
-/** A fix carries one entry. One that has not gone out gives way only to one as urgent; others wait. */
-function mustWait({ level }: WarningArea, pairing: Pairing): boolean {
-  return (unsentEntryOf(pairing)?.level ?? 0) > level;
-}
-
-/** Notes each entry into an area while sharing, whatever the user's own alert settings. */
+/** Notes each entry into an area, and each rise of one around the user, while sharing, whatever the user's own alert settings. */
 export function noteAreaEntries(runtime: Runtime, keyring: Keyring): Effect {
   const { getState, dispatch } = runtime;
   const hasChanged = changeWatcher();
@@ -27,19 +21,18 @@ export function noteAreaEntries(runtime: Runtime, keyring: Keyring): Effect {
     if (!hasChanged(position, state.areas, selectPairings(state))) return;
 
     const tagOf = ({ cellId }: WarningArea): string => cellTagOf(cellId, keys.secretKey);
-    for (const pairing of selectPairings(state)) {
-      if (!pairing.myShare) continue;
-      const { insideTags } = pairing.myShare;
-      const { tags, entered } = nextStay(insideTags, position, selectAreas(state), tagOf);
-      if (tags.join() === insideTags.join() || (entered && mustWait(entered, pairing))) continue;
-      const serial = pairing.entries.made + 1;
-      const entry = entered && {
-        serial,
-        category: entered.category,
-        level: entered.level,
-        at: runtime.now(),
+    for (const { pairingId, myShare, entries } of selectPairings(state)) {
+      const crossing = myShare && nextStay(myShare.stay, position, selectAreas(state), tagOf);
+      if (!crossing) continue;
+      const { stay, news } = crossing;
+      const entry: AreaEntry | null = news && {
+        serial: entries.made + 1,
+        category: news.area.category,
+        level: news.area.level,
+        at: Math.round(runtime.now()),
+        ...(news.isRise && { isRise: true }),
       };
-      dispatch(contactActions.areasCrossed({ pairingId: pairing.pairingId, tags, entry }));
+      dispatch(contactActions.areasCrossed({ pairingId, stay, entry }));
     }
   };
 }

@@ -4,7 +4,7 @@ import { selectIsTimeGuessed } from '../clock/clock';
 import { requestFix } from '../position/commands';
 import type { Runtime } from '../runtime';
 import { contactActions } from './contactsSlice';
-import { sealFarewells } from './farewells';
+import { entriesInKeptStop, sealFarewells } from './farewells';
 import { keysOf, readIdentity } from './keyring';
 import { leavePairing } from './pairingCommands';
 import { selectNeedsKey, selectPairing, selectPairings } from './selectors';
@@ -23,11 +23,11 @@ export async function startSharing(
   pairingId: string,
   durationMs: number | null,
 ): Promise<'started' | 'keyUnavailable'> {
-  const countStops = (): number | undefined => selectPairing(runtime.getState(), pairingId)?.stops;
-  const stopsBefore = countStops();
+  const stopsBefore = selectPairing(runtime.getState(), pairingId)?.stops;
   const [identity] = await Promise.allSettled([readIdentity(runtime)]);
   if (identity.status === 'rejected') return 'keyUnavailable';
-  if (countStops() === stopsBefore) {
+  const pairing = selectPairing(runtime.getState(), pairingId);
+  if (pairing && pairing.stops === stopsBefore) {
     const now = runtime.now();
     const endsAt = durationMs === null ? null : now + durationMs;
     runtime.dispatch(
@@ -36,6 +36,7 @@ export async function startSharing(
         startedAt: now,
         endsAt,
         isTimeGuessed: selectIsTimeGuessed(runtime.getState()),
+        entries: entriesInKeptStop(runtime, keysOf(identity.value), pairing),
       }),
     );
     requestFix(runtime);

@@ -8,6 +8,7 @@ import { createKeyring } from './keyring';
 import { openMail } from './receive';
 import { sendFixes } from './sendFixes';
 import { putOffShareWatchdog } from './shareWatchdog';
+import { tellOfUnsentStop } from './unsentStop';
 import { answerWakeUps } from './wakeUps';
 
 /** In order: what has run out ends, what has arrived is read, and only then is anything sent. */
@@ -29,6 +30,7 @@ export function contactEffects(runtime: Runtime): Effect[] {
     sendConfirmations(runtime, keyring),
     expirePendingPairings(runtime, keyring),
     sendFarewells(runtime),
+    tellOfUnsentStop(runtime),
     noteAreaEntries(runtime, keyring),
     sendFixes(runtime, keyring),
     putOffShareWatchdog(runtime),

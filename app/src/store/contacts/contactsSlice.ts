@@ -1,18 +1,18 @@
-import { DAY_MS, type AreaEntry, type RelayMessage } from '@cwm/core';
+import { withEntry, type AreaEntry, type RelayMessage, type Stay } from '@cwm/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { timeConfirmed } from '../clock/clockSlice';
 import { appReset } from '../events';
+import type { ContactsState, NewPairing, Pairing, PeerFix, Share } from './records';
 import {
-  CONFIRM_WITHIN_MS,
-  unsentEntryOf,
-  type ContactsState,
-  type NewPairing,
-  type Pairing,
-  type PeerFix,
-  type Share,
-} from './records';
-
-const KEEP_FAREWELL_MS = 7 * DAY_MS;
+  activateIfConfirmed,
+  add,
+  draftFarewell,
+  dropFarewell,
+  findWithSamePhone,
+  formerNicknameOf,
+  handOver,
+  remove,
+} from './transitions';
 
 const initialState: ContactsState = {
   pairings: [],
@@ -31,82 +31,18 @@ function onPairing<Payload = unknown>(
   };
 }
 
-function dropFarewell(state: ContactsState, { channelId }: Pairing): void {
-  state.farewells = state.farewells.filter((farewell) => farewell.channelId !== channelId);
-}
-
-function draftFarewell(
-  state: ContactsState,
-  pairing: Pairing,
-  type: 'shareStop' | 'unpair',
-  now: number,
-): void {
-  const { channelId, side, peerPublicKey } = pairing;
-  dropFarewell(state, pairing);
-  state.farewells.unshift({
-    channelId,
-    side,
-    // Without this user's confirmation, the other phone soon drops the pairing anyway.
-    keepUntil: now + (pairing.state === 'comparing' ? CONFIRM_WITHIN_MS : KEEP_FAREWELL_MS),
-    draft: { type, peerPublicKey, counter: ++pairing.counter, sentAt: now },
-    sealed: null,
-  });
-}
-
-function remove(state: ContactsState, { pairingId }: Pairing): void {
-  state.pairings = state.pairings.filter((pairing) => pairing.pairingId !== pairingId);
-}
-
-function findWithSamePhone(
-  state: ContactsState,
-  pairing: Pairing,
-  step: Pairing['state'],
-): Pairing | undefined {
-  return state.pairings.find(
-    (other) => other.state === step && other.peerPublicKey === pairing.peerPublicKey,
-  );
-}
-
-/** Pairing with the same phone again replaces the earlier pairing. The user's choices for it hold. */
-function handOver(state: ContactsState, earlier: Pairing, later: Pairing): void {
-  later.alertsEnabled = earlier.alertsEnabled;
-  // Ids and serials belong to a pairing's counters, and no share that the later one starts has the id 0.
-  const unsent = unsentEntryOf(earlier);
-  const lastEntry = unsent && { ...unsent, serial: ++later.entries.made };
-  later.myShare = earlier.myShare && { ...earlier.myShare, id: 0, lastEntry };
-  remove(state, earlier);
-}
-
-function activateIfConfirmed(state: ContactsState, pairing: Pairing, now: number): void {
-  if (pairing.state !== 'pending' || !pairing.peerConfirmed) return;
-  const earlier = findWithSamePhone(state, pairing, 'active');
-  if (earlier) {
-    // Should the other phone miss this pairing, it must not go on sharing into the earlier one.
-    draftFarewell(state, earlier, 'unpair', now);
-    handOver(state, earlier, pairing);
-  }
-  pairing.state = 'active';
-}
-
 export const contactsSlice = createSlice({
   name: 'contacts',
   initialState,
   reducers: {
-    comparisonBegan(state, { payload }: PayloadAction<NewPairing>) {
-      state.pairings.push({
-        ...payload,
-        state: 'comparing',
-        peerConfirmed: false,
-        nickname: '',
-        alertsEnabled: true,
-        counter: 0,
-        heard: { confirm: 0, share: 0 },
-        entries: { made: 0, sent: 0, heard: 0 },
-        stops: 0,
-        myShare: null,
-        theirFix: null,
-      });
-    },
+    callBegan: (state, { payload }: PayloadAction<NewPairing>) =>
+      add(state, { ...payload, state: 'calling', safetyCode: '' }),
+    callAccepted: onPairing<{ safetyCode: string }>((pairing, { safetyCode }) => {
+      pairing.state = 'comparing';
+      pairing.safetyCode = safetyCode;
+    }),
+    comparisonBegan: (state, { payload }: PayloadAction<NewPairing & { safetyCode: string }>) =>
+      add(state, { ...payload, state: 'comparing' }),
     userConfirmed: onPairing<{ nickname: string; now: number }>((pairing, { nickname, now }, state) => {
       pairing.nickname = nickname;
       pairing.state = 'pending';
@@ -128,7 +64,7 @@ export const contactsSlice = createSlice({
     }),
     pairingUnconfirmed: onPairing<{ now: number }>((pairing, { now }, state) => {
       if (pairing.state !== 'pending') return;
-      state.unconfirmedNicknames.push(pairing.nickname);
+      state.unconfirmedNicknames.push(formerNicknameOf(pairing));
       draftFarewell(state, pairing, 'unpair', now);
       remove(state, pairing);
     }),
@@ -137,8 +73,8 @@ export const contactsSlice = createSlice({
       dropFarewell(state, pairing);
       const later = pairing.state === 'active' && findWithSamePhone(state, pairing, 'pending');
       if (later) return handOver(state, pairing, later);
-      if (pairing.state === 'active') state.endedNicknames.push(pairing.nickname);
-      if (pairing.state === 'pending') state.unconfirmedNicknames.push(pairing.nickname);
+      if (pairing.state === 'active') state.endedNicknames.push(formerNicknameOf(pairing));
+      if (pairing.state === 'pending') state.unconfirmedNicknames.push(formerNicknameOf(pairing));
       remove(state, pairing);
     }),
     endedAcknowledged(state) {
@@ -148,11 +84,11 @@ export const contactsSlice = createSlice({
       state.unconfirmedNicknames = [];
     },
 
-    shareStarted: onPairing<Pick<Share, 'startedAt' | 'endsAt' | 'isTimeGuessed'>>(
-      (pairing, { startedAt, endsAt, isTimeGuessed }, state) => {
+    shareStarted: onPairing<Pick<Share, 'startedAt' | 'endsAt' | 'isTimeGuessed' | 'entries'>>(
+      (pairing, { startedAt, endsAt, isTimeGuessed, entries }, state) => {
         dropFarewell(state, pairing);
         // Giving a running share a new end is no new entry into the area that the user is in.
-        const kept = pairing.myShare ?? { lastSentAt: null, insideTags: [], lastEntry: null };
+        const kept = pairing.myShare ?? { lastSentAt: null, stay: {}, entries };
         pairing.myShare = { ...kept, id: ++pairing.counter, startedAt, endsAt, isTimeGuessed };
       },
     ),
@@ -161,12 +97,12 @@ export const contactsSlice = createSlice({
       if (pairing.myShare) draftFarewell(state, pairing, 'shareStop', now);
       pairing.myShare = null;
     }),
-    areasCrossed: onPairing<{ tags: string[]; entry: AreaEntry | null }>(
-      ({ myShare, entries }, { tags, entry }) => {
+    areasCrossed: onPairing<{ stay: Stay; entry: AreaEntry | null }>(
+      ({ myShare, entries }, { stay, entry }) => {
         if (!myShare) return;
-        myShare.insideTags = tags;
+        myShare.stay = stay;
         if (!entry) return;
-        myShare.lastEntry = entry;
+        myShare.entries = withEntry(myShare.entries, entry);
         entries.made = entry.serial;
       },
     ),
@@ -187,8 +123,16 @@ export const contactsSlice = createSlice({
       const farewell = state.farewells.find(({ channelId }) => channelId === sealed.channelId);
       if (farewell) Object.assign(farewell, { draft: null, sealed });
     },
-    farewellsExpired(state, { payload: now }: PayloadAction<number>) {
+    farewellDelivered(state, { payload: { nonce } }: PayloadAction<RelayMessage>) {
+      const farewell = state.farewells.find(({ sealed }) => sealed?.nonce === nonce);
+      if (farewell) farewell.markerUntil = farewell.awakeUntil = null;
+    },
+    farewellsAged(state, { payload: now }: PayloadAction<number>) {
       state.farewells = state.farewells.filter(({ keepUntil }) => keepUntil > now);
+      for (const farewell of state.farewells) {
+        if ((farewell.markerUntil ?? Infinity) <= now) farewell.markerUntil = null;
+        if ((farewell.awakeUntil ?? Infinity) <= now) farewell.awakeUntil = null;
+      }
     },
   },
   extraReducers: (builder) =>

@@ -1,28 +1,36 @@
 import { CONFIRMATION_HELD_MS, MINUTE_MS } from '@cwm/core';
+import { selectContactsOutage } from '../link/selectors';
 import type { Effect, Runtime } from '../runtime';
 import { contactActions } from './contactsSlice';
 import type { Keyring } from './keyring';
 import { flowActions } from './pairingFlowSlice';
-import { CONFIRM_WITHIN_MS, type Pairing } from './records';
+import { CONFIRM_WITHIN_MS, type Farewell, type Pairing } from './records';
 import { selectPairingFlow, selectPairings } from './selectors';
 
 // A scan in an offer's last second must hear "expired" and not silence.
 const REFUSE_AFTER_EXPIRY_MS = MINUTE_MS;
+
+const nextDeadlineOf = ({ awakeUntil, markerUntil, keepUntil }: Farewell): number =>
+  awakeUntil ?? markerUntil ?? keepUntil;
 
 /** Ends whatever has run out, apart from pending pairings and the user's own shares. */
 export function expirePairings({ getState, dispatch, now: clock, knownNow }: Runtime): Effect {
   return () => {
     const { contacts, pairingFlow } = getState();
     const now = clock();
-    if (pairingFlow.scan && pairingFlow.scan.until <= now) dispatch(flowActions.failed('noAnswer'));
+    if (pairingFlow.scan && pairingFlow.scan.until <= now)
+      dispatch(flowActions.failed(selectContactsOutage(getState()) ?? 'noAnswer'));
     const expiredBy = now - REFUSE_AFTER_EXPIRY_MS;
     if (pairingFlow.offers.some(({ expiresAt }) => expiresAt <= expiredBy))
       dispatch(flowActions.offersForgotten(expiredBy));
-    if (knownNow() !== null && contacts.farewells.some(({ keepUntil }) => keepUntil <= now))
-      dispatch(contactActions.farewellsExpired(now));
+    if (knownNow() !== null && contacts.farewells.some((farewell) => nextDeadlineOf(farewell) <= now))
+      dispatch(contactActions.farewellsAged(now));
 
     for (const { pairingId, state, createdAt, theirFix } of contacts.pairings) {
       if ((theirFix?.endsAt ?? Infinity) <= now) dispatch(contactActions.peerShareRanOut({ pairingId }));
+      // The other phone may have taken the scan, and must not be left showing digits to nobody.
+      if (state === 'calling' && getState().pairingFlow.scan?.pairingId !== pairingId)
+        dispatch(contactActions.pairingEnded({ pairingId, now }));
       if (state !== 'comparing') continue;
       const isLate = now >= createdAt + CONFIRM_WITHIN_MS;
       // The user left the screen, or the app was closed while it showed the code.

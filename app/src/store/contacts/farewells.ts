@@ -1,22 +1,44 @@
-import { seal, SECOND_MS } from '@cwm/core';
+import {
+  packEntries,
+  seal,
+  SECOND_MS,
+  unpackEntries,
+  unseal,
+  type AreaEntry,
+  type OutgoingBody,
+  type RelayMessage,
+} from '@cwm/core';
 import { selectConnectionId } from '../link/selectors';
 import type { Effect, Runtime } from '../runtime';
 import { hasElapsed } from '../timing';
 import { contactActions } from './contactsSlice';
 import type { Keys } from './keyring';
-import type { Farewell } from './records';
+import type { Pairing } from './records';
 import { selectChannels } from './selectors';
 
 export function sealFarewells({ getState, dispatch, together, services }: Runtime, keys: Keys): void {
   together(() => {
     for (const { channelId, side, draft } of getState().contacts.farewells) {
       if (!draft) continue;
-      const { type, peerPublicKey, counter, sentAt } = draft;
-      const letter = { channelId, side, counter, sentAt, body: { type } };
+      const { type, peerPublicKey, counter, sentAt, entries } = draft;
+      const body: OutgoingBody = type === 'unpair' ? { type } : { type, ...packEntries(entries, 0) };
+      const letter = { channelId, side, counter, sentAt, body };
       const sealed = seal(letter, keys.sharedWith(peerPublicKey), services.crypto.randomBytes);
       dispatch(contactActions.farewellSealed(sealed));
     }
   });
+}
+
+/** A new share discards the kept Stop, whose entries the contact may not have fetched yet. */
+export function entriesInKeptStop({ getState }: Runtime, keys: Keys, pairing: Pairing): AreaEntry[] {
+  const { channelId, side, peerPublicKey } = pairing;
+  const kept = getState().contacts.farewells.find((farewell) => farewell.channelId === channelId);
+  if (!kept?.sealed) return kept?.draft?.entries ?? [];
+  const body = unseal(kept.sealed, keys.sharedWith(peerPublicKey), {
+    channelId,
+    side: side === 0 ? 1 : 0,
+  })?.body;
+  return body?.type === 'shareStop' ? unpackEntries(body) : [];
 }
 
 const RETRY_MS = 10 * SECOND_MS;
@@ -29,39 +51,42 @@ interface Progress {
 
 /** Sends each kept farewell once per connection: sockets die silently, and a restarted server forgets. */
 export function sendFarewells(runtime: Runtime): Effect {
-  const { getState, link, services } = runtime;
-  const progress = new WeakMap<Farewell, 'saving' | Progress>();
-  const markUnsent = (farewell: Farewell): void =>
-    void progress.set(farewell, { sentOn: null, failedAt: null });
-  getState().contacts.farewells.forEach(markUnsent);
+  const { getState, dispatch, link, services } = runtime;
+  const progress = new WeakMap<RelayMessage, 'saving' | Progress>();
+  const markUnsent = (letter: RelayMessage): void =>
+    void progress.set(letter, { sentOn: null, failedAt: null });
+  const keptLetters = (): RelayMessage[] =>
+    getState().contacts.farewells.flatMap(({ sealed }) => sealed ?? []);
+  keptLetters().forEach(markUnsent);
 
-  const saveAndDeliver = async (fresh: Farewell[]): Promise<void> => {
-    for (const farewell of fresh) progress.set(farewell, 'saving');
+  const saveAndDeliver = async (fresh: RelayMessage[]): Promise<void> => {
+    for (const letter of fresh) progress.set(letter, 'saving');
     // It goes out even if this fails, since a full disk is no reason to leave a marker on a map.
     await runtime.save();
     fresh.forEach(markUnsent);
-    // In the background nothing else holds the link once the last share has ended.
+    // In the background nothing else holds the link once the last share has run out.
     await link.roundTrip();
   };
 
   return () => {
     const state = getState();
     const connectionId = selectConnectionId(state);
-    const fresh = state.contacts.farewells.filter((farewell) => farewell.sealed && !progress.has(farewell));
+    const fresh = keptLetters().filter((letter) => !progress.has(letter));
     if (fresh.length > 0) void runtime.track(saveAndDeliver(fresh));
     if (connectionId === null) return;
 
-    for (const farewell of state.contacts.farewells) {
-      const last = progress.get(farewell);
-      if (!farewell.sealed || typeof last !== 'object') continue;
+    for (const letter of keptLetters()) {
+      const last = progress.get(letter);
+      if (typeof last !== 'object') continue;
       const isRetryDue = last.failedAt !== null && hasElapsed(RETRY_MS, last.failedAt, services.system.now());
       if (last.sentOn === connectionId && !isRetryDue) continue;
-      if (!selectChannels(state).some(({ channelId }) => channelId === farewell.channelId)) continue;
+      if (!selectChannels(state).some(({ channelId }) => channelId === letter.channelId)) continue;
       const attempt: Progress = { sentOn: connectionId, failedAt: null };
-      progress.set(farewell, attempt);
-      void link
-        .send(farewell.sealed)
-        .then((hasArrived) => (attempt.failedAt = hasArrived ? null : services.system.now()));
+      progress.set(letter, attempt);
+      void link.send(letter).then((hasArrived) => {
+        if (hasArrived) dispatch(contactActions.farewellDelivered(letter));
+        else attempt.failedAt = services.system.now();
+      });
     }
   };
 }

@@ -1,11 +1,11 @@
 import {
   channelIdOf,
   helloKeyOf,
+  offerIdOf,
+  receiptOf,
   safetyCodeOf,
-  SALT_BYTES,
   seal,
   SECOND_MS,
-  toText,
   unseal,
   type Channel,
   type OutgoingBody,
@@ -16,31 +16,14 @@ import { hasElapsed } from '../timing';
 import { contactActions } from './contactsSlice';
 import type { Keyring, Keys } from './keyring';
 import { flowActions, type OwnOffer, type Scan } from './pairingFlowSlice';
-import { SCANNER_SIDE, SHOWER_SIDE, type NewPairing } from './records';
-import { selectPairings } from './selectors';
+import { SCANNER_SIDE, SHOWER_SIDE } from './records';
 
 const HELLO_AGAIN_MS = 3 * SECOND_MS;
 
 /** Letters on the meeting channel need no counter: a repeated one only gets the same answer again. */
-function sendOnMeeting(runtime: Runtime, meeting: Channel, key: Uint8Array, body: OutgoingBody): void {
+function sendOnMeeting(runtime: Runtime, meeting: Channel, offerId: string, body: OutgoingBody): void {
   const letter = { ...meeting, counter: 0, sentAt: runtime.now(), body };
-  void runtime.link.send(seal(letter, key, runtime.services.crypto.randomBytes));
-}
-
-function beginComparison(
-  runtime: Runtime,
-  keys: Keys,
-  pairing: Omit<NewPairing, 'pairingId' | 'ownPublicKey' | 'createdAt'>,
-): void {
-  const pairingId = runtime.services.crypto.randomUuid();
-  runtime.dispatch(
-    contactActions.comparisonBegan({
-      ...pairing,
-      pairingId,
-      ownPublicKey: keys.publicKey,
-      createdAt: runtime.now(),
-    }),
-  );
+  void runtime.link.send(seal(letter, helloKeyOf(offerId), runtime.services.crypto.randomBytes));
 }
 
 /** The scanner's side. It repeats itself, since another scanner's hello can displace its own. */
@@ -53,24 +36,20 @@ export function sayHello(runtime: Runtime, keyring: Keyring): Effect {
     if (!scan || !keys || link.status !== 'live') return;
     if (last?.scan === scan && !hasElapsed(HELLO_AGAIN_MS, last.at, runtime.now())) return;
     last = { scan, at: runtime.now() };
-    sendOnMeeting(
-      runtime,
-      { channelId: scan.meetingId, side: SCANNER_SIDE },
-      helloKeyOf(scan.offer.offerId),
-      {
-        type: 'hello',
-        publicKey: keys.publicKey,
-        until: scan.until,
-      },
-    );
+    const { meetingId, offer, nonce, until } = scan;
+    const hello = { type: 'hello', publicKey: keys.publicKey, nonce, until } as const;
+    sendOnMeeting(runtime, { channelId: meetingId, side: SCANNER_SIDE }, offer.offerId, hello);
   };
 }
 
-/** The showing side: it takes the first scanner in time, and refuses every other. */
+/**
+ * The showing side takes the first scanner in time, and gives every scanner that same answer. The relay
+ * holds it, so a later scanner learns that the code is used even when this phone is away.
+ */
 export async function answerHello(
   runtime: Runtime,
   keys: Keys,
-  { meetingId, offerId }: OwnOffer,
+  { meetingId, offerId, salt }: OwnOffer,
   message: RelayMessage,
 ): Promise<void> {
   const { getState, dispatch, now, services } = runtime;
@@ -78,9 +57,8 @@ export async function answerHello(
   const hello = unseal(message, helloKeyOf(offerId), meeting)?.body;
   if (hello?.type !== 'hello' || hello.until <= now() || hello.publicKey === keys.publicKey) return;
 
-  const handshake = { showerKey: keys.publicKey, scannerKey: hello.publicKey, offerId };
-  const salt = toText(services.crypto.randomBytes(SALT_BYTES));
-  const channelId = await channelIdOf(handshake, services.crypto.sha256);
+  const handshake = { showerKey: keys.publicKey, scannerKey: hello.publicKey, offerId, nonce: hello.nonce };
+  const channelId = await channelIdOf(handshake, keys.sharedWith(hello.publicKey), services.crypto.sha256);
   const safetyCode = await safetyCodeOf(handshake, salt, services.crypto.sha256);
 
   // Read only now, because another scanner or the user may have been quicker than the hashing.
@@ -88,47 +66,50 @@ export async function answerHello(
     getState().pairingFlow.offers.find((offer) => offer.meetingId === meetingId);
   const offer = findOffer();
   if (!offer) return;
-  if (!offer.taken && now() < offer.expiresAt) {
+  if (offer.receipt === null && now() < offer.expiresAt) {
     runtime.together(() => {
-      dispatch(flowActions.offerTaken({ meetingId, taken: { channelId, salt } }));
-      beginComparison(runtime, keys, {
-        channelId,
-        side: SHOWER_SIDE,
-        peerPublicKey: hello.publicKey,
-        safetyCode,
-      });
+      dispatch(flowActions.offerTaken({ meetingId, receipt: receiptOf(channelId) }));
+      dispatch(
+        contactActions.comparisonBegan({
+          pairingId: services.crypto.randomUuid(),
+          channelId,
+          side: SHOWER_SIDE,
+          ownPublicKey: keys.publicKey,
+          peerPublicKey: hello.publicKey,
+          createdAt: now(),
+          safetyCode,
+        }),
+      );
     });
   }
 
-  const taken = findOffer()?.taken;
-  const isUnderWay = selectPairings(getState()).some(
-    (pairing) => pairing.channelId === channelId && pairing.state !== 'active',
-  );
-  const answer: OutgoingBody =
-    taken && isUnderWay ? { type: 'accept', salt: taken.salt } : { type: 'refuse' };
-  sendOnMeeting(runtime, meeting, keys.sharedWith(hello.publicKey), answer);
+  const receipt = findOffer()?.receipt;
+  sendOnMeeting(runtime, meeting, offerId, receipt ? { type: 'accept', salt, receipt } : { type: 'refuse' });
 }
 
-/** The scanner's side. An answer to another scanner does not open, and is ignored. */
+/** The scanner's side. */
 export async function receiveAnswer(
   runtime: Runtime,
   keys: Keys,
   scan: Scan,
   message: RelayMessage,
 ): Promise<void> {
-  const { publicKey: showerKey, offerId } = scan.offer;
-  const meeting = { channelId: scan.meetingId, side: SCANNER_SIDE } as const;
-  const answer = unseal(message, keys.sharedWith(showerKey), meeting)?.body;
-  if (answer?.type === 'refuse') runtime.dispatch(flowActions.failed('expired'));
-  if (answer?.type !== 'accept') return;
+  const { getState, dispatch, services } = runtime;
+  const { offer, meetingId, nonce, pairingId, channelId } = scan;
+  const { publicKey: showerKey, offerId } = offer;
+  const answer = unseal(message, helloKeyOf(offerId), { channelId: meetingId, side: SCANNER_SIDE })?.body;
+  if (answer?.type !== 'accept' && answer?.type !== 'refuse') return;
+  if (answer.type === 'refuse' || answer.receipt !== receiptOf(channelId)) {
+    // The other phone never took this pairing up, so it needs no farewell.
+    return runtime.together(() => {
+      dispatch(contactActions.pairingLost({ pairingId }));
+      dispatch(flowActions.failed('expired'));
+    });
+  }
+  // A salt other than the one behind the QR code may have been picked to steer the digits.
+  if (offerIdOf(showerKey, answer.salt) !== offerId) return void dispatch(flowActions.failed('foreign'));
 
-  const handshake = { showerKey, scannerKey: keys.publicKey, offerId };
-  const safetyCode = await safetyCodeOf(handshake, answer.salt, runtime.services.crypto.sha256);
-  if (runtime.getState().pairingFlow.scan !== scan) return;
-  beginComparison(runtime, keys, {
-    channelId: scan.channelId,
-    side: SCANNER_SIDE,
-    peerPublicKey: showerKey,
-    safetyCode,
-  });
+  const handshake = { showerKey, scannerKey: keys.publicKey, offerId, nonce };
+  const safetyCode = await safetyCodeOf(handshake, answer.salt, services.crypto.sha256);
+  if (getState().pairingFlow.scan === scan) dispatch(contactActions.callAccepted({ pairingId, safetyCode }));
 }

@@ -2,72 +2,102 @@ import {
   channelIdOf,
   meetingIdOf,
   nicknameSchema,
-  OFFER_ID_BYTES,
   OFFER_LIFETIME_MS,
+  offerIdOf,
   parseOffer,
+  SALT_BYTES,
   SECOND_MS,
   toText,
 } from '@cwm/core';
 import type { Action } from '@reduxjs/toolkit';
+import { selectContactsOutage, type Outage } from '../link/selectors';
 import type { Runtime } from '../runtime';
 import { contactActions } from './contactsSlice';
-import { readIdentity } from './keyring';
+import { keysOf, readIdentity, type Keys } from './keyring';
 import { flowActions } from './pairingFlowSlice';
-import { MAX_PAIRINGS } from './records';
-import { selectChannels, selectComparison, selectPairingFlow, selectPairings } from './selectors';
+import { MAX_PAIRINGS, SCANNER_SIDE } from './records';
+import { selectComparison, selectPairingFlow, selectPairings } from './selectors';
 
 const ANSWER_WITHIN_MS = 15 * SECOND_MS;
 
 /** A fresh round trip, which also sets the clock that an offer's expiry is judged by. */
-async function reachServer({ link, getState }: Runtime): Promise<boolean> {
+async function askServer({ link, getState }: Runtime): Promise<Outage | null> {
   const wasOffline = getState().link.status === 'offline';
   const answer = link.roundTrip();
-  return !wasOffline && answer;
+  if (wasOffline) return 'offline';
+  return (await answer) ? null : (selectContactsOutage(getState()) ?? 'offline');
 }
 
-/** Runs a step that needs this phone's public key. Its outcome is dropped if the user has moved on. */
-async function runStep(runtime: Runtime, step: (ownKey: string) => Promise<Action>): Promise<void> {
+/** Runs a step that needs this phone's keys. Its outcome is dropped if the user has moved on. */
+async function runStep(runtime: Runtime, step: (keys: Keys) => Promise<Action[]>): Promise<void> {
   const { getState, dispatch } = runtime;
   const { turn } = getState().pairingFlow;
-  const outcome = async (): Promise<Action> => {
-    if (selectPairings(getState()).length >= MAX_PAIRINGS) return flowActions.failed('tooMany');
-    return step(toText((await readIdentity(runtime)).keyPair.publicKey));
+  const outcome = async (): Promise<Action[]> => {
+    if (selectPairings(getState()).length >= MAX_PAIRINGS) return [flowActions.failed('tooMany')];
+    return step(keysOf(await readIdentity(runtime)));
   };
-  const action = await outcome().catch(() => flowActions.failed('keyUnavailable'));
-  if (getState().pairingFlow.turn === turn) dispatch(action);
+  const actions = await outcome().catch(() => [flowActions.failed('keyUnavailable')]);
+  if (getState().pairingFlow.turn === turn)
+    runtime.together(() => actions.forEach((action) => dispatch(action)));
 }
 
 /** The flow is idle until the code is ready. */
 export function showOffer(runtime: Runtime): Promise<void> {
   const { randomBytes, sha256 } = runtime.services.crypto;
   leavePairing(runtime);
-  return runStep(runtime, async (publicKey) => {
-    if (!(await reachServer(runtime))) return flowActions.failed('offline');
-    const offerId = toText(randomBytes(OFFER_ID_BYTES));
+  return runStep(runtime, async ({ publicKey }) => {
+    const outage = await askServer(runtime);
+    if (outage) return [flowActions.failed(outage)];
+    const salt = toText(randomBytes(SALT_BYTES));
+    const offerId = offerIdOf(publicKey, salt);
     const meetingId = await meetingIdOf(offerId, sha256);
     const expiresAt = runtime.now() + OFFER_LIFETIME_MS;
-    return flowActions.offerShown({ publicKey, offerId, expiresAt, meetingId });
+    return [flowActions.offerShown({ publicKey, offerId, expiresAt, meetingId, salt })];
   });
 }
 
 /** The camera reports one code many times, so a scan is ignored while another is under way. */
 export async function scanOffer(runtime: Runtime, text: string): Promise<void> {
-  const { getState, dispatch, services } = runtime;
+  const { getState, dispatch, now } = runtime;
+  const { randomBytes, randomUuid, sha256 } = runtime.services.crypto;
   const { step } = selectPairingFlow(getState());
   if (step === 'waiting' || step === 'comparing') return;
   const offer = parseOffer(text);
   if (typeof offer === 'string') return void dispatch(flowActions.failed(offer));
 
   dispatch(flowActions.scanBegan());
-  await runStep(runtime, async (scannerKey) => {
-    if (offer.publicKey === scannerKey) return flowActions.failed('own');
-    if (!(await reachServer(runtime))) return flowActions.failed('offline');
+  await runStep(runtime, async ({ publicKey: scannerKey, sharedWith }) => {
     const { publicKey: showerKey, offerId } = offer;
-    const meetingId = await meetingIdOf(offerId, services.crypto.sha256);
-    const channelId = await channelIdOf({ showerKey, scannerKey, offerId }, services.crypto.sha256);
-    const wasUsedHere = selectChannels(getState()).some((channel) => channel.channelId === channelId);
-    if (wasUsedHere || offer.expiresAt <= runtime.now()) return flowActions.failed('expired');
-    return flowActions.scanChecked({ offer, meetingId, channelId, until: runtime.now() + ANSWER_WITHIN_MS });
+    if (showerKey === scannerKey) return [flowActions.failed('own')];
+    const outage = await askServer(runtime);
+    if (outage) return [flowActions.failed(outage)];
+    if (offer.expiresAt <= now()) return [flowActions.failed('expired')];
+
+    const [pairingId, nonce] = [randomUuid(), toText(randomBytes(SALT_BYTES))];
+    const meetingId = await meetingIdOf(offerId, sha256);
+    const channelId = await channelIdOf(
+      { showerKey, scannerKey, offerId, nonce },
+      sharedWith(showerKey),
+      sha256,
+    );
+    return [
+      flowActions.scanChecked({
+        offer,
+        meetingId,
+        nonce,
+        pairingId,
+        channelId,
+        until: now() + ANSWER_WITHIN_MS,
+      }),
+      contactActions.callBegan({
+        pairingId,
+        channelId,
+        side: SCANNER_SIDE,
+        ownPublicKey: scannerKey,
+        peerPublicKey: showerKey,
+        createdAt: now(),
+      }),
+    ];
   });
 }
 
@@ -86,7 +116,7 @@ export function confirmPairing(runtime: Runtime, nickname: string): void {
   });
 }
 
-/** A comparison that has lost its screen is then cancelled by `expirePairings`. */
+/** A scan or comparison that has lost its screen is then cancelled by `expirePairings`. */
 export function leavePairing(runtime: Runtime): void {
   runtime.dispatch(flowActions.left());
 }

@@ -1,15 +1,15 @@
-import { formatOffer, type Offer } from '@cwm/core';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { formatOffer, type Offer, type OfferFault } from '@cwm/core';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { appReset } from '../events';
 import { contactActions } from './contactsSlice';
 
 export type PairingFailure =
-  | 'expired'
-  | 'foreign'
-  | 'own'
-  | 'newerVersion'
-  | 'noAnswer'
+  | OfferFault
   | 'offline'
+  | 'busy'
+  | 'expired'
+  | 'own'
+  | 'noAnswer'
   | 'cancelled'
   | 'timedOut'
   | 'tooMany'
@@ -24,13 +24,18 @@ export type PairingFlow =
 
 export interface OwnOffer extends Offer {
   meetingId: string;
-  /** Set once a scanner has been accepted. */
-  taken: { channelId: string; salt: string } | null;
+  /** Secret until a scanner has been accepted. */
+  salt: string;
+  /** Of the scan that was accepted. */
+  receipt: string | null;
 }
 
 export interface Scan {
   offer: Offer;
   meetingId: string;
+  nonce: string;
+  /** The pairing that waits for the answer. */
+  pairingId: string;
   channelId: string;
   /** When the wait for an answer ends. */
   until: number;
@@ -51,7 +56,7 @@ const initialState: PairingFlowState = { flow: { step: 'idle' }, turn: 0, offers
 function moveTo(state: PairingFlowState, flow: PairingFlow): void {
   state.flow = flow;
   state.turn++;
-  state.offers = state.offers.filter(({ taken }) => taken !== null);
+  state.offers = state.offers.filter(({ receipt }) => receipt !== null);
   state.scan = null;
 }
 
@@ -62,13 +67,13 @@ export const pairingFlowSlice = createSlice({
     left: (state) => moveTo(state, { step: 'idle' }),
     failed: (state, { payload: reason }: PayloadAction<PairingFailure>) =>
       moveTo(state, { step: 'failed', reason }),
-    offerShown(state, { payload: offer }: PayloadAction<Omit<OwnOffer, 'taken'>>) {
+    offerShown(state, { payload: offer }: PayloadAction<Omit<OwnOffer, 'receipt'>>) {
       moveTo(state, { step: 'showing', qrText: formatOffer(offer), expiresAt: offer.expiresAt });
-      state.offers.push({ ...offer, taken: null });
+      state.offers.push({ ...offer, receipt: null });
     },
-    offerTaken(state, { payload }: PayloadAction<Pick<OwnOffer, 'meetingId' | 'taken'>>) {
+    offerTaken(state, { payload }: PayloadAction<Pick<OwnOffer, 'meetingId' | 'receipt'>>) {
       const offer = state.offers.find(({ meetingId }) => meetingId === payload.meetingId);
-      if (offer) offer.taken = payload.taken;
+      if (offer) offer.receipt = payload.receipt;
     },
     offersForgotten(state, { payload: expiredBy }: PayloadAction<number>) {
       state.offers = state.offers.filter(({ expiresAt }) => expiresAt > expiredBy);
@@ -80,10 +85,11 @@ export const pairingFlowSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(contactActions.comparisonBegan, (state, { payload: { safetyCode } }) =>
-        moveTo(state, { step: 'comparing', safetyCode }),
-      )
-      .addCase(appReset, ({ turn }) => ({ ...initialState, turn: turn + 1 })),
+      .addCase(appReset, ({ turn }) => ({ ...initialState, turn: turn + 1 }))
+      .addMatcher(
+        isAnyOf(contactActions.comparisonBegan, contactActions.callAccepted),
+        (state, { payload: { safetyCode } }) => moveTo(state, { step: 'comparing', safetyCode }),
+      ),
 });
 
 export const flowActions = pairingFlowSlice.actions;

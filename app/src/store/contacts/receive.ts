@@ -1,72 +1,57 @@
-import { SECOND_MS, unseal, type AreaEntry, type FixBody, type RelayMessage } from '@cwm/core';
-import { describeArea } from '../../locales/describe';
-import { t } from '../../locales/i18n';
-import { formatAgo } from '../../locales/times';
-import { notify } from '../device/notifications';
+import { SECOND_MS, unseal, type RelayMessage, type ShareBody } from '@cwm/core';
 import type { Effect, Runtime } from '../runtime';
 import { answerConfirmation } from './confirmations';
 import { contactActions } from './contactsSlice';
+import { alertToEntries } from './entryAlerts';
 import { answerHello, receiveAnswer } from './handshake';
 import type { Keyring, Keys } from './keyring';
 import { flowActions } from './pairingFlowSlice';
-import { CONFIRM_WITHIN_MS, type Pairing } from './records';
+import { CONFIRM_WITHIN_MS, isConfirmedHere, type Pairing, type PeerFix } from './records';
 import { selectPairings } from './selectors';
 
 // The two phones' deadlines lie a moment apart, and the first to pass ends the pairing for both.
 const DEADLINE_SLACK_MS = 20 * SECOND_MS;
 
-function alertToEntry(runtime: Runtime, pairing: Pairing, entry: AreaEntry): void {
-  const { pairingId, nickname, alertsEnabled, entries } = pairing;
-  if (entry.serial <= entries.heard) return;
-  runtime.dispatch(contactActions.entryHeard({ pairingId, serial: entry.serial }));
-  if (!alertsEnabled || !runtime.getState().settings.contactAlertsOn) return;
-  void notify(runtime, {
-    channel: 'contacts',
-    title: t('contacts.entered.title', { name: nickname }),
-    body: t('contacts.entered.body', { area: describeArea(entry), ago: formatAgo(entry.at, runtime.now()) }),
-    target: { pairingId },
-  }).then((shown) => {
-    // The next fix repeats the entry, which is the retry.
-    if (!shown) runtime.dispatch(contactActions.entryHeard({ pairingId, serial: entries.heard }));
-  });
+/** Null when the letter says that the share is over. */
+function fixIn(body: ShareBody, now: number): PeerFix | null {
+  if (body.type === 'shareStop' || (body.endsAt ?? Infinity) <= now) return null;
+  return { ...body.position, at: Math.min(body.at, now), endsAt: body.endsAt };
 }
 
-function receiveFix(runtime: Runtime, pairing: Pairing, counter: number, body: FixBody): void {
-  const { position, at, endsAt, entry } = body;
+function receiveShare(runtime: Runtime, pairing: Pairing, counter: number, body: ShareBody): void {
+  const { pairingId, heard, state } = pairing;
   const now = runtime.now();
-  const isRunning = endsAt === null || now < endsAt;
-  const fix = isRunning ? { ...position, at: Math.min(at, now), endsAt } : null;
-  runtime.dispatch(contactActions.peerShareHeard({ pairingId: pairing.pairingId, counter, fix }));
-  if (isRunning && entry) alertToEntry(runtime, pairing, entry);
+  const fix = fixIn(body, now);
+  if (counter > heard.share) {
+    // Only an active pairing sends fixes, so one stands in for a confirmation that was lost.
+    if (state === 'pending' && body.type !== 'shareStop')
+      runtime.dispatch(contactActions.peerConfirmed({ pairingId, counter, now }));
+    runtime.dispatch(contactActions.peerShareHeard({ pairingId, counter, fix }));
+  }
+  // Entries have serials of their own, so a letter that comes again can retry an alert.
+  void alertToEntries(runtime, pairing, body, fix === null);
 }
 
-function receiveUnpair({ dispatch, now }: Runtime, { pairingId, state, createdAt }: Pairing): void {
+function receiveUnpair({ dispatch, now }: Runtime, pairing: Pairing): void {
+  const { pairingId, createdAt } = pairing;
   dispatch(contactActions.pairingLost({ pairingId }));
   const ranOut = now() >= createdAt + CONFIRM_WITHIN_MS - DEADLINE_SLACK_MS;
-  if (state === 'comparing') dispatch(flowActions.failed(ranOut ? 'timedOut' : 'cancelled'));
+  if (!isConfirmedHere(pairing)) dispatch(flowActions.failed(ranOut ? 'timedOut' : 'cancelled'));
 }
 
 function receiveLetter(runtime: Runtime, keys: Keys, pairing: Pairing, message: RelayMessage): void {
   const letter = unseal(message, keys.sharedWith(pairing.peerPublicKey), pairing);
   if (!letter) return;
   const { body, counter } = letter;
-  const { pairingId, heard, state } = pairing;
+  const { pairingId, heard } = pairing;
 
   if (body.type === 'unpair') return receiveUnpair(runtime, pairing);
   if (body.type === 'confirm' && counter > heard.confirm) {
     runtime.dispatch(contactActions.peerConfirmed({ pairingId, counter, now: runtime.now() }));
-    if (state !== 'comparing' && !body.isAnswer) answerConfirmation(runtime, keys, pairingId);
+    if (isConfirmedHere(pairing) && !body.isAnswer) answerConfirmation(runtime, keys, pairingId);
   }
-
-  if (state === 'comparing' || counter <= heard.share) return;
-  if (body.type === 'shareStop')
-    runtime.dispatch(contactActions.peerShareHeard({ pairingId, counter, fix: null }));
-  if (body.type === 'fix' || body.type === 'areaEnter') {
-    // Only an active pairing sends fixes, so one stands in for a confirmation that was lost.
-    if (state === 'pending')
-      runtime.dispatch(contactActions.peerConfirmed({ pairingId, counter, now: runtime.now() }));
-    receiveFix(runtime, pairing, counter, body);
-  }
+  const isOfShare = body.type === 'fix' || body.type === 'areaEnter' || body.type === 'shareStop';
+  if (isOfShare && isConfirmedHere(pairing)) receiveShare(runtime, pairing, counter, body);
 }
 
 /** The channel decides how a message is opened. Its outer type and time are never read. */

@@ -1,4 +1,4 @@
-import { channelSchema, entrySchema, MINUTE_MS, relaySchema, type AreaEntry } from '@cwm/core';
+import { channelSchema, entrySchema, MINUTE_MS, relaySchema, severityOf, type AreaEntry } from '@cwm/core';
 import { z } from 'zod';
 
 /** Half of a connection's channels. The rest is for farewells and QR codes. */
@@ -7,7 +7,7 @@ export const CONFIRM_WITHIN_MS = 10 * MINUTE_MS;
 export const SHOWER_SIDE = 0;
 export const SCANNER_SIDE = 1;
 
-const shareSchema = z.object({
+const shareTimesSchema = z.object({
   /** Differs for each start, so that work begun for an earlier share can tell. */
   id: z.number(),
   startedAt: z.number(),
@@ -16,10 +16,23 @@ const shareSchema = z.object({
   isTimeGuessed: z.boolean().default(false),
   /** When a fix last reached the server. */
   lastSentAt: z.number().nullable(),
-  /** The areas that the user is in, as tags that name no place. */
-  insideTags: z.array(z.string()),
-  lastEntry: entrySchema.nullable(),
 });
+
+const shareSchema = z.union([
+  shareTimesSchema.extend({
+    /** The areas that the user is in, under tags that name no place. */
+    stay: z.record(z.string(), z.number()),
+    entries: z.array(entrySchema),
+  }),
+  // Format 2.
+  shareTimesSchema
+    .extend({ insideTags: z.array(z.string()), lastEntry: entrySchema.nullable() })
+    .transform(({ insideTags, lastEntry, ...times }) => ({
+      ...times,
+      stay: Object.fromEntries(lastEntry ? insideTags.map((tag) => [tag, severityOf(lastEntry)]) : []),
+      entries: lastEntry ? [lastEntry] : [],
+    })),
+]);
 export type Share = z.infer<typeof shareSchema>;
 
 const peerFixSchema = z.object({
@@ -34,14 +47,17 @@ const newPairingSchema = channelSchema.extend({
   pairingId: z.string(),
   ownPublicKey: z.string(),
   peerPublicKey: z.string(),
-  safetyCode: z.string(),
   createdAt: z.number(),
 });
 export type NewPairing = z.infer<typeof newPairingSchema>;
 
 const pairingSchema = newPairingSchema.extend({
-  /** `comparing`: this user has not confirmed the code. `pending`: only the other has not. */
-  state: z.enum(['comparing', 'pending', 'active']),
+  /**
+   * `calling`: this phone has scanned, and has no answer yet. `comparing`: this user has not confirmed the
+   * code. `pending`: only the other has not.
+   */
+  state: z.enum(['calling', 'comparing', 'pending', 'active']),
+  safetyCode: z.string(),
   peerConfirmed: z.boolean(),
   nickname: z.string(),
   alertsEnabled: z.boolean(),
@@ -58,8 +74,11 @@ const pairingSchema = newPairingSchema.extend({
 });
 export type Pairing = z.infer<typeof pairingSchema>;
 
-export function unsentEntryOf({ myShare, entries }: Pairing): AreaEntry | null {
-  return myShare?.lastEntry && myShare.lastEntry.serial > entries.sent ? myShare.lastEntry : null;
+export const isConfirmedHere = (pairing: Pairing): pairing is Pairing & { state: 'pending' | 'active' } =>
+  pairing.state === 'pending' || pairing.state === 'active';
+
+export function unsentEntriesOf({ myShare, entries }: Pairing): AreaEntry[] {
+  return myShare?.entries.filter(({ serial }) => serial > entries.sent) ?? [];
 }
 
 /** A `shareStop` or `unpair` that is sent again on each connection. A channel has at most one. */
@@ -72,18 +91,31 @@ const farewellSchema = channelSchema.extend({
       peerPublicKey: z.string(),
       counter: z.number(),
       sentAt: z.number(),
+      entries: z.array(entrySchema).default([]),
     })
     .nullable(),
   sealed: relaySchema.nullable(),
+  /** Until when the contact may go on seeing the user's marker. Null once the server has this letter. */
+  markerUntil: z.number().nullable().default(null),
+  /** Until when the app stays awake in a pocket to get it there. */
+  awakeUntil: z.number().nullable().default(null),
 });
 export type Farewell = z.infer<typeof farewellSchema>;
+
+/** A former contact's nickname, with a tag that tells when the same phone has paired again. */
+const formerNicknameSchema = z.union([
+  z.object({ nickname: z.string(), phoneTag: z.string().nullable() }),
+  // Format 2.
+  z.string().transform((nickname) => ({ nickname, phoneTag: null })),
+]);
+export type FormerNickname = z.infer<typeof formerNicknameSchema>;
 
 export const storedContactsSchema = z.object({
   pairings: z.array(pairingSchema),
   /** Newest first. */
   farewells: z.array(farewellSchema),
   /** Of pairings that the user has yet to hear of: ended by the other side, and never confirmed by it. */
-  endedNicknames: z.array(z.string()),
-  unconfirmedNicknames: z.array(z.string()),
+  endedNicknames: z.array(formerNicknameSchema),
+  unconfirmedNicknames: z.array(formerNicknameSchema),
 });
 export type ContactsState = z.infer<typeof storedContactsSchema>;

@@ -2,7 +2,14 @@ import { MINUTE_MS, WIRE_LIMITS, type Channel } from '@cwm/core';
 import { createSelector } from '@reduxjs/toolkit';
 import type { State } from '../state';
 import type { PairingFlow } from './pairingFlowSlice';
-import { SCANNER_SIDE, SHOWER_SIDE, type Pairing } from './records';
+import {
+  isConfirmedHere,
+  SCANNER_SIDE,
+  SHOWER_SIDE,
+  type FormerNickname,
+  type Pairing,
+  type PeerFix,
+} from './records';
 
 const STALE_AFTER_MS = 15 * MINUTE_MS;
 
@@ -14,7 +21,7 @@ export interface Contact {
   readonly state: 'pending' | 'active';
   readonly alertsEnabled: boolean;
   readonly myShare: { readonly endsAt: number | null; readonly lastSentAt: number | null } | null;
-  readonly theirFix: { readonly lat: number; readonly lng: number; readonly at: number } | null;
+  readonly theirFix: Readonly<PeerFix> | null;
 }
 
 export const selectPairings = (state: State): Pairing[] => state.contacts.pairings;
@@ -27,8 +34,8 @@ export const selectComparison = (state: State): Pairing | undefined =>
   selectPairings(state).find((pairing) => pairing.state === 'comparing');
 
 function toContacts(pairing: Pairing): Contact[] {
+  if (!isConfirmedHere(pairing)) return [];
   const { pairingId, nickname, safetyCode, state, alertsEnabled, myShare, theirFix } = pairing;
-  if (state === 'comparing') return [];
   return [
     {
       pairingId,
@@ -37,7 +44,7 @@ function toContacts(pairing: Pairing): Contact[] {
       state,
       alertsEnabled,
       myShare: myShare && { endsAt: myShare.endsAt, lastSentAt: myShare.lastSentAt },
-      theirFix: theirFix && { lat: theirFix.lat, lng: theirFix.lng, at: theirFix.at },
+      theirFix,
     },
   ];
 }
@@ -49,9 +56,23 @@ export const isStale = (fix: { readonly at: number }, now: number): boolean => n
 export const selectIsSharing = (state: State): boolean =>
   selectPairings(state).some(({ myShare }) => myShare !== null);
 
-export const selectEndedNicknames = (state: State): string[] => state.contacts.endedNicknames;
+/** A Stop or End Pairing has yet to reach the server, and the app stays awake to get it there. */
+export const selectIsStopping = (state: State): boolean =>
+  state.contacts.farewells.some(({ awakeUntil }) => awakeUntil !== null);
 
-export const selectUnconfirmedNicknames = (state: State): string[] => state.contacts.unconfirmedNicknames;
+const nicknamesOf = (former: FormerNickname[]): string[] => [
+  ...new Set(former.map(({ nickname }) => nickname)),
+];
+
+export const selectEndedNicknames = createSelector(
+  [(state: State) => state.contacts.endedNicknames],
+  nicknamesOf,
+);
+
+export const selectUnconfirmedNicknames = createSelector(
+  [(state: State) => state.contacts.unconfirmedNicknames],
+  nicknamesOf,
+);
 
 export const selectPairingFlow = (state: State): PairingFlow => state.pairingFlow.flow;
 

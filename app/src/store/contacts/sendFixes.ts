@@ -1,4 +1,11 @@
-import { distanceM, MINUTE_MS, offsetPosition, SECOND_MS, type PrecisePosition } from '@cwm/core';
+import {
+  distanceM,
+  MINUTE_MS,
+  offsetPosition,
+  packEntries,
+  SECOND_MS,
+  type PrecisePosition,
+} from '@cwm/core';
 import { toServerTime } from '../clock/clock';
 import { selectConnectionId } from '../link/selectors';
 import { selectFix } from '../position/selectors';
@@ -6,12 +13,13 @@ import type { Effect, Runtime } from '../runtime';
 import { hasElapsed } from '../timing';
 import { contactActions } from './contactsSlice';
 import type { Keyring, Keys } from './keyring';
-import { unsentEntryOf, type Pairing, type Share } from './records';
+import { unsentEntriesOf, type Pairing, type Share } from './records';
 import { selectIsSharing, selectPairings } from './selectors';
 import { sendLetter } from './sendLetter';
 
 const FIX_INTERVAL_MS = MINUTE_MS;
 const RETRY_MS = 10 * SECOND_MS;
+const LAST_TURN_BEFORE_END_MS = 10 * SECOND_MS;
 const FIX_AFTER_M = 50;
 // Where the user was earlier than this before a share began is not the contact's to know.
 const BEFORE_START_MS = MINUTE_MS;
@@ -22,8 +30,7 @@ interface Attempt {
   readonly position: PrecisePosition;
   readonly at: number;
   readonly connectionId: number;
-  /** Of the entry that was waiting to go out. */
-  readonly entrySerial: number | undefined;
+  readonly isEntryWaiting: boolean;
   isDelivered: boolean;
 }
 
@@ -38,13 +45,11 @@ function isDue(next: Candidate, last: Attempt | undefined, endsAt: number | null
   )
     return true;
   if (distanceM(last.position, next.position) >= FIX_AFTER_M) return true;
-  const isEntryWaiting = next.entrySerial !== undefined;
-  // Near the share's end, the next turn may never come.
-  const isLastChance = endsAt !== null && endsAt - next.at < 2 * FIX_INTERVAL_MS;
-  if (isEntryWaiting && isLastChance && next.entrySerial !== last.entrySerial) return true;
+  const lastTurnAt = (endsAt ?? Infinity) - LAST_TURN_BEFORE_END_MS;
+  const isTurn =
+    hasElapsed(FIX_INTERVAL_MS, last.at, next.at) || (last.at < lastTurnAt && next.at >= lastTurnAt);
   // Repeating a fix would tell the user that all is well while the phone has lost its position.
-  const hasNews = next.position.takenAt !== last.position.takenAt || isEntryWaiting;
-  return hasNews && hasElapsed(FIX_INTERVAL_MS, last.at, next.at);
+  return isTurn && (next.position.takenAt !== last.position.takenAt || next.isEntryWaiting);
 }
 
 const takenAt = ({ getState }: Runtime, position: PrecisePosition): number =>
@@ -58,20 +63,21 @@ async function sendFix(
   attempt: Attempt,
 ): Promise<void> {
   const { pairingId } = pairing;
-  const { id: shareId, endsAt, lastEntry } = share;
+  const { id: shareId, endsAt, entries } = share;
+  const news = packEntries(entries, pairing.entries.sent);
   const body = {
-    type: unsentEntryOf(pairing) ? 'areaEnter' : 'fix',
+    type: attempt.isEntryWaiting ? 'areaEnter' : 'fix',
     position: offsetPosition(attempt.position, keys.secretKey),
     at: takenAt(runtime, attempt.position),
     endsAt,
-    entry: lastEntry,
+    ...news,
   } as const;
   const isStillSharing = ({ myShare }: Pairing): boolean =>
     myShare?.id === shareId && runtime.now() < (endsAt ?? Infinity);
 
   attempt.isDelivered = await sendLetter(runtime, keys, pairingId, body, isStillSharing);
   if (!attempt.isDelivered) return;
-  const entrySerial = lastEntry?.serial ?? 0;
+  const entrySerial = news.entry?.serial ?? 0;
   runtime.dispatch(contactActions.fixDelivered({ pairingId, shareId, sentAt: attempt.at, entrySerial }));
 }
 
@@ -91,8 +97,8 @@ export function sendFixes(runtime: Runtime, keyring: Keyring): Effect {
       const { pairingId, myShare } = pairing;
       if (!myShare || pairing.state !== 'active') continue;
       if (takenAt(runtime, position) < myShare.startedAt - BEFORE_START_MS) continue;
-      const entrySerial = unsentEntryOf(pairing)?.serial;
-      const next = { shareId: myShare.id, position, at: runtime.now(), connectionId, entrySerial };
+      const isEntryWaiting = unsentEntriesOf(pairing).length > 0;
+      const next = { shareId: myShare.id, position, at: runtime.now(), connectionId, isEntryWaiting };
       if (!isDue(next, attempts.get(pairingId), myShare.endsAt)) continue;
       const attempt = { ...next, isDelivered: false };
       attempts.set(pairingId, attempt);

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@cwm/core';
+import { changeWatcher } from '../changes';
 import { createWatchdog, SILENCE_MS } from '../device/notifications';
 import type { Effect, Runtime } from '../runtime';
 import { hasElapsed } from '../timing';
@@ -7,6 +8,7 @@ import { selectPairings } from './selectors';
 /** Puts off "Your location is not going out" for as long as fixes keep reaching the server. */
 export function putOffShareWatchdog(runtime: Runtime): Effect {
   const watchdog = createWatchdog(runtime, 'sharing');
+  const hasPermissionChanged = changeWatcher();
   let setFor: number | null = null;
 
   return () => {
@@ -19,6 +21,8 @@ export function putOffShareWatchdog(runtime: Runtime): Effect {
       setFor = null;
       return watchdog.cancel();
     }
+    // One that was set before the user allowed notifications may have been turned away.
+    if (hasPermissionChanged(runtime.getState().device.access?.notifications)) setFor = null;
     const deadline = Math.min(...deadlines);
     const afterMs = deadline - runtime.now();
     // One that is past has been shown, or is about to be.

@@ -21,7 +21,10 @@ test('an offer comes back as it was written', () => {
 });
 
 test('other text is foreign', () => {
-  const texts = fc.tuple(fc.constantFrom('', 'cwm-pair:1:', `${text}:`), fc.string({ unit: 'binary' }));
+  const texts = fc.tuple(
+    fc.constantFrom('', 'cwm-pair:0:', 'cwm-pair:2:', `${text}:`),
+    fc.string({ unit: 'binary' }),
+  );
   fc.assert(fc.property(texts, (parts) => parseOffer(parts.join('')) === 'foreign'));
 });
 
@@ -37,7 +40,7 @@ test('a damaged offer never throws, and is never read as the original', () => {
 test('a newer version is told apart whatever follows it', () => {
   fc.assert(
     fc.property(
-      fc.integer({ min: 2 }),
+      fc.integer({ min: 3 }),
       fc.string(),
       (version, rest) => parseOffer(`cwm-pair:${version}:${rest}`) === 'newerVersion',
     ),

@@ -3,6 +3,7 @@ import { base64, hex } from '@scure/base';
 import fc from 'fast-check';
 import nacl from 'tweetnacl';
 import { CATEGORIES, LEVELS } from '../../areas/warningArea';
+import { MAX_ENTRIES, packEntries } from '../entries';
 import { toText } from '../keys';
 import { PADDED_BYTES, seal, unseal } from '../sealing';
 
@@ -27,7 +28,7 @@ const bodies = fc.oneof(
   }),
   fc.record({ type: fc.constantFrom('refuse', 'shareStop', 'unpair') }),
   fc.record({ type: fc.constant('confirm'), isAnswer: fc.boolean() }),
-  fc.record({ type: fc.constant('accept'), salt: bytes(16).map(toText) }),
+  fc.record({ type: fc.constant('accept'), salt: bytes(16).map(toText), receipt: bytes(16).map(toText) }),
 );
 const letters: fc.Arbitrary<any> = fc.record({
   channelId: bytes(32).map(hex.encode),
@@ -51,6 +52,19 @@ test('every letter opens as it was sealed, and all have one size', () => {
     }),
     { numRuns: 300 },
   );
+});
+
+test('the longest letter of a share that has run for years fits that size', () => {
+  const time = 4_102_444_800_000.1235;
+  const entry = { serial: 999_999, category: 'gathering', level: 3, at: Math.round(time), isRise: true };
+  const position = { lat: -0.0000012345678901234567, lng: -0.0000012345678901234567 };
+  const news = packEntries(
+    Array.from({ length: MAX_ENTRIES }, (): any => ({ ...entry })),
+    0,
+  );
+  const body = { type: 'areaEnter', position, at: Math.round(time), endsAt: time, ...news };
+  const letter = { channelId: 'a'.repeat(64), side: 0, counter: 999_999_999, sentAt: time, body };
+  expect(unseal(sealed(letter), key, receiverOf(letter))).toEqual(letter);
 });
 
 test('a letter does not open for its sender, on another channel or with another key', () => {
@@ -89,7 +103,10 @@ test('rubbish, outside a box or inside a good one, opens as nothing', () => {
 });
 
 test.each([
-  ['a hello with an all-zero key', { type: 'hello', publicKey: toText(new Uint8Array(32)), until: 1 }],
+  [
+    'a hello with an all-zero key',
+    { type: 'hello', publicKey: toText(new Uint8Array(32)), nonce: toText(new Uint8Array(16)), until: 1 },
+  ],
   ['a fix off the globe', { type: 'fix', position: { lat: 91, lng: 0 }, at: 1, endsAt: null, entry: null }],
   ['an unknown type', { type: 'poke' }],
 ])('%s opens as nothing', (_, body) => {

@@ -20,7 +20,7 @@ interface Props {
 
 export function ContactCard({ contact, canShare, onOpen, onShare, onStop }: Props): ReactElement {
   const { t } = useTranslation();
-  const { nickname: name, myShare, theirFix } = contact;
+  const { nickname: name, myShare } = contact;
   const words = useSharingWords(contact);
   const isPending = contact.state === 'pending';
   return (
@@ -35,9 +35,10 @@ export function ContactCard({ contact, canShare, onOpen, onShare, onStop }: Prop
         <>
           <Badges>
             <Badge icon="north-east" active={myShare !== null} text={words.mine} />
-            <Badge icon="south-west" active={theirFix !== null} text={words.theirs} />
+            <Badge icon="south-west" active={words.isTheirsOn} text={words.theirs} />
           </Badges>
           {myShare && <Text variant="detail">{words.lastSent}</Text>}
+          {words.obstacle && <Text variant="detail">{words.obstacle}</Text>}
           {myShare ? (
             <Button
               compact

@@ -7,16 +7,14 @@ import { Row, SwitchRow } from '../../../components/ui/Row';
 import { Screen } from '../../../components/ui/Screen';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useContactDetail } from '../viewModel/useContactDetail';
-import { useNickname } from '../viewModel/useNickname';
 import { ContactAlertsNotice } from './ContactAlertsNotice';
-import { NicknameField } from './NicknameField';
+import { RenameField } from './RenameField';
 import { SafetyCode } from './SafetyCode';
 
 export function ContactDetailScreen(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { contact, confirmingEnd, setConfirmingEnd, rename, setAlerts, showOnMap, end } = useContactDetail();
-  const nickname = useNickname(contact?.nickname ?? '');
   if (!contact) return null;
   return (
     <Screen
@@ -27,7 +25,7 @@ export function ContactDetailScreen(): ReactElement | null {
     >
       {showOnMap && <Button icon="map" label={t('contact.showOnMap')} onPress={showOnMap} />}
       <Card>
-        <NicknameField input={nickname} onValid={rename} />
+        <RenameField nickname={contact.nickname} onRename={rename} />
       </Card>
       <Card>
         <SwitchRow

@@ -9,17 +9,24 @@ import { Text } from '../../../components/ui/Text';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useSaveNotice } from '../../shell/viewModel/useSaveNotice';
 import { useContactStyles } from '../styles/contacts.styles';
-import { useContactsOfflineNotice, useEndedNotice } from '../viewModel/useContactNotices';
+import {
+  useContactsOfflineNotice,
+  useEndedNotice,
+  useUnsentStopNotice,
+} from '../viewModel/useContactNotices';
 import { useContacts } from '../viewModel/useContacts';
+import { useShareNotifications } from '../viewModel/useShareNotifications';
 import { ContactAlertsNotice } from './ContactAlertsNotice';
 import { ContactCard } from './ContactCard';
+import { ShareNotificationsDialog } from './ShareNotificationsDialog';
 import { ShareSheet } from './ShareSheet';
 
 export function ContactsScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useContactStyles();
   const navigation = useAppNavigation();
-  const { contacts, isUnlocked, choosingFor, chooseDuration, share, stop } = useContacts();
+  const notifications = useShareNotifications();
+  const { contacts, isUnlocked, choosingFor, chooseDuration, share, stop } = useContacts(notifications.offer);
   const pair = (): void => navigation.navigate('Pair');
   return (
     <Screen
@@ -37,6 +44,7 @@ export function ContactsScreen(): ReactElement {
         notices={[
           isUnlocked ? null : { icon: 'lock', text: t('contacts.locked') },
           useContactsOfflineNotice(),
+          useUnsentStopNotice(),
           useEndedNotice('ended'),
           useEndedNotice('unconfirmed'),
           useSaveNotice(),
@@ -68,6 +76,7 @@ export function ContactsScreen(): ReactElement {
           onClose={() => chooseDuration(null)}
         />
       )}
+      <ShareNotificationsDialog {...notifications} />
     </Screen>
   );
 }

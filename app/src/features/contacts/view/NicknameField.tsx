@@ -5,14 +5,16 @@ import type { NicknameInput } from '../viewModel/useNickname';
 
 interface Props {
   readonly input: NicknameInput;
-  readonly onValid?: (nickname: string) => void;
+  /** Gets the tidied nickname, or null while what is typed is none. */
+  readonly onChange?: (nickname: string | null) => void;
+  readonly onBlur?: () => void;
 }
 
-export function NicknameField({ input, onValid }: Props): ReactElement {
+export function NicknameField({ input, onChange, onBlur }: Props): ReactElement {
   const { t } = useTranslation();
   const onChangeText = (typed: string): void => {
     const nickname = input.check(typed);
-    if (nickname !== null) onValid?.(nickname);
+    onChange?.(nickname);
   };
   return (
     <TextField
@@ -21,6 +23,7 @@ export function NicknameField({ input, onValid }: Props): ReactElement {
       error={input.error}
       value={input.text}
       onChangeText={onChangeText}
+      onBlur={onBlur}
       autoCapitalize="words"
       autoComplete="off"
       autoCorrect={false}

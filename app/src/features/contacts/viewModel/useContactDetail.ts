@@ -4,7 +4,8 @@ import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
 import { useAppNavigation, type Routes } from '../../../navigation/routes';
 import { selectIsUnlocked } from '../../../store/account/selectors';
 import { endPairing, renameContact, setContactAlerts } from '../../../store/contacts/commands';
-import { selectContacts, type Contact } from '../../../store/contacts/selectors';
+import type { Contact } from '../../../store/contacts/selectors';
+import { useContact } from './useContacts';
 
 interface ContactDetail {
   /** Undefined once the pairing has ended. */
@@ -21,7 +22,7 @@ export function useContactDetail(): ContactDetail {
   const runtime = useRuntime();
   const navigation = useAppNavigation();
   const { pairingId } = useRoute<RouteProp<Routes, 'ContactDetail'>>().params;
-  const contact = useAppSelector(selectContacts).find((candidate) => candidate.pairingId === pairingId);
+  const contact = useContact(pairingId);
   const isUnlocked = useAppSelector(selectIsUnlocked);
   const [confirmingEnd, setConfirmingEnd] = useState(false);
 

@@ -1,26 +1,53 @@
+import { SECOND_MS } from '@cwm/core';
 import { useTranslation } from 'react-i18next';
 import type { NoticeProps } from '../../../components/ui/Notice';
+import { useNow } from '../../../hooks/useNow';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
+import { selectCanNotify } from '../../../store/alerts/selectors';
 import { acknowledgeEnded, acknowledgeUnconfirmed, stopSharing } from '../../../store/contacts/commands';
 import {
   selectContacts,
   selectEndedNicknames,
   selectUnconfirmedNicknames,
+  type Contact,
 } from '../../../store/contacts/selectors';
+import { isGoingOut, selectIsStopHeldUp, selectShareObstacle } from '../../../store/contacts/shareHealth';
 import { selectContactsOutage } from '../../../store/link/selectors';
 
+const namesOf = (contacts: Contact[]): string => contacts.map(({ nickname }) => nickname).join(', ');
+
+export function useUnsentStopNotice(): NoticeProps | null {
+  const { t } = useTranslation();
+  return useAppSelector(selectIsStopHeldUp)
+    ? { icon: 'schedule-send', text: t('contacts.stopUnsent') }
+    : null;
+}
+
+/** Who gets the user's location, who should and does not, and who has yet to hear of a Stop. */
 export function useSharingNotice(): NoticeProps | null {
   const { t } = useTranslation();
   const runtime = useRuntime();
+  const now = useNow(10 * SECOND_MS);
   const viewers = useAppSelector(selectContacts).filter(({ myShare }) => myShare);
-  if (viewers.length === 0) return null;
+  const obstacle = useAppSelector((state) => (viewers.length > 0 ? selectShareObstacle(state) : null));
+  const unsentStop = useUnsentStopNotice();
+  if (viewers.length === 0) return unsentStop;
+
+  const reached = obstacle ? [] : viewers.filter((viewer) => isGoingOut(viewer, now));
+  const missed = viewers.filter((viewer) => !reached.includes(viewer));
+  const lines = [
+    reached.length > 0 && t('contacts.sharingWith', { names: namesOf(reached) }),
+    missed.length > 0 && t('contacts.notGoingOut', { names: namesOf(missed) }),
+    obstacle && t(`contacts.obstacle.${obstacle}`),
+    unsentStop?.text,
+  ];
   return {
-    icon: 'share-location',
-    text: t('contacts.sharingWith', { names: viewers.map(({ nickname }) => nickname).join(', ') }),
+    icon: missed.length > 0 ? 'location-disabled' : 'share-location',
+    text: lines.filter(Boolean).join('\n'),
     actions: [
       {
         label: t('contacts.stop'),
-        onPress: () => viewers.forEach(({ pairingId }) => void stopSharing(runtime, pairingId)),
+        onPress: () => viewers.forEach(({ pairingId }) => stopSharing(runtime, pairingId)),
       },
     ],
   };
@@ -51,8 +78,8 @@ export function useContactsOfflineNotice(): NoticeProps | null {
 }
 
 export function useContactAlertsReach(): 'fine' | 'off' | 'blocked' {
-  return useAppSelector(({ settings, device }) => {
-    if (!settings.contactAlertsOn) return 'off';
-    return device.access && device.access.notifications !== 'granted' ? 'blocked' : 'fine';
+  return useAppSelector((state) => {
+    if (!state.settings.contactAlertsOn) return 'off';
+    return selectCanNotify(state, ['contacts']) ? 'fine' : 'blocked';
   });
 }

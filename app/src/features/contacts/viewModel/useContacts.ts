@@ -19,7 +19,12 @@ interface Contacts {
   readonly stop: (pairingId: string) => void;
 }
 
-export function useContacts(): Contacts {
+/** Undefined once the pairing has ended. */
+export function useContact(pairingId: string): Contact | undefined {
+  return useAppSelector(selectContacts).find((contact) => contact.pairingId === pairingId);
+}
+
+export function useContacts(onShareStarted: () => void): Contacts {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const contacts = useAppSelector(selectContacts);
@@ -33,7 +38,8 @@ export function useContacts(): Contacts {
     share(pairingId, durationMs) {
       chooseDuration(null);
       void startSharing(runtime, pairingId, durationMs).then((outcome) => {
-        if (outcome === 'keyUnavailable') runtime.dispatch(toastShown(t('pair.failure.keyUnavailable')));
+        if (outcome === 'started') onShareStarted();
+        else runtime.dispatch(toastShown(t('pair.failure.keyUnavailable')));
       });
     },
     stop: (pairingId) => void stopSharing(runtime, pairingId),

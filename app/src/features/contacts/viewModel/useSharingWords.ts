@@ -5,31 +5,51 @@ import { useAppSelector } from '../../../hooks/useRuntime';
 import { formatAgo, formatClock } from '../../../locales/times';
 import { toPhoneTime } from '../../../store/clock/clock';
 import type { Contact } from '../../../store/contacts/selectors';
+import { selectHearsContacts, selectShareObstacle } from '../../../store/contacts/shareHealth';
 import { describeFixAge } from './describeFixAge';
 
 interface SharingWords {
   readonly mine: string;
   readonly theirs: string;
+  /** They are known to be sharing. */
+  readonly isTheirsOn: boolean;
+  readonly obstacle: string | undefined;
   readonly lastSent: string | undefined;
   readonly lastFix: string | undefined;
+}
+
+function useClockTime(serverTime: number | null | undefined): string | null {
+  return useAppSelector((state) => (serverTime ? formatClock(toPhoneTime(state, serverTime)) : null));
 }
 
 export function useSharingWords({ myShare, theirFix }: Contact): SharingWords {
   const { t } = useTranslation();
   const now = useNow(10 * SECOND_MS);
-  const endsAt = useAppSelector((state) => (myShare?.endsAt ? toPhoneTime(state, myShare.endsAt) : null));
+  const myEnd = useClockTime(myShare?.endsAt);
+  const theirEnd = useClockTime(theirFix?.endsAt);
+  const hearsContacts = useAppSelector(selectHearsContacts);
+  const obstacle = useAppSelector(selectShareObstacle);
+
+  const describeTheirs = (): string => {
+    if (!hearsContacts) return t('contacts.theirsUnknown');
+    if (!theirFix) return t('contacts.theirsOff');
+    return theirEnd === null ? t('contacts.theirsOpen') : t('contacts.theirsUntil', { time: theirEnd });
+  };
   const theirSide = {
-    theirs: t(theirFix ? 'contacts.theirsOn' : 'contacts.theirsOff'),
+    theirs: describeTheirs(),
+    isTheirsOn: hearsContacts && theirFix !== null,
     lastFix: theirFix ? t('contacts.lastFix', { ago: describeFixAge(theirFix, now) }) : undefined,
   };
-  if (!myShare) return { ...theirSide, mine: t('contacts.mineOff'), lastSent: undefined };
+  if (!myShare)
+    return { ...theirSide, mine: t('contacts.mineOff'), lastSent: undefined, obstacle: undefined };
   const { lastSentAt } = myShare;
   return {
     ...theirSide,
-    mine: endsAt === null ? t('contacts.mineOpen') : t('contacts.mineUntil', { time: formatClock(endsAt) }),
+    mine: myEnd === null ? t('contacts.mineOpen') : t('contacts.mineUntil', { time: myEnd }),
     lastSent:
       lastSentAt === null
         ? t('contacts.notSentYet')
         : t('contacts.lastSent', { ago: formatAgo(lastSentAt, now) }),
+    obstacle: obstacle ? t(`contacts.obstacle.${obstacle}`) : undefined,
   };
 }

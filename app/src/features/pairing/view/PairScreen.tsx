@@ -16,7 +16,7 @@ import { ShowTab } from './ShowTab';
 export function PairScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { tab, flow, setTab, startOver, scan, confirm } = usePairing();
+  const { tab, flow, outage, setTab, startOver, scan, confirm } = usePairing();
   return (
     <Screen icon="qr-code-2" title={t('pair.title')} subtitle={t('pair.subtitle')} onBack={navigation.goBack}>
       {flow.step !== 'comparing' && (
@@ -29,6 +29,7 @@ export function PairScreen(): ReactElement {
           onChange={setTab}
         />
       )}
+      {outage && <Notice icon="cloud-off" text={t(`pair.outage.${outage}`)} />}
       <Card>
         {flow.step === 'idle' && (tab === 'scan' ? <ScanTab onScan={scan} /> : <Spinner />)}
         {flow.step === 'showing' && (

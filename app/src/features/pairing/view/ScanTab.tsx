@@ -10,18 +10,18 @@ import { useCameraAccess } from '../viewModel/useCameraAccess';
 
 export function ScanTab({ onScan }: { readonly onScan: (text: string) => void }): ReactElement {
   const { t } = useTranslation();
-  const { permission, ask } = useCameraAccess();
+  const { permission, wasRefused, ask } = useCameraAccess();
   const settings = useOpenSettings();
   const [failed, setFailed] = useState(false);
+  const refusal = <Notice icon="no-photography" text={t('pair.cameraDenied')} actions={[settings]} />;
 
   if (permission === null) return <Spinner />;
-  if (permission === 'denied')
-    return <Notice icon="no-photography" text={t('pair.cameraDenied')} actions={[settings]} />;
+  if (permission === 'denied') return refusal;
   if (failed) return <Notice danger icon="no-photography" text={t('pair.cameraFailed')} />;
   if (permission === 'undetermined') {
     return (
       <>
-        <Text centred>{t('pair.cameraWhy')}</Text>
+        {wasRefused ? refusal : <Text centred>{t('pair.cameraWhy')}</Text>}
         <Button icon="photo-camera" label={t('pair.allowCamera')} onPress={ask} />
       </>
     );

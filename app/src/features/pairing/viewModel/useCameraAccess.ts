@@ -1,12 +1,22 @@
+import { useState } from 'react';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
 import type { Permission } from '../../../services/types';
 import { askPermission } from '../../../store/device/access';
 
-/** The permission is null until it is known. */
-export function useCameraAccess(): { permission: Permission | null; ask: () => void } {
+interface CameraAccess {
+  /** Null until it is known. */
+  readonly permission: Permission | null;
+  /** The user has just said no. The system may still be willing to ask again. */
+  readonly wasRefused: boolean;
+  readonly ask: () => void;
+}
+
+export function useCameraAccess(): CameraAccess {
   const runtime = useRuntime();
+  const [wasRefused, setWasRefused] = useState(false);
   return {
     permission: useAppSelector((state) => state.device.access?.camera ?? null),
-    ask: () => void askPermission(runtime, 'camera'),
+    wasRefused,
+    ask: () => void askPermission(runtime, 'camera').then((granted) => setWasRefused(!granted)),
   };
 }

@@ -3,6 +3,7 @@ import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
 import { useAppNavigation } from '../../../navigation/routes';
 import { confirmPairing, leavePairing, scanOffer, showOffer } from '../../../store/contacts/commands';
 import { selectPairingFlow } from '../../../store/contacts/selectors';
+import { selectContactsOutage, type Outage } from '../../../store/link/selectors';
 
 export const PAIR_TABS = ['show', 'scan'] as const;
 type PairTab = (typeof PAIR_TABS)[number];
@@ -10,6 +11,8 @@ type PairTab = (typeof PAIR_TABS)[number];
 interface Pairing {
   readonly tab: PairTab;
   readonly flow: ReturnType<typeof selectPairingFlow>;
+  /** What holds up a pairing that is under way. */
+  readonly outage: Outage | null;
   readonly setTab: (tab: PairTab) => void;
   readonly startOver: () => void;
   readonly scan: (text: string) => void;
@@ -22,6 +25,9 @@ export function usePairing(): Pairing {
   // A new object is a new attempt, even on the same tab.
   const [attempt, setAttempt] = useState<{ tab: PairTab }>({ tab: 'show' });
 
+  const flow = useAppSelector(selectPairingFlow);
+  const outage = useAppSelector(selectContactsOutage);
+
   useEffect(() => {
     if (attempt.tab === 'show') void showOffer(runtime);
     return () => void leavePairing(runtime);
@@ -29,7 +35,8 @@ export function usePairing(): Pairing {
 
   return {
     tab: attempt.tab,
-    flow: useAppSelector(selectPairingFlow),
+    flow,
+    outage: flow.step === 'failed' ? null : outage,
     setTab: (tab) => tab !== attempt.tab && setAttempt({ tab }),
     startOver: () => setAttempt({ ...attempt }),
     scan: (text) => void scanOffer(runtime, text),

@@ -135,7 +135,7 @@ describe('the handshake', () => {
 });
 
 describe('a scan that fails says why', () => {
-  test("someone else's code, one's own, and a newer version", async () => {
+  test("someone else's code, one's own, and other versions", async () => {
     const a = await world.phone();
     const code = await showCode(a);
     const weakKey = formatOffer({ ...(parseOffer(code) as Offer), publicKey: toText(new Uint8Array(32)) });
@@ -143,7 +143,8 @@ describe('a scan that fails says why', () => {
       ['a café menu', 'foreign'],
       [weakKey, 'foreign'],
       [code, 'own'],
-      [code.replace(':1:', ':2:'), 'newerVersion'],
+      [code.replace(':2:', ':1:'), 'olderVersion'],
+      [code.replace(':2:', ':3:'), 'newerVersion'],
     ]) {
       await scanCode(a, text);
       expect(flowOf(a)).toEqual(failed(reason));

@@ -1,4 +1,12 @@
-import { destination, distanceM, HOUR_MS, MINUTE_MS, SECOND_MS } from '@cwm/core';
+import {
+  destination,
+  distanceM,
+  HOUR_MS,
+  MINUTE_MS,
+  offsetPosition,
+  PrecisePosition,
+  SECOND_MS,
+} from '@cwm/core';
 import { pairPhones, scanCode, showCode } from '../../../../test/pairPhones';
 import { HOME, pass, rest, setUpWorld } from '../../../../test/world';
 import { storeAnswered } from '../../account/entitlementSlice';
@@ -23,6 +31,20 @@ describe('a running share', () => {
     await rest(a, MINUTE_MS);
     expect(contactOf(b).theirFix).toMatchObject({ lat: first.lat, lng: first.lng });
     expect(contactOf(b).theirFix!.at).toBeGreaterThan(first.at);
+  });
+
+  test("is offset by the phone's own secret, so a contact cannot undo it with theirs", async () => {
+    const { a, b } = await pairedPhones(world);
+    for (const [sharer, viewer] of [
+      [a, b],
+      [b, a],
+    ]) {
+      await share(sharer);
+      const { secretKey } = (await sharer.runtime.identity.get()).keyPair;
+      const { lat, lng } = offsetPosition(new PrecisePosition(HOME.lat, HOME.lng, 10, 0), secretKey);
+      expect(contactOf(viewer).theirFix).toMatchObject({ lat, lng });
+    }
+    expect(distanceM(contactOf(a).theirFix!, contactOf(b).theirFix!)).toBeGreaterThan(0);
   });
 
   test('sends every 60 s, or after 50 m', async () => {
@@ -209,7 +231,7 @@ describe('the end of a share', () => {
     expect([fixesSent(), selectIsSharing(a.state())]).toEqual([1, false]);
   });
 
-  test('a fix that is fetched after its share has ended shows nothing', async () => {
+  test('a fix that is fetched after its share has ended shows no marker, and still tells of its entry', async () => {
     const { a, b } = await pairedPhones(world);
     b.kill();
     world.reportAt(0, 0);
@@ -218,7 +240,8 @@ describe('the end of a share', () => {
     a.kill();
     await pass(6 * MINUTE_MS);
     await restart(b);
-    expect([contactOf(b).theirFix, b.os.notifications]).toEqual([null, []]);
+    expect(contactOf(b).theirFix).toBeNull();
+    expect(b.os.notifications).toMatchObject([{ body: 'Fight · level 2 · at 22:00' }]);
   });
 });
 

@@ -5,7 +5,9 @@ import {
   initialsOf,
   meetingIdOf,
   nicknameSchema,
+  offerIdOf,
   parseOffer,
+  receiptOf,
   safetyCodeOf,
   seal,
   sharedKeyOf,
@@ -23,6 +25,7 @@ const showerKey = 'j0DFrbaPJWJK5bIU6nZ6bslNgp09e14a0bpvPiE4KF8';
 const scannerKey = 'NYBy1jZYgNGu6jKa35EhODhR7SGijjt16WXQ0s0WYlQ';
 const offerId = 'QEFCQ0RFRkdISUpLTE1OTw';
 const salt = 'UFFSU1RVVldYWVpbXF1eXw';
+const nonce = 'gIGCg4SFhoeIiYqLjI2Ojw';
 const meetingId = '4031e8e6886760e1841e9c7fd456ed87d81c6f40301220cd958d510426115781';
 const channelId = 'd260734b3c47d6915638617e6d6b6bf3a1659e1dc2184abda5f1ce9ab43bcd48';
 const sentAt = 1_800_000_000_000;
@@ -33,23 +36,27 @@ const digestOf = async ({ ciphertext }) =>
 
 test('the QR text', () => {
   const offer = { publicKey: toText(shower.publicKey), offerId: toText(counting(64, 16)), expiresAt: sentAt };
-  const text = `cwm-pair:1:${showerKey}:${offerId}:1800000000000`;
+  const text = `cwm-pair:2:${showerKey}:${offerId}:1800000000000`;
   expect(formatOffer(offer)).toBe(text);
   expect(parseOffer(text)).toEqual(offer);
 });
 
 test('the channels and the safety code', async () => {
-  const handshake = { showerKey, scannerKey: toText(scanner.publicKey), offerId };
+  const handshake = { showerKey, scannerKey: toText(scanner.publicKey), offerId, nonce };
+  const sharedKey = sharedKeyOf(scannerKey, shower.secretKey);
+  const derived = 'cba4804396f9a257a9d663681dba8d5d372890b936f89a784dbbaf28fdf06140';
+  expect(offerIdOf(showerKey, salt)).toBe('mM5LZiwjYXgSYKmgWwoGCA');
   expect(await meetingIdOf(offerId, crypto.sha256)).toBe(meetingId);
-  expect(await channelIdOf(handshake, crypto.sha256)).toBe(channelId);
-  expect(await safetyCodeOf(handshake, salt, crypto.sha256)).toBe('996827');
+  expect(await channelIdOf(handshake, sharedKey, crypto.sha256)).toBe(derived);
+  expect(receiptOf(derived)).toBe('dXNMyn6ZrQjtWyjMTEJLEg');
+  expect(await safetyCodeOf(handshake, salt, crypto.sha256)).toBe('697325');
 });
 
 test('a sealed hello', async () => {
-  const body = { type: 'hello', publicKey: scannerKey, until: sentAt + 15_000 } as const;
+  const body = { type: 'hello', publicKey: scannerKey, nonce, until: sentAt + 15_000 } as const;
   const letter = { channelId: meetingId, side: 1, counter: 0, sentAt, body } as const;
   const message = seal(letter, helloKeyOf(offerId), fixedNonce);
-  expect(await digestOf(message)).toBe('417f10423843104bd25bafde366dbb31b89eed168ffb0c28b15ce7a414b8e7de');
+  expect(await digestOf(message)).toBe('6075c22dc61796ece760a276c925aded921a46000032e6daf14829157fa366c5');
   expect(unseal(message, helloKeyOf(offerId), { channelId: meetingId, side: 0 })).toEqual(letter);
 });
 

@@ -1,0 +1,31 @@
+import { initialsOf } from '@cwm/core';
+import type { ReactElement } from 'react';
+import { BottomSheet } from '../../../components/ui/BottomSheet';
+import { Disc } from '../../../components/ui/Disc';
+import { Row } from '../../../components/ui/Row';
+import type { Contact } from '../../../store/contacts/selectors';
+import { useContact } from '../viewModel/useContacts';
+import { useSharingWords } from '../viewModel/useSharingWords';
+
+interface Props {
+  readonly pairingId: string;
+  readonly onClose: () => void;
+}
+
+function TheirShare({ contact }: { readonly contact: Contact }): ReactElement {
+  const { theirs, lastFix } = useSharingWords(contact);
+  return (
+    <Row lead={<Disc initials={initialsOf(contact.nickname)} size={50} />} title={theirs} detail={lastFix} />
+  );
+}
+
+/** Stands under the map while that shows a contact: how old the position is, and until when they share. */
+export function ContactSheet({ pairingId, onClose }: Props): ReactElement | null {
+  const contact = useContact(pairingId);
+  if (!contact) return null;
+  return (
+    <BottomSheet title={contact.nickname} dimsBehind={false} onClose={onClose}>
+      <TheirShare contact={contact} />
+    </BottomSheet>
+  );
+}
