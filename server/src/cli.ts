@@ -19,10 +19,14 @@ Options:
   -v, --version  Show the version
 
 Environment:
-  PORT         Port to listen on; 0 takes a free one (${DEFAULT_SETTINGS.port})
-  HOST         Address to listen on (${DEFAULT_SETTINGS.host})
-  TILE_URL     Map tiles of the browser build (${DEFAULT_SETTINGS.tileUrl})
-  TRUST_PROXY  true behind your own proxy, to read X-Forwarded-For (${DEFAULT_SETTINGS.trustProxy})`;
+  PORT             Port to listen on; 0 takes a free one (${DEFAULT_SETTINGS.port})
+  HOST             Address to listen on (${DEFAULT_SETTINGS.host})
+  TILE_URL         Map tiles of the browser build (${DEFAULT_SETTINGS.tileUrl})
+  TRUST_PROXY      true behind your own proxy, to read X-Forwarded-For (${DEFAULT_SETTINGS.trustProxy})
+  MAX_CONNECTIONS  How many phones this process serves at once (${DEFAULT_SETTINGS.maxConnections})
+  VALKEY_URL       A Valkey that makes several processes one service (none)
+  METRICS_PORT     Port for Prometheus metrics (none)
+  METRICS_HOST     Address for those metrics (${DEFAULT_SETTINGS.host})`;
 
 function readFlags(): { web?: boolean; help?: boolean; version?: boolean } {
   try {
@@ -51,6 +55,7 @@ async function main(): Promise<void> {
   });
   for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => void server.close());
   console.log(`Community Warning Map is running at ${server.url}`);
+  if (server.metricsUrl) console.log(`Its metrics are at ${server.metricsUrl}`);
 }
 
 main().catch((error: unknown) => {

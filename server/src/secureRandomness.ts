@@ -7,3 +7,5 @@ export const secureRandomness: AreaRandomness = {
   newId: () => randomBytes(12).toString('base64url'),
   random: () => randomInt(STEPS) / STEPS,
 };
+
+export const newSalt = (): string => randomBytes(24).toString('base64url');

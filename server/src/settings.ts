@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DEFAULT_CAPS } from './caps';
 import { StartError } from './startError';
 
 export interface Settings {
@@ -7,6 +8,10 @@ export interface Settings {
   readonly port: number;
   readonly tileUrl: string;
   readonly trustProxy: boolean;
+  readonly maxConnections: number;
+  /** Makes this process one of several. */
+  readonly valkeyUrl?: string;
+  readonly metrics?: { readonly host: string; readonly port: number };
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -14,25 +19,33 @@ export const DEFAULT_SETTINGS: Settings = {
   port: 8080,
   tileUrl: 'https://tile.openstreetmap.org/{z}/{x}/{y}.png',
   trustProxy: false,
+  maxConnections: DEFAULT_CAPS.connections,
 };
 
-const PORT_RULE = 'must be a whole number from 0 to 65535';
+const VALKEY_URL_RULE = 'must look like redis://:password@host:6379/0, with rediss:// for TLS';
 const TILE_URL_RULE = 'must be an http:// or https:// address with {z}, {x}, {y} and no other placeholder';
 // What a Content-Security-Policy can name.
 const TILE_HOST = /^[a-z\d.-]+$/;
 
-const environmentSchema = z.object({
-  HOST: z
+const hostSchema = z
+  .string()
+  .transform((host) => host.replace(/^\[(.*)\]$/, '$1'))
+  .pipe(z.union([z.ipv6(), z.hostname()], 'must be a host name or an IP address, with no scheme or port'))
+  .default(DEFAULT_SETTINGS.host);
+
+function wholeNumberSchema(least: number, most: number): z.ZodType<number, string> {
+  const rule = `must be a whole number from ${least} to ${most}`;
+  return z
     .string()
-    .transform((host) => host.replace(/^\[(.*)\]$/, '$1'))
-    .pipe(z.union([z.ipv6(), z.hostname()], 'must be a host name or an IP address, with no scheme or port'))
-    .default(DEFAULT_SETTINGS.host),
-  PORT: z
-    .string()
-    .regex(/^\d+$/, PORT_RULE)
+    .regex(/^\d+$/, rule)
     .transform(Number)
-    .refine((port) => port <= 65_535, PORT_RULE)
-    .default(DEFAULT_SETTINGS.port),
+    .refine((value) => value >= least && value <= most, rule);
+}
+const portSchema = wholeNumberSchema(0, 65_535);
+
+const environmentSchema = z.object({
+  HOST: hostSchema,
+  PORT: portSchema.default(DEFAULT_SETTINGS.port),
   TILE_URL: z
     .url({ protocol: /^https?$/, hostname: TILE_HOST, error: TILE_URL_RULE })
     .transform((url) => url.replace(/\{\s*([xyz])\s*\}/gi, (_, axis: string) => `{${axis.toLowerCase()}}`))
@@ -46,6 +59,16 @@ const environmentSchema = z.object({
     )
     .default(DEFAULT_SETTINGS.tileUrl),
   TRUST_PROXY: z.stringbool('must be true or false').default(DEFAULT_SETTINGS.trustProxy),
+  MAX_CONNECTIONS: wholeNumberSchema(1, 1_000_000).default(DEFAULT_SETTINGS.maxConnections),
+  VALKEY_URL: z
+    .string()
+    .transform((url) =>
+      url.replace(/^(?:redis|valkey)(s?):/i, (_, tls: string) => `redis${tls.toLowerCase()}:`),
+    )
+    .pipe(z.url(VALKEY_URL_RULE).regex(/^rediss?:\/\/[^/?#]+(\/\d*)?$/, VALKEY_URL_RULE))
+    .optional(),
+  METRICS_HOST: hostSchema,
+  METRICS_PORT: portSchema.optional(),
 });
 
 /** Spaces around a value do not count, and an empty value means the default. */
@@ -56,8 +79,19 @@ export function readSettings(environment: Readonly<Record<string, string | undef
   const result = environmentSchema.safeParse(typed);
   if (!result.success) {
     const name = String(result.error.issues[0]?.path[0]);
-    throw new StartError(`${name} ${result.error.issues[0]?.message}, not ${JSON.stringify(typed[name])}.`);
+    // Valkey's address can hold a password.
+    const given = name === 'VALKEY_URL' ? '' : `, not ${JSON.stringify(typed[name])}`;
+    throw new StartError(`${name} ${result.error.issues[0]?.message}${given}.`);
   }
-  const { HOST, PORT, TILE_URL, TRUST_PROXY } = result.data;
-  return { host: HOST, port: PORT, tileUrl: TILE_URL, trustProxy: TRUST_PROXY };
+  const { HOST, PORT, TILE_URL, TRUST_PROXY, MAX_CONNECTIONS, VALKEY_URL, METRICS_HOST, METRICS_PORT } =
+    result.data;
+  return {
+    host: HOST,
+    port: PORT,
+    tileUrl: TILE_URL,
+    trustProxy: TRUST_PROXY,
+    maxConnections: MAX_CONNECTIONS,
+    valkeyUrl: VALKEY_URL,
+    metrics: METRICS_PORT === undefined ? undefined : { host: METRICS_HOST, port: METRICS_PORT },
+  };
 }

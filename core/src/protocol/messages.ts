@@ -11,6 +11,8 @@ export const CONFIRMATION_HELD_MS = DAY_MS;
 /** Limits on what one connection of the app may send. */
 export const WIRE_LIMITS = {
   frameBytes: 16 * 1024,
+  /** In base64 characters. */
+  ciphertext: 2048,
   tiles: 32,
   channels: 64,
   framesPerSecond: 20,
@@ -34,7 +36,7 @@ export const relaySchema = z.object({
   channelId: hex256Schema,
   nonce: z.base64().min(1).max(64),
   // Branded, so that only the sealing code can fill it.
-  ciphertext: z.base64().min(1).brand<'Sealed'>(),
+  ciphertext: z.base64().min(1).max(WIRE_LIMITS.ciphertext).brand<'Sealed'>(),
   type: z.enum(RELAY_TYPES),
   sentAt: z.number(),
 });

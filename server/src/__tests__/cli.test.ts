@@ -30,7 +30,9 @@ const run = (args: string[], env = {}) =>
   spawnSync(process.execPath, [command, ...args], { env: { PORT: '0', TILE_URL, ...env }, encoding: 'utf8' });
 
 test('--help names every setting and --version is the package version', () => {
-  expect(run(['--help']).stdout).toMatch(/--web[^]*PORT[^]*HOST[^]*TILE_URL[^]*TRUST_PROXY/);
+  expect(run(['--help']).stdout).toMatch(
+    /--web[^]*PORT[^]*HOST[^]*TILE_URL[^]*TRUST_PROXY[^]*MAX_CONNECTIONS[^]*VALKEY_URL[^]*METRICS_PORT[^]*METRICS_HOST/,
+  );
   expect(run(['--version'])).toMatchObject({ status: 0, stdout: `${version}\n` });
 });
 

@@ -3,17 +3,19 @@ import { once } from 'node:events';
 import { WebSocket, type ClientOptions } from 'ws';
 import { SOCKET_PATH, type Category } from '@cwm/core';
 import { startServer, type RunningServer, type ServerOptions } from '../index';
+import { DEFAULT_SETTINGS } from '../settings';
 
 export const TILE_URL = 'http://127.0.0.1:9/{z}/{x}/{y}.png';
+export const from = (address: string) => ({ headers: { 'X-Forwarded-For': address } });
 export const newHash = () => randomBytes(32).toString('hex');
 
 export function startOnLoopback(options: Partial<ServerOptions> = {}): Promise<RunningServer> {
-  return startServer({ host: '127.0.0.1', port: 0, tileUrl: TILE_URL, trustProxy: false, ...options });
+  return startServer({ ...DEFAULT_SETTINGS, port: 0, tileUrl: TILE_URL, ...options });
 }
 
 /** Waits for a state, however long a busy machine takes; the test's own timeout ends it. */
-export async function until(isReached: () => boolean): Promise<void> {
-  while (!isReached()) await new Promise((resolve) => setTimeout(resolve, 5));
+export async function until(isReached: () => boolean | Promise<boolean>): Promise<void> {
+  while (!(await isReached())) await new Promise((resolve) => setTimeout(resolve, 5));
 }
 
 /** A real WebSocket client that keeps what it receives. */
@@ -56,6 +58,24 @@ export class LiveClient {
   subscribe(...regionTileIds: string[]): Promise<any> {
     this.send({ kind: 'subscribe', regionTileIds });
     return this.next('subscribed', 'error');
+  }
+
+  /** Resolves to the held messages that the join hands over. */
+  async join(side: 0 | 1, channelIds: string[], pushToken?: string): Promise<any[]> {
+    const before = this.received.length;
+    this.send({
+      kind: 'join',
+      channels: channelIds.map((channelId) => ({ channelId, side })),
+      pushToken,
+      id: 1,
+    });
+    expect(await this.next('ack', 'error')).toEqual({ kind: 'ack', id: 1 });
+    return this.received.slice(before, this.read - 1);
+  }
+
+  async relay(letter: object): Promise<void> {
+    this.send({ ...letter, id: 2 });
+    expect(await this.next('ack', 'error')).toEqual({ kind: 'ack', id: 2 });
   }
 
   report(cellId: string, category: Category = 'fight', deviceHash = newHash()): Promise<any> {

@@ -12,6 +12,10 @@ test.each([
   [{ HOST: ' LocalHost ' }, { host: 'LocalHost' }],
   [{ HOST: '[::1]' }, { host: '::1' }],
   [{ TRUST_PROXY: ' True ' }, { trustProxy: true }],
+  [{ MAX_CONNECTIONS: '50000' }, { maxConnections: 50_000 }],
+  [{ VALKEY_URL: 'redis://:secret@10.0.0.1:6379/2' }, { valkeyUrl: 'redis://:secret@10.0.0.1:6379/2' }],
+  [{ VALKEY_URL: 'valkeys://localhost' }, { valkeyUrl: 'rediss://localhost' }],
+  [{ HOST: '0.0.0.0', METRICS_PORT: '9100' }, { metrics: { host: '127.0.0.1', port: 9100 } }],
   [{ TRUST_PROXY: '1' }, { trustProxy: true }],
   [{ TRUST_PROXY: 'OFF' }, { trustProxy: false }],
   [{ TILE_URL: ' HTTP://127.0.0.1:9/{Z}/{ x }/{Y}.png ' }, { tileUrl: 'HTTP://127.0.0.1:9/{z}/{x}/{y}.png' }],
@@ -26,6 +30,10 @@ test.each([
   ['PORT', '80\n80', 'whole number'],
   ['HOST', 'http://localhost', 'host name'],
   ['HOST', 'localhost:8080', 'host name'],
+  ['MAX_CONNECTIONS', '0', 'whole number from 1'],
+  ['METRICS_PORT', 'on', 'whole number'],
+  ['VALKEY_URL', 'localhost:6379', 'redis://'],
+  ['VALKEY_URL', 'redis://localhost:99999', 'redis://'],
   ['TRUST_PROXY', 'maybe', 'true or false'],
   ['TILE_URL', 'localhost/{z}/{x}/{y}.png', 'http://'],
   ['TILE_URL', 'file:///tiles/{z}/{x}/{y}.png', 'http://'],
@@ -37,4 +45,10 @@ test.each([
   const read = () => readSettings({ [name]: value });
   expect(read).toThrow(new RegExp(`^${name} must [^\\n]*$`));
   expect(read).toThrow(rule);
+});
+
+test('a wrong VALKEY_URL is not repeated, since it can hold a password', () => {
+  expect(() => readSettings({ VALKEY_URL: 'http://:secret@localhost' })).toThrow(
+    /^(?!.*secret)VALKEY_URL must/,
+  );
 });

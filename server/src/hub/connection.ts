@@ -1,25 +1,47 @@
-import { SECOND_MS, WIRE_LIMITS } from '@cwm/core';
+import { SECOND_MS, WIRE_LIMITS, type TileId } from '@cwm/core';
+import type { Letter } from '../store/store';
+import type { Frame } from './frames';
+import type { Network } from './network';
 import type { Peer } from './peer';
-import type { Member } from './relay';
-import type { Subscriber } from './subscriptions';
 
 /** Answering a flood frame by frame would take the server's time from everyone else. */
 const MAX_FRAMES_OVER_RATE = 1000;
-const NONE: readonly never[] = [];
+export const NONE: readonly never[] = [];
+
+/** One side of one channel, with this process's connections on it. */
+export interface Mailbox {
+  /** Salted. */
+  readonly key: string;
+  readonly channelId: string;
+  readonly side: number;
+  /** There can be several: a dead one not yet noticed, or two scanners of one QR code. */
+  members: readonly Connection[];
+}
+
+/** What a connection is still owed in answer to its `subscribe`. */
+export interface Answer {
+  /** The tiles whose areas it lacks, each with the rest of its pages. */
+  readonly snapshots: Map<TileId, Iterator<Frame, void>>;
+  /** The ids of the `subscribed` frames that end it: more than one only if the client did not wait. */
+  readonly endings: (number | undefined)[];
+}
 
 /** All that the hub knows about one connection. */
-export class Connection implements Subscriber, Member {
-  feeds: Subscriber['feeds'] = NONE;
-  answer: Subscriber['answer'] = undefined;
-  mailboxes: Member['mailboxes'] = NONE;
-  pushToken: Member['pushToken'] = undefined;
+export class Connection {
+  tileIds: readonly TileId[] = NONE;
+  answer: Answer | undefined = undefined;
+  mailboxes: readonly Mailbox[] = NONE;
+  /** When its push token was last stored. Undefined when it has none. */
+  tokenKeptAt: number | undefined = undefined;
+  /** Letters that arrive during a `join`, by their keys. They must not overtake the held ones. */
+  earlyLetters: Map<string, Letter> | undefined = undefined;
   private allowance: number = WIRE_LIMITS.frameBurst;
   private framesOverRate = 0;
 
   constructor(
     readonly peer: Peer,
-    /** Salted; null when exempt from the limits per network. */
-    readonly network: string | null,
+    /** Salted. */
+    readonly network: Network,
     public lastHeardAt: number,
   ) {}
 

@@ -1,184 +1,222 @@
-import { createHmac } from 'node:crypto';
 import {
-  AREA_LIFETIME_MS,
   clientMessageSchema,
-  foldReport,
   numberedSchema,
   parseJson,
   WIRE_LIMITS,
   type AreaRandomness,
-  type CellId,
   type ClientMessage,
   type PushGateway,
-  type ReportMessage,
-  type TalliedArea,
+  type TileId,
 } from '@cwm/core';
-import { DEFAULT_CAPS, type Caps } from './caps';
+import { DEFAULT_CAPS, type Caps } from '../caps';
+import type { Store } from '../store/store';
+import { NO_TOTALS, type Totals } from '../totals';
 import { Connection } from './connection';
-import { ExpiringMap } from './expiringMap';
-import { CLOSE_CODES, frameOf, refusal, serverFull, type Refusal } from './frames';
-import { networkOf } from './network';
+import type { Context, Finish } from './context';
+import { CLOSE_CODES, frameOf, refusal, serverFull, type Capped, type Refusal } from './frames';
+import { saltedNetworkOf } from './network';
 import type { Peer } from './peer';
 import { Relay } from './relay';
-import { ReportLimits } from './reportLimits';
+import { reportTransaction } from './reports';
 import { Roster } from './roster';
 import { Subscriptions } from './subscriptions';
+import { Turns } from './turns';
+import { WORK, WorkLimit } from './workLimit';
 
 export interface HubOptions {
   readonly now: () => number;
+  readonly store: Store;
   readonly randomness: AreaRandomness;
-  readonly pushGateway: PushGateway;
+  readonly pushGateway: Pick<PushGateway, 'wake'>;
   readonly caps?: Partial<Caps>;
-  /** Since when the service knows of reports. By default that is now. */
-  readonly knownSince?: number;
+  readonly totals?: Totals;
 }
 
-export type Usage = Record<
-  Exclude<keyof Caps, 'connectionsPerNetwork'> | 'connectedNetworks' | 'tilesWithAreas',
-  number
->;
-
 const TOO_FAST = refusal('tooFast', `Send at most ${WIRE_LIMITS.framesPerSecond} frames a second.`);
+const NETWORK_TOO_FAST = refusal(
+  'tooFast',
+  'This network is asking for too much just now.',
+  'networkTooFast',
+);
 const NOT_TEXT = refusal('badFrame', 'Frames must be JSON text, not binary.');
+const UNAVAILABLE = refusal('unavailable', 'The server is not up to date just now.');
+/** Refusing takes time too, so a network that goes on to this multiple of its allowance loses connections. */
+const FLOODING_LOAD = 1.25;
 
-function idIn(text: string): number | undefined {
-  const parsed = parseJson(text, numberedSchema);
+function idIn(text: string | null): number | undefined {
+  const parsed = parseJson(text ?? '', numberedSchema);
   return parsed.ok ? parsed.value.id : undefined;
 }
 
-/** The whole service, with no transport: text frames come in, and frames go out through each `Peer`. */
+/** One process of the service, with no transport: text frames come in, and frames go out through each `Peer`. */
 export class Hub {
-  private readonly now: () => number;
+  private readonly context: Context;
   private readonly randomness: AreaRandomness;
-  private readonly caps: Caps;
-  private readonly salt: string;
+  private readonly totals: Totals;
   private readonly roster: Roster;
-  private readonly areas: ExpiringMap<CellId, TalliedArea>;
-  private readonly limits: ReportLimits;
+  private readonly turns: Turns;
   private readonly subscriptions: Subscriptions;
   private readonly relay: Relay;
 
-  constructor({ now, randomness, pushGateway, caps, knownSince = now() }: HubOptions) {
-    this.now = now;
+  constructor({ now, store, randomness, pushGateway, caps, totals = NO_TOTALS }: HubOptions) {
+    const evict = (connection: Connection, cap: Capped): void => {
+      totals.evicted(cap);
+      connection.peer.send(frameOf(serverFull(cap).answer));
+      this.drop(connection, CLOSE_CODES.tryLater, 'full');
+    };
+    this.context = { now, store, caps: { ...DEFAULT_CAPS, ...caps }, work: new WorkLimit(), evict };
     this.randomness = randomness;
-    this.caps = { ...DEFAULT_CAPS, ...caps };
-    this.salt = randomness.newId() + randomness.newId();
-    this.roster = new Roster(this.caps, now, (silent) => this.drop(silent, CLOSE_CODES.policy, 'silent'));
-    this.subscriptions = new Subscriptions(this.caps.watchedTiles, now, knownSince);
-    this.areas = new ExpiringMap(AREA_LIFETIME_MS, now, (expired) =>
-      this.subscriptions.withdraw(expired.map(({ area }) => area)),
-    );
-    this.limits = new ReportLimits(this.caps.limiterEntries, now);
-    this.relay = new Relay(this.caps, pushGateway, now);
+    this.totals = totals;
+    this.roster = new Roster(this.context, (silent) => this.drop(silent, CLOSE_CODES.policy, 'silent'));
+    this.turns = new Turns(this.context);
+    this.subscriptions = new Subscriptions(this.context);
+    this.relay = new Relay(this.context, pushGateway);
+    store.attach({
+      onNews: ({ topic, content }) =>
+        'area' in content
+          ? this.subscriptions.publish(topic as TileId, content)
+          : this.relay.deliver(topic, content),
+      onEvicted: (table) => totals.evicted(table),
+      // A connection that stayed open would pass for up to date.
+      onLost: () => this.connections.forEach((connection) => this.turnAway(connection, UNAVAILABLE)),
+    });
   }
 
-  get usage(): Usage {
+  /** Those that only report come last. */
+  get connections(): Connection[] {
+    return this.roster.all();
+  }
+
+  get usage(): Omit<Caps, 'otherSockets' | 'bufferedBytes'> {
     return {
-      connections: this.roster.connections.size,
-      connectedNetworks: this.roster.networks,
-      areas: this.areas.size,
-      limiterEntries: this.limits.size,
+      ...this.roster.usage,
       watchedTiles: this.subscriptions.watchedTiles,
-      tilesWithAreas: this.subscriptions.tilesWithAreas,
-      ...this.relay.usage,
+      joinedChannels: this.relay.joinedChannels,
+      waitingBytes: this.turns.waitingBytes,
+      ...this.context.store.usage,
     };
   }
 
-  /** Past a cap the peer is told why and closed, and the connection that comes back is inert. */
+  /** A peer that is refused is told why and closed, and the connection that comes back is inert. */
   connect(peer: Peer, address: string): Connection {
-    const network = networkOf(address);
-    const connection = new Connection(peer, network === null ? null : this.salted(network), this.now());
-    const refused = this.roster.add(connection);
-    if (refused) {
-      peer.send(frameOf(refused));
-      peer.close(CLOSE_CODES.tryLater, 'full');
-    }
+    const { store, work, now } = this.context;
+    const connection = new Connection(peer, saltedNetworkOf(store.salt, address), now());
+    work.charge(connection.network, WORK.connection);
+    if (!store.isReady) this.turnAway(connection, UNAVAILABLE);
+    else if (work.loadOf(connection.network) > 1) this.turnAway(connection, NETWORK_TOO_FAST);
+    else this.roster.add(connection);
     return connection;
   }
 
   /** `text` is null for a binary frame. */
   receive(connection: Connection, text: string | null): void {
-    const now = this.now();
-    if (!this.admitFrame(connection, now, text)) return;
-    if (text === null) return connection.peer.send(frameOf(NOT_TEXT));
-    const parsed = parseJson(text, clientMessageSchema);
-    if (!parsed.ok)
-      return connection.peer.send(frameOf({ ...refusal('badFrame', parsed.problem), id: idIn(text) }));
-
-    const { id, kind } = parsed.value;
-    const refused = this.handle(connection, parsed.value, now);
-    if (refused) connection.peer.send(frameOf({ ...refused, id }));
-    else if (id !== undefined && (kind === 'join' || kind === 'relay'))
-      connection.peer.send(frameOf({ kind: 'ack', id }));
+    if (!this.admitFrame(connection, text)) return;
+    this.turns.take(connection, text?.length ?? 0, (next) => this.serve(connection, text, next));
   }
 
-  /** Counts a frame against the rate. The transport calls it itself only for pings. */
-  admitFrame(connection: Connection, now = this.now(), text: string | null = null): boolean {
-    if (!this.roster.connections.has(connection)) return false;
-    const verdict = connection.countFrame(now);
-    if (verdict === 'tooFast') connection.peer.send(frameOf({ ...TOO_FAST, id: idIn(text ?? '') }));
-    if (verdict === 'flooding') this.drop(connection, CLOSE_CODES.policy, 'flooding');
-    return verdict === 'allowed';
+  /** Counts a frame against the rates. The transport calls it itself only for pings and pongs. */
+  admitFrame(connection: Connection, text: string | null = null): boolean {
+    if (!this.roster.has(connection)) return false;
+    const { work, now } = this.context;
+    work.charge(connection.network, WORK.frame + (text?.length ?? 0) * WORK.perFrameByte);
+    const load = work.loadOf(connection.network);
+    const verdict = connection.countFrame(now());
+    if (verdict === 'allowed' && load <= 1) return true;
+    if (verdict === 'flooding' || load > FLOODING_LOAD) {
+      this.totals.refused('flooding');
+      this.drop(connection, CLOSE_CODES.policy, 'flooding');
+    } else {
+      this.refuse(connection, verdict === 'tooFast' ? TOO_FAST : NETWORK_TOO_FAST, idIn(text));
+    }
+    return false;
+  }
+
+  /** Counts a plain HTTP request against its network's allowance. */
+  admitRequest(address: string): boolean {
+    const { store, work } = this.context;
+    const network = saltedNetworkOf(store.salt, address);
+    if (work.loadOf(network) > 1) {
+      this.totals.refused(NETWORK_TOO_FAST.cause);
+      return false;
+    }
+    work.charge(network, WORK.httpRequest);
+    return true;
   }
 
   drained(connection: Connection): void {
     this.subscriptions.resume(connection);
   }
 
+  /** The client has gone. What it sent before that is still served. */
   disconnect(connection: Connection): void {
-    if (!this.roster.delete(connection)) return;
-    this.subscriptions.leave(connection);
-    this.relay.leave(connection, this.now());
+    if (this.roster.has(connection)) this.turns.take(connection, 0, () => this.forget(connection));
   }
 
-  /** Closes every connection, forgets everything and leaves no timer. */
+  /** Tells the client that this process is going away. */
+  dismiss(connection: Connection): void {
+    if (this.roster.has(connection)) this.drop(connection, CLOSE_CODES.goingAway, 'stopping');
+  }
+
+  /** Closes every connection and the store, and leaves no timer. */
   stop(): void {
-    for (const connection of this.roster.connections)
-      this.drop(connection, CLOSE_CODES.goingAway, 'stopping');
-    for (const part of [this.areas, this.limits, this.subscriptions, this.relay]) part.clear();
+    for (const connection of this.connections) this.dismiss(connection);
+    this.context.work.clear();
+    this.context.store.close();
   }
 
-  private handle(connection: Connection, message: ClientMessage, now: number): Refusal | undefined {
-    this.areas.expire(now);
-    this.limits.expire(now);
-    this.relay.expire(now);
+  private serve(connection: Connection, text: string | null, next: () => void): void {
+    const parsed = text === null ? undefined : parseJson(text, clientMessageSchema);
+    if (!parsed?.ok) {
+      this.refuse(connection, parsed ? refusal('badFrame', parsed.problem) : NOT_TEXT, idIn(text));
+      return next();
+    }
+    const { id, kind } = parsed.value;
+    if ((kind === 'subscribe' || kind === 'join') && !this.roster.seat(connection)) {
+      return this.turnAway(connection, serverFull('connections'), id);
+    }
+    this.handle(connection, parsed.value, (outcome) => {
+      if (outcome && 'cause' in outcome) this.refuse(connection, outcome, id);
+      else if (outcome) connection.peer.send(frameOf({ ...outcome, id }));
+      else if (id !== undefined && kind !== 'subscribe') connection.peer.send(frameOf({ kind: 'ack', id }));
+      next();
+    });
+  }
+
+  private handle(connection: Connection, message: ClientMessage, finish: Finish): void {
+    const { store, work } = this.context;
     switch (message.kind) {
       case 'subscribe':
-        return this.subscriptions.subscribe(connection, message.regionTileIds, message.since, message.id);
+        this.relay.renewToken(connection);
+        return this.subscriptions.subscribe(connection, message, finish);
       case 'report':
-        return this.report(connection, message, now);
+        work.charge(connection.network, WORK.report);
+        return store.transact(reportTransaction(store, this.randomness, connection.network, message, finish));
       case 'join':
-        return this.relay.join(connection, message.channels, message.pushToken);
-      case 'relay': {
-        const { id, ...letter } = message;
-        return this.relay.forward(connection, letter, now);
-      }
+        return this.relay.join(connection, message.channels, message.pushToken, finish);
+      case 'relay':
+        return this.relay.forward(connection, message, finish);
     }
   }
 
-  private report({ peer, network }: Connection, message: ReportMessage, now: number): Refusal | undefined {
-    const { cellId, category, deviceHash } = message;
-    const previous = this.areas.get(cellId);
-    const opensArea = !previous;
-    if (opensArea && this.areas.size >= this.caps.areas) return serverFull('areas');
-    const refused = this.limits.admit({ device: this.salted(deviceHash), network, opensArea }, now);
-    if (refused) return refused;
+  private refuse(connection: Connection, { cause, answer }: Refusal, id?: number): void {
+    this.totals.refused(cause);
+    connection.peer.send(frameOf({ ...answer, id }));
+  }
 
-    const tallied = foldReport(previous, { cellId, category, receivedAt: now }, this.randomness);
-    // Only after the clock was set back can an expired area still be here.
-    if (previous && previous.area.id !== tallied.area.id) this.subscriptions.withdraw([previous.area]);
-    this.areas.set(cellId, tallied, now);
-    peer.send(frameOf({ kind: 'reported', areaId: tallied.area.id, id: message.id }));
-    this.subscriptions.publish(tallied.area);
-    return undefined;
+  private turnAway(connection: Connection, reason: Refusal, id?: number): void {
+    this.refuse(connection, reason, id);
+    this.drop(connection, CLOSE_CODES.tryLater, reason === UNAVAILABLE ? 'unavailable' : 'full');
   }
 
   private drop(connection: Connection, code: number, reason: string): void {
-    this.disconnect(connection);
+    this.forget(connection);
     connection.peer.close(code, reason);
   }
 
-  private salted(identifier: string): string {
-    return createHmac('sha256', this.salt).update(identifier).digest().toString('base64', 0, 12);
+  private forget(connection: Connection): void {
+    this.roster.delete(connection);
+    this.turns.cancel(connection);
+    this.subscriptions.leave(connection);
+    this.relay.leave(connection);
   }
 }

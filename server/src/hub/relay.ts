@@ -1,112 +1,184 @@
-import { DAY_MS, type Channel, type PushGateway, type RelayMessage } from '@cwm/core';
-import type { Caps } from './caps';
-import { ExpiringMap } from './expiringMap';
-import { frameOf, refusal, serverFull, type Refusal } from './frames';
-import { HeldMessages } from './heldMessages';
-import type { Peer } from './peer';
+import type { Channel, PushGateway, RelayMessage } from '@cwm/core';
+import { Shares } from '../collections/shares';
+import type { Letter } from '../store/store';
+import { NONE, type Connection, type Mailbox } from './connection';
+import { makeRoom, type Context, type Finish } from './context';
+import { frameOf, refusal, serverFull, type Frame } from './frames';
+import { letterPlace, letterPlaces, posting, PUSH_TOKEN_RENEWAL_MS, tokenPlace, tokenPuts } from './letters';
+import { salted } from './network';
+import { WORK } from './workLimit';
 
-const PUSH_TOKEN_LIFETIME_MS = 7 * DAY_MS;
+/** Otherwise one frame could be made to go out thousands of times. */
+export const CONNECTIONS_PER_SIDE = 16;
+const NOT_JOINED = refusal('notJoined', 'Join the channel before relaying on it.');
 
-export interface Member {
-  readonly peer: Peer;
-  mailboxes: readonly string[];
-  pushToken: string | undefined;
+function frameFor({ channelId }: Mailbox, { nonce, ciphertext, type, sentAt }: Letter): Frame {
+  return frameOf({ kind: 'relay', channelId, nonce, ciphertext, type, sentAt });
 }
 
-const mailboxOf = (channelId: string, side: number): string => `${side}${channelId}`;
+function newerOf(a: Letter | undefined, b: Letter | undefined): Letter | undefined {
+  return a && b && b.arrival > a.arrival ? b : (a ?? b);
+}
 
 /** Passes sealed messages between the two sides of a channel. */
 export class Relay {
-  /** A side can have several connections: a dead one not yet noticed, or two scanners of one QR code. */
-  private readonly present = new Map<string, readonly Peer[]>();
-  private readonly absentTokens: ExpiringMap<string, string>;
-  private readonly held: HeldMessages;
-  private joined = 0;
+  private readonly mailboxes = new Map<string, Mailbox>();
+  private readonly shares = new Shares<Connection>();
+  private lastArrival = 0;
 
   constructor(
-    private readonly caps: Caps,
-    private readonly pushGateway: PushGateway,
-    now: () => number,
-  ) {
-    this.absentTokens = new ExpiringMap(PUSH_TOKEN_LIFETIME_MS, now);
-    this.held = new HeldMessages(caps.heldRelayBytes, now);
+    private readonly context: Context,
+    private readonly pushGateway: Pick<PushGateway, 'wake'>,
+  ) {}
+
+  get joinedChannels(): number {
+    return this.shares.total;
   }
 
-  get usage(): Pick<Caps, 'joinedChannels' | 'heldRelayBytes' | 'pushTokens'> {
-    return {
-      joinedChannels: this.joined,
-      heldRelayBytes: this.held.bytes,
-      pushTokens: this.absentTokens.size,
-    };
-  }
-
-  join(member: Member, channels: readonly Channel[], pushToken: string | undefined): Refusal | undefined {
+  join(member: Connection, channels: readonly Channel[], token: string | undefined, finish: Finish): void {
+    const { store, work, now } = this.context;
     // One side per channel, or a relay frame would not say which way it goes. The last one named counts.
     const sides = new Map(channels.map(({ channelId, side }) => [channelId, side]));
-    if (this.joined - member.mailboxes.length + sides.size > this.caps.joinedChannels) {
-      return serverFull('channels');
+    const before = member.mailboxes;
+    if (!makeRoom(this.context, 'joinedChannels', this.shares, member, () => sides.size - before.length)) {
+      return finish(serverFull('joinedChannels'));
     }
+    work.charge(member.network, sides.size * WORK.channel);
 
-    this.vacate(member);
-    member.mailboxes = [...sides].map(([channelId, side]) => mailboxOf(channelId, side));
-    member.pushToken = pushToken;
-    this.joined += member.mailboxes.length;
-    for (const mailbox of member.mailboxes) {
-      this.present.set(mailbox, (this.present.get(mailbox) ?? []).concat(member.peer));
-      this.absentTokens.delete(mailbox);
+    const mailboxes = [...sides].map(([channelId, side]) => this.enter(member, channelId, side));
+    const givenUp = before.filter((mailbox) => !mailboxes.includes(mailbox));
+    for (const mailbox of givenUp) this.exit(member, mailbox);
+    member.mailboxes = mailboxes;
+    member.tokenKeptAt = token === undefined ? undefined : now();
+    member.earlyLetters = new Map();
+    this.shares.set(member, member.network, mailboxes.length);
+    // Listening comes before reading, or a letter could fall between the two.
+    store.catchUp(() => this.collect(member, mailboxes, givenUp, token, finish));
+  }
+
+  forward(member: Connection, message: RelayMessage, finish: Finish): void {
+    const { store, work, now } = this.context;
+    const { channelId, nonce, ciphertext, type, sentAt } = message;
+    const own = member.mailboxes.find((mailbox) => mailbox.channelId === channelId);
+    if (!own) return finish(NOT_JOINED);
+    work.charge(member.network, WORK.relay);
+
+    const key = this.keyOf(channelId, 1 - own.side);
+    // The clock orders the letters of several processes, and the count those of one millisecond.
+    this.lastArrival = Math.max(this.lastArrival + 1, now() * 1000);
+    const letter: Letter = { nonce, ciphertext, type, sentAt, arrival: this.lastArrival };
+    store.transact({
+      reads: [tokenPlace(key)],
+      decide: (read, time) => ({
+        result: read('pushTokens', key),
+        ...posting(key, letter, member.network, time),
+      }),
+      done: (push, wasHeard) => {
+        finish();
+        if (push && !wasHeard) this.pushGateway.wake(push.token);
+      },
+    });
+  }
+
+  deliver(key: string, letter: Letter): void {
+    const mailbox = this.mailboxes.get(key);
+    if (!mailbox) return;
+    const frame = frameFor(mailbox, letter);
+    for (const { earlyLetters, peer } of mailbox.members) {
+      if (earlyLetters) earlyLetters.set(letterPlace(key, letter.type).key, letter);
+      else peer.send(frame);
     }
-    const texts = this.held.textsFor(member.mailboxes);
-    if (texts.length > 0) member.peer.sendAll(texts.map((text) => ({ text })));
-    return undefined;
   }
 
-  forward(member: Member, message: RelayMessage, now: number): Refusal | undefined {
-    const { channelId, type } = message;
-    const side = [0, 1].find((candidate) => member.mailboxes.includes(mailboxOf(channelId, candidate)));
-    if (side === undefined) return refusal('notJoined', 'Join the channel before relaying on it.');
-
-    const mailbox = mailboxOf(channelId, 1 - side);
-    const recipients = this.present.get(mailbox) ?? [];
-    const frame = frameOf(message);
-    if (this.held.hasRoomFor(mailbox, type, frame.text)) this.held.hold(mailbox, type, frame.text, now);
-    // Full queues do not stop two phones that are both online.
-    else if (recipients.length > 0) this.held.dropSuperseded(mailbox, type);
-    else return serverFull('held messages');
-
-    for (const peer of recipients) peer.send(frame);
-    const token = recipients.length === 0 ? this.absentTokens.get(mailbox) : undefined;
-    if (token !== undefined) this.pushGateway.wake(token);
-    return undefined;
+  leave(member: Connection): void {
+    for (const mailbox of member.mailboxes) this.exit(member, mailbox);
+    member.mailboxes = NONE;
+    this.shares.delete(member);
+    // It tells when someone last sent a letter.
+    if (this.mailboxes.size === 0 && this.lastArrival < this.context.now() * 1000) this.lastArrival = 0;
   }
 
-  /** The connection is gone, so its token is now the only way to reach that phone. */
-  leave(member: Member, now: number): void {
-    const { mailboxes, pushToken } = member;
-    this.vacate(member);
-    if (pushToken === undefined) return;
-    for (const mailbox of mailboxes) {
-      if (this.present.has(mailbox) || this.absentTokens.size >= this.caps.pushTokens) continue;
-      this.absentTokens.set(mailbox, pushToken, now);
+  /** Keeps a connected phone's push token from expiring. */
+  renewToken(member: Connection): void {
+    const { mailboxes, network, tokenKeptAt = Infinity } = member;
+    if (this.context.now() - tokenKeptAt < PUSH_TOKEN_RENEWAL_MS) return;
+    member.tokenKeptAt = this.context.now();
+    this.context.store.transact({
+      reads: mailboxes.map(({ key }) => tokenPlace(key)),
+      decide: (read, now) => ({
+        result: undefined,
+        puts: mailboxes.flatMap(({ key }) => {
+          const kept = read('pushTokens', key);
+          return kept ? tokenPuts([key], kept.token, network, read, now) : [];
+        }),
+      }),
+    });
+  }
+
+  /** Hands over what is held for the mailboxes, and leaves the connection's token with them. */
+  private collect(
+    member: Connection,
+    mailboxes: readonly Mailbox[],
+    givenUp: readonly Mailbox[],
+    token: string | undefined,
+    finish: Finish,
+  ): void {
+    const { network } = member;
+    const keys = mailboxes.map(({ key }) => key);
+    const letters = mailboxes.flatMap((mailbox) =>
+      letterPlaces(mailbox.key).map((place) => ({ mailbox, place })),
+    );
+    const untokened = (token ? givenUp : [...givenUp, ...mailboxes]).map(({ key }) => tokenPlace(key));
+    this.context.store.transact({
+      reads: [...letters.map(({ place }) => place), ...(token ? keys.map(tokenPlace) : []), ...untokened],
+      decide: (read, now) => ({
+        result: letters.map(({ mailbox, place }) => ({
+          mailbox,
+          key: place.key,
+          letter: read('letters', place.key),
+        })),
+        deletes: untokened.filter(({ key }) => read('pushTokens', key)),
+        puts: token ? tokenPuts(keys, token, network, read, now) : undefined,
+      }),
+      done: (held) => {
+        const frames = held
+          .flatMap(({ mailbox, key, letter: stored }) => {
+            const letter = newerOf(stored, member.earlyLetters?.get(key));
+            return letter ? { mailbox, letter } : [];
+          })
+          .sort((a, b) => a.letter.arrival - b.letter.arrival)
+          .map(({ mailbox, letter }) => frameFor(mailbox, letter));
+        member.earlyLetters = undefined;
+        this.context.work.charge(network, frames.length * WORK.answer);
+        if (frames.length > 0) member.peer.sendAll(frames);
+        finish();
+      },
+    });
+  }
+
+  private enter(member: Connection, channelId: string, side: number): Mailbox {
+    const key = this.keyOf(channelId, side);
+    const mailbox = this.mailboxes.get(key) ?? { key, channelId, side, members: NONE };
+    const others: readonly Connection[] = mailbox.members;
+    if (others.includes(member)) return mailbox;
+    mailbox.members = others.concat(member);
+    this.mailboxes.set(key, mailbox);
+    this.context.store.listen(key);
+    if (others.length >= CONNECTIONS_PER_SIDE) {
+      const oldest = others.find(({ network }) => network[0] === member.network[0]) ?? others[0];
+      if (oldest) this.context.evict(oldest, 'connectionsPerSide');
     }
+    return mailbox;
   }
 
-  expire(now: number): void {
-    this.held.expire(now);
-    this.absentTokens.expire(now);
+  private exit(member: Connection, mailbox: Mailbox): void {
+    mailbox.members = mailbox.members.filter((other) => other !== member);
+    if (mailbox.members.length > 0) return;
+    this.mailboxes.delete(mailbox.key);
+    this.context.store.unlisten(mailbox.key);
   }
 
-  clear(): void {
-    this.held.clear();
-    this.absentTokens.clear();
-  }
-
-  private vacate(member: Member): void {
-    for (const mailbox of member.mailboxes) {
-      const others = this.present.get(mailbox)?.filter((peer) => peer !== member.peer) ?? [];
-      if (others.length > 0) this.present.set(mailbox, others);
-      else this.present.delete(mailbox);
-    }
-    this.joined -= member.mailboxes.length;
-    member.mailboxes = [];
+  private keyOf(channelId: string, side: number): string {
+    return salted(this.context.store.salt, `${side}${channelId}`);
   }
 }

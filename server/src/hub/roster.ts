@@ -1,58 +1,73 @@
 import { REFRESH_INTERVAL_MS, SECOND_MS } from '@cwm/core';
-import type { Caps } from './caps';
+import type { Caps } from '../caps';
+import { Shares } from '../collections/shares';
 import type { Connection } from './connection';
-import { serverFull, type Refusal } from './frames';
+import { makeRoom, type Context } from './context';
 
 /** A backgrounded Android phone can be a whole interval late with its heartbeat; the rest is margin. */
 export const SILENCE_LIMIT_MS = 2.5 * REFRESH_INTERVAL_MS;
 export const SILENCE_CHECK_MS = 10 * SECOND_MS;
 
-/** The open connections: how many may come in, and which have gone silent. */
+/**
+ * The open connections: who may stay, and which have gone silent. Each comes in as a visitor, which is
+ * enough to report, and needs a seat to subscribe or join. There is always room for a visitor.
+ */
 export class Roster {
-  readonly connections = new Set<Connection>();
-  private readonly perNetwork = new Map<string, number>();
+  private readonly visitors = new Shares<Connection>();
+  private readonly seated = new Shares<Connection>();
   private silenceCheck: ReturnType<typeof setInterval> | undefined;
 
   constructor(
-    private readonly caps: Caps,
-    private readonly now: () => number,
+    private readonly context: Context,
     private readonly onSilent: (connection: Connection) => void,
   ) {}
 
-  get networks(): number {
-    return this.perNetwork.size;
+  get size(): number {
+    return this.seated.total + this.visitors.total;
   }
 
-  add(connection: Connection): Refusal | undefined {
-    if (this.connections.size >= this.caps.connections) return serverFull('connections');
-    if (connection.network !== null) {
-      const count = this.perNetwork.get(connection.network) ?? 0;
-      if (count >= this.caps.connectionsPerNetwork) return serverFull('connections from this address');
-      this.perNetwork.set(connection.network, count + 1);
-    }
-    this.connections.add(connection);
+  get usage(): Pick<Caps, 'connections' | 'spareConnections'> {
+    const spareConnections = Math.max(0, this.size - this.context.caps.connections);
+    return { connections: this.size - spareConnections, spareConnections };
+  }
+
+  has(connection: Connection): boolean {
+    return this.seated.weightOf(connection) > 0 || this.visitors.weightOf(connection) > 0;
+  }
+
+  /** Visitors come last. */
+  all(): Connection[] {
+    return [...this.seated.keys(), ...this.visitors.keys()];
+  }
+
+  add(connection: Connection): void {
+    const { caps, evict } = this.context;
+    const heaviest = this.size >= caps.connections + caps.spareConnections && this.visitors.heaviest();
+    if (heaviest) evict(heaviest, 'spareConnections');
+    this.visitors.set(connection, connection.network, 1);
     this.silenceCheck ??= setInterval(() => this.findSilent(), SILENCE_CHECK_MS).unref();
-    return undefined;
   }
 
-  /** False when it was already gone. */
-  delete(connection: Connection): boolean {
-    if (!this.connections.delete(connection)) return false;
-    if (connection.network !== null) {
-      const count = (this.perNetwork.get(connection.network) ?? 0) - 1;
-      if (count > 0) this.perNetwork.set(connection.network, count);
-      else this.perNetwork.delete(connection.network);
-    }
-    if (this.connections.size === 0) {
-      clearInterval(this.silenceCheck);
-      this.silenceCheck = undefined;
-    }
+  /** False when every seat is taken and no other network has more of them. */
+  seat(connection: Connection): boolean {
+    if (this.seated.weightOf(connection) > 0) return true;
+    if (!makeRoom(this.context, 'connections', this.seated, connection, () => 1)) return false;
+    this.visitors.delete(connection);
+    this.seated.set(connection, connection.network, 1);
     return true;
   }
 
+  delete(connection: Connection): void {
+    this.visitors.delete(connection);
+    this.seated.delete(connection);
+    if (this.size > 0) return;
+    clearInterval(this.silenceCheck);
+    this.silenceCheck = undefined;
+  }
+
   private findSilent(): void {
-    const heardSince = this.now() - SILENCE_LIMIT_MS;
-    for (const connection of this.connections) {
+    const heardSince = this.context.now() - SILENCE_LIMIT_MS;
+    for (const connection of this.all()) {
       if (connection.lastHeardAt < heardSince) this.onSilent(connection);
     }
   }

@@ -1,57 +1,86 @@
-import type { TileId, WarningArea } from '@cwm/core';
+import { tileOfCell, type TileId, type WarningArea } from '@cwm/core';
+import { ExpiringMap } from '../collections/expiringMap';
+import type { AreaState } from '../store/store';
 import { frameOf, type Frame } from './frames';
 
 /** About 14 KB a frame. */
 const AREAS_PER_PAGE = 64;
+/** Fewer are quick to serialise, and their frame would take several times their memory. */
+const AREAS_WORTH_A_KEPT_FRAME = 8;
 
 interface Page {
-  readonly areas: Map<string, WarningArea>;
+  areas: readonly WarningArea[];
   frame: Frame | undefined;
 }
 
 /**
- * Each tile's live areas as ready-made frames. An area stays on its page, so a change costs one page
- * of serialising, and a reader can pause between pages without missing an area.
+ * The live areas of the watched tiles, as ready-made frames. An area stays on its page, so a change costs
+ * one page of serialising, and a reader can pause between pages without missing an area.
  */
 export class Snapshots {
-  private readonly tiles = new Map<TileId, Set<Page>>();
+  private readonly tiles = new Map<TileId, readonly Page[]>();
+  private readonly states: ExpiringMap<AreaState & { readonly page: Page }>;
 
-  get size(): number {
-    return this.tiles.size;
+  constructor(
+    private readonly now: () => number,
+    private readonly onExpired: (tileId: TileId, areaIds: readonly string[]) => void,
+  ) {
+    this.states = new ExpiringMap(now, (expired) => this.withdraw(expired.map(({ value }) => value)));
   }
 
-  put(tileId: TileId, area: WarningArea): void {
-    const pages = this.tiles.get(tileId) ?? new Set();
-    const candidates = [...pages];
-    const page = candidates.find(({ areas }) => areas.has(area.id)) ??
-      candidates.find(({ areas }) => areas.size < AREAS_PER_PAGE) ?? { areas: new Map(), frame: undefined };
-    page.areas.set(area.id, area);
+  /** False when that state has ended, or is no later than the one that is here. */
+  put(tileId: TileId, { area, revision }: AreaState): boolean {
+    const known = this.states.get(area.id);
+    if (area.expiresAt <= this.now() || revision <= (known?.revision ?? 0)) return false;
+    const page = known?.page ?? this.pageWithRoom(tileId);
+    page.areas = known ? page.areas.map((old) => (old === known.area ? area : old)) : page.areas.concat(area);
     page.frame = undefined;
-    this.tiles.set(tileId, pages.add(page));
+    this.states.set(area.id, { area, revision, page }, area.expiresAt);
+    return true;
   }
 
-  remove(tileId: TileId, areaId: string): void {
-    const pages = this.tiles.get(tileId) ?? new Set();
-    for (const page of pages) {
-      if (page.areas.delete(areaId)) page.frame = undefined;
-      if (page.areas.size === 0) pages.delete(page);
+  expire(): void {
+    this.states.expire(this.now());
+  }
+
+  forget(tileId: TileId): void {
+    for (const { areas } of this.tiles.get(tileId) ?? []) {
+      for (const { id } of areas) this.states.delete(id);
     }
-    if (pages.size === 0) this.tiles.delete(tileId);
+    this.tiles.delete(tileId);
   }
 
   /** Each page as it is when asked for, so it is never older than an update sent meanwhile. */
-  *frames(tileId: TileId, since?: number): Generator<Frame, void> {
+  *frames(tileId: TileId, since = -Infinity): Generator<Frame, void> {
     for (const page of this.tiles.get(tileId) ?? []) {
-      if (since === undefined) {
-        yield (page.frame ??= frameOf({ kind: 'areas', tileId, areas: [...page.areas.values()] }));
-        continue;
-      }
-      const areas = [...page.areas.values()].filter(({ updatedAt }) => updatedAt >= since);
-      if (areas.length > 0) yield frameOf({ kind: 'areas', tileId, areas });
+      const areas = page.areas.filter(({ updatedAt }) => updatedAt >= since);
+      const isWorthKeeping = areas.length === page.areas.length && areas.length >= AREAS_WORTH_A_KEPT_FRAME;
+      if (isWorthKeeping) yield (page.frame ??= frameOf({ kind: 'areas', tileId, areas }));
+      else if (areas.length > 0) yield frameOf({ kind: 'areas', tileId, areas });
     }
   }
 
-  clear(): void {
-    this.tiles.clear();
+  private pageWithRoom(tileId: TileId): Page {
+    const pages = this.tiles.get(tileId) ?? [];
+    const page = pages.find(({ areas }) => areas.length < AREAS_PER_PAGE) ?? { areas: [], frame: undefined };
+    if (page.areas.length === 0) this.tiles.set(tileId, pages.concat(page));
+    return page;
+  }
+
+  private withdraw(expired: readonly { readonly area: WarningArea; readonly page: Page }[]): void {
+    const idsByTile = new Map<TileId, string[]>();
+    for (const { area, page } of expired) {
+      page.areas = page.areas.filter((other) => other !== area);
+      page.frame = undefined;
+      const tileId = tileOfCell(area.cellId);
+      const ids = idsByTile.get(tileId) ?? [];
+      ids.push(area.id);
+      idsByTile.set(tileId, ids);
+    }
+    for (const [tileId, ids] of idsByTile) {
+      const pages = this.tiles.get(tileId)?.filter(({ areas }) => areas.length > 0) ?? [];
+      this.tiles.set(tileId, pages);
+      this.onExpired(tileId, ids);
+    }
   }
 }

@@ -1,131 +1,158 @@
-import { tileOfCell, type TileId, type WarningArea } from '@cwm/core';
-import { frameOf, serverFull, type Frame, type Refusal } from './frames';
-import type { Peer } from './peer';
+import { WIRE_LIMITS, type ClientMessage, type TileId } from '@cwm/core';
+import { Shares } from '../collections/shares';
+import type { AreaState } from '../store/store';
+import { NONE, type Answer, type Connection } from './connection';
+import { makeRoom, type Context, type Finish } from './context';
+import { frameOf, serverFull } from './frames';
 import { Snapshots } from './snapshots';
 import { TileFeed } from './tileFeed';
+import { WORK } from './workLimit';
 
-/** What a connection is still owed in answer to its `subscribe`. */
-interface Answer {
-  /** The tiles whose areas it lacks, each with the rest of its pages. */
-  readonly snapshots: Map<TileFeed, Iterator<Frame, void>>;
-  /** The ids of the `subscribed` frames that end it: more than one only if the client did not wait. */
-  readonly endings: (number | undefined)[];
-}
+type Subscribe = Extract<ClientMessage, { kind: 'subscribe' }>;
 
-export interface Subscriber {
-  readonly peer: Peer;
-  feeds: readonly TileFeed[];
-  answer: Answer | undefined;
-}
+/** A network that pays for more than this part of the tiles is no ordinary user. */
+const HOARDED_PART = 1 / 100;
 
 /** Who watches which tile, and what each of them has yet to hear. */
 export class Subscriptions {
   private readonly feeds = new Map<TileId, TileFeed>();
-  private readonly snapshots = new Snapshots();
+  private readonly shares = new Shares<Connection>();
+  private readonly snapshots: Snapshots;
 
-  constructor(
-    private readonly maxWatchedTiles: number,
-    private readonly now: () => number,
-    private readonly knownSince: number,
-  ) {}
+  constructor(private readonly context: Context) {
+    this.snapshots = new Snapshots(context.now, (tileId, ids) => this.feeds.get(tileId)?.remove(ids));
+  }
 
   get watchedTiles(): number {
     return this.feeds.size;
   }
 
-  get tilesWithAreas(): number {
-    return this.snapshots.size;
+  publish(tileId: TileId, state: AreaState): void {
+    const feed = this.feeds.get(tileId);
+    this.snapshots.expire();
+    // While the tile loads, all its subscribers are about to get a snapshot.
+    if (feed && this.snapshots.put(tileId, state) && !feed.waiters) feed.update(state.area);
   }
 
-  publish(area: WarningArea): void {
-    const tileId = tileOfCell(area.cellId);
-    this.snapshots.put(tileId, area);
-    this.feeds.get(tileId)?.update(area);
-  }
-
-  withdraw(areas: readonly WarningArea[]): void {
-    const idsByTile = new Map<TileId, string[]>();
-    for (const { id, cellId } of areas) {
-      const tileId = tileOfCell(cellId);
-      this.snapshots.remove(tileId, id);
-      const ids = idsByTile.get(tileId) ?? [];
-      ids.push(id);
-      idsByTile.set(tileId, ids);
+  subscribe(subscriber: Connection, { regionTileIds, since, id }: Subscribe, finish: Finish): void {
+    const wanted = new Set(regionTileIds);
+    const dropped = subscriber.tileIds.filter((tileId) => !wanted.has(tileId));
+    const added = [...wanted].filter((tileId) => !subscriber.tileIds.includes(tileId));
+    const moreTiles = (): number =>
+      added.filter((tileId) => !this.feeds.has(tileId)).length -
+      dropped.filter((tileId) => this.feeds.get(tileId)?.subscribers.size === 1).length;
+    if (
+      !makeRoom(this.context, 'watchedTiles', this.shares, subscriber, moreTiles, (heavier) =>
+        this.hoards(heavier),
+      )
+    ) {
+      return finish(serverFull('watchedTiles'));
     }
-    for (const [tileId, ids] of idsByTile) this.feeds.get(tileId)?.remove(ids);
-  }
+    this.context.work.charge(subscriber.network, added.length * WORK.tile);
 
-  subscribe(
-    subscriber: Subscriber,
-    tileIds: readonly TileId[],
-    since?: number,
-    id?: number,
-  ): Refusal | undefined {
-    const wanted = new Set(tileIds);
-    const dropped = subscriber.feeds.filter((feed) => !wanted.has(feed.tileId));
-    const opened = [...wanted].filter((tileId) => !this.feeds.has(tileId)).length;
-    const closed = dropped.filter((feed) => feed.subscribers.size === 1).length;
-    if (this.feeds.size + opened - closed > this.maxWatchedTiles) return serverFull('tiles');
-
-    const kept = subscriber.feeds.filter((feed) => wanted.has(feed.tileId));
-    const answer: Answer = (subscriber.answer ??= { snapshots: new Map(), endings: [] });
-    answer.endings.push(id);
-    for (const feed of dropped) this.leaveFeed(subscriber, feed);
-    subscriber.feeds = [...wanted].map((tileId) => this.joinFeed(subscriber.peer, answer, tileId, since));
-    // A snapshot that goes out in this same turn already holds whatever its tile is gathering.
-    this.sendAnswer(subscriber, kept);
-    return undefined;
+    const kept = subscriber.tileIds.filter((tileId) => wanted.has(tileId));
+    for (const tileId of dropped) this.leaveFeed(subscriber, tileId);
+    const feeds = added.map((tileId) => this.joinFeed(subscriber, tileId));
+    // The feed's own string, so that thousands of subscribers do not each keep a copy.
+    const tileIds = (subscriber.tileIds = kept.concat(feeds.map(({ tileId }) => tileId)));
+    const answerNow = (): void => {
+      if (subscriber.tileIds !== tileIds) return;
+      this.snapshots.expire();
+      const answer: Answer = (subscriber.answer ??= { snapshots: new Map(), endings: [] });
+      answer.endings.push(id);
+      for (const tileId of added) answer.snapshots.set(tileId, this.snapshots.frames(tileId, since));
+      // A snapshot that goes out in this same turn already holds whatever its tile is gathering.
+      this.sendAnswer(subscriber, kept);
+      finish();
+    };
+    this.context.store.catchUp(() => this.whenLoaded(feeds, subscriber, answerNow));
   }
 
   /** Goes on with an answer that paused for a congested connection. */
-  resume(subscriber: Subscriber): void {
-    this.sendAnswer(subscriber, subscriber.feeds);
+  resume(subscriber: Connection): void {
+    this.sendAnswer(subscriber, subscriber.tileIds);
   }
 
-  leave(subscriber: Subscriber): void {
-    for (const feed of subscriber.feeds) this.leaveFeed(subscriber, feed);
-    subscriber.feeds = [];
+  leave(subscriber: Connection): void {
+    for (const tileId of subscriber.tileIds) this.leaveFeed(subscriber, tileId);
+    subscriber.tileIds = NONE;
     subscriber.answer = undefined;
   }
 
-  clear(): void {
-    this.snapshots.clear();
+  /** Evicting whoever shares all tiles with others frees none, and could go on until nobody is left. */
+  private hoards({ tileIds, network: [widest = ''] }: Connection): boolean {
+    return (
+      tileIds.some((tileId) => this.feeds.get(tileId)?.subscribers.size === 1) ||
+      this.shares.weightOfGroup(widest) >
+        Math.max(WIRE_LIMITS.tiles, HOARDED_PART * this.context.caps.watchedTiles)
+    );
   }
 
-  private sendAnswer(subscriber: Subscriber, feedsBehind: readonly TileFeed[]): void {
-    const { peer, answer } = subscriber;
+  private whenLoaded(feeds: readonly TileFeed[], subscriber: Connection, then: () => void): void {
+    const loading = feeds.filter(({ waiters }) => waiters);
+    let missing = loading.length;
+    if (missing === 0) return then();
+    const arrived = (): void => void (--missing === 0 && then());
+    for (const feed of loading) if (feed.waiters?.push(arrived) === 1) this.load(feed, subscriber);
+  }
+
+  private load(feed: TileFeed, { network }: Connection): void {
+    this.context.store.listAreas(feed.tileId, (states) => {
+      this.context.work.charge(network, states.length * WORK.loadedArea);
+      if (feed.subscribers.size === 0) return;
+      const byCell = [...states].sort((a, b) => (a.area.cellId < b.area.cellId ? -1 : 1));
+      for (const state of byCell) this.snapshots.put(feed.tileId, state);
+      const { waiters = [] } = feed;
+      feed.waiters = undefined;
+      for (const waiter of waiters) waiter();
+    });
+  }
+
+  private sendAnswer(subscriber: Connection, tilesBehind: readonly TileId[]): void {
+    const { now, store, work } = this.context;
+    const { peer, answer, network } = subscriber;
     if (!answer) return;
-    for (const [feed, frames] of answer.snapshots) {
+    for (const [tileId, frames] of answer.snapshots) {
       for (;;) {
         if (peer.isCongested) return;
-        const next = frames.next();
-        if (next.done) break;
-        peer.send(next.value);
+        const { done, value: frame } = frames.next();
+        if (done) break;
+        work.charge(network, WORK.answer + (frame.bytes ? 0 : frame.text.length * WORK.perAnswerByte));
+        peer.send(frame);
       }
-      answer.snapshots.delete(feed);
+      answer.snapshots.delete(tileId);
     }
     subscriber.answer = undefined;
     // `subscribed` says "you are up to date", which is false while an update waits in a window.
-    for (const feed of feedsBehind) feed.bringUpToDate(peer);
-    const { knownSince } = this;
-    for (const id of answer.endings)
-      peer.send(frameOf({ kind: 'subscribed', now: this.now(), knownSince, id }));
+    for (const tileId of tilesBehind) this.feeds.get(tileId)?.bringUpToDate(peer);
+    const { knownSince } = store;
+    for (const id of answer.endings) peer.send(frameOf({ kind: 'subscribed', now: now(), knownSince, id }));
   }
 
-  private joinFeed(peer: Peer, answer: Answer, tileId: TileId, since?: number): TileFeed {
+  private joinFeed(subscriber: Connection, tileId: TileId): TileFeed {
     const feed = this.feeds.get(tileId) ?? new TileFeed(tileId);
-    if (feed.subscribers.has(peer)) return feed;
+    if (feed.subscribers.add(subscriber).size > 1) return feed;
     this.feeds.set(tileId, feed);
-    feed.subscribers.add(peer);
-    answer.snapshots.set(feed, this.snapshots.frames(tileId, since));
+    this.context.store.listen(tileId);
+    this.bill(subscriber, 1);
     return feed;
   }
 
-  private leaveFeed({ peer, answer }: Subscriber, feed: TileFeed): void {
-    answer?.snapshots.delete(feed);
-    feed.subscribers.delete(peer);
-    if (feed.subscribers.size > 0) return;
+  private leaveFeed(subscriber: Connection, tileId: TileId): void {
+    subscriber.answer?.snapshots.delete(tileId);
+    const feed = this.feeds.get(tileId);
+    const wasPayer = feed?.payer === subscriber;
+    feed?.subscribers.delete(subscriber);
+    if (!feed || !wasPayer) return;
+    this.bill(subscriber, -1);
+    if (feed.payer) return this.bill(feed.payer, 1);
     feed.stop();
-    this.feeds.delete(feed.tileId);
+    this.feeds.delete(tileId);
+    this.snapshots.forget(tileId);
+    this.context.store.unlisten(tileId);
+  }
+
+  private bill(subscriber: Connection, tiles: number): void {
+    this.shares.set(subscriber, subscriber.network, this.shares.weightOf(subscriber) + tiles);
   }
 }

@@ -1,4 +1,5 @@
 import type { TileId, WarningArea } from '@cwm/core';
+import type { Connection } from './connection';
 import { frameOf, type Frame } from './frames';
 import type { Peer } from './peer';
 
@@ -8,13 +9,20 @@ const REMOVALS_PER_WINDOW = 16;
 
 /** Sends one tile's changes to its subscribers: the first at once, those that follow once per window. */
 export class TileFeed {
-  readonly subscribers = new Set<Peer>();
+  readonly subscribers = new Set<Connection>();
+  /** Who waits for the tile's areas to come from the store. Undefined once they have. */
+  waiters: (() => void)[] | undefined = [];
   private updates: Map<string, WarningArea> | undefined;
   private updatesFrame: Frame | undefined;
   private removals: Frame[] = [];
   private window: ReturnType<typeof setTimeout> | undefined;
 
   constructor(readonly tileId: TileId) {}
+
+  /** The tile counts against the share of whoever has watched it longest. */
+  get payer(): Connection | undefined {
+    return this.subscribers.values().next().value;
+  }
 
   update(area: WarningArea): void {
     (this.updates ??= new Map()).set(area.id, area);
@@ -55,7 +63,7 @@ export class TileFeed {
     if (!first) return;
 
     this.window = setTimeout(() => this.flush(), GATHER_WINDOW_MS).unref();
-    if (frames.length === 1) for (const peer of this.subscribers) peer.send(first);
-    else for (const peer of this.subscribers) peer.sendAll(frames);
+    if (frames.length === 1) for (const { peer } of this.subscribers) peer.send(first);
+    else for (const { peer } of this.subscribers) peer.sendAll(frames);
   }
 }

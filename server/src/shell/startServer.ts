@@ -1,80 +1,120 @@
-import { createServer, type RequestListener } from 'node:http';
+import { createServer, type IncomingMessage, type Server } from 'node:http';
 import { WebSocketServer } from 'ws';
 import { createLocalPushGateway, SECOND_MS, SOCKET_PATH, WIRE_LIMITS, type PushGateway } from '@cwm/core';
-import { DEFAULT_CAPS, type Caps } from '../hub/caps';
-import { Hub, type Usage } from '../hub/hub';
+import { capsForConnections, DEFAULT_CAPS, type Caps } from '../caps';
+import { Hub } from '../hub/hub';
 import { secureRandomness } from '../secureRandomness';
 import type { Settings } from '../settings';
-import { attachSocket } from './attachSocket';
+import { MemoryStore } from '../store/memoryStore';
+import { ValkeyStore } from '../store/valkey/valkeyStore';
+import { NO_TOTALS } from '../totals';
 import { createAddressReader } from './clientAddress';
+import { drain } from './drain';
 import { listen } from './listen';
+import { createMetrics, type Readings } from './metrics';
+import { createRouter } from './router';
+import { Sockets } from './sockets';
 import { createWebSite, type WebOptions } from './webSite';
 
-/** Room above the hub's cap, in which a client can still be told that the server is full. */
-const SPARE_SOCKETS = 1000;
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+const IDLE_TIMEOUT_MS = 30 * SECOND_MS;
+const MAX_HEADERS = 100;
+/** The app sends each message whole. A few pieces are allowed for whatever lies between. */
+const MAX_FRAGMENTS = 8;
+const NOT_READY = 'HTTP/1.1 503 Service Unavailable\r\nConnection: close\r\nContent-Length: 0\r\n\r\n';
 
 export interface ServerOptions extends Settings {
   readonly web?: WebOptions;
-  readonly pushGateway?: PushGateway;
+  readonly pushGateway?: Pick<PushGateway, 'wake'>;
   readonly caps?: Partial<Caps>;
 }
 
 export interface RunningServer {
   readonly url: string;
-  /** Counts of what the hub holds. */
-  readonly usage: Usage;
+  readonly metricsUrl: string | undefined;
+  /** Counts of what it holds, beside its caps. */
+  read(): Readings;
   /** Tells every client that the server is going away, and resolves when all are gone. */
   close(): Promise<void>;
 }
 
-function createRouter(webSite: RequestListener | undefined): RequestListener {
-  return (request, response) => {
-    const isRead = request.method === 'GET' || request.method === 'HEAD';
-    const path = request.url?.split('?')[0];
-    if (!isRead) response.writeHead(405, { Allow: 'GET, HEAD' }).end();
-    else if (path === '/healthz') response.end('ok\n');
-    else if (path === SOCKET_PATH) response.writeHead(426, { Upgrade: 'websocket' }).end();
-    else if (webSite) webSite(request, response);
-    else response.writeHead(404).end(`The app connects to ${SOCKET_PATH}. For a page, start with --web.\n`);
-  };
+const now = (): number => Date.now();
+const warn = (line: string): void => console.warn(line);
+
+function closeServer(server: Server): Promise<void> {
+  return new Promise((resolve) => server.close(() => resolve()).closeAllConnections());
 }
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { host, port, tileUrl, trustProxy, web, caps, pushGateway = createLocalPushGateway() } = options;
-  const hub = new Hub({ now: () => Date.now(), randomness: secureRandomness, pushGateway, caps });
-  const addressOf = createAddressReader(trustProxy, (line) => console.warn(line));
+  const { host, port, tileUrl, trustProxy, valkeyUrl, web, pushGateway = createLocalPushGateway() } = options;
+  const webSite = web && createWebSite(web, tileUrl);
+  const caps = { ...DEFAULT_CAPS, ...capsForConnections(options.maxConnections), ...options.caps };
+  const store = valkeyUrl
+    ? await ValkeyStore.open({ url: valkeyUrl, now, warn, caps: options.caps })
+    : new MemoryStore({ now, caps });
+  let closed: Promise<void> | undefined;
+  const isReady = (): boolean => store.isReady && !closed;
+  const read = (): Readings => ({
+    isReady: isReady(),
+    caps: { ...caps, ...store.caps },
+    usage: { ...hub.usage, ...sockets.usage },
+  });
+  const metrics = options.metrics && { ...options.metrics, ...createMetrics(read) };
+  const totals = metrics ?? NO_TOTALS;
+  const hub: Hub = new Hub({ now, store, randomness: secureRandomness, pushGateway, caps, totals });
+  const sockets: Sockets = new Sockets(hub, caps, totals);
+
+  const addressOf = createAddressReader(trustProxy, warn);
+  const admit = (request: IncomingMessage): boolean => {
+    const address = addressOf(request);
+    sockets.reassign(request.socket, address);
+    return hub.admitRequest(address);
+  };
   const webSockets = new WebSocketServer({
     noServer: true,
     path: SOCKET_PATH,
     maxPayload: WIRE_LIMITS.frameBytes,
+    maxFragments: MAX_FRAGMENTS,
+    autoPong: false,
     clientTracking: false,
   });
   const server = createServer(
     { requestTimeout: REQUEST_TIMEOUT_MS, connectionsCheckingInterval: REQUEST_TIMEOUT_MS },
-    createRouter(web && createWebSite(web, tileUrl)),
+    createRouter({ isReady, admit, webSite }),
   );
-  server.maxConnections = (caps?.connections ?? DEFAULT_CAPS.connections) + SPARE_SOCKETS;
+  server.maxHeadersCount = MAX_HEADERS;
+  server.timeout = IDLE_TIMEOUT_MS;
+  server.on('connection', (socket) => sockets.accept(socket, socket.remoteAddress ?? ''));
   server.on('upgrade', (request, stream, head) => {
+    if (!isReady()) {
+      totals.refused('unavailable');
+      // A status, so that a proxy can try the next process.
+      stream.on('error', () => undefined).end(NOT_READY, () => stream.destroy());
+      return;
+    }
     const address = addressOf(request);
-    webSockets.handleUpgrade(request, stream, head, (socket) => attachSocket(hub, socket, stream, address));
+    webSockets.handleUpgrade(request, stream, head, (socket) => sockets.attach(socket, stream, address));
   });
 
-  const url = await listen(server, host, port);
-  // A failed accept, as when file descriptors run out, must not end the connections that are open.
-  server.on('error', (error: NodeJS.ErrnoException) => console.warn(`Cannot accept: ${error.code}.`));
-
-  return {
-    url,
-    get usage() {
-      return hub.usage;
-    },
-    close: () =>
-      new Promise((resolve) => {
-        webSockets.close();
-        server.close(() => resolve());
-        server.closeAllConnections();
-        hub.stop();
-      }),
+  const shutDown = async (): Promise<void> => {
+    // A process that is alone has nobody to hand its clients to, and must make way for the next.
+    if (valkeyUrl) await drain(hub);
+    webSockets.close();
+    const ended = [server, metrics?.server].map((listener) => listener && closeServer(listener));
+    hub.stop();
+    await Promise.all(ended);
   };
+  const close = (): Promise<void> => (closed ??= shutDown());
+
+  try {
+    const metricsUrl =
+      metrics && `${await listen(metrics.server, metrics.host, metrics.port, 'METRICS_')}/metrics`;
+    const url = await listen(server, host, port);
+    // A failed accept, as when file descriptors run out, must not end the connections that are open.
+    server.on('error', (error: NodeJS.ErrnoException) => warn(`Cannot accept: ${error.code}.`));
+    return { url, metricsUrl, read, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
 }

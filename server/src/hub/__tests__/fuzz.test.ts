@@ -1,13 +1,22 @@
 import fc from 'fast-check';
 import { CATEGORIES, RELAY_TYPES, serverMessageSchema } from '@cwm/core';
-import { cell, createTestHub, hex, relayFrame, tile, withFixedClock, type TestClient } from './testHub';
+import {
+  cell,
+  createTestHub,
+  hex,
+  relayFrame,
+  tile,
+  times,
+  withFixedClock,
+  type TestClient,
+} from './testHub';
 
 withFixedClock();
 
 const FRAMES = 100_000;
 const CLIENTS = 6;
 // Small enough that the fuzz runs into every one of them.
-const CAPS = { areas: 40, limiterEntries: 150, watchedTiles: 3, joinedChannels: 8, heldRelayBytes: 5000 };
+const CAPS = { areas: 40, devices: 150, watchedTiles: 3, joinedChannels: 8, letters: 5000 };
 
 const channelId = fc.nat(3).map(hex);
 const wellFormed: fc.Arbitrary<object> = fc.oneof(
@@ -51,11 +60,14 @@ const frame = fc.oneof(
 );
 
 /** A hub whose ids and jitter repeat, so that two of them given the same frames send the same bytes. */
-function repeatableHub() {
-  let drawn = 0;
-  const randomness = { newId: () => `id${drawn++}`, random: () => ((drawn++ * 7919) % 1000) / 1000 };
+function repeatableHub(frameIndex: () => number) {
+  const randomness = {
+    newId: () => `id${frameIndex()}`,
+    random: () => ((frameIndex() * 7919) % 1000) / 1000,
+  };
   const { hub, connect } = createTestHub(CAPS, { randomness });
-  return { hub, clients: Array.from({ length: CLIENTS }, (_, at) => connect(`192.0.2.${at % 2}`)) };
+  const open = (at: number) => connect(at % 2 ? '192.0.2.1' : '127.0.0.1');
+  return { hub, open, clients: times(CLIENTS, open) };
 }
 
 const textsOf = (clients: TestClient[]) =>
@@ -67,16 +79,22 @@ const textsOf = (clients: TestClient[]) =>
   );
 
 test('100,000 seeded frames crash nothing, and a hub spared the refused ones behaves exactly the same', () => {
-  const [fuzzed, spared] = [repeatableHub(), repeatableHub()];
+  let current = 0;
+  const [fuzzed, spared] = [repeatableHub(() => current), repeatableHub(() => current)];
   const outcomes = new Set<string>();
   let accepted = 0;
 
   fc.sample(frame, FRAMES).forEach((text, index) => {
+    current = index;
     const at = index % CLIENTS;
     const sender = fuzzed.clients[at]!;
     fuzzed.hub.receive(sender.connection, text);
     const answer = sender.frames[0] && serverMessageSchema.parse(JSON.parse(sender.frames[0].text));
-    if (answer?.kind === 'error' || answer?.kind === 'rateLimited') {
+    const hasEvicted = fuzzed.clients.some(({ isOpen }) => !isOpen);
+    if (hasEvicted) {
+      outcomes.add('evicted');
+      spared.hub.receive(spared.clients[at]!.connection, text);
+    } else if (answer?.kind === 'error' || answer?.kind === 'rateLimited') {
       outcomes.add(
         answer.kind === 'error' && answer.code === 'serverFull'
           ? answer.message
@@ -96,6 +114,9 @@ test('100,000 seeded frames crash nothing, and a hub spared the refused ones beh
       JSON.stringify([textsOf(clients), hub.usage]),
     );
     if (seen !== wanted) expect({ index, text, state: seen }).toEqual({ index, text, state: wanted });
+    for (const side of [fuzzed, spared]) {
+      side.clients = side.clients.map((client, place) => (client.isOpen ? client : side.open(place)));
+    }
   });
 
   expect(fuzzed.hub.usage.connections).toBe(CLIENTS);
@@ -109,7 +130,7 @@ test('100,000 seeded frames crash nothing, and a hub spared the refused ones beh
     'reporters',
     'tiles',
     'channels',
-    'held',
+    'evicted',
   ]) {
     expect([...outcomes].join()).toContain(refusal);
   }

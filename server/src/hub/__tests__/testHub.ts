@@ -1,6 +1,7 @@
 import { cellIdSchema, createLocalPushGateway, tileOfCell, type Category, type RelayType } from '@cwm/core';
+import type { Caps } from '../../caps';
 import { secureRandomness } from '../../secureRandomness';
-import type { Caps } from '../caps';
+import { MemoryStore } from '../../store/memoryStore';
 import type { Connection } from '../connection';
 import type { Frame } from '../frames';
 import { Hub, type HubOptions } from '../hub';
@@ -11,6 +12,8 @@ export const START = Date.UTC(2027, 0, 6, 22);
 export const cell = (index: number) =>
   cellIdSchema.parse(`${40_000 + Math.floor(index / 40)}:${40_000 + (index % 40)}`);
 export const tile = (index: number) => tileOfCell(cell(1600 * index));
+export const times = <Item>(length: number, make: (index: number) => Item) =>
+  Array.from({ length }, (_, at) => make(at));
 export const hex = (index: number) => index.toString(16).padStart(64, 'a0');
 
 let devices = 0;
@@ -62,6 +65,10 @@ export class TestClient implements Peer {
     return this.take();
   }
 
+  get isOpen() {
+    return this.closedWith === undefined;
+  }
+
   subscribe(...regionTileIds: string[]) {
     return this.say({ kind: 'subscribe', regionTileIds });
   }
@@ -87,7 +94,9 @@ export class TestClient implements Peer {
 
 export function createTestHub(caps: Partial<Caps> = {}, options: Partial<HubOptions> = {}) {
   const pushGateway = createLocalPushGateway();
-  const hub = new Hub({ now: () => Date.now(), randomness: secureRandomness, pushGateway, caps, ...options });
+  const now = () => Date.now();
+  const store = new MemoryStore({ now, caps });
+  const hub = new Hub({ now, store, randomness: secureRandomness, pushGateway, caps, ...options });
   const connect = (address?: string) => new TestClient(hub, address);
   const report = (
     cellId: string,
@@ -98,7 +107,7 @@ export function createTestHub(caps: Partial<Caps> = {}, options: Partial<HubOpti
     client.leave();
     return answer;
   };
-  return { hub, pushGateway, connect, report };
+  return { hub, store, pushGateway, connect, report };
 }
 
 export function withFixedClock() {

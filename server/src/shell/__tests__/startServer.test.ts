@@ -2,7 +2,8 @@ import { once } from 'node:events';
 import { connect } from 'node:net';
 import { WebSocket } from 'ws';
 import { cellOf, tileOfCell, WIRE_LIMITS } from '@cwm/core';
-import { LiveClient, startOnLoopback, until } from '../../__tests__/liveClient';
+import { from, LiveClient, startOnLoopback, until } from '../../__tests__/liveClient';
+import { cell } from '../../hub/__tests__/testHub';
 import type { RunningServer, ServerOptions } from '../../index';
 
 const CELL = cellOf({ lat: 52.52, lng: 13.405 });
@@ -10,7 +11,8 @@ const TILE = tileOfCell(CELL);
 let server: RunningServer;
 
 const start = async (options?: Partial<ServerOptions>) => (server = await startOnLoopback(options)).url;
-const from = (address: string) => ({ headers: { 'X-Forwarded-For': address } });
+const answerToFight = async (header: string, index: number) =>
+  (await (await LiveClient.connect(server.url, from(header))).report(cell(index))).kind;
 
 afterEach(async () => {
   await server.close();
@@ -44,7 +46,7 @@ test('a frame of 16 KiB is read, and one byte more closes the socket with 1009',
   expect(await client.next()).toMatchObject({ kind: 'subscribed' });
   client.socket.send(`${frame} `);
   expect(await client.closed).toBe(1009);
-  await until(() => server.usage.connections === 0);
+  await until(() => server.read().usage.connections === 0);
 });
 
 test('a binary frame is refused, and text that is not UTF-8 closes only that socket', async () => {
@@ -57,44 +59,50 @@ test('a binary frame is refused, and text that is not UTF-8 closes only that soc
   expect(await (await LiveClient.connect(url)).subscribe()).toMatchObject({ kind: 'subscribed' });
 });
 
+test('a client that only pings is answered, and stays', async () => {
+  const client = await LiveClient.connect(await start());
+  for (let sent = 0; sent < WIRE_LIMITS.frameBurst - 1; sent++) {
+    client.socket.ping(String(sent));
+    expect(String(await once(client.socket, 'pong'))).toBe(String(sent));
+  }
+  expect(await client.subscribe()).toMatchObject({ kind: 'subscribed' });
+});
+
 test('a flood of pings is closed like any other flood', async () => {
   const client = await LiveClient.connect(await start());
   for (let sent = 0; sent < 5000; sent++) client.socket.ping();
   await client.closed;
-  expect(server.usage.connections).toBe(0);
+  expect(server.read().usage.connections).toBe(0);
 });
 
-test('past the connection cap a client is told so, and gets in once there is room', async () => {
-  const url = await start({ caps: { connections: 1 } });
+test('past the connection cap a client can report, is told that it cannot stay, and gets in once there is room', async () => {
+  const url = await start({ maxConnections: 1 });
   const first = await LiveClient.connect(url);
+  await first.subscribe();
   const second = await LiveClient.connect(url);
-  expect(await second.next()).toMatchObject({ kind: 'error', code: 'serverFull' });
+  expect(await second.report(CELL)).toMatchObject({ kind: 'reported' });
+  expect(await second.subscribe()).toMatchObject({ kind: 'error', code: 'serverFull' });
   expect(await second.closed).toBe(1013);
   first.socket.close();
-  await until(() => server.usage.connections === 0);
+  await until(() => server.read().usage.connections === 0);
   expect(await (await LiveClient.connect(url)).subscribe()).toMatchObject({ kind: 'subscribed' });
 });
 
 test('with TRUST_PROXY only the last forwarded address counts, with or without a port', async () => {
-  const url = await start({ trustProxy: true, caps: { connectionsPerNetwork: 1 } });
-  const answerFor = async (header: string) => {
-    const client = await LiveClient.connect(url, from(header));
-    return (await client.subscribe()).kind;
-  };
-  expect(await answerFor('192.0.2.1')).toBe('subscribed');
-  expect(await answerFor('127.0.0.1, 192.0.2.1:4711')).toBe('error');
-  expect(await answerFor('192.0.2.1, 192.0.2.2')).toBe('subscribed');
-  expect(await answerFor('2001:db8::1')).toBe('subscribed');
-  expect(await answerFor('[2001:db8::2]:4711')).toBe('error');
+  await start({ trustProxy: true });
+  for (let index = 0; index < 30; index++) {
+    await answerToFight('192.0.2.1', index);
+    await answerToFight('2001:db8::1', 100 + index);
+  }
+  expect(await answerToFight('127.0.0.1, 192.0.2.1:4711', 50)).toBe('rateLimited');
+  expect(await answerToFight('[2001:db8::2]:4711', 50)).toBe('rateLimited');
+  expect(await answerToFight('192.0.2.1, 192.0.2.2', 50)).toBe('reported');
 });
 
 test('without TRUST_PROXY the header is ignored, and the log says so once without the address', async () => {
   const warn = jest.spyOn(console, 'warn').mockImplementation(() => undefined);
-  const url = await start({ caps: { connectionsPerNetwork: 1 } });
-  for (let opened = 0; opened < 3; opened++) {
-    const client = await LiveClient.connect(url, from('192.0.2.1'));
-    expect(await client.subscribe()).toMatchObject({ kind: 'subscribed' });
-  }
+  await start();
+  for (let index = 0; index < 31; index++) expect(await answerToFight('192.0.2.1', index)).toBe('reported');
   expect(warn.mock.calls).toEqual([[expect.stringContaining('TRUST_PROXY')]]);
   expect(warn.mock.calls.join()).not.toContain('192.0.2.1');
 });

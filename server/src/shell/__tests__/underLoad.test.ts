@@ -51,11 +51,11 @@ test('a client that stops reading is cut off, while its neighbour misses nothing
 
   // The system's buffers take a few megabytes before the server notices anything.
   let sent = 0;
-  while (server.usage.joinedChannels > 1 && sent < 4000) {
+  while (server.read().usage.joinedChannels > 1 && sent < 20_000) {
     const sender = await LiveClient.connect(server.url);
     await join(sender, 0);
     for (const last = sent + 100; sent < last; sent++) {
-      sender.send(relayFrame(hex(1), 'fix', sent, 'A'.repeat(16_000)));
+      sender.send(relayFrame(hex(1), 'fix', sent, 'A'.repeat(WIRE_LIMITS.ciphertext)));
       expect((await neighbour.next('relay')).sentAt).toBe(sent);
     }
     sender.send({ kind: 'join', channels: [] });
@@ -78,7 +78,7 @@ test('snapshots wait for a client that reads late, instead of piling up until it
     walker.send({ kind: 'subscribe', regionTileIds: [] });
   }
   walker.send({ kind: 'subscribe', regionTileIds: [tile(0), tile(1)] });
-  await until(() => server.usage.watchedTiles === 2);
+  await until(() => server.read().usage.watchedTiles === 2);
   walker.socket.resume();
   for (let answered = 0; answered < 161; answered++) await walker.next('subscribed');
 

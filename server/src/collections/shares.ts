@@ -1,0 +1,118 @@
+import { remove, settle, type Placed } from './heap';
+
+/** Nested groups, widest first, such as a /48, a /56 and a /64. No two groups have the same name. */
+export type Path = readonly string[];
+
+interface Share<Holder> extends Placed {
+  /** A group's name, or the holder. */
+  readonly owner: string | Holder;
+  readonly parent: Share<Holder> | undefined;
+  readonly serial: number;
+  weight: number;
+  /** A heap, heaviest first. A holder has none. */
+  parts: Share<Holder>[] | undefined;
+}
+
+const givesWayFirst = (a: Share<unknown>, b: Share<unknown>): boolean =>
+  a.weight > b.weight || (a.weight === b.weight && a.serial < b.serial);
+
+/** Who uses how much of one resource, summed over nested groups, so that the heaviest is found at once. */
+export class Shares<Holder> {
+  private readonly groups = new Map<string, Share<Holder>>();
+  private readonly holders = new Map<Holder, Share<Holder>>();
+  private serials = 0;
+  private root = this.newShare('', undefined);
+
+  get total(): number {
+    return this.root.weight;
+  }
+
+  keys(): Iterable<Holder> {
+    return this.holders.keys();
+  }
+
+  weightOf(holder: Holder): number {
+    return this.holders.get(holder)?.weight ?? 0;
+  }
+
+  weightOfGroup(name: string): number {
+    return this.groups.get(name)?.weight ?? 0;
+  }
+
+  /** A holder keeps the path that it was first given, until its weight is 0. */
+  set(holder: Holder, path: Path, weight: number): void {
+    const change = weight - this.weightOf(holder);
+    if (change === 0) return;
+    let share = this.holders.get(holder) ?? this.newShare(holder, this.groupAt(path));
+    this.holders.set(holder, share);
+    for (; share.parent; share = share.parent) {
+      share.weight += change;
+      this.reorder(share, share.parent);
+    }
+    share.weight += change;
+  }
+
+  delete(holder: Holder): void {
+    this.set(holder, [], 0);
+  }
+
+  /** The heaviest holder of the heaviest group of the heaviest wider group. Of equals it is the oldest. */
+  heaviest(): Holder | undefined {
+    return this.total > 0 ? heaviestUnder(this.root) : undefined;
+  }
+
+  /** Who has to give way so that `holder` can have `more`: nobody, unless they would still have more than it. */
+  heavierThan(holder: Holder, path: Path, more: number): Holder | undefined {
+    let group = this.root;
+    for (const own of [...path.map((name) => this.groups.get(name)), this.holders.get(holder)]) {
+      const heaviest = group.parts?.[0];
+      if (heaviest && heaviest.weight > (own?.weight ?? 0) + more) return heaviestUnder(heaviest);
+      if (!own) break;
+      group = own;
+    }
+    return undefined;
+  }
+
+  /** The holders whose path ends in this group. */
+  holdersIn(name: string): Holder[] {
+    return this.groups.get(name)?.parts?.map(({ owner }) => owner as Holder) ?? [];
+  }
+
+  clear(): void {
+    this.groups.clear();
+    this.holders.clear();
+    this.root = this.newShare('', undefined);
+  }
+
+  private groupAt(path: Path): Share<Holder> {
+    let parent = this.root;
+    for (const name of path) {
+      parent = this.groups.get(name) ?? this.newShare(name, parent);
+      this.groups.set(name, parent);
+    }
+    return parent;
+  }
+
+  private reorder(share: Share<Holder>, parent: Share<Holder>): void {
+    if (!parent.parts) {
+      // Most groups have one part, and an array that grows by `push` reserves room for seventeen.
+      parent.parts = [share];
+      share.at = 0;
+    } else if (share.weight > 0) {
+      settle(parent.parts, share, givesWayFirst);
+    } else {
+      remove(parent.parts, share, givesWayFirst);
+      if (share.parts) this.groups.delete(share.owner as string);
+      else this.holders.delete(share.owner as Holder);
+    }
+  }
+
+  private newShare(owner: string | Holder, parent: Share<Holder> | undefined): Share<Holder> {
+    return { owner, parent, serial: this.serials++, weight: 0, at: -1, parts: undefined };
+  }
+}
+
+function heaviestUnder<Holder>(share: Share<Holder>): Holder {
+  const part = share.parts?.[0];
+  return part ? heaviestUnder(part) : (share.owner as Holder);
+}

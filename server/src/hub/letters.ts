@@ -1,0 +1,83 @@
+import { CONFIRMATION_HELD_MS, DAY_MS, HOUR_MS, MINUTE_MS, RELAY_TYPES, type RelayType } from '@cwm/core';
+import type { Decision, Letter, Place, Put, Read } from '../store/store';
+import { blurred, type Network } from './network';
+
+const HOLD_MS: Record<RelayType, number> = {
+  pair: 5 * MINUTE_MS,
+  // Whoever confirmed first may have pocketed the phone, and hears the answer only on opening the app.
+  pairConfirm: CONFIRMATION_HELD_MS,
+  fix: 15 * MINUTE_MS,
+  areaEnter: 15 * MINUTE_MS,
+  shareStop: 7 * DAY_MS,
+  unpair: 7 * DAY_MS,
+};
+const ALSO_DROPS: Partial<Record<RelayType, readonly RelayType[]>> = {
+  shareStop: ['fix'],
+  // A confirmation that was taken back must not replace a working pairing on its way.
+  unpair: ['fix', 'pairConfirm'],
+};
+const RECORD_BYTES = 512;
+const BYTES_PER_PREFIX = 256;
+const PUSH_TOKEN_LIFETIME_MS = 7 * DAY_MS;
+/** A resting phone joins every few minutes, and its token need not be written each time. */
+export const PUSH_TOKEN_RENEWAL_MS = HOUR_MS;
+
+type Writes = Omit<Decision<unknown>, 'result'>;
+
+/** The memory that a record takes with its bookkeeping, so that a cap also bounds many tiny ones. */
+export function weightOf(textBytes: number, owner: Network): number {
+  return textBytes + RECORD_BYTES + owner.length * BYTES_PER_PREFIX;
+}
+
+/** A mailbox holds the newest letter of each type. */
+export function letterPlace(mailbox: string, type: RelayType): Place<'letters'> {
+  return { table: 'letters', key: [mailbox, type].join(':') };
+}
+
+export function letterPlaces(mailbox: string): Place<'letters'>[] {
+  return RELAY_TYPES.map((type) => letterPlace(mailbox, type));
+}
+
+export function tokenPlace(mailbox: string): Place<'pushTokens'> {
+  return { table: 'pushTokens', key: mailbox };
+}
+
+/** A letter is held even when it is delivered, because a socket can die without a sign. */
+export function posting(mailbox: string, letter: Letter, sender: Network, now: number): Writes {
+  const put: Put = {
+    ...letterPlace(mailbox, letter.type),
+    value: letter,
+    expiresAt: now + HOLD_MS[letter.type],
+    weight: weightOf(letter.ciphertext.length, sender),
+    shelf: blurred(sender),
+  };
+  return {
+    deletes: ALSO_DROPS[letter.type]?.map((type) => letterPlace(mailbox, type)),
+    puts: [put],
+    news: { topic: mailbox, content: letter },
+  };
+}
+
+/** What to write so that these mailboxes have this token. */
+export function tokenPuts(
+  mailboxes: readonly string[],
+  token: string,
+  owner: Network,
+  read: Read,
+  now: number,
+): Put[] {
+  const value = { token, keptAt: now };
+  const shelf = blurred(owner);
+  return mailboxes
+    .filter((mailbox) => {
+      const kept = read('pushTokens', mailbox);
+      return kept?.token !== token || now - kept.keptAt >= PUSH_TOKEN_RENEWAL_MS;
+    })
+    .map((mailbox) => ({
+      ...tokenPlace(mailbox),
+      value,
+      expiresAt: now + PUSH_TOKEN_LIFETIME_MS,
+      weight: weightOf(2 * token.length, owner),
+      shelf,
+    }));
+}

@@ -1,0 +1,105 @@
+import {
+  foldReport,
+  HOUR_MS,
+  MINUTE_MS,
+  nextReportAt,
+  recentReportTimes,
+  secondsUntil,
+  tileOfCell,
+  type AreaRandomness,
+  type ReportMessage,
+} from '@cwm/core';
+import type { Decision, Put, Read, Store, Transaction } from '../store/store';
+import { NONE } from './connection';
+import type { Finish } from './context';
+import { serverFull, type Refusal } from './frames';
+import { salted, type Network } from './network';
+import { accountsOf, affordableAt, costOf, forgottenAt, shareOfBudget, spend } from './reportBudget';
+
+type Outcome = Parameters<Finish>[0];
+
+function rateLimited(scope: 'device' | 'network', until: number, now: number): Refusal {
+  const answer = { kind: 'rateLimited', retryInSeconds: secondsUntil(until, now), scope } as const;
+  return { cause: `${scope}Limit`, answer };
+}
+
+/** Folds a report into its area and counts it against its device and network, or refuses it and counts nothing. */
+export function reportTransaction(
+  store: Store,
+  randomness: AreaRandomness,
+  network: Network,
+  { cellId, category, deviceHash }: ReportMessage,
+  done: Finish,
+): Transaction<Outcome> {
+  const device = salted(store.salt, deviceHash);
+  const accounts = accountsOf(network);
+
+  const decide = (read: Read, now: number): Decision<Outcome> => {
+    const times = read('devices', device);
+    const deviceFreeAt = nextReportAt(times ?? NONE);
+    if (deviceFreeAt > now) return { result: rateLimited('device', deviceFreeAt, now) };
+
+    const previous = read('areas', cellId);
+    const { usage, caps } = store;
+    const isNewIn = {
+      areas: !previous,
+      devices: !times,
+      networks: accounts.some(({ key }) => !read('networks', key)),
+    };
+    let share = 1;
+    for (const table of ['areas', 'devices', 'networks'] as const) {
+      if (!isNewIn[table]) continue;
+      if (usage[table] >= caps[table]) return { result: serverFull(table) };
+      share = Math.min(share, shareOfBudget(usage[table], caps[table]));
+    }
+
+    const { area, minutes } = foldReport(previous, { cellId, category, receivedAt: now }, randomness);
+    const cost = costOf(previous?.area, area);
+    const spendingOf = (key: string): ReturnType<typeof spend> => read('networks', key) ?? NONE;
+    const networkFreeAt = Math.max(
+      ...accounts.map(({ key, budget }) => affordableAt(spendingOf(key), cost, share * budget)),
+    );
+    if (networkFreeAt > now) return { result: rateLimited('network', networkFreeAt, now) };
+
+    const tileId = tileOfCell(cellId);
+    const revision = (previous?.revision ?? 0) + 1;
+    const minute = Math.floor(now / MINUTE_MS);
+    const puts: Put[] = [
+      {
+        table: 'areas',
+        key: cellId,
+        value: { area, minutes, revision },
+        expiresAt: area.expiresAt,
+        weight: 1,
+        shelf: [tileId],
+      },
+      {
+        table: 'devices',
+        key: device,
+        value: recentReportTimes(times ?? NONE, now).concat(now),
+        expiresAt: now + HOUR_MS,
+        weight: 1,
+        shelf: NONE,
+      },
+      ...accounts.map(({ key }): Put => {
+        const value = spend(spendingOf(key), cost, minute);
+        return { table: 'networks', key, value, expiresAt: forgottenAt(minute), weight: 1, shelf: NONE };
+      }),
+    ];
+    return {
+      result: { kind: 'reported', areaId: area.id },
+      puts,
+      news: { topic: tileId, content: { area, revision } },
+    };
+  };
+
+  return {
+    reads: [
+      { table: 'areas', key: cellId },
+      { table: 'devices', key: device },
+      ...accounts.map(({ key }) => ({ table: 'networks', key }) as const),
+    ],
+    decide,
+    done,
+  };
+}

@@ -1,0 +1,41 @@
+import type { IncomingMessage, RequestListener } from 'node:http';
+import { SOCKET_PATH } from '@cwm/core';
+
+/** Browsers and proxies wait for each answer, but their next request can come just before it has ended. */
+const MAX_OPEN_REQUESTS = 2;
+
+export interface RouterOptions {
+  readonly isReady: () => boolean;
+  readonly admit: (request: IncomingMessage) => boolean;
+  readonly webSite: RequestListener | undefined;
+}
+
+/** Serves one request of a socket at a time, so that a socket holds one file at most. */
+function oneAtATime(listener: RequestListener): RequestListener {
+  const open = new WeakMap<object, number>();
+  return (request, response) => {
+    const { socket } = request;
+    const count = (change: number): number =>
+      open.set(socket, (open.get(socket) ?? 0) + change).get(socket) ?? 0;
+    if (count(1) > MAX_OPEN_REQUESTS) socket.destroy();
+    response.once('close', () => count(-1));
+    const serve = (): void => void (socket.destroyed || listener(request, response));
+    if (response.socket) serve();
+    else response.once('socket', () => process.nextTick(serve));
+  };
+}
+
+/** Answers plain HTTP. */
+export function createRouter({ isReady, admit, webSite }: RouterOptions): RequestListener {
+  return oneAtATime((request, response) => {
+    const isRead = request.method === 'GET' || request.method === 'HEAD';
+    const path = request.url?.split('?')[0];
+    if (!admit(request)) response.writeHead(429, { Connection: 'close' }).end();
+    else if (!isRead) response.writeHead(405, { Allow: 'GET, HEAD', Connection: 'close' }).end();
+    else if (path === '/healthz' && isReady()) response.end('ok\n');
+    else if (path === '/healthz') response.writeHead(503).end('not ready\n');
+    else if (path === SOCKET_PATH) response.writeHead(426, { Upgrade: 'websocket' }).end();
+    else if (webSite) webSite(request, response);
+    else response.writeHead(404).end(`The app connects to ${SOCKET_PATH}. For a page, start with --web.\n`);
+  });
+}

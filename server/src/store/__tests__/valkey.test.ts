@@ -1,0 +1,206 @@
+import { readdirSync } from 'node:fs';
+import { Valkey } from 'iovalkey';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@cwm/core';
+import { from, LiveClient, newHash, startOnLoopback, until } from '../../__tests__/liveClient';
+import { describeWithValkey, freePort, startValkey, type ValkeyProcess } from '../../__tests__/withValkey';
+import { DEFAULT_CAPS } from '../../caps';
+import { areasIn, cell, kindsOf, relayFrame, tile, times } from '../../hub/__tests__/testHub';
+import { StartError, type RunningServer } from '../../index';
+
+describeWithValkey('a service on Valkey', () => {
+  let cleanUps: (() => unknown)[];
+  let log: string[];
+  beforeEach(() => {
+    [cleanUps, log] = [[], []];
+    jest.spyOn(console, 'warn').mockImplementation((line) => log.push(line));
+  });
+  afterEach(async () => {
+    for (const cleanUp of cleanUps.reverse()) await cleanUp();
+    jest.restoreAllMocks();
+  });
+
+  async function newValkey(flags?: string[], port?: number) {
+    const valkey = await startValkey(flags, port);
+    cleanUps.push(valkey.stop);
+    return valkey;
+  }
+  async function newServer({ url }: { url: string }) {
+    const server = await startOnLoopback({ valkeyUrl: url, trustProxy: true });
+    cleanUps.push(server.close);
+    return server;
+  }
+  function adminOf({ url }: ValkeyProcess) {
+    const admin = new Valkey(url);
+    cleanUps.push(() => admin.disconnect());
+    return admin;
+  }
+  const healthOf = async ({ url }: RunningServer) => (await fetch(`${url}/healthz`)).status;
+  async function walkerOn({ url }: RunningServer) {
+    const walker = await LiveClient.connect(url);
+    const { knownSince } = await walker.subscribe(tile(0));
+    return { walker, knownSince, areas: areasIn(walker.received) };
+  }
+
+  test.each([
+    [['--save', '60', '1'], 'saves to disk. Start it with --save ""'],
+    [['--appendonly', 'yes'], 'saves to disk. Start it with --appendonly no'],
+    [['--maxmemory-policy', 'allkeys-lru'], 'would drop warnings'],
+    [['--requirepass', 'secret'], 'refuses this server: NOAUTH'],
+    [['--rename-command', 'CONFIG', ''], 'refuses this server: ERR unknown command'],
+  ])('started with %j is refused in one line', async (flags, line) => {
+    const error = await newServer(await newValkey(flags)).catch((caught) => caught);
+    expect(error).toBeInstanceOf(StartError);
+    expect(error.message.split('\n')).toEqual([expect.stringContaining(line)]);
+  });
+
+  test('takes a password and a database, and keeps apart from a service in another database', async () => {
+    const { port } = await newValkey(['--requirepass', 'p@ss', '--maxmemory', '1gb']);
+    const [first, second] = [
+      await newServer({ url: `redis://:p%40ss@127.0.0.1:${port}/1` }),
+      await newServer({ url: `redis://:p%40ss@127.0.0.1:${port}/2` }),
+    ];
+    const { walker } = await walkerOn(first);
+    await (await LiveClient.connect(second.url)).report(cell(0));
+    await walker.subscribe(tile(0));
+    expect(areasIn(walker.received)).toEqual([]);
+    expect(first.read().caps.areas).toBe(4 * DEFAULT_CAPS.areas);
+    await expect(newServer({ url: `redis://:wrong@127.0.0.1:${port}` })).rejects.toThrow('WRONGPASS');
+  });
+
+  test('is given no address, device hash or channel, expires every key and writes no file', async () => {
+    const valkey = await newValkey();
+    const admin = adminOf(valkey);
+    const monitor = await admin.monitor();
+    cleanUps.push(() => monitor.disconnect());
+    let commands = '';
+    monitor.on('monitor', (_, args) => (commands += args.join(' ')));
+    const client = await LiveClient.connect((await newServer(valkey)).url, from('203.0.113.77'));
+    const [device, channel] = [newHash(), newHash()];
+    await client.subscribe(tile(0));
+    await client.report(cell(0), 'fight', device);
+    await client.join(0, [channel], 'token');
+    await client.relay(relayFrame(channel, 'fix', 1));
+    await until(() => commands.includes('c2VhbGVk'));
+    expect(commands).not.toMatch(new RegExp(`203\\.0\\.113|${device.slice(0, 16)}|${channel.slice(0, 16)}`));
+
+    const longest = {
+      areas: 31 * MINUTE_MS,
+      devices: HOUR_MS + MINUTE_MS,
+      networks: 32 * MINUTE_MS,
+      letters: 16 * MINUTE_MS,
+    };
+    const keys = await admin.keys('*');
+    expect(keys.filter((key) => key.split(':')[1]! in longest)).toHaveLength(4);
+    for (const key of keys) {
+      const lifetimeMs = await admin.pttl(key);
+      expect(lifetimeMs).toBeGreaterThan(0);
+      expect(lifetimeMs).toBeLessThanOrEqual(
+        Object.entries(longest).find(([table]) => key.includes(table))?.[1] ?? 8 * DAY_MS,
+      );
+    }
+    expect(readdirSync(valkey.folder)).toEqual([]);
+  });
+
+  test('sends a change only to the processes that need it', async () => {
+    const valkey = await newValkey();
+    const [watching, other] = [await newServer(valkey), await newServer(valkey)];
+    const { walker } = await walkerOn(watching);
+    await (await LiveClient.connect(other.url)).subscribe(tile(1));
+    const admin = adminOf(valkey);
+    const listeners = async () => (await admin.pubsub('NUMSUB', `cwm1:0:${tile(0)}`))[1];
+    expect(await listeners()).toBe(1);
+    walker.socket.close();
+    await until(async () => (await listeners()) === 0);
+  });
+
+  test('that hangs gets no all-clear or thank-you out of a process, which recovers with all it knew', async () => {
+    const valkey = await newValkey();
+    const server = await newServer(valkey);
+    const { walker, knownSince } = await walkerOn(server);
+    const reporter = await LiveClient.connect(server.url);
+    const { areaId } = await reporter.report(cell(0));
+    await walker.next('areas');
+
+    valkey.child.kill('SIGSTOP');
+    const answers = await Promise.all([walker.subscribe(tile(0)), reporter.report(cell(1))]);
+    expect(kindsOf(answers)).toEqual(['unavailable', 'unavailable']);
+    expect([await walker.closed, await healthOf(server)]).toEqual([1013, 503]);
+    await expect(LiveClient.connect(server.url)).rejects.toThrow('503');
+
+    valkey.child.kill('SIGCONT');
+    await until(async () => (await healthOf(server)) === 200);
+    expect(await walkerOn(server)).toMatchObject({ knownSince, areas: [{ id: areaId }] });
+    expect(log).toEqual([
+      expect.stringMatching(/^Valkey is away/),
+      expect.stringMatching(/^Valkey is ready/),
+    ]);
+  });
+
+  test.each(['restarted', 'emptied'])(
+    'that is %s closes every subscriber, and "since when" starts anew',
+    async (fault) => {
+      const valkey = await newValkey();
+      const servers = [await newServer(valkey), await newServer(valkey)];
+      await (await LiveClient.connect(servers[0]!.url)).report(cell(0));
+      const before = await Promise.all(servers.map(walkerOn));
+      const faultAt = Date.now();
+      await (fault === 'emptied' ? adminOf(valkey).flushall() : valkey.stop());
+      expect(await Promise.all(before.map(({ walker }) => walker.closed))).toEqual([1013, 1013]);
+      if (fault === 'restarted') await newValkey([], valkey.port);
+
+      await until(() => servers.every((server) => server.read().isReady));
+      const [first, second] = await Promise.all(servers.map(walkerOn));
+      expect(first!.knownSince).toBeGreaterThanOrEqual(faultAt);
+      expect(second).toMatchObject({ knownSince: first!.knownSince, areas: [] });
+      await first!.walker.report(cell(1));
+      expect(await second!.walker.next()).toMatchObject({ areas: [{ cellId: cell(1) }] });
+    },
+  );
+
+  test('that starts late is waited for, and one that begins to save or replicate is given up', async () => {
+    const port = await freePort();
+    const server = await newServer({ url: `redis://127.0.0.1:${port}` });
+    expect([await healthOf(server), log]).toEqual([503, [expect.stringContaining('ECONNREFUSED')]]);
+    const admin = adminOf(await newValkey([], port));
+    await until(() => server.read().isReady);
+    await admin.config('SET', 'save', '3600 1');
+    await until(() => !server.read().isReady);
+    expect(log.at(-1)).toContain('saves to disk');
+    await admin.config('SET', 'save', '');
+    await until(() => server.read().isReady);
+    await newValkey(['--replicaof', '127.0.0.1', String(port)]);
+    await until(() => !server.read().isReady);
+    expect(log.at(-1)).toContain('replicates');
+  });
+
+  test('keeps areas, limits and held messages while every process is replaced', async () => {
+    const valkey = await newValkey();
+    const old = await newServer(valkey);
+    const [device, channel] = [newHash(), newHash()];
+    const ana = await LiveClient.connect(old.url, from('192.0.2.1'));
+    for (let index = 0; index < 30; index++)
+      await ana.report(cell(index), 'fight', index ? newHash() : device);
+    await ana.join(0, [channel]);
+    await ana.relay(relayFrame(channel, 'pairConfirm', 1));
+    const { knownSince, areas } = await walkerOn(old);
+    await old.close();
+
+    const fresh = await newServer(valkey);
+    expect(await walkerOn(fresh)).toMatchObject({ knownSince, areas });
+    const ben = await LiveClient.connect(fresh.url, from('192.0.2.1'));
+    expect(await ben.report(cell(0), 'fight', device)).toMatchObject({ scope: 'device' });
+    expect(await ben.report(cell(30))).toMatchObject({ scope: 'network' });
+    expect(await ben.join(1, [channel])).toEqual([relayFrame(channel, 'pairConfirm', 1)]);
+  });
+
+  test('has a stopping process send its clients away one by one, and serve the rest meanwhile', async () => {
+    const server = await newServer(await newValkey());
+    const clients = await Promise.all(times(300, () => LiveClient.connect(server.url)));
+    for (const client of clients) await client.subscribe();
+    const closed = server.close();
+    expect(server.read()).toMatchObject({ isReady: false, usage: { connections: 299 } });
+    expect(await clients.at(-1)!.report(cell(0))).toMatchObject({ kind: 'reported' });
+    await closed;
+    expect(new Set(await Promise.all(clients.map((client) => client.closed)))).toEqual(new Set([1001]));
+  });
+});

@@ -1,0 +1,105 @@
+import type { RelayMessage, TalliedArea, WarningArea } from '@cwm/core';
+import type { StoreCaps } from '../caps';
+import type { Path } from '../collections/shares';
+
+/** One state of an area. Of two states of the same area, the later has the higher revision. */
+export interface AreaState {
+  readonly area: WarningArea;
+  readonly revision: number;
+}
+
+/** A relay message without its channel, which only the key stands for. */
+export interface Letter extends Omit<RelayMessage, 'kind' | 'channelId'> {
+  /** Rises with each letter. */
+  readonly arrival: number;
+}
+
+/** What each table holds. Every value is plain JSON, and is never changed once it is stored. */
+export interface Tables {
+  areas: AreaState & TalliedArea;
+  /** The times of a device's reports. */
+  devices: readonly number[];
+  /** What a network spent of its budget, by minute. */
+  networks: readonly (readonly [minute: number, cost: number])[];
+  letters: Letter;
+  pushTokens: { readonly token: string; readonly keptAt: number };
+}
+export type Table = keyof Tables;
+export const TABLES: readonly Table[] = ['areas', 'devices', 'networks', 'letters', 'pushTokens'];
+
+/**
+ * A put into one of these always succeeds: when the table is full, the heaviest shelf loses its heaviest
+ * and oldest records. The other tables lose nothing, so their writers have to mind the cap.
+ */
+export const EVICTING_TABLES: readonly Table[] = ['letters', 'pushTokens'];
+
+export interface Place<Name extends Table = Table> {
+  readonly table: Name;
+  readonly key: string;
+}
+
+export type Put = {
+  [Name in Table]: Place<Name> & {
+    readonly value: Tables[Name];
+    readonly expiresAt: number;
+    /** What it counts for against the table's cap. */
+    readonly weight: number;
+    /** Where it is filed, for listing and for eviction. Empty for nowhere. */
+    readonly shelf: Path;
+  };
+}[Table];
+
+export interface News {
+  /** It reaches the processes that listen to this. */
+  readonly topic: string;
+  readonly content: AreaState | Letter;
+}
+
+export interface Decision<Result> {
+  readonly result: Result;
+  readonly deletes?: readonly Place[];
+  readonly puts?: readonly Put[];
+  readonly news?: News;
+}
+
+export type Read = <Name extends Table>(table: Name, key: string) => Tables[Name] | undefined;
+
+export interface Transaction<Result> {
+  /** All that `decide` may read. */
+  readonly reads: readonly Place[];
+  /** It may run more than once, and only its last decision counts. */
+  decide(read: Read, now: number): Decision<Result>;
+  /** `wasHeard` tells whether any process listened to the news. */
+  done?(result: Result, wasHeard: boolean): void;
+}
+
+export interface StoreEvents {
+  onNews(news: News): void;
+  onEvicted(table: Table): void;
+  /** The store is out of reach. What was under way will never call back, and nothing is listened to. */
+  onLost(): void;
+}
+
+/**
+ * What the processes of one service share. It calls back instead of returning promises, so that the
+ * store in memory can answer in the same turn. While it is not ready it ignores every call.
+ */
+export interface Store {
+  readonly isReady: boolean;
+  readonly salt: string;
+  /** When it was last empty. */
+  readonly knownSince: number;
+  readonly caps: StoreCaps;
+  /** The summed weights of each table. Other processes' writes can show a moment late. */
+  readonly usage: StoreCaps;
+  attach(events: StoreEvents): void;
+  /** Reads, decides and writes as one step: nobody changes what was read in between. */
+  transact<Result>(transaction: Transaction<Result>): void;
+  /** The areas that are filed on this shelf. */
+  listAreas(shelf: string, done: (areas: readonly AreaState[]) => void): void;
+  listen(topic: string): void;
+  unlisten(topic: string): void;
+  /** Calls back once every `listen` so far is in force, and all news so far has been passed on. */
+  catchUp(done: () => void): void;
+  close(): void;
+}

@@ -1,0 +1,140 @@
+import { Valkey } from 'iovalkey';
+import { DAY_MS } from '@cwm/core';
+import { capsForValkey, type StoreCaps } from '../../caps';
+import { newSalt } from '../../secureRandomness';
+import { TABLES, type News, type Table } from '../store';
+import { explained, inspect } from './inspect';
+import { SCRIPTS, type Scripts } from './scripts';
+import { Topics, type WhenAnswered } from './topics';
+import { Transactions } from './transactions';
+
+const PULSE_MS = 500;
+/** Ticks are counted instead of time, so that a busy process does not take its own delay for Valkey's. */
+const SILENT_TICKS_UNTIL_LOST = 5;
+/** The salt must outlive every record that it names. */
+const SERVICE_LIFETIME_MS = 8 * DAY_MS;
+
+export interface LinkOptions {
+  readonly url: string;
+  readonly now: () => number;
+  readonly caps?: Partial<StoreCaps>;
+}
+
+export interface LinkEvents {
+  onReady(): void;
+  onNews(news: News): void;
+  onEvicted(table: Table): void;
+  onFailed(cause: Error): void;
+}
+
+const usageOf = (totals: readonly number[]): StoreCaps =>
+  Object.fromEntries(TABLES.map((table, at) => [table, totals[at] ?? 0])) as StoreCaps;
+
+function newClient(url: string): Valkey & Scripts {
+  // It never reconnects or resends: after a gap this process may have missed news, and has to start afresh.
+  const options = {
+    lazyConnect: true,
+    retryStrategy: () => null,
+    enableOfflineQueue: false,
+    disconnectTimeout: 0,
+  };
+  return new Valkey(url, { ...options, scripts: SCRIPTS }) as Valkey & Scripts;
+}
+
+/** One process's two connections to Valkey, from opening them until anything goes wrong. */
+export class Link {
+  salt = newSalt();
+  knownSince = 0;
+  caps = capsForValkey(0);
+  usage = usageOf([]);
+  isReady = false;
+  readonly client: Valkey & Scripts;
+  readonly topics: Topics;
+  readonly transactions = new Transactions(this);
+  readonly now: () => number;
+  private readonly listener: Valkey;
+  private readonly ticker = setInterval(() => this.tick(), PULSE_MS);
+  private isOver = false;
+  /** How long an answer has been awaited. 0 when none is. */
+  private silentTicks = 1;
+
+  constructor(
+    private readonly options: LinkOptions,
+    private readonly events: LinkEvents,
+  ) {
+    this.now = options.now;
+    this.client = newClient(options.url);
+    this.listener = newClient(options.url);
+    this.topics = new Topics(this.listener, this.whenAnswered, (news) => this.isOver || events.onNews(news));
+    const clients = [this.client, this.listener];
+    for (const client of clients) {
+      client
+        .on('error', (error) => this.fail(error))
+        .on('close', () => this.fail(new Error('it closed the connection')));
+    }
+    this.whenAnswered(Promise.all(clients.map((client) => client.connect())), () =>
+      // A topic with no news, which keeps the client from dropping in and out of its subscriber mode.
+      this.whenAnswered(this.listener.subscribe(this.topicPrefix), () => this.pulse()),
+    );
+  }
+
+  get topicPrefix(): string {
+    return this.topics.prefix;
+  }
+
+  readonly whenAnswered: WhenAnswered = (promise, then) =>
+    void promise.then(
+      (value) => this.isOver || then(value),
+      (error) => this.fail(error),
+    );
+
+  onCommitted(totals: readonly number[], evictedFrom: readonly Table[]): void {
+    this.usage = usageOf(totals);
+    for (const table of evictedFrom) this.events.onEvicted(table);
+  }
+
+  close(): void {
+    this.isOver = true;
+    this.isReady = false;
+    clearInterval(this.ticker);
+    this.client.disconnect();
+    this.listener.disconnect();
+  }
+
+  private tick(): void {
+    if (this.silentTicks === 0) this.pulse();
+    else if (this.silentTicks++ >= SILENT_TICKS_UNTIL_LOST) this.fail(new Error('it does not answer'));
+  }
+
+  /** Checks that Valkey is there, fit and the same as before, and sweeps its indexes. */
+  private pulse(): void {
+    this.silentTicks = 1;
+    const input = {
+      tables: TABLES,
+      salt: newSalt(),
+      knownSince: String(this.now()),
+      lifetimeMs: SERVICE_LIFETIME_MS,
+    };
+    // Nothing is written before Valkey has passed, not even the salt.
+    this.whenAnswered(Promise.all([inspect(this.client), this.listener.ping()]), ([maxMemory]) => {
+      this.caps = { ...capsForValkey(maxMemory), ...this.options.caps };
+      this.whenAnswered(this.client.pulse(JSON.stringify(input)), ([salt, knownSince, isSwept, totals]) => {
+        if (this.isReady && salt !== this.salt) return this.fail(new Error('it was emptied'));
+        this.salt = salt;
+        this.knownSince = Number(knownSince);
+        this.usage = usageOf(totals);
+        this.silentTicks = 0;
+        if (!isSwept) return this.pulse();
+        if (this.isReady) return;
+        this.isReady = true;
+        this.events.onReady();
+      });
+    });
+  }
+
+  private fail(cause: unknown): void {
+    if (this.isOver) return;
+    this.close();
+    this.events.onFailed(explained(cause) as Error);
+  }
+}

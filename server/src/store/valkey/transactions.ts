@@ -1,0 +1,137 @@
+import type { Valkey } from 'iovalkey';
+import type { StoreCaps } from '../../caps';
+import {
+  EVICTING_TABLES,
+  TABLES,
+  type Decision,
+  type Place,
+  type Read,
+  type Table,
+  type Transaction,
+} from '../store';
+import { KEY_PREFIX, type Scripts } from './scripts';
+import type { WhenAnswered } from './topics';
+
+/** Valkey serves nobody else while it applies a batch. */
+const BATCH = { transactions: 128, reads: 2048 };
+
+export interface TransactionHost {
+  readonly client: Valkey & Scripts;
+  readonly whenAnswered: WhenAnswered;
+  readonly now: () => number;
+  readonly topicPrefix: string;
+  readonly salt: string;
+  readonly caps: StoreCaps;
+  onCommitted(totals: readonly number[], evictedFrom: readonly Table[]): void;
+}
+
+interface Attempt {
+  readonly transaction: Transaction<unknown>;
+  readonly result: unknown;
+  /** What the script is given. A transaction that only read what Valkey had needs none. */
+  readonly commit: object | undefined;
+}
+
+const keyOf = ({ table, key }: Place): string => `${KEY_PREFIX}${table}:${key}`;
+
+/**
+ * Runs transactions optimistically, a batch at a time: read, decide, and write only if nothing that was read
+ * has changed. Each sees the writes of those before it, so only another process can make it try again.
+ */
+export class Transactions {
+  private readonly queue: Transaction<unknown>[] = [];
+  private isBusy = false;
+
+  constructor(private readonly host: TransactionHost) {}
+
+  add(transaction: Transaction<unknown>): void {
+    this.queue.push(transaction);
+    this.schedule();
+  }
+
+  private schedule(): void {
+    if (this.isBusy || this.queue.length === 0) return;
+    this.isBusy = true;
+    setImmediate(() => this.readBatch());
+  }
+
+  private readBatch(): void {
+    const { client, whenAnswered } = this.host;
+    let reads = 0;
+    const end = this.queue.findIndex(
+      (transaction, at) => (reads += transaction.reads.length) > BATCH.reads || at >= BATCH.transactions,
+    );
+    const batch = this.queue.splice(0, end < 0 ? this.queue.length : Math.max(1, end));
+    const keys = [...new Set(batch.flatMap((transaction) => transaction.reads.map(keyOf)))];
+    whenAnswered(keys.length > 0 ? client.mget(keys) : Promise.resolve([]), (values) => {
+      const stored = new Map(keys.map((key, at) => [key, values[at] ?? null]));
+      const written = new Map<string, string | null>();
+      this.commit(batch.map((transaction) => this.attempt(transaction, stored, written)));
+    });
+  }
+
+  private attempt(
+    transaction: Transaction<unknown>,
+    stored: ReadonlyMap<string, string | null>,
+    written: Map<string, string | null>,
+  ): Attempt {
+    const now = this.host.now();
+    const reads = new Map<string, string | null>();
+    const read: Read = (table, key) => {
+      const name = keyOf({ table, key });
+      const text = written.has(name) ? written.get(name) : stored.get(name);
+      if (text === undefined) throw new Error(`A transaction read from ${table} without naming the key.`);
+      reads.set(name, text);
+      return text === null ? undefined : JSON.parse(text);
+    };
+    const decision = transaction.decide(read, now);
+    const { result, deletes = [], puts = [], news } = decision;
+    const isSettled =
+      deletes.length + puts.length === 0 && !news && ![...reads.keys()].some((key) => written.has(key));
+    const commit = isSettled ? undefined : { reads: [...reads], ...this.writesOf(decision, now, written) };
+    return { transaction, result, commit };
+  }
+
+  private writesOf(
+    { deletes = [], puts = [], news }: Decision<unknown>,
+    now: number,
+    written: Map<string, string | null>,
+  ): object {
+    for (const place of deletes) written.set(keyOf(place), null);
+    return {
+      deletes,
+      puts: puts.map(({ expiresAt, ...put }) => {
+        const value = JSON.stringify(put.value);
+        written.set(keyOf(put), value);
+        const cap = EVICTING_TABLES.includes(put.table) ? this.host.caps[put.table] : undefined;
+        return { ...put, value, cap, lifetimeMs: Math.max(1, expiresAt - now) };
+      }),
+      news: news && [this.host.topicPrefix + news.topic, JSON.stringify(news.content)],
+    };
+  }
+
+  private commit(attempts: readonly Attempt[]): void {
+    const { client, whenAnswered, salt } = this.host;
+    const committing = attempts.filter(({ commit }) => commit);
+    for (const { transaction, result, commit } of attempts) if (!commit) transaction.done?.(result, false);
+    if (committing.length === 0) return this.endBatch([]);
+
+    const input = JSON.stringify({ tables: TABLES, salt, commits: committing.map(({ commit }) => commit) });
+    whenAnswered(client.commit(input), ([listeners, evictedFrom, totals]) => {
+      this.host.onCommitted(totals, evictedFrom as Table[]);
+      const overtaken: Transaction<unknown>[] = [];
+      committing.forEach(({ transaction, result }, at) => {
+        const heard = listeners[at] ?? -1;
+        if (heard < 0) overtaken.push(transaction);
+        else transaction.done?.(result, heard > 0);
+      });
+      this.endBatch(overtaken);
+    });
+  }
+
+  private endBatch(overtaken: readonly Transaction<unknown>[]): void {
+    this.queue.unshift(...overtaken);
+    this.isBusy = false;
+    this.schedule();
+  }
+}

@@ -1,0 +1,124 @@
+import { SECOND_MS } from '@cwm/core';
+import type { StoreCaps } from '../../caps';
+import { StartError } from '../../startError';
+import type { AreaState, Store, StoreEvents, Transaction } from '../store';
+import { Link, type LinkOptions } from './link';
+
+const RETRY_MS = SECOND_MS / 2;
+
+export interface ValkeyStoreOptions extends LinkOptions {
+  readonly warn: (line: string) => void;
+}
+
+/** The store of a service of several processes. It outlasts Valkey's absences, and comes back by itself. */
+export class ValkeyStore implements Store {
+  private link: Link;
+  private events: StoreEvents | undefined;
+  private retry: NodeJS.Timeout | undefined;
+  private complaint: string | undefined;
+
+  /** Rejects a Valkey that is unfit. One that cannot be reached is waited for, since it may start later. */
+  static open(options: ValkeyStoreOptions): Promise<ValkeyStore> {
+    return new Promise((resolve, reject) => {
+      const store: ValkeyStore = new ValkeyStore(options, (unfit) =>
+        unfit ? reject(unfit) : resolve(store),
+      );
+    });
+  }
+
+  private constructor(
+    private readonly options: ValkeyStoreOptions,
+    private onFirstAttempt: ((unfit?: StartError) => void) | undefined,
+  ) {
+    this.link = this.connect();
+  }
+
+  get isReady(): boolean {
+    return this.link.isReady;
+  }
+
+  get salt(): string {
+    return this.link.salt;
+  }
+
+  get knownSince(): number {
+    return this.link.knownSince;
+  }
+
+  get caps(): StoreCaps {
+    return this.link.caps;
+  }
+
+  get usage(): StoreCaps {
+    return this.link.usage;
+  }
+
+  private get ready(): Link | undefined {
+    return this.link.isReady ? this.link : undefined;
+  }
+
+  attach(events: StoreEvents): void {
+    this.events = events;
+  }
+
+  transact<Result>(transaction: Transaction<Result>): void {
+    this.ready?.transactions.add(transaction);
+  }
+
+  listAreas(shelf: string, done: (areas: readonly AreaState[]) => void): void {
+    this.ready?.whenAnswered(this.link.client.list('areas', shelf, this.salt), (texts) =>
+      done(
+        texts.map((text): AreaState => JSON.parse(text)).map(({ area, revision }) => ({ area, revision })),
+      ),
+    );
+  }
+
+  listen(topic: string): void {
+    this.ready?.topics.want(topic, true);
+  }
+
+  unlisten(topic: string): void {
+    this.ready?.topics.want(topic, false);
+  }
+
+  catchUp(done: () => void): void {
+    this.ready?.topics.catchUp(done);
+  }
+
+  close(): void {
+    clearTimeout(this.retry);
+    this.link.close();
+  }
+
+  private connect(): Link {
+    return new Link(this.options, {
+      onReady: () => {
+        if (this.complaint) this.options.warn('Valkey is ready, and so is this process.');
+        this.complaint = undefined;
+        this.endAttempt();
+      },
+      onNews: (news) => this.events?.onNews(news),
+      onEvicted: (table) => this.events?.onEvicted(table),
+      onFailed: (cause) => this.recover(cause),
+    });
+  }
+
+  private recover(cause: Error): void {
+    const isUnfit = cause instanceof StartError;
+    if (isUnfit && this.onFirstAttempt) return this.onFirstAttempt(cause);
+    // Valkey's errors can quote a command, and with it a cell, so only their first words are logged.
+    const reason = (cause as NodeJS.ErrnoException).code ?? cause.message.split(/[:.,'\n]/)[0];
+    const complaint = isUnfit ? cause.message : `Valkey is away (${reason}).`;
+    if (complaint !== this.complaint)
+      this.options.warn(`${complaint} Taking no connections until that changes.`);
+    this.complaint = complaint;
+    this.retry = setTimeout(() => (this.link = this.connect()), RETRY_MS);
+    this.events?.onLost();
+    this.endAttempt();
+  }
+
+  private endAttempt(): void {
+    this.onFirstAttempt?.();
+    this.onFirstAttempt = undefined;
+  }
+}
