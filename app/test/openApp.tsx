@@ -64,8 +64,6 @@ export async function openApp(phone) {
     button: (name) => screen.getAllByRole('button', { name }).at(-1)!,
     shows: (text) => screen.queryAllByText(text).length > 0,
     async tap(name, role = 'button') {
-      // A whole second, so that the app's own clock ticks stay on round times.
-      if (screen.queryByTestId('tap-guard')) await wait(1000);
       fireEvent.press(screen.getAllByRole(role, { name }).at(-1)!);
       await wait();
     },

@@ -1,5 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '@cwm/core';
 import type { Locale } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { enUS } from 'date-fns/locale/en-US';
@@ -14,6 +15,16 @@ const locale = (): Locale | undefined => DATE_LOCALES[i18n.language];
 /** "hh:mm", in the phone's time zone. */
 export function formatClock(time: number): string {
   return format(time, 'HH:mm');
+}
+
+/** "10:06", "10:06 yesterday" or "10:06 on Jan 4, 2027". */
+export function formatPastClock(time: number, now: number): string {
+  const daysAgo = differenceInCalendarDays(now, time);
+  const clock = formatClock(time);
+  if (daysAgo <= 0) return clock;
+  return daysAgo === 1
+    ? t('time.yesterday', { clock })
+    : t('time.onDate', { clock, date: format(time, 'PP', { locale: locale() }) });
 }
 
 export function formatDate(time: number): string {

@@ -4,7 +4,7 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContactDetailScreen } from '../features/contacts/view/ContactDetailScreen';
@@ -28,11 +28,6 @@ function HomeScreen(): ReactElement {
   return useAppSelector(selectIsUnlocked) ? <WarningMapScreen /> : <PaywallScreen />;
 }
 
-// A tapped alert can swap the contact. The other's typed nickname and open dialog must not carry over.
-function ContactDetailRoute({ route }: NativeStackScreenProps<Routes, 'ContactDetail'>): ReactElement {
-  return <ContactDetailScreen key={route.params.pairingId} />;
-}
-
 export function RootNavigator(): ReactElement {
   const { t } = useTranslation();
   const { dark, page } = useTheme();
@@ -47,9 +42,9 @@ export function RootNavigator(): ReactElement {
     if (!ready || !tapped) return;
     dispatch(tapAnswered());
     if (!ageConfirmed) return;
-    if ('areaId' in tapped) navigator.navigate('Home', { show: tapped }, { pop: true });
-    else navigator.navigate('ContactDetail', tapped);
-  }, [ready, tapped, ageConfirmed, navigator, dispatch]);
+    if ('areaId' in tapped || isUnlocked) navigator.navigate('Home', { show: tapped }, { pop: true });
+    else navigator.navigate('Contacts', undefined, { pop: true });
+  }, [ready, tapped, ageConfirmed, isUnlocked, navigator, dispatch]);
 
   const base = dark ? DarkTheme : DefaultTheme;
   return (
@@ -59,15 +54,20 @@ export function RootNavigator(): ReactElement {
       theme={{ ...base, colors: { ...base.colors, background: page } }}
       documentTitle={{ formatter: () => t('app.name') }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {/* On iPhone the top screen decides the status bar. All but the map by day are dark under it. */}
+      <Stack.Navigator screenOptions={{ headerShown: false, statusBarStyle: 'light' }}>
         {ageConfirmed ? (
           <>
-            <Stack.Screen name="Home" component={HomeScreen} />
+            <Stack.Screen
+              name="Home"
+              component={HomeScreen}
+              options={{ statusBarStyle: isUnlocked && !dark ? 'dark' : 'light' }}
+            />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
             <Stack.Screen name="Contacts" component={ContactsScreen} />
             {isUnlocked && <Stack.Screen name="Pair" component={PairScreen} />}
-            <Stack.Screen name="ContactDetail" component={ContactDetailRoute} />
+            <Stack.Screen name="ContactDetail" component={ContactDetailScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

@@ -82,6 +82,8 @@ export const LEVEL_COLOURS: Record<Level, LevelColours> = {
 };
 
 export const TOUCH_TARGET = 48;
+/** Below the status bar. Every screen leaves its right half to the emergency button. */
+export const TOP_BAR_HEIGHT = 68;
 /** Content stops widening here, on a tablet or at a desk. */
 export const CONTENT_WIDTH = 560;
 

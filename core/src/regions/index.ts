@@ -1,2 +1,5 @@
+export * from './areasInBounds';
+export * from './cellsAround';
+export * from './countryAt';
 export * from './emergencyNumber';
 export * from './regionView';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { themed, useTheme } from '../../theme/theme';
+import { themed, TOP_BAR_HEIGHT, useTheme } from '../../theme/theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import type { NoticeAction } from './Notice';
@@ -10,7 +10,7 @@ import { Text } from './Text';
 
 const useStyles = themed((theme) =>
   StyleSheet.create({
-    scrim: { flex: 1, backgroundColor: theme.scrim },
+    scrim: { flex: 1, paddingTop: TOP_BAR_HEIGHT, backgroundColor: theme.scrim },
     centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 20 },
     card: {
       width: '100%',

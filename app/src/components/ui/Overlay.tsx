@@ -1,10 +1,9 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { ModalTop } from './Stage';
 
 /** iOS never shows a modal that was opened while another was still leaving. */
 export const OVERLAY_GONE_MS = Platform.OS === 'ios' ? 600 : 0;
-/** The second half of a double tap would land on whatever has just appeared under the finger. */
-const TAP_GUARD_MS = 400;
 
 const styles = StyleSheet.create({ content: { flex: 1 } });
 
@@ -15,13 +14,8 @@ interface Props {
   readonly children: ReactNode;
 }
 
-/** What sheets and dialogs stand on. */
+/** What dialogs and modal sheets stand on. */
 export function Overlay({ label, onClose, children }: Props): ReactElement {
-  const [isGuarded, setIsGuarded] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsGuarded(false), TAP_GUARD_MS);
-    return () => clearTimeout(timer);
-  }, []);
   return (
     <Modal
       transparent
@@ -34,9 +28,7 @@ export function Overlay({ label, onClose, children }: Props): ReactElement {
       <View style={styles.content} onAccessibilityEscape={onClose}>
         {children}
       </View>
-      {isGuarded && (
-        <View testID="tap-guard" style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} />
-      )}
+      <ModalTop />
     </Modal>
   );
 }

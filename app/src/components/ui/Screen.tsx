@@ -1,21 +1,29 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CONTENT_WIDTH, themed, useTheme } from '../../theme/theme';
+import { CONTENT_WIDTH, themed, TOP_BAR_HEIGHT, useTheme } from '../../theme/theme';
 import { useIsCramped } from '../../theme/useIsCramped';
 import { Disc } from './Disc';
 import type { IconName } from './Icon';
 import { RoundButton } from './RoundButton';
+import { useShiftGuard } from './secondTaps';
 import { Text } from './Text';
 
 const useStyles = themed((theme) =>
   StyleSheet.create({
     page: { flex: 1, backgroundColor: theme.page },
-    header: { paddingBottom: 26, borderBottomLeftRadius: 40, borderBottomRightRadius: 40 },
+    header: {
+      paddingTop: TOP_BAR_HEIGHT + 6,
+      paddingBottom: 26,
+      borderBottomLeftRadius: 40,
+      borderBottomRightRadius: 40,
+    },
     column: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center', gap: 14, paddingHorizontal: 16 },
-    bar: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+    barPlace: { position: 'absolute', left: 0, right: 0, zIndex: 1 },
+    barOverContent: { backgroundColor: theme.header[0] },
+    bar: { height: TOP_BAR_HEIGHT, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 12 },
     titleRow: {
       flexDirection: 'row',
       alignItems: 'center',
@@ -33,24 +41,37 @@ interface Props {
   readonly subtitle: string;
   readonly icon: IconName;
   readonly onBack?: () => void;
-  /** Buttons along the top of the header. */
+  /** Buttons at the left of the top bar, whose right is the emergency button's. */
   readonly bar?: ReactNode;
   /** Stays at the lower right while the rest scrolls. */
   readonly floating?: ReactNode;
   readonly children: ReactNode;
 }
 
-/** A page with the gradient header. The header scrolls too, so that large text leaves room to read. */
+/** A page with the gradient header. The header scrolls under the top bar, so that large text leaves room to read. */
 export function Screen({ title, subtitle, icon, onBack, bar, floating, children }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const theme = useTheme();
   const isCramped = useIsCramped();
   const { top, bottom } = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
+  const guardShift = useShiftGuard();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <View style={{ height: top, backgroundColor: theme.header[0] }} />
+      <View style={[styles.barPlace, isScrolled && styles.barOverContent, { top }]}>
+        <View style={[styles.column, styles.bar]}>
+          {onBack && (
+            <RoundButton icon="arrow-back" variant="header" label={t('common.back')} onPress={onBack} />
+          )}
+          {bar}
+        </View>
+      </View>
       <ScrollView
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+        scrollEventThrottle={16}
+        onContentSizeChange={(_, height) => guardShift(height)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: bottom + (floating ? 96 : 24) }}
       >
@@ -60,13 +81,7 @@ export function Screen({ title, subtitle, icon, onBack, bar, floating, children 
           end={{ x: 0.8, y: 1 }}
           style={styles.header}
         >
-          <View style={[styles.column, styles.content]}>
-            <View style={styles.bar}>
-              {onBack && (
-                <RoundButton icon="arrow-back" variant="header" label={t('common.back')} onPress={onBack} />
-              )}
-              {bar}
-            </View>
+          <View style={styles.column}>
             <View style={styles.titleRow}>
               <View style={styles.titles}>
                 <Text role="heading" variant="title" color={theme.onHeader}>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { TOUCH_TARGET } from '../../theme/theme';
+import { useAppearanceGuard } from './secondTaps';
 import { spaceKeyProps } from './spaceKey';
 
 const styles = StyleSheet.create({
@@ -13,8 +14,9 @@ export interface TappableProps extends Omit<PressableProps, 'style'> {
   readonly style?: StyleProp<ViewStyle>;
 }
 
-/** Everything that can be tapped is one of these, so it is large enough and shows the press. */
+/** Everything that can be tapped is one of these, so it is large enough, shows the press and takes no stray tap. */
 export function Tappable({ style, role = 'button', ...props }: TappableProps): ReactElement {
+  useAppearanceGuard();
   return (
     <Pressable
       {...props}

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, Text as PlainText, type TextProps } from 'react-native';
+import { createContext, use, type ReactElement, type Ref } from 'react';
+import { StyleSheet, Text as PlainText, type HostInstance, type TextProps } from 'react-native';
 import { scaledText } from '../../theme/textScale';
 import { themed } from '../../theme/theme';
 
@@ -13,20 +13,28 @@ const useStyles = themed((theme) =>
     label: { color: theme.text, fontSize: 15, fontWeight: '700' },
     body: { color: theme.text, fontSize: 15, lineHeight: 21 },
     detail: { color: theme.secondaryText, fontSize: 13, lineHeight: 18 },
-    shrinkable: { flexShrink: 1, maxWidth: '100%' },
+    shrinkable: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
     centred: { textAlign: 'center' },
   }),
 );
 
 interface Props extends TextProps {
   readonly variant?: 'title' | 'heading' | 'label' | 'body' | 'detail';
+  readonly ref?: Ref<HostInstance>;
   readonly color?: string;
   readonly centred?: boolean;
 }
 
+/** For text that shares the screen with the map, which larger text would leave no room for. */
+export const MAX_SCALE_BESIDE_MAP = 1.5;
+/** Limits how far the text inside it grows with the user's text size. */
+export const TextScaleLimit = createContext(Infinity);
+
 export function Text({ variant = 'body', color, centred = false, style, ...props }: Props): ReactElement {
   const styles = useStyles();
-  const maxScale = props.maxFontSizeMultiplier ?? (variant === 'title' ? MAX_TITLE_SCALE : undefined);
+  const ownLimit = props.maxFontSizeMultiplier ?? (variant === 'title' ? MAX_TITLE_SCALE : Infinity);
+  const limit = Math.min(ownLimit, use(TextScaleLimit));
+  const maxScale = limit === Infinity ? undefined : limit;
   const look = [
     styles[variant],
     styles.shrinkable,

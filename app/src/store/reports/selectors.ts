@@ -3,6 +3,7 @@ import { selectIsUnlocked } from '../account/selectors';
 import { selectLocationProblem } from '../device/selectors';
 import { selectFix } from '../position/selectors';
 import type { State } from '../state';
+import type { ReportFailure } from './reportsSlice';
 
 export const selectNextReportAt = ({ reports }: State): number =>
   Math.max(nextReportAt(reports.times), reports.blockedUntil ?? -Infinity);
@@ -14,4 +15,16 @@ export const selectCanReport = (state: State): boolean =>
 export function selectOwnCell(state: State): CellId | null {
   const fix = selectFix(state, 'report');
   return fix && cellOf(fix);
+}
+
+/** `causeGone`: what stopped the report has passed. `longUnanswered`: a second try would now count as new. */
+export type ShownFailure = ReportFailure | 'causeGone' | 'longUnanswered';
+
+/** Why the last tap warned nobody, in terms that still hold. */
+export function selectReportFailure(state: State): ShownFailure | null {
+  const { failure, unansweredAt } = state.reports;
+  if (failure === 'unanswered' && unansweredAt === null) return 'longUnanswered';
+  const wasForPosition = failure === 'noFix' || failure === 'impreciseFix';
+  if (wasForPosition && selectOwnCell(state)) return 'causeGone';
+  return failure === 'unavailable' && selectCanReport(state) ? 'causeGone' : failure;
 }

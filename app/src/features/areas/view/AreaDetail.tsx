@@ -4,30 +4,39 @@ import { Badge, Badges } from '../../../components/ui/Badge';
 import { Notice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Row';
 import { Spinner } from '../../../components/ui/Spinner';
-import { describeWhere } from '../../../locales/describe';
-import { formatAgo, formatCountdown } from '../../../locales/times';
+import { Text } from '../../../components/ui/Text';
+import { describeFreshness } from '../../../locales/describe';
+import { formatCountdown } from '../../../locales/times';
+import { useIsCramped } from '../../../theme/useIsCramped';
 import { useAreaDetail } from '../viewModel/useAreaDetail';
 import { AreaDisc } from './AreaDisc';
+import { WayOutStrip } from './WayOutStrip';
 
 export function AreaDetail({ areaId }: { readonly areaId: string }): ReactElement {
   const { t } = useTranslation();
-  const { row, now } = useAreaDetail(areaId);
-  if (row === 'loading') return <Spinner />;
-  if (row === 'ended') return <Notice icon="history" text={t('area.ended')} />;
-  const { area, approach } = row;
+  const isCramped = useIsCramped();
+  const detail = useAreaDetail(areaId);
+  if (detail === 'loading') return <Spinner />;
+  if (detail === 'ended') return <Notice icon="history" text={t('area.ended')} />;
+  const { area, where, wayOut, now } = detail;
+  const others = (area.otherCategories ?? []).map((category) => t(`categories.${category}.short`));
   return (
     <>
       <Row
-        lead={<AreaDisc area={area} size={60} />}
+        lead={<AreaDisc area={area} size={isCramped ? 40 : 56} />}
         title={t(`categories.${area.category}.full`)}
         detail={t('area.level', { level: area.level, advice: t(`levels.${area.level}`) })}
       />
+      {others.length > 0 && (
+        <Text variant="label">{t('area.alsoReported', { categories: others.join(', ') })}</Text>
+      )}
+      {wayOut && <WayOutStrip wayOut={wayOut} />}
       <Badges>
-        {approach && <Badge icon="near-me" text={describeWhere(approach)} />}
-        <Badge icon="update" text={t('area.updated', { ago: formatAgo(area.updatedAt, now) })} />
+        {where !== null && <Badge icon="near-me" text={where} />}
+        <Badge icon="campaign" text={describeFreshness(area, now)} />
         <Badge icon="timer" text={t('area.expires', { countdown: formatCountdown(area.expiresAt - now) })} />
       </Badges>
-      <Notice icon="info" text={t('disclaimer.hints')} />
+      <Text variant="detail">{t('disclaimer.hints')}</Text>
     </>
   );
 }

@@ -1,56 +1,70 @@
-import type { CellId, WarningArea } from '@cwm/core';
+import type { Bounds, CellId, WarningArea } from '@cwm/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/ui/Notice';
 import { LinkRow } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
-import { describeArea, describeWhere } from '../../../locales/describe';
-import { useAreaRows, type AreaRow } from '../viewModel/useAreaRows';
+import { useIsCramped } from '../../../theme/useIsCramped';
+import { useAreaRows, useAreasOfCells, useAreasOnScreen } from '../viewModel/useAreaRows';
 import { useSurroundings } from '../viewModel/useSurroundings';
 import { AreaDisc } from './AreaDisc';
 
+// Zoomed far out, the screen holds a whole city.
+const MAX_LISTED = 50;
+
 interface Props {
-  readonly cellIds: readonly CellId[];
   readonly onOpen: (area: WarningArea) => void;
 }
 
-function Rows({ rows, onOpen }: { readonly rows: readonly AreaRow[] } & Pick<Props, 'onOpen'>): ReactElement {
+function Rows({ areas, onOpen }: Props & { readonly areas: readonly WarningArea[] }): ReactElement {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   return (
     <>
-      {rows.map(({ area, approach }) => (
+      {useAreaRows(areas.slice(0, MAX_LISTED)).map(({ area, ...words }) => (
         <LinkRow
           key={area.cellId}
-          lead={<AreaDisc area={area} />}
-          title={describeArea(area)}
-          detail={approach ? describeWhere(approach) : t(`levels.${area.level}`)}
+          {...words}
+          lead={<AreaDisc area={area} size={isCramped ? 32 : undefined} />}
           onPress={() => onOpen(area)}
         />
       ))}
+      {areas.length > MAX_LISTED && (
+        <Text variant="detail">{t('area.unlisted', { more: areas.length - MAX_LISTED })}</Text>
+      )}
     </>
   );
 }
 
 /** The overlapping areas under a finger. */
-export function AreaList({ cellIds, onOpen }: Props): ReactElement {
-  return <Rows rows={useAreaRows(cellIds)} onOpen={onOpen} />;
+export function AreaList({ cellIds, onOpen }: Props & { readonly cellIds: readonly CellId[] }): ReactElement {
+  const { t } = useTranslation();
+  const areas = useAreasOfCells(cellIds);
+  return areas.length > 0 ? (
+    <Rows areas={areas} onOpen={onOpen} />
+  ) : (
+    <Notice icon="history" text={t('area.allEnded')} />
+  );
 }
 
-/** The map in words. Without a position it lists `cellIds`, the areas around the map's centre. */
-export function NearbyList({ cellIds, onOpen }: Props): ReactElement {
+/** The map in words: the areas near the walker, and then the others that `view` shows. */
+export function NearbyList({ view, onOpen }: Props & { readonly view: Bounds | null }): ReactElement {
   const { t } = useTranslation();
-  const { nearby, doubt } = useSurroundings();
-  const inView = useAreaRows(cellIds);
-  const isLocated = doubt === null || doubt === 'offline' || doubt === 'loading';
+  const { nearby, doubt, knownOnlySince: time } = useSurroundings();
+  const nearbyCellIds = new Set(nearby.map(({ area }) => area.cellId));
+  const others = useAreasOnScreen(view).filter(({ cellId }) => !nearbyCellIds.has(cellId));
   return (
     <>
       {doubt && <Notice icon="info" text={t(`status.${doubt}`)} />}
       {!doubt && nearby.length === 0 && <Text variant="label">{t('status.clear')}</Text>}
-      {!isLocated && inView.length > 0 && <Text variant="label">{t('area.inViewTitle')}</Text>}
-      <Rows
-        rows={isLocated ? nearby.map((approach) => ({ area: approach.area, approach })) : inView}
-        onOpen={onOpen}
-      />
+      <Rows areas={nearby.map(({ area }) => area)} onOpen={onOpen} />
+      {others.length > 0 && (
+        <Text role="heading" variant="heading">
+          {t('area.inViewTitle')}
+        </Text>
+      )}
+      <Rows areas={others} onOpen={onOpen} />
+      {time !== null && <Text variant="detail">{t('status.knownOnlySince', { time })}</Text>}
       <Text variant="detail">{t('disclaimer.hints')}</Text>
     </>
   );

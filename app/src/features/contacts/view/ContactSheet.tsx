@@ -1,8 +1,8 @@
 import { initialsOf } from '@cwm/core';
 import type { ReactElement } from 'react';
-import { BottomSheet } from '../../../components/ui/BottomSheet';
 import { Disc } from '../../../components/ui/Disc';
 import { Row } from '../../../components/ui/Row';
+import { Sheet } from '../../../components/ui/Sheet';
 import type { Contact } from '../../../store/contacts/selectors';
 import { useContact } from '../viewModel/useContacts';
 import { useSharingWords } from '../viewModel/useSharingWords';
@@ -24,8 +24,8 @@ export function ContactSheet({ pairingId, onClose }: Props): ReactElement | null
   const contact = useContact(pairingId);
   if (!contact) return null;
   return (
-    <BottomSheet title={contact.nickname} dimsBehind={false} onClose={onClose}>
+    <Sheet title={contact.nickname} onClose={onClose}>
       <TheirShare contact={contact} />
-    </BottomSheet>
+    </Sheet>
   );
 }

@@ -1,29 +1,47 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { Dialog } from '../../../components/ui/Dialog';
-import { useEmergencyCall } from '../viewModel/useEmergencyCall';
+import { View } from 'react-native';
+import { Icon } from '../../../components/ui/Icon';
+import { Notice } from '../../../components/ui/Notice';
+import { Tappable } from '../../../components/ui/Tappable';
+import { Text, TextScaleLimit } from '../../../components/ui/Text';
+import { useTheme } from '../../../theme/theme';
+import { useEmergencyStyles } from '../styles/emergency.styles';
+import type { EmergencyCall } from '../viewModel/useEmergencyCall';
 
-export function EmergencyButton(): ReactElement {
+const MAX_SCALE_IN_BAR = 1.25;
+
+export function EmergencyButton({ number, country, dial }: EmergencyCall): ReactElement {
   const { t } = useTranslation();
-  const { number, dialFailed, dial, dismiss } = useEmergencyCall();
+  const styles = useEmergencyStyles();
+  const { accent } = useTheme();
+  const label = country ? t('emergency.callIn', { number, country }) : t('emergency.call', { number });
   return (
-    <>
-      <Button
-        variant="floating"
-        icon="call"
-        label={number}
-        aria-label={t('emergency.call', { number })}
-        onPress={dial}
-      />
-      {dialFailed && (
-        <Dialog
-          icon="call"
-          title={t('emergency.dialTitle', { number })}
-          message={t('emergency.dialFailed', { number })}
-          dismiss={{ label: t('common.ok'), onPress: dismiss }}
-        />
-      )}
-    </>
+    <Tappable aria-label={label} onPress={dial} style={styles.button}>
+      <Icon name="call" color={accent} size={22} />
+      <TextScaleLimit value={MAX_SCALE_IN_BAR}>
+        <View style={styles.words}>
+          <Text variant="heading" color={accent} style={styles.number}>
+            {number}
+          </Text>
+          {country !== null && (
+            <Text variant="detail" numberOfLines={1} style={styles.country}>
+              {country}
+            </Text>
+          )}
+        </View>
+      </TextScaleLimit>
+    </Tappable>
+  );
+}
+
+export function DialFailure({ number, dismiss }: EmergencyCall): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Notice
+      icon="phone-disabled"
+      text={t('emergency.dialFailed', { number })}
+      actions={[{ label: t('common.ok'), onPress: dismiss }]}
+    />
   );
 }

@@ -1,23 +1,29 @@
-import { emergencyNumberFor } from '@cwm/core';
+import { countryAt, emergencyNumberFor } from '@cwm/core';
 import { useState } from 'react';
-import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
+import { countryName } from '../../../locales/countries';
+import type { Locale } from '../../../services/types';
 import { dial } from '../../../store/device/phone';
+import type { Runtime } from '../../../store/runtime';
 
-interface EmergencyCall {
+export interface EmergencyCall {
   readonly number: string;
+  /** Whose number it is; null when the phone does not say where it is. */
+  readonly country: string | null;
   readonly dialFailed: boolean;
   readonly dial: () => void;
   readonly dismiss: () => void;
 }
 
-export function useEmergencyCall(): EmergencyCall {
-  const runtime = useRuntime();
+/** It needs no runtime, so that it also works when the app cannot start. */
+export function useEmergencyCall(phone: Pick<Runtime, 'services'>, locale: Locale): EmergencyCall {
   const [dialFailed, setDialFailed] = useState(false);
-  const number = emergencyNumberFor(useAppSelector((state) => state.device.locale.region));
+  const countryCode = countryAt(locale);
+  const number = emergencyNumberFor(countryCode);
   return {
     number,
+    country: countryCode && countryName(countryCode),
     dialFailed,
-    dial: () => void dial(runtime, number).then((hasOpened) => setDialFailed(!hasOpened)),
+    dial: () => void dial(phone, number).then((hasOpened) => setDialFailed(!hasOpened)),
     dismiss: () => setDialFailed(false),
   };
 }

@@ -4,56 +4,116 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notices } from '../../../components/ui/Notices';
 import { RoundButton } from '../../../components/ui/RoundButton';
+import { useShiftGuard } from '../../../components/ui/secondTaps';
+import { MAX_SCALE_BESIDE_MAP, TextScaleLimit } from '../../../components/ui/Text';
+import { useIsCramped, useIsShort } from '../../../theme/useIsCramped';
 import { StatusCard } from '../../areas/view/StatusCard';
 import { PermissionDialog } from '../../permissions/view/PermissionDialog';
-import { usePermissionFlow } from '../../permissions/viewModel/usePermissionFlow';
 import { ReportButton } from '../../report/view/ReportButton';
 import { TopBar } from '../../shell/view/TopBar';
 import { useMapScreenStyles } from '../styles/warningMapScreen.styles';
+import { useAlertsState, type AlertsState } from '../viewModel/useAlertsState';
 import { useMapNotices } from '../viewModel/useMapNotices';
+import { isList } from '../viewModel/useMapSheet';
 import type { WarningMapModel } from '../viewModel/useWarningMap';
+import { AlertsButton, AlertsOffer } from './AlertsControls';
 import { MapCredit } from './MapCredit';
+import { MapSheets } from './MapSheets';
 
-export function MapControls({ model }: { readonly model: WarningMapModel }): ReactElement {
+interface PartProps {
+  readonly model: WarningMapModel;
+  readonly alerts: AlertsState;
+}
+
+/** The offer of alerts waits until nothing else needs saying. */
+function MapNotices({ model, alerts }: PartProps): ReactElement | null {
+  const styles = useMapScreenStyles();
+  const notices = useMapNotices(model.conditions);
+  const guardShift = useShiftGuard();
+  if (!notices.some(Boolean)) return alerts.shouldOffer && !model.sheet ? <AlertsOffer {...alerts} /> : null;
+  return (
+    <ScrollView
+      tabIndex={0}
+      style={styles.notices}
+      contentContainerStyle={styles.noticeList}
+      onContentSizeChange={(_, height) => guardShift(height)}
+    >
+      <Notices notices={notices} />
+    </ScrollView>
+  );
+}
+
+function MainControls({ model, alerts }: PartProps): ReactElement {
   const { t } = useTranslation();
   const styles = useMapScreenStyles();
-  const { top, bottom } = useSafeAreaInsets();
-  const flow = usePermissionFlow();
-  const notices = useMapNotices(model.conditions, () => flow.set('alertsOn', true));
-  // They give way to the outlined square, but stay mounted so that the focus can return to them.
-  const isHidden = model.sheet?.kind === 'report';
+  const { bottom } = useSafeAreaInsets();
+  const hasWalker = model.map.walker !== null;
+  // They give way to a sheet, but stay mounted so that the focus can return to them.
+  const isHidden = model.sheet !== null;
   return (
-    <View
-      aria-hidden={isHidden}
-      style={[
-        styles.controls,
-        isHidden && styles.hidden,
-        { paddingTop: top + 10, paddingBottom: bottom + 4 },
-      ]}
-    >
-      <TopBar />
-      {notices.some(Boolean) && (
-        <ScrollView tabIndex={0} style={styles.notices} contentContainerStyle={styles.noticeList}>
-          <Notices notices={notices} />
-        </ScrollView>
-      )}
-      <View style={styles.bottom}>
-        <View style={styles.buttons}>
-          <ReportButton disabled={!model.canReport} onPress={model.openReport} />
-          {model.map.walker && (
-            <View style={styles.recentre}>
-              <RoundButton
-                icon={model.following ? 'my-location' : 'location-searching'}
-                label={t('map.recentre')}
-                onPress={model.recentre}
-              />
-            </View>
+    <View style={[styles.main, { paddingBottom: bottom + 4 }, isHidden && styles.hidden]}>
+      <View style={styles.buttons}>
+        <View style={styles.side}>
+          <AlertsButton {...alerts} />
+        </View>
+        <ReportButton disabled={!model.canReport} onPress={model.openReport} />
+        <View style={[styles.side, styles.rightSide]}>
+          {hasWalker && (
+            <RoundButton
+              icon={model.following ? 'my-location' : 'location-searching'}
+              label={t('map.recentre')}
+              onPress={model.recentre}
+            />
           )}
         </View>
-        <StatusCard onPress={model.openNearby} />
-        <MapCredit />
       </View>
-      <PermissionDialog flow={flow} />
+      <StatusCard isMapElsewhere={hasWalker && !model.following} onPress={model.openNearby} />
+      <MapCredit />
+    </View>
+  );
+}
+
+interface Props {
+  readonly model: WarningMapModel;
+  /** How much of the map each end covers. */
+  readonly onTop: (height: number) => void;
+  readonly onBottom: (height: number) => void;
+}
+
+/** One column over the map, so that nothing in it can cover anything else, or the gap that shows the walker. */
+export function MapControls({ model, onTop, onBottom }: Props): ReactElement {
+  const styles = useMapScreenStyles();
+  const { top } = useSafeAreaInsets();
+  const alerts = useAlertsState();
+  const isShort = useIsShort();
+  const { sheet } = model;
+  const isCramped = useIsCramped();
+  // The four tiles must all be in sight, and under large text a list needs the whole screen.
+  const mayCoverMap = sheet?.kind === 'report' || (isCramped && isList(sheet));
+  const besideMap = isShort ? styles.tallSheet : styles.halfSheet;
+  return (
+    <View style={styles.controls}>
+      <View
+        style={[styles.top, mayCoverMap && styles.rigid, { paddingTop: top }]}
+        onLayout={({ nativeEvent }) => onTop(nativeEvent.layout.height)}
+      >
+        <TopBar />
+        {!mayCoverMap && (
+          <TextScaleLimit value={MAX_SCALE_BESIDE_MAP}>
+            <MapNotices model={model} alerts={alerts} />
+          </TextScaleLimit>
+        )}
+      </View>
+      <View style={[styles.gap, mayCoverMap && styles.noGap]} />
+      <View
+        style={[styles.bottom, sheet && (mayCoverMap ? styles.yielding : besideMap)]}
+        onLayout={({ nativeEvent }) => onBottom(nativeEvent.layout.height)}
+      >
+        <MainControls model={model} alerts={alerts} />
+        {sheet && <MapCredit style={styles.creditOverSheet} />}
+        <MapSheets {...model} />
+      </View>
+      <PermissionDialog flow={alerts.flow} />
     </View>
   );
 }

@@ -1,41 +1,28 @@
-import {
-  areasWithin,
-  byUrgency,
-  cellBounds,
-  centreOf,
-  NEARBY_M,
-  type CellId,
-  type WarningArea,
-} from '@cwm/core';
-import { useIsFocused, useRoute, type RouteProp } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
 import type { WarningMapProps } from '../../../components/map/mapProps';
-import { OVERLAY_GONE_MS } from '../../../components/ui/Overlay';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
 import { describeArea } from '../../../locales/describe';
-import { useAppNavigation, type Routes } from '../../../navigation/routes';
+import { useAppNavigation } from '../../../navigation/routes';
 import { selectAreas } from '../../../store/areas/selectors';
 import { selectPairing } from '../../../store/contacts/selectors';
 import { selectHeading, selectWalker } from '../../../store/position/selectors';
-import { selectCanReport, selectOwnCell } from '../../../store/reports/selectors';
+import { selectCanReport } from '../../../store/reports/selectors';
+import { selectDrawnArea } from '../../areas/viewModel/useAreaDetail';
+import { useReportSquares, type ReportSquares } from '../../report/viewModel/useReportSquares';
 import { useStreets } from '../../streets/viewModel/useStreets';
 import { useContactPins } from './useContactPins';
-import { atStreetLevel, useMapFocus } from './useMapFocus';
+import { useMapFocus } from './useMapFocus';
 import type { MapConditions } from './useMapNotices';
+import { useMapSheet, type MapSheet, type MapSheetActions } from './useMapSheet';
 import { useViewedRegion } from './useViewedRegion';
-
-// Zoomed far out, a finger covers a whole city.
-const MAX_LISTED = 50;
-
-type MapSheet =
-  | { readonly kind: 'report' }
-  | { readonly kind: 'nearby' | 'here'; readonly cellIds: readonly CellId[] }
-  | { readonly kind: 'detail'; readonly areaId: string };
 
 export interface WarningMapModel {
   readonly map: Omit<WarningMapProps, 'insets'>;
   readonly conditions: MapConditions;
   readonly sheet: MapSheet | null;
+  readonly sheets: MapSheetActions;
+  readonly squares: ReportSquares;
   /** Changes when a tapped alert needs the map's dialogs out of the way. */
   readonly controlsKey: number;
   readonly canReport: boolean;
@@ -43,66 +30,50 @@ export interface WarningMapModel {
   readonly recentre: () => void;
   readonly openReport: () => void;
   readonly openNearby: () => void;
-  readonly openArea: (area: WarningArea) => void;
-  readonly closeSheet: () => void;
-}
-
-function sheetFor(areas: readonly WarningArea[]): MapSheet {
-  const [only] = areas;
-  return only && areas.length === 1
-    ? { kind: 'detail', areaId: only.id }
-    : { kind: 'here', cellIds: areas.slice(0, MAX_LISTED).map(({ cellId }) => cellId) };
 }
 
 export function useWarningMap(): WarningMapModel {
-  const runtime = useRuntime();
+  const { getState } = useRuntime();
   const navigation = useAppNavigation();
-  const show = useRoute<RouteProp<Routes, 'Home'>>().params?.show;
-  const { focus, following, follow, letGo, lookAt } = useMapFocus();
+  const { focus, following, follow, letGo, lookAt, showArea } = useMapFocus();
   const { view, setView, partlyUnloaded } = useViewedRegion(following);
-  const [sheet, setSheet] = useState<MapSheet | null>(null);
-  const areas = useAppSelector(selectAreas);
-  const inFront = useAppSelector((state) => state.device.inFront);
+  const { sheet, actions: sheets, requests } = useMapSheet();
   const isFocused = useIsFocused();
-  const outlinedCellId = useAppSelector((state) => (sheet?.kind === 'report' ? selectOwnCell(state) : null));
-  const streets = useStreets(view, isFocused && inFront);
-  const cellFocus = useMemo(
-    () => outlinedCellId && atStreetLevel(centreOf(cellBounds(outlinedCellId))),
-    [outlinedCellId],
+  const onScreen = useAppSelector((state) => state.device.inFront) && isFocused;
+  const streets = useStreets(view, onScreen);
+  const squares = useReportSquares(sheet?.kind === 'report');
+  const markedCellId = useAppSelector(
+    (state) => (sheet?.kind === 'detail' && selectDrawnArea(state, sheet.areaId)?.cellId) || null,
   );
 
-  // A tapped alert, or a contact's "Show on map".
-  const [request, setRequest] = useState<{ show: typeof show; count: number }>({ show: undefined, count: 0 });
-  if (show && show !== request.show) {
-    setRequest({ show, count: request.count + 1 });
-    setSheet(null);
-  }
+  const hasLostContact = useAppSelector(
+    (state) => sheet?.kind === 'contact' && !selectPairing(state, sheet.pairingId),
+  );
+  if (hasLostContact) sheets.close();
+
+  // The map goes to what a sheet speaks of. After a cold start, an area arrives later than its sheet opens.
   useEffect(() => {
-    if (!show) return;
-    const timer = setTimeout(() => {
-      if ('areaId' in show) setSheet({ kind: 'detail', areaId: show.areaId });
-      // The route outlives the map, which would show this again after a renewal.
-      navigation.setParams({ show: undefined });
-    }, OVERLAY_GONE_MS);
-    const fix = 'pairingId' in show && selectPairing(runtime.getState(), show.pairingId)?.theirFix;
+    const area = markedCellId && selectAreas(getState()).find(({ cellId }) => cellId === markedCellId);
+    if (area) showArea(area);
+    const fix = sheet?.kind === 'contact' && selectPairing(getState(), sheet.pairingId)?.theirFix;
     if (fix) lookAt(fix);
-    return () => clearTimeout(timer);
-  }, [show, lookAt, navigation, runtime]);
+  }, [sheet, markedCellId, getState, showArea, lookAt]);
 
   return {
     map: {
       ...streets.map,
-      onScreen: isFocused && inFront,
-      focus: cellFocus ?? focus,
-      areas,
+      ...squares.map,
+      onScreen,
+      focus: squares.focus ?? focus,
+      areas: useAppSelector(selectAreas),
       loadedTileIds: useAppSelector((state) => state.region.loadedTileIds),
       walker: useAppSelector(selectWalker),
       headingDeg: useAppSelector(selectHeading),
       usesFeet: useAppSelector((state) => state.device.locale.usesFeet),
       contacts: useContactPins(),
-      outlinedCellId,
+      markedCellId,
       describeArea,
-      onAreasPress: useCallback((pressed) => setSheet(sheetFor(pressed)), []),
+      onAreasPress: sheets.openAreas,
       onContactPress: useCallback(
         (pairingId) => navigation.navigate('ContactDetail', { pairingId }),
         [navigation],
@@ -112,20 +83,17 @@ export function useWarningMap(): WarningMapModel {
     },
     conditions: { streetNotices: streets.notices, partlyUnloaded },
     sheet: isFocused ? sheet : null,
-    controlsKey: request.count,
+    sheets,
+    squares,
+    controlsKey: requests,
     canReport: useAppSelector(selectCanReport),
     following,
     recentre: follow,
     openReport() {
       // The report is about where the walker is, wherever the map was.
       follow();
-      setSheet({ kind: 'report' });
+      sheets.open({ kind: 'report' });
     },
-    openNearby() {
-      const around = areasWithin(view ? centreOf(view) : focus, areas, NEARBY_M).sort(byUrgency);
-      setSheet({ kind: 'nearby', cellIds: around.map(({ area }) => area.cellId) });
-    },
-    openArea: (area) => setSheet(sheetFor([area])),
-    closeSheet: useCallback(() => setSheet(null), []),
+    openNearby: () => sheets.open({ kind: 'nearby', view }),
   };
 }

@@ -9,7 +9,6 @@ import { Screen } from '../../../components/ui/Screen';
 import { Tappable } from '../../../components/ui/Tappable';
 import { Text } from '../../../components/ui/Text';
 import { useTheme } from '../../../theme/theme';
-import { EmergencyButton } from '../../emergency/view/EmergencyButton';
 import { useResetNotice } from '../../settings/viewModel/useResetNotice';
 import { useOnboardingStyles } from '../styles/onboarding.styles';
 import { useOnboarding } from '../viewModel/useOnboarding';
@@ -21,7 +20,7 @@ export function OnboardingScreen(): ReactElement {
   const theme = useTheme();
   const { ticked, toggle, proceed, finishReset } = useOnboarding();
   return (
-    <Screen icon="radar" title={t('app.name')} subtitle={t('onboarding.subtitle')} bar={<EmergencyButton />}>
+    <Screen icon="radar" title={t('app.name')} subtitle={t('onboarding.subtitle')}>
       <Notices notices={[useResetNotice(finishReset)]} />
       <Card>
         <Disclaimer />

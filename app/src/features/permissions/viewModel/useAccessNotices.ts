@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { NoticeProps } from '../../../components/ui/Notice';
+import { usePastClock } from '../../../hooks/usePastClock';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
-import { formatClock } from '../../../locales/times';
 import { alertEvents } from '../../../store/alerts/alertsSlice';
 import { selectAlertProblem, selectPausedAt } from '../../../store/alerts/selectors';
 import { askPermission } from '../../../store/device/access';
@@ -30,14 +30,14 @@ export function useAlertNotice(): NoticeProps | null {
   const { dispatch } = useRuntime();
   const settings = useOpenSettings();
   const problem = useAppSelector(selectAlertProblem);
-  const pausedAt = useAppSelector(selectPausedAt);
+  const pausedAt = usePastClock(useAppSelector(selectPausedAt));
   if (problem === 'location') return null;
   if (problem)
     return { icon: 'notifications-off', text: t(`alerts.problem.${problem}`), actions: [settings] };
   if (pausedAt === null) return null;
   return {
     icon: 'notifications-paused',
-    text: t('alerts.paused', { time: formatClock(pausedAt) }),
+    text: t('alerts.paused', { time: pausedAt }),
     actions: [{ label: t('common.ok'), onPress: () => dispatch(alertEvents.pauseSeen()) }],
   };
 }

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { themed } from '../../../theme/theme';
+import { themed, TOUCH_TARGET } from '../../../theme/theme';
 
 export const useReportStyles = themed((theme) =>
   StyleSheet.create({
@@ -17,11 +17,11 @@ export const useReportStyles = themed((theme) =>
     },
     // Opaque, so that the map does not show through.
     buttonOff: { opacity: 1, backgroundColor: theme.muted },
-    tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+    tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
     tile: {
       flexGrow: 1,
       flexBasis: '45%',
-      minHeight: 116,
+      minHeight: 108,
       alignItems: 'center',
       justifyContent: 'center',
       gap: 6,
@@ -31,16 +31,33 @@ export const useReportStyles = themed((theme) =>
       borderColor: theme.border,
       backgroundColor: theme.tint,
     },
-    wideTile: { flexBasis: '100%' },
-    cellNote: {
-      alignSelf: 'center',
-      marginHorizontal: 12,
-      marginBottom: 10,
-      paddingHorizontal: 14,
-      paddingVertical: 8,
-      borderRadius: 18,
-      backgroundColor: theme.card,
-      boxShadow: theme.shadow,
+    lowTile: { minHeight: 62, gap: 0, padding: 4, borderRadius: 18 },
+    rowTile: {
+      flexBasis: '100%',
+      minHeight: TOUCH_TARGET,
+      flexDirection: 'row',
+      justifyContent: 'flex-start',
+      gap: 10,
+      paddingHorizontal: 12,
     },
+    squareRow: {
+      minHeight: TOUCH_TARGET,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 12,
+      paddingLeft: 4,
+      paddingRight: 11,
+    },
+    squareWords: { flex: 1 },
+    squares: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+    square: {
+      flexGrow: 1,
+      flexBasis: '30%',
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: 14,
+      backgroundColor: theme.tint,
+    },
+    chosenSquare: { backgroundColor: theme.accent },
   }),
 );

@@ -1,70 +1,95 @@
-import { CATEGORIES } from '@cwm/core';
-import type { ReactElement } from 'react';
+import { CATEGORIES, type Category } from '@cwm/core';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BottomSheet } from '../../../components/ui/BottomSheet';
 import { CATEGORY_ICONS, Icon } from '../../../components/ui/Icon';
 import { Notice } from '../../../components/ui/Notice';
+import { Sheet } from '../../../components/ui/Sheet';
 import { Spinner } from '../../../components/ui/Spinner';
 import { Tappable } from '../../../components/ui/Tappable';
-import { Text } from '../../../components/ui/Text';
+import { MAX_SCALE_BESIDE_MAP, Text, TextScaleLimit } from '../../../components/ui/Text';
 import { formatCountdown } from '../../../locales/times';
 import { useTheme } from '../../../theme/theme';
-import { useIsCramped } from '../../../theme/useIsCramped';
+import { useIsCramped, useIsShort } from '../../../theme/useIsCramped';
 import { useReportStyles } from '../styles/report.styles';
 import { useReportSheet } from '../viewModel/useReportSheet';
+import type { ReportSquares } from '../viewModel/useReportSquares';
+import { SquarePicker, SquareRow } from './SquarePicker';
+
+interface TileProps {
+  readonly category: Category;
+  readonly isSending: boolean;
+  readonly disabled: boolean;
+  readonly onPress: () => void;
+}
+
+/** All four stay in sight: on a short screen they are low, and under large text they are rows. */
+function Tile({ category, isSending, ...button }: TileProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useReportStyles();
+  const { accent } = useTheme();
+  const [isCramped, isShort] = [useIsCramped(), useIsShort()];
+  const isLow = isShort || isCramped;
+  return (
+    <Tappable
+      {...button}
+      aria-label={t(`categories.${category}.full`)}
+      style={[styles.tile, isLow && styles.lowTile, isCramped && styles.rowTile]}
+    >
+      {isSending ? (
+        <Spinner size={isLow ? 'small' : 'large'} />
+      ) : (
+        <Icon name={CATEGORY_ICONS[category]} color={accent} size={isLow ? 28 : 40} />
+      )}
+      <Text variant="label" centred={!isCramped}>
+        {t(`categories.${category}.${isLow ? 'short' : 'full'}`)}
+      </Text>
+    </Tappable>
+  );
+}
 
 interface Props {
-  /** Whether the map behind shows the square that would be sent. */
-  readonly hasCell: boolean;
-  readonly onHeight: (height: number) => void;
+  readonly squares: ReportSquares;
   readonly onClose: () => void;
 }
 
-export function ReportSheet({ hasCell, onHeight, onClose }: Props): ReactElement {
+export function ReportSheet({ squares, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useReportStyles();
-  const theme = useTheme();
-  const isCramped = useIsCramped();
-  const { waitMs, sending, disabled, failure, report } = useReportSheet(onClose);
-  const note = (
-    <View style={styles.cellNote}>
-      <Text variant="detail" color={theme.text} maxFontSizeMultiplier={1.4} centred>
-        {t(hasCell ? 'report.cellOnly' : 'report.noCell')}
-      </Text>
-    </View>
-  );
+  const { waitMs, sending, disabled, failure, report } = useReportSheet(squares.chosenCellId, onClose);
+  const [wantsPicker, setWantsPicker] = useState(false);
+  const isPicking = wantsPicker && squares.cells !== null;
+  const hindrance =
+    waitMs > 0 ? (
+      <Notice quiet icon="timer" text={t('report.wait', { countdown: formatCountdown(waitMs) })} />
+    ) : (
+      failure && <Notice danger icon="error" text={t(`report.failure.${failure}`)} />
+    );
   return (
-    <BottomSheet
-      title={t('report.title')}
-      dimsBehind={false}
-      above={note}
-      onHeight={onHeight}
-      onClose={onClose}
-    >
-      {waitMs > 0 && (
-        <Notice quiet icon="timer" text={t('report.wait', { countdown: formatCountdown(waitMs) })} />
-      )}
-      {failure && <Notice danger icon="error" text={t(`report.failure.${failure}`)} />}
-      <View style={styles.tiles}>
-        {CATEGORIES.map((category) => (
-          <Tappable
-            key={category}
-            disabled={disabled}
-            onPress={() => report(category)}
-            style={[styles.tile, isCramped && styles.wideTile]}
-          >
-            {sending === category ? (
-              <Spinner />
-            ) : (
-              <Icon name={CATEGORY_ICONS[category]} color={theme.accent} size={40} />
-            )}
-            <Text variant="label" centred>
-              {t(`categories.${category}.full`)}
-            </Text>
-          </Tappable>
-        ))}
-      </View>
-    </BottomSheet>
+    <TextScaleLimit value={MAX_SCALE_BESIDE_MAP}>
+      <Sheet title={t('report.title')} pinned={hindrance} onClose={onClose}>
+        <SquareRow
+          squares={squares}
+          isPicking={isPicking}
+          disabled={sending !== null}
+          onPress={() => setWantsPicker(!isPicking)}
+        />
+        {isPicking ? (
+          <SquarePicker squares={squares} onChosen={() => setWantsPicker(false)} />
+        ) : (
+          <View style={styles.tiles}>
+            {CATEGORIES.map((category) => (
+              <Tile
+                key={category}
+                category={category}
+                isSending={sending === category}
+                disabled={disabled}
+                onPress={() => report(category)}
+              />
+            ))}
+          </View>
+        )}
+      </Sheet>
+    </TextScaleLimit>
   );
 }

@@ -1,45 +1,52 @@
-import type { Category } from '@cwm/core';
-import { useEffect, useRef } from 'react';
+import type { Category, CellId } from '@cwm/core';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { NoticeProps } from '../../../components/ui/Notice';
 import { useNow } from '../../../hooks/useNow';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
+import { useAppNavigation } from '../../../navigation/routes';
 import { toastShown } from '../../../store/device/screenSlice';
 import { requestFix } from '../../../store/position/commands';
 import { sendReport } from '../../../store/reports/commands';
-import { reportEvents, type ReportFailure } from '../../../store/reports/reportsSlice';
-import { selectCanReport, selectNextReportAt } from '../../../store/reports/selectors';
+import { reportEvents } from '../../../store/reports/reportsSlice';
+import {
+  selectCanReport,
+  selectNextReportAt,
+  selectReportFailure,
+  type ShownFailure,
+} from '../../../store/reports/selectors';
 
 interface ReportSheet {
   /** Above 0 while the rate limit holds. */
   readonly waitMs: number;
   readonly sending: Category | null;
   readonly disabled: boolean;
-  readonly failure: ReportFailure | null;
+  readonly failure: ShownFailure | null;
   readonly report: (category: Category) => void;
 }
 
-export function useReportSheet(onReported: () => void): ReportSheet {
+/** A report outlives the sheet that sent it, so `onReported` may be called after the sheet has closed. */
+export function useReportSheet(chosenCellId: CellId | undefined, onReported: () => void): ReportSheet {
   const { t } = useTranslation();
   const runtime = useRuntime();
+  const navigation = useAppNavigation();
   const waitMs = useAppSelector(selectNextReportAt) - useNow();
   const canReport = useAppSelector(selectCanReport);
-  const { sending, failure } = useAppSelector((state) => state.reports);
-  const isOpen = useRef(true);
+  const sending = useAppSelector((state) => state.reports.sending);
+  const failure = useAppSelector(selectReportFailure);
 
   useEffect(() => {
-    isOpen.current = true;
-    runtime.dispatch(reportEvents.failureSeen());
     // A fix can take seconds, which the user spends choosing.
     requestFix(runtime);
-    return () => void (isOpen.current = false);
+    return () => void runtime.dispatch(reportEvents.failureSeen());
   }, [runtime]);
 
   const report = async (category: Category): Promise<void> => {
-    const outcome = await sendReport(runtime, category);
-    const ended = runtime.getState().reports;
-    if (isOpen.current && (outcome === 'reported' || outcome === 'reportedEarlier')) onReported();
-    // Someone who has closed the sheet must still learn that nobody was warned.
-    if (!isOpen.current && ended.failure) runtime.dispatch(toastShown(t(`report.failure.${ended.failure}`)));
+    const outcome = await sendReport(runtime, category, chosenCellId);
+    if (outcome === 'reported' || outcome === 'reportedEarlier') onReported();
+    const failed = selectReportFailure(runtime.getState());
+    // Someone who has left the map must still learn that nobody was warned.
+    if (failed && !navigation.isFocused()) runtime.dispatch(toastShown(t(`report.failure.${failed}`)));
   };
 
   return {
@@ -48,5 +55,18 @@ export function useReportSheet(onReported: () => void): ReportSheet {
     disabled: sending !== null || waitMs > 0 || !canReport,
     failure: failure ?? (canReport ? null : 'unavailable'),
     report: (category) => void report(category),
+  };
+}
+
+/** A report that failed after its sheet was closed. It stays on the map until the user has seen it. */
+export function useReportFailureNotice(): NoticeProps | null {
+  const { t } = useTranslation();
+  const { dispatch } = useRuntime();
+  const failure = useAppSelector(selectReportFailure);
+  if (!failure) return null;
+  return {
+    icon: 'campaign',
+    text: t(`report.failure.${failure}`),
+    actions: [{ label: t('common.ok'), onPress: () => dispatch(reportEvents.failureSeen()) }],
   };
 }

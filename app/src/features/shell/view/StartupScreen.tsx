@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,8 +9,9 @@ import { Spinner } from '../../../components/ui/Spinner';
 import { ResetDialog } from '../../settings/view/ResetDialog';
 import { useShellStyles } from '../styles/shell.styles';
 import type { Startup } from '../viewModel/useStartup';
+import { Frame } from './Frame';
 
-export function StartupScreen({ failure, retry, erase }: Startup): ReactElement {
+function StartupPage({ failure, retry, erase }: Startup): ReactElement {
   const { t } = useTranslation();
   const styles = useShellStyles();
   const [confirming, setConfirming] = useState(false);
@@ -40,5 +42,14 @@ export function StartupScreen({ failure, retry, erase }: Startup): ReactElement 
         />
       )}
     </Screen>
+  );
+}
+
+export function StartupScreen(startup: Startup): ReactElement {
+  return (
+    <Frame emergency={startup.emergency}>
+      <StatusBar style={startup.failure ? 'light' : 'auto'} />
+      <StartupPage {...startup} />
+    </Frame>
   );
 }

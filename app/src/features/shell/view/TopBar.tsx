@@ -3,29 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RoundButton } from '../../../components/ui/RoundButton';
 import { useAppNavigation } from '../../../navigation/routes';
-import { EmergencyButton } from '../../emergency/view/EmergencyButton';
 import { useShellStyles } from '../styles/shell.styles';
 
-/** On the Paywall too: nobody may be unable to call for help or to stop sharing. */
+/** On the Paywall too: nobody may be unable to stop sharing. The frame adds the emergency button. */
 export function TopBar(): ReactElement {
   const { t } = useTranslation();
-  const styles = useShellStyles();
   const navigation = useAppNavigation();
   return (
-    <View style={styles.bar}>
-      <EmergencyButton />
-      <View style={styles.barEnd}>
-        <RoundButton
-          icon="people"
-          label={t('contacts.title')}
-          onPress={() => navigation.navigate('Contacts')}
-        />
-        <RoundButton
-          icon="settings"
-          label={t('settings.title')}
-          onPress={() => navigation.navigate('Settings')}
-        />
-      </View>
+    <View style={useShellStyles().bar}>
+      <RoundButton
+        icon="settings"
+        label={t('settings.title')}
+        onPress={() => navigation.navigate('Settings')}
+      />
+      <RoundButton
+        icon="people"
+        label={t('contacts.title')}
+        onPress={() => navigation.navigate('Contacts')}
+      />
     </View>
   );
 }

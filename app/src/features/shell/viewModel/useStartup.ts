@@ -4,10 +4,12 @@ import { eraseUnreadableApp } from '../../../store/account/resetApp';
 import { readLocale } from '../../../store/device/phone';
 import type { Runtime } from '../../../store/runtime';
 import { whyNotStarted } from '../../../store/startRuntime';
+import { useEmergencyCall, type EmergencyCall } from '../../emergency/viewModel/useEmergencyCall';
 
 export interface Startup {
   readonly runtime: Runtime | null;
   readonly failure: 'unreadable' | 'inUse' | 'resetFailed' | null;
+  readonly emergency: EmergencyCall;
   readonly retry: () => void;
   /** The way out when the stored data stays unreadable. */
   readonly erase: () => void;
@@ -15,18 +17,19 @@ export interface Startup {
 
 export function useStartup(loadRuntime: () => Promise<Runtime>, services: Services): Startup {
   const [runtime, setRuntime] = useState<Runtime | null>(null);
+  const [locale] = useState(() => readLocale(services));
   const [failure, setFailure] = useState<Startup['failure']>(null);
 
   useEffect(() => {
     if (failure) return;
-    readLocale(services);
     loadRuntime().then(setRuntime, (error) => setFailure(whyNotStarted(error)));
-  }, [failure, loadRuntime, services]);
+  }, [failure, loadRuntime]);
 
   const retry = (): void => setFailure(null);
   return {
     runtime,
     failure,
+    emergency: useEmergencyCall({ services }, locale),
     retry,
     erase: () => void eraseUnreadableApp(services).then(retry, () => setFailure('resetFailed')),
   };

@@ -1,0 +1,111 @@
+import { cellOf, cellsAround, destination, MINUTE_MS, SECOND_MS } from '@cwm/core';
+import { within } from '@testing-library/react-native';
+import { happen, subscribedApp, wait } from '../test/openApp';
+import { HOME, setUpWorld } from '../test/world';
+
+const world = setUpWorld();
+const FIGHT = 'Fight or altercation';
+const NOT_SENT = /^Not sent: the server cannot be reached/;
+const OWN = cellOf(HOME);
+const AROUND = cellsAround(OWN);
+const sentCells = () => world.sent('report').map(({ cellId }) => cellId);
+
+async function openSheet(os = {}) {
+  const app = await subscribedApp(world, {}, os);
+  await app.tap('Report');
+  return app;
+}
+
+describe('reporting after running', () => {
+  test('a tap on one of the eight squares makes that the reported one', async () => {
+    const app = await openSheet();
+    expect(app.map()).toMatchObject({ outlinedCellId: OWN, offeredCellIds: Object.values(AROUND) });
+    await happen(() => app.map().onCellPress(AROUND.sw));
+    expect([app.map().outlinedCellId, app.shows('The square to the south-west')]).toEqual([AROUND.sw, true]);
+    expect(app.map().offeredCellIds).toContain(OWN);
+    await app.tap(FIGHT);
+    expect(sentCells()).toEqual([AROUND.sw]);
+    expect(app.map()).toMatchObject({ outlinedCellId: null, offeredCellIds: undefined });
+  });
+
+  test('a screen reader chooses the square by its direction', async () => {
+    const app = await openSheet();
+    await app.tap(/^Your own square.*Choose where it happened/);
+    expect(app.getAllByRole('radio')).toHaveLength(9);
+    expect(app.getByRole('radio', { checked: true })).toHaveAccessibleName('Your own square');
+    await app.tap('The square to the north', 'radio');
+    await app.tap(FIGHT);
+    expect(sentCells()).toEqual([AROUND.n]);
+  });
+
+  test('the choice holds while the walker runs on', async () => {
+    const app = await openSheet();
+    await happen(() => app.map().onCellPress(AROUND.s));
+    await happen(() => app.phone.moveTo(destination(HOME, 0, 250)));
+    await app.tap(FIGHT);
+    expect(sentCells()).toEqual([AROUND.s]);
+  });
+
+  test('the choice does not follow them across town', async () => {
+    const app = await openSheet();
+    const farAway = destination(HOME, 0, 2000);
+    await happen(() => app.map().onCellPress(AROUND.s));
+    await happen(() => app.phone.moveTo(farAway));
+    await app.tap(FIGHT);
+    expect(sentCells()).toEqual([cellOf(farAway)]);
+  });
+
+  test('the choice ends with the sheet', async () => {
+    const app = await openSheet();
+    await happen(() => app.map().onCellPress(AROUND.s));
+    await app.tap('Close');
+    await app.tap('Report');
+    await app.tap(FIGHT);
+    expect(sentCells()).toEqual([OWN]);
+  });
+});
+
+describe('a report that fails', () => {
+  async function reportIntoSilence() {
+    const app = await openSheet();
+    app.phone.setNetwork('silent');
+    await app.tap(FIGHT);
+    await app.tap('Close');
+    return app;
+  }
+
+  test('says so in a sheet that was reopened meanwhile, and only there', async () => {
+    const app = await reportIntoSilence();
+    await app.tap('Report');
+    await wait(8 * SECOND_MS);
+    expect(app.getAllByText(NOT_SENT)).toEqual([within(app.getByTestId('sheet')).getByText(NOT_SENT)]);
+    await app.tap('Close');
+    expect(app.shows(NOT_SENT)).toBe(false);
+  });
+
+  test('says so on the map, until the user has seen it', async () => {
+    const app = await reportIntoSilence();
+    await wait(MINUTE_MS);
+    expect(app.shows(NOT_SENT)).toBe(true);
+    await app.tap('OK');
+    expect(app.shows(NOT_SENT)).toBe(false);
+  });
+
+  test('says so on another screen', async () => {
+    const app = await reportIntoSilence();
+    await app.tap('Contacts');
+    await wait(8 * SECOND_MS);
+    expect(app.shows(NOT_SENT)).toBe(true);
+  });
+
+  test('stops blaming the position once that is good, and still says that nothing was sent', async () => {
+    const app = await openSheet({ accuracyM: 150 });
+    await app.tap(FIGHT);
+    await wait(5 * SECOND_MS);
+    expect(app.shows(/too imprecise/)).toBe(true);
+    await happen(() => app.phone.moveTo(HOME, 10));
+    expect([app.shows(/too imprecise/), app.shows(/^Your report was not sent/)]).toEqual([false, true]);
+    await app.tap(FIGHT);
+    expect(sentCells()).toEqual([OWN]);
+  });
+});
