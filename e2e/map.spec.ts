@@ -13,7 +13,7 @@ test('acceptance 2 and 3: a report makes an orange circle on both maps, and a se
   const [area] = receivedAreas(ben);
   expect(distanceM(HOME, areaCentre(area))).toBeGreaterThan(0);
   expect(distanceM(HOME, areaCentre(area))).toBeLessThan(area.radiusM);
-  await expect(ben.text('You are inside: Fight · level 2')).toBeVisible();
+  await expect(ben.button(/^You are inside: Fight · level 2/)).toBeVisible();
 
   await ben.report('Fight or altercation');
   for (const phone of [ana, ben])
@@ -23,18 +23,18 @@ test('acceptance 2 and 3: a report makes an orange circle on both maps, and a se
 
 test('acceptance 7: walking towards an area brings one alert, before its edge', async ({ town }) => {
   await town.reportAt(0, 1000);
-  const walker = await town.phone();
+  const walker = await town.phone({ locale: 'en-GB' });
   await walker.button('Turn on alerts').click();
   const [area] = receivedAreas(walker);
   const walkTo = async (edgeM) => {
     await walker.moveTo(destination(areaCentre(area), 180, area.radiusM + edgeM + 5));
-    await expect(walker.text(`Fight · level 2 · ${edgeM} m north`)).toBeVisible();
+    await expect(walker.page.getByTestId('status-card').getByText(`${edgeM} m north`)).toBeVisible();
   };
 
   for (const edgeM of [400, 300, 200]) await walkTo(edgeM);
   expect(await walker.notifications()).toEqual([]);
   for (const edgeM of [170, 100, 300, 20]) await walkTo(edgeM);
-  expect(await walker.notifications()).toEqual(['Fight · level 2 · 170 m north']);
+  expect(await walker.notifications()).toEqual(['Fight · level 2 · 170\u00a0m north']);
 
   await walker.button('Settings').click();
   const [worker] = walker.page.context().serviceWorkers();
@@ -86,7 +86,7 @@ test('overlapping circles can each be opened, and a sheet can be dragged away', 
   await phone.moveTo({ lat: (fight.lat + weather.lat) / 2, lng: (fight.lng + weather.lng) / 2 });
   await phone.page.waitForTimeout(500);
   await phone.page.getByTestId('walker').click({ force: true });
-  await phone.button(/^Weather or obstacle · level 1/).click();
+  await phone.button(/Weather or obstacle · level 1/).click();
   await expect(phone.text('Severe weather or obstacle')).toBeVisible();
 
   const title = (await phone.page.getByRole('heading', { name: 'Warning area' }).boundingBox())!;
@@ -110,7 +110,7 @@ test('a map moved far away loads that region too, and keeps the walker’s own',
   await phone.page.mouse.move(195, 400);
   await expect(async () => {
     await phone.page.mouse.wheel(0, 300);
-    await expect(phone.text('Grey parts of the map are not loaded.')).toBeVisible({ timeout: 700 });
+    await expect(phone.text('Zoom in to load the grey parts of the map.')).toBeVisible({ timeout: 700 });
   }).toPass();
   await expect(async () => {
     await phone.page.mouse.move(250, 400);

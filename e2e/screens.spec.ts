@@ -43,19 +43,30 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await town.reportAt(150, 800, 'fight');
     await town.reportAt(150, 800, 'police');
     await see('04-areas');
-    await button(/ · /).click();
+    await page.getByTestId('status-card').click();
     await see('05-nearby');
     await page.getByTestId('sheet').getByRole('button', { name: words.categories.fight.short }).click();
     await see('06-detail');
     await close();
+    await close();
 
     await button(words.report.button).click();
     await see('07-report');
+    await button(new RegExp(words.report.chooseSquare)).click();
+    await see('07-squares');
+    await page.getByRole('radio', { name: words.report.ownSquare }).click();
     await button(words.categories.gathering.full).click();
     await see('08-reported');
     await button(words.report.button).click();
     await see('09-limited');
     await close();
+
+    // Inside a level 1 by now, the walker meets the card and the banner in the other two colours.
+    for (const level of [2, 3]) {
+      await town.reportAt(0, 0);
+      await page.getByTestId('status-card').getByText(`${level} · ${words.levels[level]}`).waitFor();
+      await see(`09-inside-${level}`);
+    }
 
     await button(words.settings.title).click();
     await see('10-settings');
