@@ -195,7 +195,7 @@ export function fakePhone(
       requestForeground: prompt('foreground'),
       requestBackground: prompt('background'),
       watch: async (onFix) => listen(os.watchers)(onFix),
-      watchHeading: async (onHeading) => listen(os.compasses)(onHeading),
+      watchHeading: async (onHeading) => listen(os.compasses)((degrees) => onHeading(degrees)),
       getFix: async () => fix(),
     },
     locationTask: {

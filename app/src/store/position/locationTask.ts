@@ -16,6 +16,8 @@ const CHECK_EVERY_MS = 10 * SECOND_MS;
 /** The notice cannot be changed from a pocket, so the one for `both` stays true when the share ends there. */
 function noticeOf(state: State): LocationTaskOptions['notice'] {
   if (!state.device.inFront) return null;
+  if (!selectIsSharing(state) && !selectAlertsActive(state))
+    return { title: t('contacts.stopWaiting.title'), body: t('contacts.stopWaiting.body') };
   const ifSharing = selectAlertsActive(state) ? 'both' : 'sharing';
   const purpose = selectIsSharing(state) ? ifSharing : 'alerts';
   return { title: t(`task.${purpose}.title`), body: t(`task.${purpose}.body`) };

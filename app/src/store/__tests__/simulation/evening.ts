@@ -31,11 +31,13 @@ function watch(phone, pairingId) {
     await show(notification);
     if (notification.id !== 'approach' || notification.delivery !== 'sound') return;
     const now = phone.runtime.now();
-    const isNoted = (id) =>
-      person.sounds.some((sound) => sound.id === id && Date.now() - sound.at < SECOND_MS);
-    for (const { id, cellId } of phone.state().areas)
-      if (Math.abs(log[id] - now) < SECOND_MS && !isNoted(id))
-        person.sounds.push({ id, cellId, at: Date.now() });
+    const isRecent = (id) =>
+      person.sounds.some((sound) => sound.id === id && Date.now() - sound.at < 20 * MINUTE_MS);
+    // A corrected clock also moves rows to now, so it is a repeat only if no other area explains the sound.
+    const logged = phone.state().areas.filter(({ id }) => Math.abs(log[id] - now) < SECOND_MS);
+    const fresh = logged.filter(({ id }) => !isRecent(id));
+    for (const { id, cellId } of fresh.length > 0 ? fresh : logged)
+      person.sounds.push({ id, cellId, at: Date.now() });
   };
   const { connect } = network;
   network.connect = (events) => {

@@ -29,6 +29,7 @@ describe.each([
       const { a, b } = await endInTunnel(end, network);
       await rest(a, 10 * MINUTE_MS);
       expect([seesMarker(b), trayOf(a)]).toEqual([true, ['Your Stop has not gone out yet']]);
+      expect(a.os.task.notice.title).toBe('Your Stop has not gone out yet');
       a.os.network = 'up';
       await rest(a, MINUTE_MS);
       expect([seesMarker(b), trayOf(a), a.os.task, a.state().link.status]).toEqual([false, [], null, 'idle']);
