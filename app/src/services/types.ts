@@ -1,7 +1,6 @@
 import type { Level, PrecisePosition, PushGateway, Sha256 } from '@cwm/core';
 import type { Billing } from './billing';
 import type { KeyValueStorage } from './keyValueStorage';
-import type { LegalPages } from './legalPages';
 import type { Network } from './network';
 import type { TaskPace } from './taskPace';
 
@@ -113,6 +112,15 @@ export interface SystemService {
   openSettings(): Promise<void>;
   dial(number: string): Promise<void>;
   vibrate(outcome: 'success' | 'failure'): void;
+}
+
+export type LegalPage = 'terms' | 'privacyPolicy';
+
+export interface LegalPages {
+  /** A release for phones has both addresses. Any other build has those that it was given. */
+  readonly urls: Readonly<Partial<Record<LegalPage, string>>>;
+  /** Shows the page in the phone's browser. */
+  open(url: string): Promise<void>;
 }
 
 export interface AppConfig {

@@ -1,5 +1,5 @@
 import { t } from '../../locales/i18n';
-import type { LegalPage } from '../../services/legalPages';
+import type { LegalPage } from '../../services/types';
 import { toastShown } from '../device/screenSlice';
 import type { Runtime } from '../runtime';
 
