@@ -15,6 +15,23 @@ const forbid = (files, ...patterns) => ({
   rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
 });
 
+// The types and Node allow these, so only a phone would show the crash. Hermes lacks them, or has them only
+// in some of its versions.
+const NOT_IN_HERMES = [
+  'MemberExpression[property.name=/^(toSorted|toReversed|toSpliced|isWellFormed|toWellFormed)$/]',
+  'CallExpression[arguments.length=2] > MemberExpression[property.name="with"]',
+  'MemberExpression[property.name=/^(symmetricDifference|isSubsetOf|isSupersetOf|isDisjointFrom)$/]',
+  'CallExpression > MemberExpression[property.name=/^(union|intersection|difference)$/]:not([object.name="z"])',
+  'MemberExpression[object.name=/^(Object|Map)$/][property.name="groupBy"]',
+  'MemberExpression[object.name="Array"][property.name="fromAsync"]',
+  'MemberExpression[object.name="Promise"][property.name=/^(try|withResolvers)$/]',
+  'MemberExpression[object.name="Intl"][property.name=/^(DisplayNames|DurationFormat|ListFormat|Locale|RelativeTimeFormat|Segmenter)$/]',
+  // Iterator helpers, as in `map.values().filter(…)`.
+  'MemberExpression[object.arguments.length=0][object.callee.property.name=/^(keys|values|entries)$/][property.name!="next"]',
+  'MemberExpression[object.name=/^(Iterator|Temporal|Atomics|WebAssembly)$/]',
+  'Literal[regex.flags=/v/]',
+];
+
 module.exports = defineConfig(
   { ignores: ['**/dist', '**/.expo', 'app/ios', 'app/android', 'test-results'] },
   expo,
@@ -38,6 +55,19 @@ module.exports = defineConfig(
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/no-dynamic-delete': 'off',
+    },
+  },
+  {
+    files: ['app/{index.ts,App.tsx}', '{app,core}/src/**'],
+    ignores: [...TESTS, '**/*.web.{ts,tsx}'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...NOT_IN_HERMES.map((selector) => ({
+          selector,
+          message: 'Hermes, the phones’ engine, lacks this.',
+        })),
+      ],
     },
   },
   { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off' } },
