@@ -9,7 +9,7 @@ import { openMail } from './receive';
 import { sendFixes } from './sendFixes';
 import { putOffShareWatchdog } from './shareWatchdog';
 import { tellOfUnsentStop } from './unsentStop';
-import { answerWakeUps } from './wakeUps';
+import { answerWakeUps, registerForWakeUps } from './wakeUps';
 
 /** In order: what has run out ends, what has arrived is read, and only then is anything sent. */
 export function contactEffects(runtime: Runtime): Effect[] {
@@ -24,6 +24,7 @@ export function contactEffects(runtime: Runtime): Effect[] {
       if (keys) sealFarewells(runtime, keys);
     },
     keyring.maintain,
+    registerForWakeUps(runtime),
     answerWakeUps(runtime),
     openMail(runtime, keyring),
     sayHello(runtime, keyring),

@@ -1,20 +1,48 @@
+import { DAY_MS, MINUTE_MS } from '@cwm/core';
 import type { Unsubscribe } from '../../services/types';
 import { settingsEvents } from '../account/settingsSlice';
 import type { Effect, Runtime } from '../runtime';
+import { hasElapsed, succeeds } from '../timing';
 import { selectPairings } from './selectors';
 
-/** Registers with the gateway once there is a contact, and fetches what the relay holds on a wake-up. */
-export function answerWakeUps({ getState, dispatch, link, services: { push } }: Runtime): Effect {
+const REGISTER_AGAIN_MS = { registered: DAY_MS, unanswered: MINUTE_MS };
+
+/** While there is a contact, asks the gateway for the token at each start and each day, as it may change. */
+export function registerForWakeUps({ getState, dispatch, services: { push, system } }: Runtime): Effect {
+  let last: { readonly at: number; outcome: keyof typeof REGISTER_AGAIN_MS } | null = null;
+
+  const register = async (): Promise<void> => {
+    const attempt: typeof last = (last = { at: system.now(), outcome: 'unanswered' });
+    const token = await push.register(getState().settings.pushToken);
+    // A token that arrives after Reset App must not be kept.
+    if (last !== attempt) return;
+    attempt.outcome = 'registered';
+    dispatch(settingsEvents.pushTokenIssued(token));
+  };
+
+  return () => {
+    if (selectPairings(getState()).length === 0) last = null;
+    else if (!last || hasElapsed(REGISTER_AGAIN_MS[last.outcome], last.at, system.now()))
+      void succeeds(register());
+  };
+}
+
+/** Fetches what the relay holds on a wake-up, and gives the token up when Reset App erases it. */
+export function answerWakeUps({ getState, link, settled, services: { push } }: Runtime): Effect {
   let listeningTo: string | null = null;
   let unsubscribe: Unsubscribe | null = null;
 
+  const fetchMail = async (): Promise<void> => {
+    await link.roundTrip();
+    await settled();
+  };
+
   return () => {
-    if (getState().settings.pushToken === null && selectPairings(getState()).length > 0)
-      dispatch(settingsEvents.pushTokenIssued(push.register()));
     const { pushToken } = getState().settings;
     if (pushToken === listeningTo) return;
     unsubscribe?.();
-    unsubscribe = pushToken === null ? null : push.onWake(pushToken, () => void link.roundTrip());
+    if (pushToken === null && listeningTo !== null) void succeeds(push.unregister(listeningTo));
+    unsubscribe = pushToken === null ? null : push.onWake(pushToken, fetchMail);
     listeningTo = pushToken;
   };
 }
