@@ -36,6 +36,10 @@ test('two browsers pair through the camera, share, alert and unpair, with nothin
   await ana.moveTo(destination(HOME, 0, 1000));
   await expect.poll(ben.notifications).toEqual(['<b>Anaïs</b> entered a warning area']);
 
+  await ben.page.evaluate("shownNotifications[0].dispatchEvent(new Event('click'))");
+  await expect(ben.text(/^Sharing with you until \d\d:\d\d$/)).toBeVisible();
+  await ben.button('Close').click();
+
   await ana.button(/^Benedikt/).click();
   await ana.button('End Pairing').click();
   await ana.page.getByRole('dialog').getByRole('button', { name: 'End Pairing' }).click();

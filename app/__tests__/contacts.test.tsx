@@ -93,7 +93,7 @@ test('acceptance 10: after a 15-minute share, the contact sees it stop and the m
   expect([ben.shows('Not sharing with you'), ana.shows('You are not sharing')]).toEqual([true, true]);
 });
 
-test('acceptance 11: a contact is notified when the sharer enters an area, and a tap opens that contact', async () => {
+test('acceptance 11: a contact is notified when the sharer enters an area, and a tap shows them on the map', async () => {
   world.reportAt(0, 1000);
   const { ana, ben } = await anaShares('1 h');
   await happen(() => ana.phone.moveTo(destination(HOME, 0, 1000)));
@@ -101,7 +101,8 @@ test('acceptance 11: a contact is notified when the sharer enters an area, and a
     { title: 'Ana entered a warning area', body: 'Fight · level 2 · at 22:00' },
   ]);
   await happen(() => ben.phone.tapNotification(ben.os.notifications[0]));
-  await ben.tap('Show on map');
+  await wait(SECOND_MS);
+  expect(ben.shows('Sharing with you until 23:00')).toBe(true);
   const [{ lat, lng }] = ben.map().contacts;
   expect(ben.map()).toMatchObject({ onScreen: true, focus: { lat, lng } });
 });
@@ -151,7 +152,7 @@ test('a rename shows in the list, and a bad one says why and changes nothing', a
   expect(ana.shows('Benji')).toBe(true);
 });
 
-test('one contact’s alert, tapped on another’s page, carries nothing over', async () => {
+test('one contact’s alert, tapped on another’s page, leaves that page for the map', async () => {
   const ana = await world.phone({ contactAlertsOn: true });
   await pairPhones(ana, await world.phone());
   const [pairingId] = await pairPhones(ana, await world.phone(), ['Ana', 'Cleo']);
@@ -161,8 +162,13 @@ test('one contact’s alert, tapped on another’s page, carries nothing over', 
   await app.tap(/^Ben/);
   await app.tap('End Pairing');
   await happen(() => ana.tapNotification({ target: { pairingId } }));
-  expect(app.shows(/^End the pairing with/)).toBe(false);
-  expect(app.getByLabelText('Nickname')).toHaveDisplayValue('Cleo');
+  await wait(SECOND_MS);
+  expect([/^End the pairing with/, 'Nickname', 'Cleo', 'Not sharing with you'].map(app.shows)).toEqual([
+    false,
+    false,
+    true,
+    true,
+  ]);
 });
 
 test('whoever confirmed a pairing that the other did not is told', async () => {

@@ -24,14 +24,16 @@ export function severityOf({ level, category }: Pick<WarningArea, 'level' | 'cat
   return 2 * level + (category === 'fight' ? 1 : 0);
 }
 
+export function recentEntries(entries: readonly AreaEntry[], now: number): AreaEntry[] {
+  return entries.filter(({ at }) => now - at < KEEP_ENTRY_MS);
+}
+
 /**
  * The sharer cannot know what the contact has heard, so an entry gives way only to a later one that is
  * at least as bad. The list therefore runs from the worst and oldest to the newest.
  */
 export function withEntry(entries: readonly AreaEntry[], entry: AreaEntry): AreaEntry[] {
-  const worse = entries.filter(
-    (earlier) => severityOf(earlier) > severityOf(entry) && entry.at - earlier.at < KEEP_ENTRY_MS,
-  );
+  const worse = recentEntries(entries, entry.at).filter((earlier) => severityOf(earlier) > severityOf(entry));
   return [...worse.slice(0, MAX_ENTRIES - 1), entry];
 }
 

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, nicknameSchema } from '@cwm/core';
+import { HOUR_MS, MINUTE_MS, nicknameSchema, recentEntries } from '@cwm/core';
 import type { Action } from '@reduxjs/toolkit';
 import { selectIsTimeGuessed } from '../clock/clock';
 import { requestFix } from '../position/commands';
@@ -36,7 +36,7 @@ export async function startSharing(
         startedAt: now,
         endsAt,
         isTimeGuessed: selectIsTimeGuessed(runtime.getState()),
-        entries: entriesInKeptStop(runtime, keysOf(identity.value), pairing),
+        entries: recentEntries(entriesInKeptStop(runtime, keysOf(identity.value), pairing), now),
       }),
     );
     requestFix(runtime);

@@ -73,7 +73,7 @@ test.each([0, 1, 2])('the worst is still told after Stop and %i more shares', as
   expect(bodies(b)).toEqual(['Fight · level 2 · at 22:00']);
 });
 
-test('an entry that is told a day late names its day', async () => {
+test('an entry that is told a day late names its day, and no new share takes it over', async () => {
   const { a, b, idOnA, fight } = await sharing();
   b.kill();
   await moveTo(a, areaCentre(fight));
@@ -82,6 +82,9 @@ test('an entry that is told a day late names its day', async () => {
   jest.setSystemTime(Date.now() + DAY_MS);
   await restart(b);
   expect(bodies(b)).toEqual(['Fight · level 2 · January 6th, 2027, 22:00']);
+  await moveTo(a, HOME);
+  await share(a);
+  expect(a.state().contacts.pairings[0].myShare.entries).toEqual([]);
 });
 
 test('the area around the sharer gets worse: that is told once, at the regular turn', async () => {
