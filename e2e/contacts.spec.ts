@@ -36,7 +36,7 @@ test('two browsers pair through the camera, share, alert and unpair, with nothin
   await ana.moveTo(destination(HOME, 0, 1000));
   await expect.poll(ben.notifications).toEqual(['<b>Anaïs</b> entered a warning area']);
 
-  await ben.page.evaluate("shownNotifications[0].dispatchEvent(new Event('click'))");
+  await ben.button(/entered a warning area/).click();
   await expect(ben.text(/^Sharing with you until \d\d:\d\d$/)).toBeVisible();
   await ben.button('Close').click();
 
