@@ -12,10 +12,11 @@ export async function startServerProcess(
   tileUrl: string,
   port = '0',
   entry = ['server/src/cli.ts', '--web'],
+  settings: NodeJS.ProcessEnv = {},
 ): Promise<ServerProcess> {
   const child = spawn(process.execPath, ['--import', 'tsx', ...entry], {
     cwd: join(__dirname, '../..'),
-    env: { ...process.env, HOST: '127.0.0.1', PORT: port, TILE_URL: tileUrl },
+    env: { ...process.env, HOST: '127.0.0.1', PORT: port, TILE_URL: tileUrl, VALKEY_URL: '', ...settings },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');
