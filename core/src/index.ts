@@ -5,5 +5,6 @@ export * from './privacy';
 export * from './protocol';
 export * from './push';
 export * from './regions';
+export * from './streets';
 export * from './time';
 export * from './walker';

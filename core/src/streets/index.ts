@@ -1,0 +1,4 @@
+export * from './keeping';
+export * from './levels';
+export * from './streetTile';
+export * from './wanted';
