@@ -18,6 +18,7 @@ import type { Access } from '../src/store/device/deviceSlice';
 import type { Runtime } from '../src/store/runtime';
 import { runtimeLoader } from '../src/store/startRuntime';
 import { fakeBilling } from './fakeBilling';
+import { fakeStreets } from './fakeStreets';
 
 export const HOME = { lat: 37.7665, lng: -122.4475 };
 
@@ -91,6 +92,7 @@ function fakeSystem() {
     launchTap: null as NotificationTarget | null,
     storage: memoryStorage(),
     secureStorage: memoryStorage(),
+    streets: fakeStreets(),
     listeners: {
       appState: new Set<(appState: AppState) => void>(),
       network: new Set<(connected: boolean) => void>(),
@@ -233,6 +235,7 @@ export function fakePhone(
     push,
     secureStorage: os.secureStorage,
     storage: os.storage,
+    streets: os.streets,
     system: {
       now,
       uptimeMs: () => performance.now(),

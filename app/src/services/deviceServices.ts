@@ -11,6 +11,7 @@ import { locationTask } from './locationTask';
 import { createNetwork } from './network';
 import { notifications } from './notifications';
 import { secureStorage } from './secureStorage';
+import { createStreets } from './streets';
 import { system } from './system';
 import type { Services } from './types';
 
@@ -28,5 +29,6 @@ export const deviceServices: Services = {
   push: createLocalPushGateway(),
   secureStorage,
   storage: AsyncStorage,
+  streets: createStreets(config.tileUrl),
   system,
 };

@@ -3,6 +3,7 @@ import type { Billing } from './billing';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { Network } from './network';
 import type { TaskPace } from './taskPace';
+import type { StreetsService } from './streetsTypes';
 
 export type Unsubscribe = () => void;
 export type Permission = 'undetermined' | 'granted' | 'denied';
@@ -145,5 +146,6 @@ export interface Services {
   readonly push: PushGateway;
   readonly secureStorage: KeyValueStorage;
   readonly storage: KeyValueStorage;
+  readonly streets: StreetsService;
   readonly system: SystemService;
 }

@@ -9,11 +9,12 @@ import {
 import { memo, useCallback, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ZOOM, type Camera } from './geometry/viewport';
-import { Ground, Shapes, Tiles } from './maplibre/layers';
+import { Rims, Shapes } from './maplibre/layers';
 import { MapLibreAnchor } from './maplibre/MapLibreAnchor';
-import { useTileSetup } from './maplibre/useTileSetup';
+import { Ground, Streets } from './maplibre/Streets';
 import type { WarningMapProps } from './mapProps';
 import { MapMarkers } from './markers/MapMarkers';
+import { OverMap } from './OverMap';
 import type { JumpTo } from './useCamera';
 import { useMapScene } from './useMapScene';
 import { useMapStyles } from './warningMap.styles';
@@ -29,11 +30,10 @@ function cameraOf({ center: [lng, lat], zoom }: ViewState): Camera {
 
 /** Android's map, on MapLibre. */
 export const WarningMap = memo(function WarningMap(props: WarningMapProps): ReactElement {
-  const { tileUrl } = props;
+  const { streetSource, streetLayers } = props;
   const styles = useMapStyles();
   const camera = useRef<CameraRef>(null);
   const [ready, setReady] = useState(false);
-  const tilesSetUp = useTileSetup();
 
   const jumpTo = useCallback<JumpTo>(({ centre, zoom }) => {
     camera.current?.jumpTo({ center: [wrapLng(centre.lng), centre.lat], zoom: zoom - ZOOM_SHIFT });
@@ -60,10 +60,15 @@ export const WarningMap = memo(function WarningMap(props: WarningMapProps): Reac
       >
         <CameraControl ref={camera} minZoom={ZOOM.min - ZOOM_SHIFT} maxZoom={ZOOM.max - ZOOM_SHIFT} />
         <Ground />
-        {tilesSetUp && scene.tilesWanted && <Tiles key={`${scene.tileRound} ${tileUrl}`} url={tileUrl} />}
-        <Shapes veil={scene.veil} circles={scene.circles} cell={scene.cell} halo={scene.halo} />
+        <Streets source={streetSource} layers={streetLayers} />
+        {/* Layers stack in the order of their mounting, so each stays mounted even when it is empty. */}
+        <Rims areas={scene.rims} />
+        {scene.drawings.map((drawing) => (
+          <Shapes key={drawing.name} {...drawing} />
+        ))}
         <MapMarkers Anchor={MapLibreAnchor} map={props} scene={scene} />
       </MapView>
+      <OverMap map={props} view={scene.view} />
     </View>
   );
 });

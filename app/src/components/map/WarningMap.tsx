@@ -1,12 +1,15 @@
 import { Fragment, memo, useCallback, useRef, useState, type ReactElement } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import MapView, { type MapPressEvent, type Region } from 'react-native-maps';
+import { useTheme } from '../../theme/theme';
 import type { Camera } from './geometry/viewport';
 import { MapKitAnchor } from './mapkit/MapKitAnchor';
-import { AreaCircle, CellOutline, Halo, Tiles, Veil } from './mapkit/overlays';
-import { cameraOf, centreCoordinate, fromCoordinate, regionOf } from './mapkit/region';
+import { Rim, Shapes } from './mapkit/overlays';
+import { NoAppleMap, Streets } from './mapkit/Streets';
+import { cameraOf, fromCoordinate, regionOf, toCoordinate } from './mapkit/region';
 import type { WarningMapProps } from './mapProps';
 import { MapMarkers } from './markers/MapMarkers';
+import { OverMap } from './OverMap';
 import type { JumpTo } from './useCamera';
 import { useMapScene } from './useMapScene';
 import { useMapStyles } from './warningMap.styles';
@@ -21,8 +24,9 @@ const TAP_ECHO_MS = 600;
  * after Apple's map has begun to load, and Apple should not be asked for the walker's street.
  */
 export const WarningMap = memo(function WarningMap(props: WarningMapProps): ReactElement {
-  const { tileUrl, insets } = props;
+  const { streetSource, streetLayers, insets } = props;
   const styles = useMapStyles();
+  const { dark } = useTheme();
   const map = useRef<MapView>(null);
   const markerPressedAt = useRef(-Infinity);
   const [ready, setReady] = useState(false);
@@ -30,7 +34,7 @@ export const WarningMap = memo(function WarningMap(props: WarningMapProps): Reac
   // After an animated move that changes nothing, the library swallows the next gesture's region.
   const jumpTo = useCallback<JumpTo>((view, zoomChanges) => {
     if (zoomChanges) map.current?.animateToRegion(regionOf(view), 0);
-    else map.current?.setCamera({ center: centreCoordinate(view) });
+    else map.current?.setCamera({ center: toCoordinate(view.centre) });
   }, []);
   const scene = useMapScene(props, ready ? jumpTo : null);
 
@@ -68,18 +72,20 @@ export const WarningMap = memo(function WarningMap(props: WarningMapProps): Reac
         onMarkerPress={() => (markerPressedAt.current = performance.now())}
         onPress={onPress}
       >
-        {/* Overlays stack in the order of their mounting, so new tiles need new shapes above them. */}
-        <Fragment key={scene.tileRound}>
-          <Tiles url={tileUrl} paused={!scene.tilesWanted} />
-          <Veil patches={scene.veil} />
-          {scene.circles.map((area) => (
-            <AreaCircle key={area.id} area={area} />
+        <NoAppleMap />
+        {/* Overlays stack in the order of their mounting, so new streets need new shapes above them. */}
+        <Fragment key={JSON.stringify([streetLayers, dark])}>
+          <Streets source={streetSource} layers={streetLayers} />
+          {scene.rims.map((area) => (
+            <Rim key={area.id} area={area} />
           ))}
-          {scene.cell && <CellOutline cell={scene.cell} />}
-          {scene.halo && <Halo walker={scene.halo} />}
+          {scene.drawings.map((drawing) => (
+            <Shapes key={drawing.name} {...drawing} />
+          ))}
         </Fragment>
         <MapMarkers Anchor={MapKitAnchor} map={props} scene={scene} />
       </MapView>
+      <OverMap map={props} view={scene.view} />
     </View>
   );
 });

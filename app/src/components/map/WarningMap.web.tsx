@@ -2,37 +2,40 @@ import 'leaflet/dist/leaflet.css';
 import './leaflet/leafletMap.css';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { AreaCircle, CellOutline, Halo, Tiles, Veil } from './leaflet/layers';
+import { roughLng } from './geometry/viewport';
+import { Rim, Shapes } from './leaflet/layers';
 import { LeafletAnchor } from './leaflet/LeafletAnchor';
-import { LeafletMapContext, roughLng, ViewLngContext } from './leaflet/leafletContext';
+import { LeafletMapContext, ViewLngContext } from './leaflet/leafletContext';
+import { Streets } from './leaflet/Streets';
 import { useLeafletMap } from './leaflet/useLeafletMap';
 import type { WarningMapProps } from './mapProps';
 import { MapMarkers } from './markers/MapMarkers';
+import { OverMap } from './OverMap';
 import { useMapStyles } from './warningMap.styles';
 
 /** The browser's map, on Leaflet. */
 export const WarningMap = memo(function WarningMap(props: WarningMapProps): ReactElement {
-  const { tileUrl } = props;
+  const { streetSource, streetLayers } = props;
   const styles = useMapStyles();
   const { attach, map, scene } = useLeafletMap(props);
-  const { halo } = scene;
   return (
     <View style={styles.ground} onLayout={scene.onLayout}>
       <div ref={attach} className="warning-map" />
       {scene.view && (
         <LeafletMapContext value={map}>
           <ViewLngContext value={roughLng(scene.view.centre.lng)}>
-            {scene.tilesWanted && <Tiles key={scene.tileRound} url={tileUrl} />}
-            <Veil patches={scene.veil} />
-            {scene.circles.map((area) => (
-              <AreaCircle key={area.id} area={area} />
+            <Streets source={streetSource} layers={streetLayers} />
+            {scene.drawings.map((drawing) => (
+              <Shapes key={drawing.name} {...drawing} />
             ))}
-            {scene.cell && <CellOutline cell={scene.cell} />}
-            {halo && <Halo lat={halo.lat} lng={halo.lng} accuracyM={halo.accuracyM} />}
+            {scene.rims.map((area) => (
+              <Rim key={area.id} area={area} />
+            ))}
             <MapMarkers Anchor={LeafletAnchor} map={props} scene={scene} />
           </ViewLngContext>
         </LeafletMapContext>
       )}
+      <OverMap map={props} view={scene.view} />
     </View>
   );
 });

@@ -1,10 +1,17 @@
-import type { Bounds, CellId, LatLng, TileId, WarningArea } from '@cwm/core';
+import type { CellId, LatLng, MapView, TileId, WarningArea } from '@cwm/core';
+import type { StreetSource } from '../../services/streetsTypes';
+import type { StreetLayer } from '../../store/streets/streetCopy';
 
 export interface MapFocus extends LatLng {
   /** As in a tile URL. Null keeps the zoom that the map has. */
   readonly zoom: number | null;
-  /** The map zooms out, if it must, until a circle of this radius fits between the insets. */
+  /**
+   * The map zooms out, if it must, until a circle of this radius fits between the insets.
+   * A later focus that names no zoom goes back to the zoom from before this one.
+   */
   readonly fitRadiusM?: number;
+  /** Zooming keeps the map on this place, where it would otherwise go to the user's fingers. */
+  readonly isFollowed?: boolean;
 }
 
 export interface ContactPin extends LatLng {
@@ -18,10 +25,14 @@ export interface ContactPin extends LatLng {
 
 /** What the three maps (iPhone, Android, browser) have in common. */
 export interface WarningMapProps {
-  /** With `{z}`, `{x}` and `{y}`. */
-  readonly tileUrl: string;
-  /** No tile is requested while this is false. */
+  /** The device's copy of the streets. No map makes a request of its own. */
+  readonly streetSource: StreetSource;
+  /** The zooms of it to draw, coarsest first. */
+  readonly streetLayers: readonly StreetLayer[];
+  /** The map does not move while this is false. */
   readonly onScreen: boolean;
+  /** Hides the map, so that the app switcher keeps no picture of it. */
+  readonly isCovered: boolean;
   /** The map moves here whenever this is a new object. */
   readonly focus: MapFocus;
   /**
@@ -55,7 +66,6 @@ export interface WarningMapProps {
   readonly onContactPress: (id: string) => void;
   /** The user moved the map away from its focus. Zooming alone does not. */
   readonly onUserMove: () => void;
-  /** The map came to rest. `east` is greater than `west`, so either may lie past ±180. */
-  readonly onViewChange: (view: Bounds) => void;
-  readonly onTilesAvailableChange: (available: boolean) => void;
+  /** The map came to rest. */
+  readonly onViewChange: (view: MapView) => void;
 }

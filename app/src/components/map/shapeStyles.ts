@@ -15,34 +15,56 @@ function translucent(hexColour: string, opacity: number): string {
   return `rgba(${channels.join(', ')}, ${opacity})`;
 }
 
+const filled = (fill: string): ShapeStyle => ({ fill, outline: 'transparent', outlineWidth: 0 });
+const line = (outline: string, outlineWidth: number): ShapeStyle => ({
+  fill: 'transparent',
+  outline,
+  outlineWidth,
+});
+
 /** Dotted, dashed, solid: the levels still differ in greyscale. */
 const LEVEL_OUTLINES: Record<Level, Pick<ShapeStyle, 'outlineWidth' | 'dash'>> = {
   1: { outlineWidth: 2.5, dash: [2.5, 4] },
   2: { outlineWidth: 3, dash: [12, 6] },
   3: { outlineWidth: 4 },
 };
+const DAY_OPACITY: Record<Level, number> = { 1: 0.28, 2: 0.3, 3: 0.4 };
+const NIGHT_OPACITY: Record<Level, number> = { 1: 0.2, 2: 0.27, 3: 0.45 };
+// The level's own red sinks into a dark map.
+const NIGHT_RED_OUTLINE = '#FF4545';
 
 // No theme colour will do: each has a violet cast, and unloaded ground must look like nothing else.
 const VEIL_GREY = '#808080';
 
 /** How every shape is drawn, in terms that each map library can follow. */
 export const useShapeStyles = themed((theme) => {
-  const area = (level: Level): ShapeStyle => ({
-    fill: translucent(LEVEL_COLOURS[level].fill, theme.dark ? 0.22 : 0.26),
-    // The darker outlines sink into a dark map.
-    outline: theme.dark ? LEVEL_COLOURS[level].fill : LEVEL_COLOURS[level].outline,
-    ...LEVEL_OUTLINES[level],
-  });
+  const level = (of: Level): Record<'zone' | 'distantZone' | 'edge' | 'rim', ShapeStyle> => {
+    const { fill, outline: dayOutline } = LEVEL_COLOURS[of];
+    const nightOutline = of === 3 ? NIGHT_RED_OUTLINE : fill;
+    const outline = theme.dark ? nightOutline : dayOutline;
+    return {
+      zone: filled(translucent(fill, (theme.dark ? NIGHT_OPACITY : DAY_OPACITY)[of])),
+      distantZone: filled(translucent(fill, 0.8)),
+      edge: { fill: 'transparent', outline, ...LEVEL_OUTLINES[of] },
+      rim: line(translucent(outline, 0.35), 1),
+    };
+  };
   const accented = (fillOpacity: number, outlineOpacity: number, outlineWidth: number): ShapeStyle => ({
     fill: translucent(theme.accent, fillOpacity),
     outline: translucent(theme.accent, outlineOpacity),
     outlineWidth,
   });
-  const veil: ShapeStyle = { fill: translucent(VEIL_GREY, 0.55), outline: 'transparent', outlineWidth: 0 };
   return {
-    areas: { 1: area(1), 2: area(2), 3: area(3) },
+    levels: { 1: level(1), 2: level(2), 3: level(3) },
+    veil: filled(translucent(VEIL_GREY, 0.55)),
     halo: accented(0.14, 0.35, 1),
-    cell: accented(0.16, 1, 3),
-    veil,
+    offeredCell: accented(0.08, 0.9, 1.5),
+    cell: accented(0.4, 1, 4),
+    markCasing: line(theme.card, 9),
+    mark: line(theme.text, 4),
+    leader: line(theme.accent, 2.5),
+    standingAt: { fill: theme.accent, outline: theme.markerRing, outlineWidth: 1.5 },
   };
 });
+
+export type ShapeStyles = ReturnType<typeof useShapeStyles>;

@@ -1,3 +1,3 @@
 import type { Services } from '../../services/types';
 
-export const eraseStreets = (_: Services): Promise<void> => Promise.resolve();
+export const eraseStreets = ({ streets }: Services): Promise<void> => streets.erase();

@@ -1,6 +1,6 @@
 import { cellBounds, cellOf, destination } from '@cwm/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { areaAt, crowd, HOME, pinAt, SIZE, TILE_URL } from './fixtures';
+import { areaAt, crowd, FILES, HOME, pinAt, SIZE } from './fixtures';
 import { all, emit, mountMap, wait } from './phoneMap';
 import { behavesLikeAWarningMap } from './sharedBehaviour';
 
@@ -28,13 +28,20 @@ jest.mock('react-native-maps', () => {
     UrlTile,
     Circle: 'Circle',
     Polygon: 'Polygon',
+    Polyline: 'Polyline',
     Marker: 'Marker',
   };
 });
 
 const WORLD_SPAN = (360 * SIZE.width) / 256;
 const coordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
-const areaCircles = () => all('Circle').filter(({ radius }) => radius >= 150);
+const place = ({ latitude, longitude }) => ({ lat: latitude, lng: longitude });
+const areaCircles = () => all('Circle');
+const drawn = (name, type) =>
+  screen
+    .UNSAFE_getAllByProps({ name })[0]
+    .findAllByType(type)
+    .map(({ props }) => props);
 
 function report(event, place, zoom) {
   mockNative.region = { ...coordinate(place), longitudeDelta: WORLD_SPAN / 2 ** zoom, latitudeDelta: 1 };
@@ -54,10 +61,16 @@ const library = {
   rest: (place, zoom) => report('onRegionChangeComplete', place, zoom),
   tap: (place) => emit('onPress', { nativeEvent: { action: 'press', coordinate: coordinate(place) } }),
   circleCount: () => areaCircles().length,
-  haloCount: () => all('Circle').length,
-  outlines: () =>
-    areaCircles().map((circle) => ({ width: circle.strokeWidth, dash: circle.lineDashPattern })),
-  requestsTiles: () => !all('UrlTile')[0].offlineMode,
+  polygons: (name) =>
+    drawn(name, 'Polygon').map(({ coordinates, holes }) =>
+      [coordinates, ...holes].map((ring) => ring.map(place)),
+    ),
+  markerPlaces: () => all('Marker').map((marker) => place(marker.coordinate)),
+  outlines: () => all('Polyline').map((line) => ({ width: line.strokeWidth, dash: line.lineDashPattern })),
+  streets: () =>
+    all('UrlTile')
+      .filter(({ offlineMode }) => !offlineMode)
+      .map(({ urlTemplate, maximumNativeZ }) => [urlTemplate, maximumNativeZ]),
   tileMounts: () => mockNative.tileMounts,
 };
 
@@ -71,17 +84,13 @@ beforeEach(() => Object.assign(mockNative, { region: null, durations: [], tileMo
 
 behavesLikeAWarningMap(library);
 
-test("our tiles replace Apple's, stop at zoom 16 and have no cache folder", async () => {
-  await open();
-  expect(all('UrlTile')).toEqual([
-    {
-      urlTemplate: TILE_URL,
-      shouldReplaceMapContent: true,
-      maximumNativeZ: 16,
-      offlineMode: false,
-      opacity: 1,
-    },
-  ]);
+test("Apple's tiles are replaced even before there are streets, and no overlay has a cache folder", async () => {
+  const { update } = await open({ streetLayers: [] });
+  const [ground] = all('UrlTile');
+  expect(ground).toMatchObject({ shouldReplaceMapContent: true, offlineMode: true });
+  update({ streetLayers: [{ zoom: 14, revision: 1 }] });
+  expect(all('UrlTile')).toEqual([ground, { urlTemplate: FILES, maximumNativeZ: 14 }]);
+  expect(mockNative.tileMounts).toBe(2);
 });
 
 test("Apple's map is given no place before it is ready, no user location, and north stays up", async () => {
@@ -102,11 +111,12 @@ test('a centre past longitude 180 is wrapped, and no move is animated', async ()
 });
 
 test("a pinch and a double tap are the user's moves, and one finger down is not", async () => {
-  const { props } = await open();
+  const { props, update } = await open();
   fireEvent(screen.root, 'touchStart', { nativeEvent: { touches: [{}] } });
   expect(props.onUserMove).not.toHaveBeenCalled();
   fireEvent(screen.root, 'touchStart', { nativeEvent: { touches: [{}, {}] } });
   library.rest(HOME, 14);
+  update({ focus: { ...HOME, zoom: 15 } });
   emit('onDoublePress', { nativeEvent: {} });
   expect(props.onUserMove).toHaveBeenCalledTimes(2);
 });
@@ -147,8 +157,16 @@ test('one update redraws one circle', async () => {
   expect(areaCircles().filter((circle) => !before.has(circle))).toMatchObject([{ radius: 400 }]);
 });
 
+test('a fix or a new heading redraws no zone', async () => {
+  const { update } = await open({ areas: crowd(2000) });
+  const before = new Set([...all('Polygon'), ...all('Polyline')]);
+  const walker = { ...destination(HOME, 0, 1), accuracyM: Infinity };
+  update({ walker, focus: { ...walker, zoom: null }, headingDeg: 90 });
+  expect([...all('Polygon'), ...all('Polyline')].filter((shape) => !before.has(shape))).toEqual([]);
+});
+
 test('with nothing loaded the veil spans the world, and the cell is outlined', async () => {
-  await open({ loadedTileIds: [], outlinedCellId: cellOf(HOME) });
+  await open({ walker: null, loadedTileIds: [], outlinedCellId: cellOf(HOME) });
   const { west, east } = cellBounds(cellOf(HOME));
   const spans = all('Polygon').map(({ coordinates }) =>
     coordinates.slice(0, 2).map(({ longitude }) => longitude),

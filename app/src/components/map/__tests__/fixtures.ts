@@ -2,7 +2,7 @@ import { blockAround, cellOf, destination, tileOf } from '@cwm/core';
 
 export const HOME = { lat: 37.7665, lng: -122.4475 };
 export const SIZE = { width: 390, height: 844 };
-export const TILE_URL = 'http://127.0.0.1:9/{z}/{x}/{y}.png';
+export const FILES = 'file:///cache/streets/{z}-{x}-{y}.picture';
 
 export const areaAt = (id, place, level = 2) => ({
   id,
@@ -37,8 +37,10 @@ export const pinAt = (id, place, stale = false) => ({
 });
 
 export const mapProps = (changes) => ({
-  tileUrl: TILE_URL,
+  streetSource: { fileTemplate: FILES },
+  streetLayers: [{ zoom: 15, revision: 0 }],
   onScreen: true,
+  isCovered: false,
   focus: { ...HOME, zoom: 15 },
   insets: { top: 0, bottom: 0 },
   areas: [],
@@ -51,6 +53,6 @@ export const mapProps = (changes) => ({
   onContactPress: jest.fn(),
   onUserMove: jest.fn(),
   onViewChange: jest.fn(),
-  onTilesAvailableChange: jest.fn(),
+  onCellPress: jest.fn(),
   ...changes,
 });

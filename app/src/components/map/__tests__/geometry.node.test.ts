@@ -1,24 +1,23 @@
 import {
-  areaCentre,
   blockAround,
   centreOf,
   destination,
   distanceM,
+  MAX_MAP_LAT,
   tileBounds,
   tileOf,
   wrapLng,
 } from '@cwm/core';
 import fc from 'fast-check';
 import { anywhere, between, fraction } from '../../../../../core/src/geo/__tests__/arbitraries';
-import { areasInView, badgedAreas, isLeaving, MAX_BADGES } from '../geometry/areasInView';
+import { areasInView, isLeaving } from '../geometry/areasInView';
 import { circleRing } from '../geometry/rings';
-import { areasUnder, pinUnder } from '../geometry/underFinger';
+import { scaleFor } from '../geometry/scale';
+import { areasUnder, markerUnder } from '../geometry/underFinger';
 import { veilAround } from '../geometry/veil';
-import { boundsOf, cameraOn, MAX_LAT, offsetOf, placeAt } from '../geometry/viewport';
-import { sampleTileUrls } from '../tiles/tileRequests';
-import { areaAt, crowd, HOME, pinAt, SIZE } from './fixtures';
+import { boundsOf, cameraOn, metresPerPoint, offsetOf, placeAt, zoomToFit } from '../geometry/viewport';
+import { areaAt, HOME, SIZE } from './fixtures';
 
-const BADGE = { width: 56, height: 34 };
 const inland = anywhere.filter(({ lat }) => Math.abs(lat) < 84);
 const views = fc.record({ centre: inland, zoom: between(10, 18) }).map((camera) => ({ ...camera, ...SIZE }));
 const onScreen = fc.record({ x: between(-195, 195), y: between(-422, 422) });
@@ -39,6 +38,26 @@ describe('the viewport', () => {
     check(inland, between(10, 18), between(0, 200), between(0, 500), (place, zoom, top, bottom) => {
       const { y } = offsetOf(cameraOn(place, zoom, { top, bottom }), place);
       expect(SIZE.height / 2 + y).toBeCloseTo((top + SIZE.height - bottom) / 2);
+    });
+  });
+
+  test('a fitted circle lies between the insets, and would not one zoom closer', () => {
+    check(inland, between(0, 200), between(0, 500), (place, top, bottom) => {
+      const diameter = 800 / metresPerPoint(place.lat, zoomToFit(place, 400, SIZE, { top, bottom }));
+      const room = Math.min(SIZE.width, SIZE.height - top - bottom);
+      expect(diameter).toBeLessThan(room);
+      expect(2 * diameter).toBeGreaterThan(room - 8);
+    });
+  });
+
+  test('the scale is a round distance of its true length', () => {
+    const metresIn = { m: 1, km: 1000, ft: 0.3048, mi: 1609.344 };
+    check(inland, between(3, 18), fc.boolean(), ({ lat }, zoom, usesFeet) => {
+      const { count, unit, points } = scaleFor(metresPerPoint(lat, zoom), 90, usesFeet);
+      expect(`${count} ${unit}`).toMatch(usesFeet ? /^[125]0* (ft|mi)$/ : /^[125]0* k?m$/);
+      expect(points * metresPerPoint(lat, zoom)).toBeCloseTo(count * metresIn[unit], 3);
+      expect(points).toBeGreaterThan(35);
+      expect(points).toBeLessThanOrEqual(90);
     });
   });
 
@@ -65,26 +84,6 @@ describe('what is mounted', () => {
       const far = destination(view.centre, bearing, 1.2 * distanceM(view.centre, corner) + 600);
       expect(areasInView([areaAt('a', far, 3)], view)).toEqual([]);
     });
-  });
-
-  test('badges are few, never overlap, and do not depend on the order of the areas', () => {
-    check(views, fc.integer({ min: 1, max: 300 }), (view, count) => {
-      const areas = crowd(count, view.centre);
-      const badged = badgedAreas(areas, view, BADGE);
-      expect(badged.length).toBeLessThanOrEqual(MAX_BADGES);
-      expect(badged[0].level).toBe(Math.min(count, 3));
-      expect(ids(badgedAreas([...areas].reverse(), view, BADGE))).toEqual(ids(badged));
-      const spots = badged.map((area) => offsetOf(view, areaCentre(area)));
-      const overlap = (a, b) =>
-        a !== b && Math.abs(a.x - b.x) < BADGE.width && Math.abs(a.y - b.y) < BADGE.height;
-      expect(spots.filter((a) => spots.some((b) => overlap(a, b)))).toEqual([]);
-    });
-  });
-
-  test('areas with room each get a badge, and otherwise the higher level does', () => {
-    const areas = [areaAt('low', HOME, 1), areaAt('high', destination(HOME, 90, 300), 3)];
-    expect(ids(badgedAreas(areas, { centre: HOME, zoom: 15 }, BADGE))).toEqual(['high', 'low']);
-    expect(ids(badgedAreas(areas, { centre: HOME, zoom: 13 }, BADGE))).toEqual(['high']);
   });
 
   test("a circle's ring stays in one piece at its radius", () => {
@@ -120,8 +119,11 @@ describe('a tap', () => {
 
   test('finds the nearest pin within a target of 48', () => {
     const camera = { centre: HOME, zoom: 15 };
-    const pins = [pinAt('left', HOME), pinAt('right', placeAt(camera, { x: 30, y: 0 }))];
-    const hit = (x, y) => pinUnder(placeAt(camera, { x, y }), pins, 15)?.id;
+    const pins = [
+      { id: 'left', place: HOME },
+      { id: 'right', place: placeAt(camera, { x: 30, y: 0 }) },
+    ];
+    const hit = (x, y) => markerUnder(placeAt(camera, { x, y }), pins, 15, { width: 48, height: 48 })?.id;
     expect([hit(-23, -23), hit(14, 0), hit(16, 0), hit(-26, 0)]).toEqual([
       'left',
       'left',
@@ -154,7 +156,7 @@ describe('the veil', () => {
         (sum, part) => sum + size(part),
         0,
       );
-      expect(total).toBeCloseTo(360 * 2 * MAX_LAT, 6);
+      expect(total).toBeCloseTo(360 * 2 * MAX_MAP_LAT, 6);
       expect(veil.filter(({ west, east }) => west < -180 || east > 180 || east - west >= 180)).toEqual([]);
     });
   });
@@ -164,21 +166,5 @@ describe('the veil', () => {
     const veil = veilAround(blockAround(tileOf(edge)));
     expect(veil.filter((patch) => holds(patch, edge))).toEqual([]);
     expect(veil.filter((patch) => holds(patch, { lat: 85.04, lng: 60 }))).toHaveLength(1);
-  });
-});
-
-describe('the tiles that are sampled', () => {
-  test('start with the one in the middle', () => {
-    expect(sampleTileUrls('{z}/{x}/{y}', { centre: HOME, zoom: 15, ...SIZE })[0]).toBe('15/5238/12666');
-  });
-
-  test('exist, and are never finer than zoom 16', () => {
-    check(anywhere, between(3, 20), (centre, zoom) => {
-      for (const url of sampleTileUrls('{z}/{x}/{y}', { centre, zoom, ...SIZE })) {
-        const [z, x, y] = url.split('/').map(Number);
-        expect(z).toBeLessThanOrEqual(16);
-        expect([x, y].every((index) => index >= 0 && index < 2 ** z)).toBe(true);
-      }
-    });
   });
 });

@@ -1,4 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
+import { i18n } from '../../../locales/i18n';
 import { WarningMap } from '../WarningMap';
 import { mapProps, SIZE } from './fixtures';
 
@@ -6,18 +8,12 @@ export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 export const all = (type) => screen.UNSAFE_queryAllByType(type).map(({ props }) => props);
 export const emit = (event, ...args) => act(() => void all('MapView')[0][event](...args));
 
-/** The tile host answers with a picture wherever `serves` says so. */
-export function tileHost(serves) {
-  globalThis.fetch = jest.fn(async (url) => ({
-    ok: serves(url),
-    headers: new Map([['Content-Type', 'image/png']]),
-  }));
-}
+export const InEnglish = ({ children }) => <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
 
 /** Mounts the platform's map and lays it out. Its library has not yet said that it is ready. */
 export async function mountMap(changes) {
   let props = mapProps(changes);
-  render(<WarningMap {...props} />);
+  render(<WarningMap {...props} />, { wrapper: InEnglish });
   fireEvent(screen.root, 'layout', { nativeEvent: { layout: SIZE } });
   await wait(0);
   return {
@@ -29,6 +25,5 @@ export async function mountMap(changes) {
 beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
-  tileHost(() => true);
 });
 afterEach(() => jest.useRealTimers());

@@ -1,8 +1,8 @@
 import { destination, type Bounds, type LatLng } from '@cwm/core';
 import { lngNear } from './viewport';
 
-// The sides of a 400 m circle then stray from it by less than a metre.
-const CIRCLE_SIDES = 48;
+// The sides of a 400 m circle then stray from it by a fifth of a metre.
+const CIRCLE_SIDES = 96;
 
 export function cornersOf({ south, west, north, east }: Bounds): LatLng[] {
   return [

@@ -1,28 +1,37 @@
 import { approachTo, areaCentre, byUrgency, distanceM, type LatLng, type WarningArea } from '@cwm/core';
-import type { ContactPin } from '../mapProps';
-import { metresPerPoint, offsetOf } from './viewport';
+import { metresPerPoint, offsetOf, type Size } from './viewport';
 
-/** Points from an area's centre that always count as the area: its whole badge, and a fingertip. */
+/** Points from an area's centre that always count as the area, however small it is drawn. */
 const AREA_REACH = 30;
-/** Half a touch target; downwards it takes in the label under the disc. */
-const PIN_REACH = { side: 24, up: 24, down: 44 };
 
-/** Most urgent first. */
-export function areasUnder(finger: LatLng, areas: readonly WarningArea[], zoom: number): WarningArea[] {
+/** Most urgent first. `badged` is the area whose badge was hit, which may stand outside its circle. */
+export function areasUnder(
+  finger: LatLng,
+  areas: readonly WarningArea[],
+  zoom: number,
+  badged?: WarningArea,
+): WarningArea[] {
   const reachM = AREA_REACH * metresPerPoint(finger.lat, zoom);
   return areas
-    .filter((area) => distanceM(finger, areaCentre(area)) <= Math.max(area.radiusM, reachM))
+    .filter(
+      (area) => area === badged || distanceM(finger, areaCentre(area)) <= Math.max(area.radiusM, reachM),
+    )
     .map((area) => approachTo(finger, area))
     .sort(byUrgency)
     .map(({ area }) => area);
 }
 
-/** The nearest, where pins overlap. */
-export function pinUnder(finger: LatLng, pins: readonly ContactPin[], zoom: number): ContactPin | undefined {
-  return pins
-    .filter((pin) => {
-      const { x, y } = offsetOf({ centre: pin, zoom }, finger);
-      return Math.abs(x) <= PIN_REACH.side && y >= -PIN_REACH.up && y <= PIN_REACH.down;
+/** The nearest marker that the finger is on. Its middle is `drop` points below its place. */
+export function markerUnder<Marker extends { readonly place: LatLng }>(
+  finger: LatLng,
+  markers: readonly Marker[],
+  zoom: number,
+  { width, height, drop = 0 }: Size & { readonly drop?: number },
+): Marker | undefined {
+  return markers
+    .filter(({ place }) => {
+      const { x, y } = offsetOf({ centre: place, zoom }, finger);
+      return Math.abs(x) <= width / 2 && Math.abs(y - drop) <= height / 2;
     })
-    .sort((a, b) => distanceM(finger, a) - distanceM(finger, b))[0];
+    .sort((a, b) => distanceM(finger, a.place) - distanceM(finger, b.place))[0];
 }

@@ -1,5 +1,4 @@
-import { tileBounds, type Bounds, type TileId } from '@cwm/core';
-import { MAX_LAT } from './viewport';
+import { MAX_MAP_LAT, tileBounds, type Bounds, type TileId } from '@cwm/core';
 
 // Apple's map draws an edge the short way round the world, so no patch may span half of it.
 const MAX_PATCH_DEGREES = 120;
@@ -20,11 +19,11 @@ function patches({ south, west, north, east }: Bounds): Bounds[] {
 export function veilAround(loadedTileIds: readonly TileId[]): Bounds[] {
   const tiles = loadedTileIds
     .map(tileBounds)
-    .filter(({ south, north }) => north > -MAX_LAT && south < MAX_LAT)
+    .filter(({ south, north }) => north > -MAX_MAP_LAT && south < MAX_MAP_LAT)
     .sort((a, b) => a.south - b.south || a.west - b.west);
   const gaps: Bounds[] = [];
   // The tile row being swept from west to east, and how far the sweep has come.
-  let row = { south: -MAX_LAT, north: -MAX_LAT };
+  let row = { south: -MAX_MAP_LAT, north: -MAX_MAP_LAT };
   let west = 180;
   for (const tile of tiles) {
     if (tile.north !== row.north) {
@@ -35,6 +34,6 @@ export function veilAround(loadedTileIds: readonly TileId[]): Bounds[] {
     gaps.push({ ...row, west, east: tile.west });
     west = tile.east;
   }
-  gaps.push({ ...row, west, east: 180 }, { south: row.north, north: MAX_LAT, west: -180, east: 180 });
+  gaps.push({ ...row, west, east: 180 }, { south: row.north, north: MAX_MAP_LAT, west: -180, east: 180 });
   return gaps.flatMap(patches);
 }

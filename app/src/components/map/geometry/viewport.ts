@@ -1,9 +1,16 @@
-import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, type Bounds, type LatLng } from '@cwm/core';
+import {
+  latOfMercator,
+  mercator,
+  METRES_PER_DEGREE,
+  RADIANS_PER_DEGREE,
+  type Bounds,
+  type LatLng,
+} from '@cwm/core';
 
 export const TILE_SIZE = 256;
 export const ZOOM = { min: 3, max: 18, street: 15 } as const;
-/** Where the square Web Mercator world ends. */
-export const MAX_LAT = 85.0511287798;
+// However little a sheet leaves of the map, a circle is drawn large enough to be seen.
+const MIN_FIT_POINTS = 64;
 
 export interface Size {
   readonly width: number;
@@ -14,6 +21,11 @@ export interface Size {
 export interface Offset {
   readonly x: number;
   readonly y: number;
+}
+
+export interface Insets {
+  readonly top: number;
+  readonly bottom: number;
 }
 
 export interface Camera {
@@ -31,8 +43,7 @@ export function clamp(value: number, min: number, max: number): number {
 /** From the world's north-west corner. */
 export function project({ lat, lng }: LatLng, zoom: number): Offset {
   const world = TILE_SIZE * 2 ** zoom;
-  const mercator = Math.asinh(Math.tan(clamp(lat, -MAX_LAT, MAX_LAT) * RADIANS_PER_DEGREE));
-  return { x: world * (lng / 360 + 0.5), y: world * (0.5 - mercator / (2 * Math.PI)) };
+  return { x: world * (lng / 360 + 0.5), y: world * (0.5 - mercator(lat) / (2 * Math.PI)) };
 }
 
 /** The same meridian, written so that it lies within 180° of the reference. */
@@ -50,11 +61,8 @@ export function offsetOf({ centre, zoom }: Camera, place: LatLng): Offset {
 /** The inverse of `offsetOf`. The longitude may lie past ±180. */
 export function placeAt({ centre, zoom }: Camera, offset: Offset): LatLng {
   const world = TILE_SIZE * 2 ** zoom;
-  const mercator = (0.5 - (project(centre, zoom).y + offset.y) / world) * 2 * Math.PI;
-  return {
-    lat: clamp(Math.atan(Math.sinh(mercator)) / RADIANS_PER_DEGREE, -MAX_LAT, MAX_LAT),
-    lng: centre.lng + (offset.x / world) * 360,
-  };
+  const northing = (0.5 - (project(centre, zoom).y + offset.y) / world) * 2 * Math.PI;
+  return { lat: latOfMercator(northing), lng: centre.lng + (offset.x / world) * 360 };
 }
 
 export function metresPerPoint(lat: number, zoom: number): number {
@@ -70,6 +78,17 @@ export function boundsOf(view: Viewport, margin = 0): Bounds {
 }
 
 /** The camera that shows the place midway between the top and bottom insets. */
-export function cameraOn(place: LatLng, zoom: number, insets: { top: number; bottom: number }): Camera {
+export function cameraOn(place: LatLng, zoom: number, insets: Insets): Camera {
   return { centre: placeAt({ centre: place, zoom }, { x: 0, y: (insets.bottom - insets.top) / 2 }), zoom };
+}
+
+/** The highest whole zoom at which the circle fits between the insets, with a little air. */
+export function zoomToFit(centre: LatLng, radiusM: number, size: Size, insets: Insets): number {
+  const room = Math.max(MIN_FIT_POINTS, Math.min(size.width, size.height - insets.top - insets.bottom) - 8);
+  return Math.floor(Math.log2((room * metresPerPoint(centre.lat, 0)) / (2 * radiusM)));
+}
+
+/** The view's longitude, roughly: it changes seldom, since every shape is worked out again when it does. */
+export function roughLng(lng: number): number {
+  return Math.round(lng / 30) * 30;
 }

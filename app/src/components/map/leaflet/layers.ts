@@ -1,17 +1,13 @@
-import type { Bounds, LatLng, WarningArea } from '@cwm/core';
-import { circle, polygon, tileLayer, type PathOptions } from 'leaflet';
-import { memo, useEffect, useMemo } from 'react';
-import { useTheme } from '../../../theme/theme';
-import { cornersOf } from '../geometry/rings';
-import { ZOOM } from '../geometry/viewport';
+import type { LatLng, WarningArea } from '@cwm/core';
+import { circle, Polygon, Polyline, type PathOptions, type PolylineOptions } from 'leaflet';
+import { memo, use, useEffect, useMemo, useState } from 'react';
+import { lngNear } from '../geometry/viewport';
 import { useShapeStyles, type ShapeStyle } from '../shapeStyles';
-import { TILE_REFERRER_POLICY } from '../tiles/tileLoads.web';
-import { MAX_TILE_ZOOM } from '../tiles/tileRequests';
-import { useLayer, useLngInView } from './leafletContext';
+import type { Drawing } from '../useDrawings';
+import { useLayer, useLngInView, ViewLngContext } from './leafletContext';
 
-function pathOptions({ fill, outline, outlineWidth, dash }: ShapeStyle, className: string): PathOptions {
+function pathOptions({ fill, outline, outlineWidth, dash }: ShapeStyle): PathOptions {
   return {
-    className,
     fillColor: fill,
     fillOpacity: 1,
     color: outline,
@@ -22,72 +18,46 @@ function pathOptions({ fill, outline, outlineWidth, dash }: ShapeStyle, classNam
   };
 }
 
-function shifted(bounds: Bounds, degrees: number): LatLng[] {
-  return cornersOf({ ...bounds, west: bounds.west + degrees, east: bounds.east + degrees });
-}
-
-export function Tiles({ url }: { url: string }): null {
-  const { dark } = useTheme();
-  const layer = useMemo(
+/** One path for the whole drawing, which stays mounted and so keeps its place in the stack. */
+export const Shapes = memo(function Shapes(drawing: Drawing): null {
+  const { name, style } = drawing;
+  const viewLng = use(ViewLngContext);
+  const paths = useMemo(() => ('lines' in drawing ? drawing.lines : drawing.polygons.flat()), [drawing]);
+  const Shape: new (points: LatLng[], options: PolylineOptions) => Polyline =
+    'lines' in drawing ? Polyline : Polygon;
+  const [layer] = useState<Polyline>(
     () =>
-      tileLayer(url, {
-        maxNativeZoom: MAX_TILE_ZOOM,
-        maxZoom: ZOOM.max,
-        referrerPolicy: TILE_REFERRER_POLICY,
-        updateWhenIdle: false,
-        updateWhenZooming: false,
+      new Shape([], {
+        ...pathOptions(style),
+        className: name,
+        smoothFactor: 0,
       }),
-    [url],
   );
-  useLayer(layer);
+  useEffect(() => void layer.setStyle(pathOptions(style)), [layer, style]);
   useEffect(() => {
-    layer.getContainer()?.classList.toggle('night-tiles', dark);
-  }, [layer, dark]);
-  return null;
-}
-
-export function Veil({ patches }: { patches: readonly Bounds[] }): null {
-  const { veil } = useShapeStyles();
-  const meridian = useLngInView(0);
-  const layer = useMemo(() => {
-    const worlds = [meridian - 360, meridian, meridian + 360];
-    const rings = worlds.flatMap((world) => patches.map((patch) => [shifted(patch, world)]));
-    return polygon(rings, { ...pathOptions(veil, 'veil'), smoothFactor: 0 });
-  }, [patches, meridian, veil]);
+    const inWorld = (path: readonly LatLng[], turns: number): LatLng[] => {
+      const firstLng = path[0]?.lng ?? 0;
+      const shift = lngNear(firstLng, viewLng) - firstLng + 360 * turns;
+      return path.map(({ lat, lng }) => ({ lat, lng: lng + shift }));
+    };
+    // The veil spans the world, so more than one copy of it can be in view. The even-odd rule cuts the holes.
+    const worlds = name === 'veil' ? [-1, 0, 1] : [0];
+    layer.setLatLngs(worlds.flatMap((turns) => paths.map((path) => inWorld(path, turns))));
+  }, [layer, name, paths, viewLng]);
   useLayer(layer);
-  useEffect(() => void layer.bringToBack(), [layer]);
   return null;
-}
+});
 
-export const AreaCircle = memo(function AreaCircle({ area }: { area: WarningArea }): null {
+export const Rim = memo(function Rim({ area }: { area: WarningArea }): null {
   const { centerLat: lat, radiusM: radius, level } = area;
   const lng = useLngInView(area.centerLng);
-  const style = useShapeStyles().areas[level];
+  const style = useShapeStyles().levels[level].rim;
   const layer = useMemo(
-    () => circle({ lat, lng }, { ...pathOptions(style, 'warning-circle'), radius, interactive: true }),
+    () =>
+      circle({ lat, lng }, { ...pathOptions(style), className: 'warning-circle', radius, interactive: true }),
     [lat, lng, radius, style],
   );
   useLayer(layer);
   useEffect(() => layer.getElement()?.setAttribute('data-level', String(level)), [layer, level]);
   return null;
 });
-
-export function CellOutline({ cell }: { cell: Bounds }): null {
-  const style = useShapeStyles().cell;
-  const world = useLngInView(cell.west) - cell.west;
-  useLayer(
-    useMemo(() => polygon(shifted(cell, world), pathOptions(style, 'outlined-cell')), [cell, world, style]),
-  );
-  return null;
-}
-
-export function Halo({ lat, lng, accuracyM }: LatLng & { accuracyM: number }): null {
-  const style = useShapeStyles().halo;
-  const lngInView = useLngInView(lng);
-  const layer = useMemo(
-    () => circle({ lat, lng: lngInView }, { ...pathOptions(style, 'accuracy-halo'), radius: accuracyM }),
-    [lat, lngInView, accuracyM, style],
-  );
-  useLayer(layer);
-  return null;
-}

@@ -3,12 +3,7 @@ import { createContext, use, useEffect } from 'react';
 import { lngNear } from '../geometry/viewport';
 
 export const LeafletMapContext = createContext<LeafletMap | null>(null);
-/** The view's longitude, roughly: it changes seldom, since every shape redraws when it does. */
 export const ViewLngContext = createContext(0);
-
-export function roughLng(lng: number): number {
-  return Math.round(lng / 30) * 30;
-}
 
 /** Leaflet repeats the world's tiles but draws a shape once, so each goes to the copy that is in view. */
 export function useLngInView(lng: number): number {

@@ -1,13 +1,14 @@
 .warning-map.leaflet-container {
   position: absolute;
   inset: 0;
+  z-index: 0;
   background: none;
   outline-offset: -3px;
 }
 
-/* Lightness is inverted and hues are turned back, so that parks stay green and water blue. */
-.warning-map .night-tiles {
-  filter: invert(1) hue-rotate(180deg) saturate(0.45) brightness(1.25) contrast(0.86);
+/* Stretches the lightest tones, so that streets stand out pale against dark blocks. */
+.warning-map .night-streets {
+  filter: saturate(0.6) brightness(0.64) contrast(3.6) brightness(0.5);
 }
 
 /* Leaflet lets no pointer reach a marker that it does not handle itself. */

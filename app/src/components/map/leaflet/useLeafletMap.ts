@@ -50,7 +50,7 @@ export function useLeafletMap(props: WarningMapProps): LeafletScene {
   );
 
   const scene = useMapScene(props, jumpTo);
-  const { view, onGesture, onMove, onRest, pressAt } = scene;
+  const { view, isFollowing, onGesture, onMove, onRest, pressAt } = scene;
 
   useEffect(() => {
     if (props.onScreen) map?.invalidateSize({ animate: false });
@@ -62,7 +62,12 @@ export function useLeafletMap(props: WarningMapProps): LeafletScene {
     const handlers = {
       movestart: () => jumping.current || onGesture(),
       move: () => jumping.current || onMove(camera()),
-      moveend: () => onRest(camera()),
+      moveend: () => {
+        if (!jumping.current) onRest(camera());
+        // Leaflet reads these as each gesture begins.
+        const about = isFollowing() ? 'center' : true;
+        Object.assign(map.options, { scrollWheelZoom: about, doubleClickZoom: about, touchZoom: about });
+      },
       click: ({ originalEvent }: LeafletMouseEvent) => {
         // The second click of a double click zooms.
         if (originalEvent.detail < 2) pressAt(map.mouseEventToLatLng(originalEvent));
@@ -70,7 +75,7 @@ export function useLeafletMap(props: WarningMapProps): LeafletScene {
     };
     map.on(handlers);
     return () => void map.off(handlers);
-  }, [map, onGesture, onMove, onRest, pressAt]);
+  }, [map, isFollowing, onGesture, onMove, onRest, pressAt]);
 
   return { attach, map, scene };
 }

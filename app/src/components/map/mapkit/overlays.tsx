@@ -1,57 +1,67 @@
-import { areaCentre, type Bounds, type LatLng, type WarningArea } from '@cwm/core';
+import { areaCentre, type LatLng, type WarningArea } from '@cwm/core';
 import { memo, type ReactElement } from 'react';
-import { Circle, Polygon, UrlTile, type MapCircleProps } from 'react-native-maps';
-import { useTheme } from '../../../theme/theme';
-import { cornersOf } from '../geometry/rings';
+import { Circle, Polygon, Polyline } from 'react-native-maps';
+import type { Polygon as Rings } from '../geometry/zones';
 import { useShapeStyles, type ShapeStyle } from '../shapeStyles';
-import { MAX_TILE_ZOOM } from '../tiles/tileRequests';
+import type { Drawing } from '../useDrawings';
 import { toCoordinate } from './region';
 
-/** The library cannot recolour tiles, so at night they are dimmed against the map's dark ground. */
-const NIGHT_TILE_OPACITY = 0.4;
-
-function paint({ fill, outline, outlineWidth, dash }: ShapeStyle): Omit<MapCircleProps, 'center' | 'radius'> {
-  return {
-    fillColor: fill,
-    strokeColor: outline,
-    strokeWidth: outlineWidth,
-    lineDashPattern: dash && [...dash],
-  };
+/** Names a shape by its corners, so that one which has not changed is not sent to the map again. */
+function keyOf(points: readonly LatLng[]): string {
+  const sum = (axis: keyof LatLng): string =>
+    points.reduce((total, point) => total + point[axis], 0).toFixed(6);
+  return `${points.length} ${points[0]?.lat.toFixed(6)} ${sum('lat')} ${sum('lng')}`;
 }
 
-/** Stays mounted while paused: without it the map would load Apple's own tiles of the place. */
-export function Tiles({ url, paused }: { url: string; paused: boolean }): ReactElement {
+const hasSameStyle = (a: { style: ShapeStyle }, b: { style: ShapeStyle }): boolean => a.style === b.style;
+
+const Patch = memo(function Patch({ rings, style }: { rings: Rings; style: ShapeStyle }): ReactElement {
+  const [outer = [], ...holes] = rings.map((ring) => ring.map(toCoordinate));
   return (
-    <UrlTile
-      urlTemplate={url}
-      shouldReplaceMapContent
-      maximumNativeZ={MAX_TILE_ZOOM}
-      offlineMode={paused}
-      opacity={useTheme().dark ? NIGHT_TILE_OPACITY : 1}
+    <Polygon
+      coordinates={outer}
+      holes={holes}
+      fillColor={style.fill}
+      strokeColor={style.outline}
+      strokeWidth={style.outlineWidth}
     />
   );
-}
+}, hasSameStyle);
 
-export const Veil = memo(function Veil({ patches }: { patches: readonly Bounds[] }): ReactElement[] {
-  const { veil } = useShapeStyles();
-  return patches.map((patch) => (
-    <Polygon
-      key={`${patch.south} ${patch.west}`}
-      coordinates={cornersOf(patch).map(toCoordinate)}
-      {...paint(veil)}
+const Line = memo(function Line({
+  line,
+  style,
+}: {
+  line: readonly LatLng[];
+  style: ShapeStyle;
+}): ReactElement {
+  return (
+    <Polyline
+      coordinates={line.map(toCoordinate)}
+      strokeColor={style.outline}
+      strokeWidth={style.outlineWidth}
+      lineDashPattern={style.dash && [...style.dash]}
+      lineCap="butt"
     />
-  ));
+  );
+}, hasSameStyle);
+
+export const Shapes = memo(function Shapes(drawing: Drawing): ReactElement[] {
+  const { style } = drawing;
+  return 'lines' in drawing
+    ? drawing.lines.map((line) => <Line key={keyOf(line)} line={line} style={style} />)
+    : drawing.polygons.map((rings) => <Patch key={keyOf(rings.flat())} rings={rings} style={style} />);
 });
 
-export const AreaCircle = memo(function AreaCircle({ area }: { area: WarningArea }): ReactElement {
-  const style = useShapeStyles().areas[area.level];
-  return <Circle center={toCoordinate(areaCentre(area))} radius={area.radiusM} {...paint(style)} />;
+export const Rim = memo(function Rim({ area }: { area: WarningArea }): ReactElement {
+  const { fill, outline, outlineWidth } = useShapeStyles().levels[area.level].rim;
+  return (
+    <Circle
+      center={toCoordinate(areaCentre(area))}
+      radius={area.radiusM}
+      fillColor={fill}
+      strokeColor={outline}
+      strokeWidth={outlineWidth}
+    />
+  );
 });
-
-export function CellOutline({ cell }: { cell: Bounds }): ReactElement {
-  return <Polygon coordinates={cornersOf(cell).map(toCoordinate)} {...paint(useShapeStyles().cell)} />;
-}
-
-export function Halo({ walker }: { walker: LatLng & { accuracyM: number } }): ReactElement {
-  return <Circle center={toCoordinate(walker)} radius={walker.accuracyM} {...paint(useShapeStyles().halo)} />;
-}

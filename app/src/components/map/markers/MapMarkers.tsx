@@ -1,4 +1,4 @@
-import { areaCentre, type LatLng, type WarningArea } from '@cwm/core';
+import { type LatLng, type WarningArea } from '@cwm/core';
 import { memo, type ComponentType, type ReactElement } from 'react';
 import type { Size } from '../geometry/viewport';
 import type { WarningMapProps } from '../mapProps';
@@ -21,19 +21,26 @@ export interface AnchorProps {
 // Badges stack by their level, 1 to 3.
 const Z_INDEX = { contact: 4, walker: 5 };
 
-interface BadgeProps extends Pick<WarningMapProps, 'describeArea'>, Pick<MapScene, 'pressAreasAt'> {
+interface BadgeProps extends LatLng, Pick<WarningMapProps, 'describeArea'>, Pick<MapScene, 'pressAreasAt'> {
   readonly Anchor: ComponentType<AnchorProps>;
   readonly area: WarningArea;
+  readonly isMarked: boolean;
 }
 
-const BadgeMarker = memo(function BadgeMarker({ Anchor, area, describeArea, pressAreasAt }: BadgeProps) {
-  const place = areaCentre(area);
+const BadgeMarker = memo(function BadgeMarker(props: BadgeProps) {
+  const { Anchor, area, lat, lng, isMarked, describeArea, pressAreasAt } = props;
+  const place = { lat, lng };
   return (
     <Anchor place={place} size={BADGE_SIZE} drop={0} zIndex={area.level} onPress={() => pressAreasAt(place)}>
-      <AreaBadge area={area} label={describeArea(area)} />
+      <AreaBadge area={area} label={describeArea(area)} isMarked={isMarked} />
     </Anchor>
   );
 });
+
+/** To a tenth of a metre, so that a badge which has not moved is not drawn again. */
+function rounded({ lat, lng }: LatLng): LatLng {
+  return { lat: Number(lat.toFixed(6)), lng: Number(lng.toFixed(6)) };
+}
 
 interface Props {
   readonly Anchor: ComponentType<AnchorProps>;
@@ -42,23 +49,25 @@ interface Props {
 }
 
 export function MapMarkers({ Anchor, map, scene }: Props): ReactElement {
-  const { walker, contacts, describeArea, onContactPress } = map;
-  const { badges, pressAt, pressAreasAt } = scene;
+  const { walker, headingDeg = null, markedCellId, describeArea, onContactPress } = map;
+  const { badges, pins, pressAt, pressAreasAt } = scene;
   return (
     <>
-      {badges.map((area) => (
+      {badges.map(({ area, place }) => (
         <BadgeMarker
           key={area.id}
           Anchor={Anchor}
           area={area}
+          {...rounded(place)}
+          isMarked={area.cellId === markedCellId}
           describeArea={describeArea}
           pressAreasAt={pressAreasAt}
         />
       ))}
-      {contacts.map((pin) => (
+      {pins.map(({ pin, place }) => (
         <Anchor
           key={pin.id}
-          place={pin}
+          place={place}
           size={PIN_SIZE}
           drop={PIN_DROP}
           zIndex={Z_INDEX.contact}
@@ -75,7 +84,7 @@ export function MapMarkers({ Anchor, map, scene }: Props): ReactElement {
           zIndex={Z_INDEX.walker}
           onPress={() => pressAt(walker)}
         >
-          <WalkerDot />
+          <WalkerDot headingDeg={headingDeg} />
         </Anchor>
       )}
     </>

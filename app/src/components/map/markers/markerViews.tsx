@@ -1,32 +1,54 @@
 import type { WarningArea } from '@cwm/core';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { LEVEL_COLOURS } from '../../../theme/theme';
+import Svg, { Path } from 'react-native-svg';
+import { LEVEL_COLOURS, useTheme } from '../../../theme/theme';
 import { CATEGORY_ICONS, Icon } from '../../ui/Icon';
 import type { ContactPin } from '../mapProps';
-import { MAX_FONT_SCALE, useMarkerStyles } from './markers.styles';
+import { MAX_FONT_SCALE, useMarkerStyles, WALKER_SIZE } from './markers.styles';
 
-export function AreaBadge({ area, label }: { area: WarningArea; label: string }): ReactElement {
+// An arrowhead that stands clear of the dot and points north, in a square of 52.
+const ARROWHEAD = 'M26 2 36 16Q26 10 16 16Z';
+
+interface BadgeProps {
+  readonly area: WarningArea;
+  readonly label: string;
+  readonly isMarked: boolean;
+}
+
+/** It spells the level out, since a bare numeral beside an icon reads as a count. */
+export function AreaBadge({ area, label, isMarked }: BadgeProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useMarkerStyles();
   const { fill, onFill } = LEVEL_COLOURS[area.level];
   return (
-    <View
-      testID="area-badge"
-      accessible
-      role="img"
-      aria-label={label}
-      style={[styles.badge, { backgroundColor: fill }]}
-    >
-      <Icon name={CATEGORY_ICONS[area.category]} color={onFill} size={20} />
-      <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.numeral, { color: onFill }]}>
-        {area.level}
-      </Text>
+    <View testID="area-badge" accessible role="img" aria-label={label} style={styles.badge}>
+      <View style={[styles.badgePill, isMarked && styles.markedBadgePill, { backgroundColor: fill }]}>
+        <Icon name={CATEGORY_ICONS[area.category]} color={onFill} size={17} />
+        <Text allowFontScaling={false} style={[styles.level, { color: onFill }]}>
+          {t('streets.level', { level: area.level })}
+        </Text>
+      </View>
     </View>
   );
 }
 
-export function WalkerDot(): ReactElement {
-  return <View testID="walker" style={useMarkerStyles().walker} />;
+export function WalkerDot({ headingDeg }: { headingDeg: number | null }): ReactElement {
+  const styles = useMarkerStyles();
+  const { accent, markerRing } = useTheme();
+  return (
+    <View testID="walker" style={styles.walker}>
+      {headingDeg !== null && (
+        <View testID="heading" style={[styles.heading, { transform: [{ rotate: `${headingDeg}deg` }] }]}>
+          <Svg {...WALKER_SIZE} aria-hidden>
+            <Path d={ARROWHEAD} fill={accent} stroke={markerRing} strokeWidth={2} strokeLinejoin="round" />
+          </Svg>
+        </View>
+      )}
+      <View style={styles.walkerDot} />
+    </View>
+  );
 }
 
 export function ContactDisc({ pin }: { pin: ContactPin }): ReactElement {

@@ -1,14 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, TextStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from '../../../components/ui/Text';
-import { useMapScreenStyles } from '../styles/warningMapScreen.styles';
+import { useStreetsStyles } from '../../streets/styles/streets.styles';
+import { StreetProgress } from '../../streets/view/StreetProgress';
 
-export function MapCredit({ style }: { readonly style?: StyleProp<TextStyle> }): ReactElement {
+export function MapCredit({ style }: { readonly style?: StyleProp<ViewStyle> }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStreetsStyles();
   return (
-    <Text variant="detail" maxFontSizeMultiplier={1.2} style={[useMapScreenStyles().credit, style]}>
-      {t('map.credit')}
-    </Text>
+    <View style={[styles.credit, style]}>
+      <Text variant="detail" maxFontSizeMultiplier={1.2} style={styles.creditText}>
+        {t('map.credit')}
+      </Text>
+      <StreetProgress />
+    </View>
   );
 }

@@ -7,7 +7,7 @@ import {
   type PrecisePosition,
   type WarningArea,
 } from '@cwm/core';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { MapFocus } from '../../../components/map/mapProps';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { selectLocationProblem } from '../../../store/device/selectors';
@@ -28,29 +28,39 @@ export interface MapFollowing {
 }
 
 export const atStreetLevel = ({ lat, lng }: LatLng): MapFocus => ({ lat, lng, zoom: STREET_ZOOM });
+const onWalker = ({ lat, lng }: LatLng, zoom: number | null): MapFocus => ({
+  lat,
+  lng,
+  zoom,
+  isFollowed: true,
+});
 
 function firstFocus({ getState }: Runtime): MapFocus {
   const state = getState();
   const walker = selectWalker(state);
-  if (walker) return atStreetLevel(walker);
+  if (walker) return onWalker(walker, STREET_ZOOM);
   const lastTileId = selectLocationProblem(state) ? null : state.region.centreTileId;
   return lastTileId
     ? { ...centreOf(tileBounds(lastTileId)), zoom: TOWN_ZOOM }
     : regionView(state.device.locale.region);
 }
 
-/** The map follows the walker until they move it themselves. */
+/** The map follows the walker until they move it themselves, and keeps whatever zoom they choose. */
 export function useMapFocus(): MapFollowing {
   const runtime = useRuntime();
   const [focus, setFocus] = useState(() => firstFocus(runtime));
   const [following, setFollowing] = useState(true);
+  const hasFoundWalker = useRef(focus.isFollowed ?? false);
 
   useEffect(() => {
     if (!following) return;
     let shown: PrecisePosition | null = null;
     const keepUp = (): void => {
       const walker = selectWalker(runtime.getState());
-      if (walker && (walker.lat !== shown?.lat || walker.lng !== shown.lng)) setFocus(atStreetLevel(walker));
+      if (walker && (walker.lat !== shown?.lat || walker.lng !== shown.lng)) {
+        setFocus(onWalker(walker, hasFoundWalker.current ? null : STREET_ZOOM));
+        hasFoundWalker.current = true;
+      }
       shown = walker;
     };
     keepUp();

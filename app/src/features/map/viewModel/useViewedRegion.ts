@@ -1,4 +1,4 @@
-import { blockAround, centreOf, tileOf, type Bounds, type TileId } from '@cwm/core';
+import { blockAround, centreOf, tileOf, type Bounds, type MapView, type TileId } from '@cwm/core';
 import { useEffect, useState } from 'react';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
 import { regionViewed } from '../../../store/areas/regionSlice';
@@ -6,8 +6,8 @@ import { selectWantedTileIds } from '../../../store/areas/selectors';
 import { selectLocationProblem } from '../../../store/device/selectors';
 
 interface ViewedRegion {
-  readonly view: Bounds | null;
-  readonly setView: (view: Bounds) => void;
+  readonly view: MapView | null;
+  readonly setView: (view: MapView) => void;
   /** The view reaches past everything that is subscribed. */
   readonly partlyUnloaded: boolean;
 }
@@ -19,7 +19,7 @@ function isCovered({ south, west, north, east }: Bounds, tileIds: readonly TileI
 /** Loads the region that the user has moved the map to, beside the walker's own. */
 export function useViewedRegion(following: boolean): ViewedRegion {
   const { dispatch } = useRuntime();
-  const [view, setView] = useState<Bounds | null>(null);
+  const [view, setView] = useState<MapView | null>(null);
   const centreTileId = useAppSelector((state) => state.region.centreTileId);
   const wantedTileIds = useAppSelector(selectWantedTileIds);
   const isBrowsing = useAppSelector(selectLocationProblem) !== null || !following;

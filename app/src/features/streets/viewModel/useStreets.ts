@@ -1,23 +1,45 @@
-import type { Bounds } from '@cwm/core';
-import { useState } from 'react';
+import type { MapView } from '@cwm/core';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { WarningMapProps } from '../../../components/map/mapProps';
 import type { NoticeProps } from '../../../components/ui/Notice';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
 import { selectAreasOutage } from '../../../store/link/selectors';
+import { selectMustAskForOsm, streetSourceOf } from '../../../store/streets/selectors';
+import { osmAccepted, streetsViewed } from '../../../store/streets/streetsSlice';
 
 export interface Streets {
-  readonly map: Pick<WarningMapProps, 'tileUrl' | 'onTilesAvailableChange'>;
+  readonly map: Pick<WarningMapProps, 'streetSource' | 'streetLayers' | 'isCovered'>;
   readonly notices: readonly (NoticeProps | null)[];
 }
 
-export function useStreets(_view: Bounds | null, _onScreen: boolean): Streets {
+/** Tells the store what the map shows, and gives the map the streets that there are for it. */
+export function useStreets(view: MapView | null, onScreen: boolean): Streets {
   const { t } = useTranslation();
-  const { tileUrl } = useRuntime().config;
-  const [tilesAvailable, onTilesAvailableChange] = useState(true);
+  const runtime = useRuntime();
+  const { dispatch, config } = runtime;
+  const mustAsk = useAppSelector((state) => selectMustAskForOsm(state, config));
+  const isUnavailable = useAppSelector((state) => state.streets.report.isUnavailable);
   const isOffline = useAppSelector(selectAreasOutage) === 'offline';
+
+  useEffect(() => void dispatch(streetsViewed(onScreen ? view : null)), [view, onScreen, dispatch]);
+  useEffect(() => () => void dispatch(streetsViewed(null)), [dispatch]);
+
+  const accept = { label: t('streets.accept'), onPress: () => dispatch(osmAccepted()) };
   return {
-    map: { tileUrl, onTilesAvailableChange },
-    notices: [tilesAvailable || isOffline ? null : { icon: 'layers-clear', text: t('streets.unavailable') }],
+    map: {
+      streetSource: streetSourceOf(runtime),
+      streetLayers: useAppSelector((state) => state.streets.report.layers),
+      isCovered: useAppSelector((state) => !state.device.isActive),
+    },
+    notices: [
+      mustAsk ? { icon: 'layers', text: t('streets.askFirst'), actions: [accept] } : null,
+      isUnavailable && !isOffline ? { icon: 'layers-clear', text: t('streets.unavailable') } : null,
+    ],
   };
+}
+
+/** In per cent, while streets are loading. */
+export function useStreetProgress(): number | null {
+  return useAppSelector((state) => state.streets.report.progress);
 }

@@ -1,0 +1,67 @@
+import type { StreetTile } from '@cwm/core';
+import { GridLayer, type Coords } from 'leaflet';
+import { use, useEffect, useMemo, type ReactElement } from 'react';
+import { useTheme } from '../../../theme/theme';
+import { TILE_SIZE, ZOOM } from '../geometry/viewport';
+import type { StreetsProps } from '../streetsProps';
+import { LeafletMapContext, useLayer } from './leafletContext';
+
+type PictureOf = (tile: StreetTile) => Promise<HTMLImageElement | null>;
+
+/** One zoom of the copy. Its tiles are canvases, which can also show a picture that came without CORS. */
+class CopyLayer extends GridLayer {
+  private readonly gaps = new Map<HTMLCanvasElement, Coords>();
+
+  constructor(
+    private readonly pictureOf: PictureOf,
+    zoom: number,
+  ) {
+    super({
+      minNativeZoom: zoom,
+      maxNativeZoom: zoom,
+      minZoom: zoom - 2,
+      maxZoom: ZOOM.max,
+      zIndex: zoom,
+      updateWhenIdle: false,
+    });
+    this.on('tileunload', ({ tile }) => this.gaps.delete(tile as HTMLElement as HTMLCanvasElement));
+  }
+
+  fillGaps(): void {
+    this.gaps.forEach((tile, canvas) => void this.paint(canvas, tile));
+  }
+
+  protected override createTile(tile: Coords): HTMLElement {
+    const canvas = document.createElement('canvas');
+    this.gaps.set(canvas, tile);
+    void this.paint(canvas, tile);
+    return canvas;
+  }
+
+  private async paint(canvas: HTMLCanvasElement, tile: Coords): Promise<void> {
+    const picture = await this.pictureOf(tile);
+    if (!picture || !this.gaps.delete(canvas)) return;
+    canvas.width = canvas.height = Math.max(TILE_SIZE, picture.naturalWidth);
+    canvas.getContext('2d')?.drawImage(picture, 0, 0, canvas.width, canvas.height);
+    canvas.dataset.zoom = String(tile.z);
+  }
+}
+
+function Level({
+  pictureOf,
+  zoom,
+  revision,
+}: StreetsProps['layers'][number] & { pictureOf: PictureOf }): null {
+  const layer = useMemo(() => new CopyLayer(pictureOf, zoom), [pictureOf, zoom]);
+  useEffect(() => layer.fillGaps(), [layer, revision]);
+  useLayer(layer);
+  return null;
+}
+
+export function Streets({ source, layers }: StreetsProps): ReactElement[] | null {
+  const { dark } = useTheme();
+  const map = use(LeafletMapContext);
+  useEffect(() => void map?.getPane('tilePane')?.classList.toggle('night-streets', dark), [map, dark]);
+  if (!('pictureOf' in source)) return null;
+  return layers.map((layer) => <Level key={layer.zoom} pictureOf={source.pictureOf} {...layer} />);
+}
