@@ -56,7 +56,9 @@ function keepStreets(runtime: Runtime): Effect {
   /** Tidyings that have yet to finish. Nothing is fetched meanwhile. */
   let tidying = 0;
   let unreadableAt: number | null = null;
+  // A start in a pocket looks at no file, unless the walker has moved on.
   isNewFront(false);
+  isNewBlock(getState().region.centreTileId);
 
   /** The system may have cleared files while the app was away, so the copy is read each time it returns. */
   async function tidy(readsFirst: boolean): Promise<void> {
@@ -67,7 +69,7 @@ function keepStreets(runtime: Runtime): Effect {
       if (readsFirst) await copy.read();
       const { centreTileId } = getState().region;
       const block = byRegion && centreTileId ? levelsOfBlock(blockAround(centreTileId)) : [];
-      await copy.tidy([...wanted, ...block], now());
+      await copy.tidy(wanted, block, now());
     });
     if (!(await succeeds(work))) unreadableAt = uptimeMs();
     else if (readsFirst) unreadableAt = null;
@@ -112,7 +114,7 @@ function keepStreets(runtime: Runtime): Effect {
     const isReadDue =
       unreadableAt !== null && tidying === 0 && hasElapsed(READ_AGAIN_MS, unreadableAt, uptimeMs());
     const needsRoom = isNewlyFull(downloads.isFull() && JSON.stringify(wanted)) && downloads.isFull();
-    if (device.inFront && (hasTurned || isReadDue)) void track(tidy(true));
+    if (device.inFront ? hasTurned || isReadDue : hasMoved) void track(tidy(true));
     else if (hasTurned || needsRoom || hasMoved) void track(tidy(false));
     // Our own server's answer is the best sign that the network is back.
     const connection = selectConnectionId(getState());

@@ -27,8 +27,8 @@ export interface StreetCopy {
   bytes(): number;
   fetch(tile: StreetTile, signal: AbortSignal): Promise<void>;
   read(): Promise<void>;
-  /** Deletes whatever is too old or in none of these levels. */
-  tidy(levels: readonly TileRange[], now: number): Promise<void>;
+  /** Deletes whatever is too old or in none of these levels. The spare ones go too when room is short. */
+  tidy(wanted: readonly TileRange[], spare: readonly TileRange[], now: number): Promise<void>;
   /** A zoom's new tiles are shown together, once the view awaits no more of them. */
   layersFor(view: MapView, isAwaited: (tile: StreetTile) => boolean): StreetLayer[];
 }
@@ -40,6 +40,9 @@ export function createStreetCopy(service: StreetsService): StreetCopy {
   /** By zoom: the pictures that have come since the map last read it. */
   const unshown = new Map<number, Map<string, KeptTile>>();
   const revisions = new Map<number, number>();
+
+  const bytesOf = (names: readonly string[]): number =>
+    names.reduce((sum, name) => sum + (kept.get(name)?.bytes ?? 0), 0);
 
   function revise(zoom: number): void {
     unshown.delete(zoom);
@@ -65,10 +68,13 @@ export function createStreetCopy(service: StreetsService): StreetCopy {
       [...unshown.keys()].forEach(revise);
     },
 
-    async tidy(levels, now) {
-      const unwanted = tilesToForget(kept, levels, now, TIDY_BYTES);
+    async tidy(wanted, spare, now) {
+      const wantedNames = new Set(wanted.flatMap(tilesIn).map(streetTileName));
+      // Deleting a wanted tile would only have it fetched again, without end.
+      const room = Math.max(TIDY_BYTES, bytesOf([...wantedNames]));
+      const unwanted = tilesToForget(kept, [...wanted, ...spare], now, room);
       for (const tiles of [kept, shown, ...unshown.values()]) unwanted.forEach((name) => tiles.delete(name));
-      bytes = [...kept.values()].reduce((sum, tile) => sum + tile.bytes, 0);
+      bytes = bytesOf([...kept.keys()]);
       await service.forget(unwanted);
     },
 
