@@ -2,7 +2,7 @@ import type { KeptTile, StreetTile } from '@cwm/core';
 
 /** How a map reads the copy: a phone's library from files, the browser's through a function. */
 export type StreetSource =
-  | { readonly fileTemplate: string }
+  | { readonly fileTemplate: string; readonly nightTemplate: string }
   | { readonly pictureOf: (tile: StreetTile) => Promise<HTMLImageElement | null> };
 
 /** The tile host, and the copy of its tiles on this device. Tiles are named by `streetTileName`. */

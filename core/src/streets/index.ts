@@ -1,4 +1,5 @@
 export * from './keeping';
 export * from './levels';
+export * from './night';
 export * from './streetTile';
 export * from './wanted';

@@ -14,6 +14,8 @@ export interface KeptTile {
   /** A blank is a tile that the host does not have. An unclear one it may have: it is asked for again. */
   readonly kind: 'picture' | 'blank' | 'unclear';
   readonly bytes: number;
+  /** It is also there in night colours, which `bytes` includes. */
+  readonly hasNightTwin?: boolean;
   /** By the phone's clock. */
   readonly savedAt: number;
 }

@@ -6,6 +6,7 @@ import { roughLng } from './geometry/viewport';
 import { Rim, Shapes } from './leaflet/layers';
 import { LeafletAnchor } from './leaflet/LeafletAnchor';
 import { LeafletMapContext, ViewLngContext } from './leaflet/leafletContext';
+import { NightFilter } from './leaflet/NightFilter';
 import { Streets } from './leaflet/Streets';
 import { useLeafletMap } from './leaflet/useLeafletMap';
 import type { WarningMapProps } from './mapProps';
@@ -21,6 +22,7 @@ export const WarningMap = memo(function WarningMap(props: WarningMapProps): Reac
   return (
     <View style={styles.ground} onLayout={scene.onLayout}>
       <div ref={attach} className="warning-map" />
+      <NightFilter />
       {scene.view && (
         <LeafletMapContext value={map}>
           <ViewLngContext value={roughLng(scene.view.centre.lng)}>

@@ -14,7 +14,8 @@ import type { StreetCopy } from './streetCopy';
 
 const REQUESTS_AT_A_TIME = 4;
 const GIVE_UP_MS = 20 * SECOND_MS;
-const FULL_BYTES = MAX_STREET_BYTES - REQUESTS_AT_A_TIME * MAX_TILE_BYTES;
+// Leaves room for the tiles under way, each with its night twin.
+const FULL_BYTES = MAX_STREET_BYTES - 2 * REQUESTS_AT_A_TIME * MAX_TILE_BYTES;
 
 const pauseAfter = (failures: number): number => Math.min(MINUTE_MS, SECOND_MS * 2 ** failures);
 const pauseBeforeRecheck = (rechecks: number): number => Math.min(HOUR_MS, 10 * SECOND_MS * 4 ** rechecks);

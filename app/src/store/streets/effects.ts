@@ -13,7 +13,7 @@ import { selectLocationProblem } from '../device/selectors';
 import { selectConnectionId } from '../link/selectors';
 import { selectWalker } from '../position/selectors';
 import type { Effect, Runtime } from '../runtime';
-import { createQueue, hasElapsed, succeeds } from '../timing';
+import { createQueues, hasElapsed, succeeds } from '../timing';
 import { createDownloads } from './downloads';
 import { selectMustAskForOsm } from './selectors';
 import { createStreetCopy } from './streetCopy';
@@ -43,7 +43,7 @@ function keepStreets(runtime: Runtime): Effect {
   const copy = createStreetCopy(services.streets);
   const downloads = createDownloads(copy, uptimeMs, advance);
   const isGuess = guessWatcher(runtime);
-  const inTurn = createQueue();
+  const inTurn = createQueues();
   const [isNewView, isNewPlan, isNewConnection, isNewFront] = [
     changeWatcher(),
     changeWatcher(),
@@ -64,7 +64,7 @@ function keepStreets(runtime: Runtime): Effect {
   async function tidy(readsFirst: boolean): Promise<void> {
     tidying++;
     downloads.want([]);
-    const work = inTurn(async () => {
+    const work = inTurn('tidy', async () => {
       await downloads.drained();
       if (readsFirst) await copy.read();
       const { centreTileId } = getState().region;

@@ -19,6 +19,8 @@ export interface StreetLayer {
   readonly zoom: number;
   /** Rises when the zoom has gained tiles. No map library looks again for a tile that it did not find. */
   readonly revision: number;
+  /** Each of its pictures in view is also there in night colours. */
+  readonly hasNightTwins: boolean;
 }
 
 /** What the device holds, and how much of it the map has been told of. */
@@ -86,7 +88,13 @@ export function createStreetCopy(service: StreetsService): StreetCopy {
         pictures.forEach((picture, name) => shown.set(name, picture));
         revise(zoom);
       }
-      return zoomsToDraw(shown, view).map((zoom) => ({ zoom, revision: revisions.get(zoom) ?? 0 }));
+      return zoomsToDraw(shown, view).map((zoom) => ({
+        zoom,
+        revision: revisions.get(zoom) ?? 0,
+        hasNightTwins: tilesIn(rangeOver(view, zoom))
+          .map((tile) => shown.get(streetTileName(tile)))
+          .every((tile) => tile?.kind !== 'picture' || tile.hasNightTwin),
+      }));
     },
   };
 }

@@ -8,10 +8,6 @@ import { behavesLikeAWarningMap } from './sharedBehaviour';
 
 const mockNative = { stop: null, tileMounts: 0 };
 
-jest.mock('react-native/Libraries/Utilities/useColorScheme', () => ({
-  __esModule: true,
-  default: jest.fn(),
-}));
 jest.mock('@maplibre/maplibre-react-native', () => {
   const { createElement, useEffect, useImperativeHandle } = require('react');
   function Camera({ ref, ...props }) {
@@ -65,6 +61,7 @@ const library = {
     all('RasterSource')
       .map(({ tiles, maxzoom }) => [...tiles, maxzoom])
       .reverse(),
+  isDimmed: () => all('Layer').some(({ paint }) => paint['raster-brightness-max'] < 1),
   tileMounts: () => mockNative.tileMounts,
 };
 
@@ -76,7 +73,6 @@ async function open(changes) {
 
 beforeEach(() => {
   Object.assign(mockNative, { stop: null, tileMounts: 0 });
-  useColorScheme.mockReturnValue('light');
 });
 
 behavesLikeAWarningMap(library);
@@ -146,7 +142,7 @@ test.each(['light', 'dark'])("the %s layers are valid by MapLibre's style specif
   expect(validateStyleMin({ version: 8, sources, layers })).toEqual([]);
 });
 
-test('at night the streets are dim, and lighter than the blocks by as much as by day', async () => {
+test('dimmed streets are lighter than the blocks by as much as by day', async () => {
   useColorScheme.mockReturnValue('dark');
   await open();
   const { paint, afterId } = all('Layer').find(({ type }) => type === 'raster');

@@ -71,6 +71,7 @@ const library = {
     all('UrlTile')
       .filter(({ offlineMode }) => !offlineMode)
       .map(({ urlTemplate, maximumNativeZ }) => [urlTemplate, maximumNativeZ]),
+  isDimmed: () => screen.UNSAFE_queryAllByProps({ name: 'shade' }).length > 0,
   tileMounts: () => mockNative.tileMounts,
 };
 

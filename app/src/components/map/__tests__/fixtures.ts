@@ -3,6 +3,7 @@ import { blockAround, cellOf, destination, tileOf } from '@cwm/core';
 export const HOME = { lat: 37.7665, lng: -122.4475 };
 export const SIZE = { width: 390, height: 844 };
 export const FILES = 'file:///cache/streets/{z}-{x}-{y}.picture';
+export const NIGHT_FILES = FILES.replace('picture', 'night');
 
 export const areaAt = (id, place, level = 2) => ({
   id,
@@ -37,7 +38,7 @@ export const pinAt = (id, place, stale = false) => ({
 });
 
 export const mapProps = (changes) => ({
-  streetSource: { fileTemplate: FILES },
+  streetSource: { fileTemplate: FILES, nightTemplate: NIGHT_FILES },
   streetLayers: [{ zoom: 15, revision: 0 }],
   onScreen: true,
   isCovered: false,

@@ -1,8 +1,14 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
+import { useColorScheme } from 'react-native';
 import { i18n } from '../../../locales/i18n';
 import { WarningMap } from '../WarningMap';
 import { mapProps, SIZE } from './fixtures';
+
+jest.mock('react-native/Libraries/Utilities/useColorScheme', () => ({
+  __esModule: true,
+  default: jest.fn(),
+}));
 
 export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 export const all = (type) => screen.UNSAFE_queryAllByType(type).map(({ props }) => props);
@@ -25,5 +31,6 @@ export async function mountMap(changes) {
 beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
+  useColorScheme.mockReturnValue('light');
 });
 afterEach(() => jest.useRealTimers());

@@ -1,7 +1,8 @@
 import { areaCentre, cellOf, centreOf, destination, distanceM } from '@cwm/core';
 import { screen, within } from '@testing-library/react-native';
+import { useColorScheme } from 'react-native';
 import { lightTheme } from '../../../theme/theme';
-import { areaAt, crowd, FILES, HOME, pinAt } from './fixtures';
+import { areaAt, crowd, FILES, HOME, NIGHT_FILES, pinAt } from './fixtures';
 import { mountMap, wait } from './phoneMap';
 
 const ELSEWHERE = destination(HOME, 90, 8000);
@@ -146,6 +147,14 @@ export function behavesLikeAWarningMap(library) {
     expect(library.tileMounts()).toBe(mounts);
     update({ streetLayers: layers(2) });
     expect(library.tileMounts()).toBe(mounts + 2);
+  });
+
+  test("at night it draws the tiles' night twins, and dims the day's where they have none", async () => {
+    useColorScheme.mockReturnValue('dark');
+    const { update } = await open({ streetLayers: [{ zoom: 15, revision: 0, hasNightTwins: true }] });
+    expect([library.streets(), library.isDimmed()]).toEqual([[[NIGHT_FILES, 15]], false]);
+    update({ streetLayers: [{ zoom: 15, revision: 0, hasNightTwins: false }] });
+    expect([library.streets(), library.isDimmed()]).toEqual([[[FILES, 15]], true]);
   });
 
   test('an opaque cover hides it while the app is not active', async () => {

@@ -3,7 +3,7 @@ import { GridLayer, type Coords } from 'leaflet';
 import { use, useEffect, useMemo, type ReactElement } from 'react';
 import { useTheme } from '../../../theme/theme';
 import { TILE_SIZE, ZOOM } from '../geometry/viewport';
-import type { StreetsProps } from '../streetsProps';
+import type { StreetsProps } from '../streetFiles';
 import { LeafletMapContext, useLayer } from './leafletContext';
 
 type PictureOf = (tile: StreetTile) => Promise<HTMLImageElement | null>;

@@ -1,5 +1,5 @@
 import type { LatLng, WarningArea } from '@cwm/core';
-import { circle, Polygon, Polyline, type PathOptions, type PolylineOptions } from 'leaflet';
+import { circle, polygon, polyline, type PathOptions } from 'leaflet';
 import { memo, use, useEffect, useMemo, useState } from 'react';
 import { lngNear } from '../geometry/viewport';
 import { useShapeStyles, type ShapeStyle } from '../shapeStyles';
@@ -23,16 +23,10 @@ export const Shapes = memo(function Shapes(drawing: Drawing): null {
   const { name, style } = drawing;
   const viewLng = use(ViewLngContext);
   const paths = useMemo(() => ('lines' in drawing ? drawing.lines : drawing.polygons.flat()), [drawing]);
-  const Shape: new (points: LatLng[], options: PolylineOptions) => Polyline =
-    'lines' in drawing ? Polyline : Polygon;
-  const [layer] = useState<Polyline>(
-    () =>
-      new Shape([], {
-        ...pathOptions(style),
-        className: name,
-        smoothFactor: 0,
-      }),
-  );
+  const [layer] = useState(() => {
+    const options = { ...pathOptions(style), className: name, smoothFactor: 0 };
+    return 'lines' in drawing ? polyline([], options) : polygon([], options);
+  });
   useEffect(() => void layer.setStyle(pathOptions(style)), [layer, style]);
   useEffect(() => {
     const inWorld = (path: readonly LatLng[], turns: number): LatLng[] => {

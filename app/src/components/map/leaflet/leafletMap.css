@@ -6,9 +6,8 @@
   outline-offset: -3px;
 }
 
-/* Stretches the lightest tones, so that streets stand out pale against dark blocks. */
-.warning-map .night-streets {
-  filter: saturate(0.6) brightness(0.64) contrast(3.6) brightness(0.5);
+.warning-map .night-streets canvas {
+  filter: url(#night-streets);
 }
 
 /* Leaflet lets no pointer reach a marker that it does not handle itself. */

@@ -1,14 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { UrlTile } from 'react-native-maps';
-import { useTheme } from '../../../theme/theme';
 import { veilAround } from '../geometry/veil';
 import { cornersOf } from '../geometry/rings';
-import type { StreetsProps } from '../streetsProps';
+import { useStreetFiles, type StreetsProps } from '../streetFiles';
 import { Shapes } from './overlays';
 
 const WORLD = veilAround([]).map((patch) => [cornersOf(patch)]);
-/** The library cannot recolour tiles, so at night a shade lies over them. */
-const SHADE = { fill: 'rgba(10, 6, 18, 0.5)', outline: 'transparent', outlineWidth: 0 };
+/** The library cannot recolour tiles, so at night a shade lies over those that have no night twin. */
+const SHADE = { fill: 'rgba(10, 6, 18, 0.4)', outline: 'transparent', outlineWidth: 0 };
 
 /** An overlay that never has a tile. Without it the map would load Apple's own tiles of the place. */
 export const NoAppleMap = memo(function NoAppleMap(): ReactElement {
@@ -17,15 +16,12 @@ export const NoAppleMap = memo(function NoAppleMap(): ReactElement {
 });
 
 /** Without `tileCachePath`, which would log every tile that is viewed and stamp its file with the time. */
-export const Streets = memo(function Streets({ source, layers }: StreetsProps): ReactElement {
-  const { dark } = useTheme();
+export const Streets = memo(function Streets(props: StreetsProps): ReactElement {
+  const { template, needsDimming } = useStreetFiles(props);
   return (
     <>
-      {'fileTemplate' in source &&
-        layers.map(({ zoom }) => (
-          <UrlTile key={zoom} urlTemplate={source.fileTemplate} maximumNativeZ={zoom} />
-        ))}
-      {dark && <Shapes name="shade" style={SHADE} polygons={WORLD} />}
+      {props.layers.map(({ zoom }) => <UrlTile key={zoom} urlTemplate={template} maximumNativeZ={zoom} />)}
+      {needsDimming && <Shapes name="shade" style={SHADE} polygons={WORLD} />}
     </>
   );
 });

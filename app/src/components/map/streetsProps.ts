@@ -1,6 +1,0 @@
-import type { WarningMapProps } from './mapProps';
-
-export interface StreetsProps {
-  readonly source: WarningMapProps['streetSource'];
-  readonly layers: WarningMapProps['streetLayers'];
-}
