@@ -15,7 +15,10 @@ export function fakeStreets() {
     mostUnderWay: 0,
     failReads: false,
 
-    source: { fileTemplate: 'file:///streets/{z}-{x}-{y}.picture', nightTemplate: 'file:///streets/{z}-{x}-{y}.night' },
+    source: {
+      fileTemplate: 'file:///streets/{z}-{x}-{y}.picture',
+      nightTemplate: 'file:///streets/{z}-{x}-{y}.night',
+    },
     async list() {
       if (streets.failReads) throw new Error('read failed');
       return new Map(streets.kept);

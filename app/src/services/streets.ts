@@ -32,7 +32,8 @@ export function createStreets(tileUrl: string): StreetsService {
   }
 
   const templateOf = (ending: Ending): string => `${folder.uri.replace(/\/$/, '')}/{z}-{x}-{y}.${ending}`;
-  const removeTile = (name: string): void => ENDINGS.forEach((ending) => remove(new File(folder, `${name}.${ending}`)));
+  const removeTile = (name: string): void =>
+    ENDINGS.forEach((ending) => remove(new File(folder, `${name}.${ending}`)));
 
   /** The file is named only once it is whole, so that no map reads half a picture. */
   async function write(name: string, ending: Ending, bytes: Uint8Array): Promise<void> {
@@ -74,7 +75,12 @@ export function createStreets(tileUrl: string): StreetsService {
       removeTile(name);
       if (twin) await write(name, 'night', twin);
       await write(name, kind, body);
-      return { kind, bytes: body.length + (twin?.length ?? 0), hasNightTwin: twin !== null, savedAt: Date.now() };
+      return {
+        kind,
+        bytes: body.length + (twin?.length ?? 0),
+        hasNightTwin: twin !== null,
+        savedAt: Date.now(),
+      };
     },
 
     // It never yields, since timers stop once the app is in a pocket.

@@ -31,7 +31,8 @@ function crc32(bytes: Uint8Array): number {
  * Only its palette is rewritten, so this is null for anything but a PNG that has one, as OSM's tiles do.
  */
 export function nightTwinOf(picture: Uint8Array): Uint8Array | null {
-  if (PNG_START.some((byte, at) => picture[at] !== byte) || picture[COLOUR_TYPE_AT] !== PALETTE_TYPE) return null;
+  if (PNG_START.some((byte, at) => picture[at] !== byte) || picture[COLOUR_TYPE_AT] !== PALETTE_TYPE)
+    return null;
   const twin = new Uint8Array(picture);
   const view = new DataView(twin.buffer);
   // A chunk is its length, its name, its data, and a checksum of the last two.
@@ -40,7 +41,8 @@ export function nightTwinOf(picture: Uint8Array): Uint8Array | null {
     if (view.getUint32(start + 4) !== PALETTE_CHUNK || end + 4 > twin.length) continue;
     for (let colour = start + 8; colour + 3 <= end; colour += 3) {
       const grey = (1 - NIGHT_TRACE) * paleness(view.getUint8(colour));
-      for (let at = colour; at < colour + 3; at++) twin[at] = Math.round(grey + NIGHT_TRACE * view.getUint8(at));
+      for (let at = colour; at < colour + 3; at++)
+        twin[at] = Math.round(grey + NIGHT_TRACE * view.getUint8(at));
     }
     view.setUint32(end, crc32(twin.subarray(start + 4, end)));
     return twin;

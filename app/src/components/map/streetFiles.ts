@@ -17,5 +17,8 @@ export function useStreetFiles({ source, layers }: StreetsProps): StreetFiles {
   const { dark } = useTheme();
   if (!('fileTemplate' in source)) throw new Error("A phone's map reads its streets from files");
   const showsTwins = dark && layers.every(({ hasNightTwins }) => hasNightTwins);
-  return { template: showsTwins ? source.nightTemplate : source.fileTemplate, needsDimming: dark && !showsTwins };
+  return {
+    template: showsTwins ? source.nightTemplate : source.fileTemplate,
+    needsDimming: dark && !showsTwins,
+  };
 }

@@ -34,7 +34,9 @@ test('other pictures have none, and no damage makes it throw', () => {
   const anywhere = fc.nat(DAY.length - 1);
   fc.assert(
     fc.property(anywhere, anywhere, fc.nat(255), (length, at, byte) => {
-      const damaged = Buffer.from(DAY).fill(byte, at, at + 1).subarray(0, length);
+      const damaged = Buffer.from(DAY)
+        .fill(byte, at, at + 1)
+        .subarray(0, length);
       expect((nightTwinOf(damaged) ?? damaged).length).toBe(length);
     }),
   );

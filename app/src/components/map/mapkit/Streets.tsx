@@ -20,7 +20,9 @@ export const Streets = memo(function Streets(props: StreetsProps): ReactElement 
   const { template, needsDimming } = useStreetFiles(props);
   return (
     <>
-      {props.layers.map(({ zoom }) => <UrlTile key={zoom} urlTemplate={template} maximumNativeZ={zoom} />)}
+      {props.layers.map(({ zoom }) => (
+        <UrlTile key={zoom} urlTemplate={template} maximumNativeZ={zoom} />
+      ))}
       {needsDimming && <Shapes name="shade" style={SHADE} polygons={WORLD} />}
     </>
   );

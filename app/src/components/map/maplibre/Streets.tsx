@@ -13,7 +13,12 @@ const AS_IT_IS = {
   'raster-fade-duration': 0,
 };
 // Mid grey becomes black and white becomes mid grey: dim, with the streets as distinct as by day.
-const DIMMED = { ...AS_IT_IS, 'raster-contrast': 0.9, 'raster-brightness-max': 0.095, 'raster-saturation': -0.4 };
+const DIMMED = {
+  ...AS_IT_IS,
+  'raster-contrast': 0.9,
+  'raster-brightness-max': 0.095,
+  'raster-saturation': -0.4,
+};
 
 export const Ground = memo(function Ground(): ReactElement {
   return <Layer id={GROUND_LAYER} type="background" paint={{ 'background-color': useTheme().page }} />;
