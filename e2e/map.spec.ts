@@ -89,11 +89,15 @@ test('overlapping circles can each be opened, and a sheet can be dragged away', 
   await phone.button(/Weather or obstacle · level 1/).click();
   await expect(phone.text('Severe weather or obstacle')).toBeVisible();
 
-  const title = (await phone.page.getByRole('heading', { name: 'Warning area' }).boundingBox())!;
-  await phone.page.mouse.move(title.x + 20, title.y + 10);
-  await phone.page.mouse.down();
-  await phone.page.mouse.move(title.x + 20, title.y + 200, { steps: 10 });
-  await phone.page.mouse.up();
+  for (const name of ['Warning area', 'Areas at this spot']) {
+    const heading = phone.page.getByRole('heading', { name });
+    await heading.hover();
+    await expect(phone.page.getByTestId('sheet')).toBeInViewport({ ratio: 0.99 });
+    const title = (await heading.boundingBox())!;
+    await phone.page.mouse.down();
+    await phone.page.mouse.move(title.x + title.width / 2, title.y + 150, { steps: 10 });
+    await phone.page.mouse.up();
+  }
   await expect(phone.page.getByTestId('sheet')).toBeHidden();
 });
 

@@ -57,7 +57,9 @@ test('Restore twice, a second apart, buys nothing', async ({ town }) => {
 });
 
 test('at 200% text, a double tap on Continue buys nothing', async ({ town }) => {
-  const [scout, phone] = [await paywallOf(town, { fontPx: 32 }), await paywallOf(town, { fontPx: 32 })];
+  // At this height a plan comes to lie where Continue was.
+  const large = { fontPx: 32, viewport: { width: 390, height: 664 } };
+  const [scout, phone] = [await paywallOf(town, large), await paywallOf(town, large)];
   await scout.button('Continue').click();
   await boxOf(scout.button(/^Monthly/));
   const plans = await Promise.all([/^Monthly/, /^Yearly/].map((name) => scout.button(name).boundingBox()));
@@ -82,10 +84,15 @@ test('a double tap on a share duration does not stop another contact’s share',
     await phone.button(`Share with ${name}`).waitFor();
     await other.page.close();
   }
-  await phone.button('Share with Ben').click();
-  await phone.button('1 h').click();
+  // Ben's Stop is measured where it will lie once Ana's share runs too.
+  for (const name of ['Ben', 'Ana']) {
+    await phone.button(`Share with ${name}`).click();
+    await phone.button('1 h').click();
+  }
   const stops = phone.button(/^Stop/);
-  const stop = await boxOf(stops);
+  await expect(stops).toHaveCount(2);
+  const stop = await boxOf(phone.button(/^Stop.*Ben/));
+  await phone.button(/^Stop.*Ana/).click();
   await phone.button('Share with Ana').click();
   const durations = await Promise.all(
     ['15 min', '1 h', '4 h', '8 h'].map((name) => boxOf(phone.button(name))),

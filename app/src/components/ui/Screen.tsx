@@ -69,6 +69,7 @@ export function Screen({ title, subtitle, icon, onBack, bar, floating, children 
         </View>
       </View>
       <ScrollView
+        tabIndex={0}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
         scrollEventThrottle={16}
         onContentSizeChange={(_, height) => guardShift(height)}

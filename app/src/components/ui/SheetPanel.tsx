@@ -78,7 +78,8 @@ export function SheetPanel({
     onDeactivate: ({ translationY, canceled }) => {
       'worklet';
       if (!canceled && translationY > CLOSE_AFTER_DRAG) scheduleOnRN(onClose);
-      else dragged.set(withTiming(0));
+      // Also on closing, which may only swap the content.
+      dragged.set(withTiming(0));
     },
   });
   const followDrag = useAnimatedStyle(() => ({ transform: [{ translateY: dragged.get() }] }));
