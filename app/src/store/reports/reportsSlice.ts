@@ -97,7 +97,9 @@ export const reportsSlice = createSlice({
     /** Without an id, it was an earlier try that had arrived. */
     reportAccepted(state, { payload: { at, areaId } }: PayloadAction<{ at: number; areaId?: string }>) {
       const last = state.own.at(-1);
-      if (last && areaId) last.areaId = areaId;
+      // Reset App came before the answer.
+      if (!last) return;
+      if (areaId) last.areaId = areaId;
       state.times.push(at);
       state.unansweredAt = null;
     },

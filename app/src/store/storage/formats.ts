@@ -12,6 +12,7 @@ import { clockSlice } from '../clock/clockSlice';
 import { storedContactsSchema } from '../contacts/records';
 import { reportMemorySchema, reportsSlice } from '../reports/reportsSlice';
 import type { State } from '../state';
+import { streetsSlice } from '../streets/streetsSlice';
 
 /** Raise this, and read the old shape beside the new, whenever a stored shape changes. */
 export const FORMAT_VERSION = 3;
@@ -33,6 +34,7 @@ const userSchema = z.union([
     ...inEveryFormat,
     clockOffsetMs: z.number(),
     centreTileId: tileIdSchema.nullable(),
+    isOsmAccepted: z.boolean().default(false),
     reports: z.undefined().optional(),
   }),
   z
@@ -43,7 +45,7 @@ const userSchema = z.union([
       // From here they move to secure storage.
       reports: reportMemorySchema,
     })
-    .transform(({ sync, ...rest }) => ({ ...rest, ...sync })),
+    .transform(({ sync, ...rest }) => ({ ...rest, ...sync, isOsmAccepted: false })),
 ]);
 
 const areasSchema = z.union([
@@ -58,8 +60,20 @@ const areasSchema = z.union([
 ]);
 
 /** The position and everything else that is not named here stays in memory. */
+<<<<<<< ours
 export function userRecordOf(state: State): Record<string, unknown> {
   const { alerts, clock, contacts, entitlement, region, settings } = state;
+=======
+export function userRecordOf({
+  alerts,
+  clock,
+  contacts,
+  entitlement,
+  region,
+  settings,
+  streets,
+}: State): Record<string, unknown> {
+>>>>>>> theirs
   return {
     version: FORMAT_VERSION,
     // With alerts off the app does not run in a pocket, so it could not erase the AlertLog on time.
@@ -69,6 +83,7 @@ export function userRecordOf(state: State): Record<string, unknown> {
     entitlement,
     settings,
     centreTileId: region.centreTileId,
+    isOsmAccepted: streets.isOsmAccepted,
   };
 }
 
@@ -92,7 +107,7 @@ export async function readStoredState(
     readRecord(storage, AREA_RECORD, areasSchema).catch(() => undefined),
   ]);
   if (!user) return { state: {}, isCurrent: true };
-  const { version, centreTileId, clockOffsetMs, reports, ...slices } = user;
+  const { version, centreTileId, clockOffsetMs, isOsmAccepted, reports, ...slices } = user;
   const { areas = [], ...known } = cached?.cache ?? {};
   const state = {
     ...slices,
@@ -100,6 +115,7 @@ export async function readStoredState(
     clock: { ...clockSlice.getInitialState(), offsetMs: clockOffsetMs },
     region: { ...regionSlice.getInitialState(), ...known, centreTileId },
     reports: { ...reportsSlice.getInitialState(), ...reports },
+    streets: { ...streetsSlice.getInitialState(), isOsmAccepted },
   };
   return { state, isCurrent: version === FORMAT_VERSION };
 }
