@@ -60,20 +60,8 @@ const areasSchema = z.union([
 ]);
 
 /** The position and everything else that is not named here stays in memory. */
-<<<<<<< ours
 export function userRecordOf(state: State): Record<string, unknown> {
-  const { alerts, clock, contacts, entitlement, region, settings } = state;
-=======
-export function userRecordOf({
-  alerts,
-  clock,
-  contacts,
-  entitlement,
-  region,
-  settings,
-  streets,
-}: State): Record<string, unknown> {
->>>>>>> theirs
+  const { alerts, clock, contacts, entitlement, region, settings, streets } = state;
   return {
     version: FORMAT_VERSION,
     // With alerts off the app does not run in a pocket, so it could not erase the AlertLog on time.
