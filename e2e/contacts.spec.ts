@@ -26,10 +26,11 @@ test('two browsers pair through the camera, share, alert and unpair, with nothin
   const code = await ben.page.getByTestId('safety-code').innerText();
   expect(code).toMatch(/^\d{3} \d{3}$/);
   await expect(ana.page.getByTestId('safety-code')).toHaveText(code);
-  await confirmPairing(ana, 'Benedikt');
+  await confirmPairing(ana, 'Benedikt'.padEnd(30, 'W'));
   await confirmPairing(ben, '<b>Anaïs</b>');
 
-  await ana.button('Share with Benedikt').click();
+  await ana.button(/^Share with Benedikt/).click();
+  await expect(ana.button('Close')).toBeInViewport({ ratio: 1 });
   await ana.button('15 min').click();
   await ben.button('Back').click();
   await expect(ben.page.getByTestId('contact-pin')).toBeVisible();

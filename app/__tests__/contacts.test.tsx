@@ -129,7 +129,7 @@ test('a fix older than 15 minutes is greyed as stale', async () => {
   const { ana, ben } = await anaShares('1 h');
   await happen(() => ana.phone.setNetwork('down'), 16.2 * MINUTE_MS);
   expect(ben.map().contacts).toMatchObject([{ stale: true, age: '16 minutes ago · stale' }]);
-  expect(ana.shows('Your position last went out 16 minutes ago')).toBe(true);
+  expect(ana.shows('Your position last went out 16 minutes ago. The app is offline.')).toBe(true);
   expect(ana.shows('Offline – no positions or alerts are sent or received')).toBe(true);
 });
 
@@ -169,6 +169,18 @@ test('one contact’s alert, tapped on another’s page, leaves that page for th
     true,
     true,
   ]);
+});
+
+test('a pairing that ends while its sheet is on the map gives the Report button back', async () => {
+  const { ana, ben } = await anaShares('1 h');
+  const [{ id: pairingId }] = ben.map().contacts;
+  await happen(() => ben.phone.tapNotification({ target: { pairingId } }), SECOND_MS);
+  await wait(SECOND_MS);
+  expect(ben.queryByRole('button', { name: 'Report' })).toBeNull();
+  await ana.tap(/^Ben/);
+  await ana.tap('End Pairing');
+  await ana.tap('End Pairing');
+  expect(ben.button('Report')).toBeEnabled();
 });
 
 test('whoever confirmed a pairing that the other did not is told', async () => {

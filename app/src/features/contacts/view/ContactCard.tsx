@@ -38,7 +38,6 @@ export function ContactCard({ contact, canShare, onOpen, onShare, onStop }: Prop
             <Badge icon="south-west" active={words.isTheirsOn} text={words.theirs} />
           </Badges>
           {myShare && <Text variant="detail">{words.lastSent}</Text>}
-          {words.obstacle && <Text variant="detail">{words.obstacle}</Text>}
           {myShare ? (
             <Button
               compact

@@ -1,5 +1,5 @@
 import { initialsOf } from '@cwm/core';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Disc } from '../../../components/ui/Disc';
 import { Row } from '../../../components/ui/Row';
 import { Sheet } from '../../../components/ui/Sheet';
@@ -22,6 +22,10 @@ function TheirShare({ contact }: { readonly contact: Contact }): ReactElement {
 /** Stands under the map while that shows a contact: how old the position is, and until when they share. */
 export function ContactSheet({ pairingId, onClose }: Props): ReactElement | null {
   const contact = useContact(pairingId);
+  // The map's controls give way to a sheet, and must come back when the pairing ends under this one.
+  useEffect(() => {
+    if (!contact) onClose();
+  }, [contact, onClose]);
   if (!contact) return null;
   return (
     <Sheet title={contact.nickname} onClose={onClose}>

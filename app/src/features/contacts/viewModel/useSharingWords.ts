@@ -13,7 +13,6 @@ interface SharingWords {
   readonly theirs: string;
   /** They are known to be sharing. */
   readonly isTheirsOn: boolean;
-  readonly obstacle: string | undefined;
   readonly lastSent: string | undefined;
   readonly lastFix: string | undefined;
 }
@@ -40,16 +39,15 @@ export function useSharingWords({ myShare, theirFix }: Contact): SharingWords {
     isTheirsOn: hearsContacts && theirFix !== null,
     lastFix: theirFix ? t('contacts.lastFix', { ago: describeFixAge(theirFix, now) }) : undefined,
   };
-  if (!myShare)
-    return { ...theirSide, mine: t('contacts.mineOff'), lastSent: undefined, obstacle: undefined };
+  if (!myShare) return { ...theirSide, mine: t('contacts.mineOff'), lastSent: undefined };
   const { lastSentAt } = myShare;
+  const lastSent =
+    lastSentAt === null
+      ? t('contacts.notSentYet')
+      : t('contacts.lastSent', { ago: formatAgo(lastSentAt, now) });
   return {
     ...theirSide,
     mine: myEnd === null ? t('contacts.mineOpen') : t('contacts.mineUntil', { time: myEnd }),
-    lastSent:
-      lastSentAt === null
-        ? t('contacts.notSentYet')
-        : t('contacts.lastSent', { ago: formatAgo(lastSentAt, now) }),
-    obstacle: obstacle ? t(`contacts.obstacle.${obstacle}`) : undefined,
+    lastSent: obstacle ? `${lastSent}. ${t(`contacts.obstacle.${obstacle}`)}` : lastSent,
   };
 }
