@@ -1,33 +1,46 @@
-import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, type CellId, type TileId } from '@cwm/core';
-import { MAX_TILE_ZOOM } from '../../../components/map/tiles/tileRequests';
+import { blockAround, cellBounds, cellsAround, forbidsWholeRegions, tileBounds } from '@cwm/core';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
 import { selectWantedTileIds } from '../../../store/areas/selectors';
-import { selectContacts } from '../../../store/contacts/selectors';
+import { selectChannels, selectContacts } from '../../../store/contacts/selectors';
 import { selectWalker } from '../../../store/position/selectors';
 import { selectOwnCell } from '../../../store/reports/selectors';
+import { layOutSquares, type SquaresLayout } from './layOutSquares';
 
 interface PrivacyFacts {
   readonly serverHost: string;
   readonly tileHost: string;
-  readonly tileIds: readonly TileId[];
-  readonly cellId: CellId | null;
+  /** The tile host allows no whole regions, and so sees what is viewed. */
+  readonly streetsShowView: boolean;
+  readonly isBrowser: boolean;
+  readonly regions: SquaresLayout | null;
+  readonly cells: SquaresLayout | null;
   readonly deviceHash: string | null;
-  readonly smallestImageM: number;
+  readonly channelIds: readonly string[];
+  readonly pushToken: string | null;
   readonly sharingWith: readonly string[];
 }
 
 /** Read from the same selectors and functions that fill the messages. */
 export function usePrivacyFacts(): PrivacyFacts {
-  const runtime = useRuntime();
-  const { serverUrl, tileUrl } = runtime.config;
-  const lat = useAppSelector((state) => selectWalker(state)?.lat ?? 0);
+  const { serverUrl, tileUrl, edition } = useRuntime().config;
+  const walker = useAppSelector(selectWalker);
+  // The walker's own block comes first, and its centre leads it.
+  const [centre] = useAppSelector(selectWantedTileIds);
+  const cellId = useAppSelector(selectOwnCell);
   return {
     serverHost: new URL(serverUrl).host,
     tileHost: new URL(tileUrl).host,
-    tileIds: useAppSelector(selectWantedTileIds),
-    cellId: useAppSelector(selectOwnCell),
+    streetsShowView: forbidsWholeRegions(tileUrl),
+    isBrowser: edition !== 'phone',
+    regions: centre
+      ? layOutSquares([tileBounds(centre), ...blockAround(centre).slice(1).map(tileBounds)], [], walker)
+      : null,
+    cells:
+      cellId &&
+      layOutSquares([cellBounds(cellId)], Object.values(cellsAround(cellId)).map(cellBounds), walker),
     deviceHash: useAppSelector((state) => state.reports.deviceHash),
-    smallestImageM: (360 / 2 ** MAX_TILE_ZOOM) * METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE),
+    channelIds: useAppSelector(selectChannels).map(({ channelId }) => channelId),
+    pushToken: useAppSelector((state) => state.settings.pushToken),
     sharingWith: useAppSelector(selectContacts).flatMap(({ myShare, nickname }) => (myShare ? nickname : [])),
   };
 }
