@@ -8,6 +8,12 @@ import { happen, openApp } from '../test/openApp';
 import { pairPhones } from '../test/pairPhones';
 import { pass, rest, restart, setUpWorld } from '../test/world';
 
+// A loopback address stands for OpenStreetMap's servers.
+jest.mock('../../core/src/streets/wanted', () => ({
+  ...jest.requireActual('../../core/src/streets/wanted'),
+  forbidsWholeRegions: (tileUrl) => tileUrl.includes('/osm/'),
+}));
+
 const world = setUpWorld();
 const { areas, report, contacts, sealed, always } = TRANSLATIONS.en.privacy;
 const within = (prefixes, fields) =>
@@ -185,8 +191,7 @@ test('without a position it draws no square', async () => {
 
 test.each([
   [{}, [true, false, false]],
-  // The fake phone's streets come from a stand-in, so nothing is fetched from here.
-  [{ tileUrl: 'https://tile.openstreetmap.org/{z}/{x}/{y}.png', edition: 'trial' }, [false, true, true]],
+  [{ tileUrl: 'http://127.0.0.1:2/osm/{z}/{x}/{y}.png', edition: 'trial' }, [false, true, true]],
 ])('it says what this tile host and this edition give away: %j', async (config, expected) => {
   const phone = fakePhone(world.server);
   Object.assign(phone.services.config, config);
