@@ -41,7 +41,8 @@ const config: ExpoConfig = {
     './config/withEndpoints.ts',
     './config/withUnusedPermissionsRemoved.ts',
     './config/withoutDeviceTransfer.ts',
-    './config/withForgetfulTileRequests.ts',
+    './config/withoutHttpDiskCache.ts',
+    './config/withoutRecentsPicture.ts',
     './config/withScreenlessStart.ts',
     [
       'expo-location',

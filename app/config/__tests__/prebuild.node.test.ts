@@ -155,15 +155,9 @@ describe('iOS', () => {
     });
   });
 
-  test('stored data stays out of backups, and tiles off the disk', () => {
+  test('stored data stays out of backups, and the streets out of the HTTP cache', () => {
     expect(info.RCTAsyncStorageExcludeFromBackup).toBe(true);
     expect(project.read(`${IOS}/AppDelegate.swift`)).toMatch(/URLCache\.shared = .*diskCapacity: 0\)/);
-  });
-
-  test('no tile host can set a cookie', () => {
-    expect(project.read(`${IOS}/AppDelegate.swift`)).toContain(
-      'HTTPCookieStorage.shared.cookieAcceptPolicy = .never',
-    );
   });
 
   test('a release build starts JavaScript with no screen, once it has kept its factory', () => {
@@ -198,4 +192,10 @@ describe('iOS', () => {
     expect(info).not.toHaveProperty('CFBundleURLTypes');
     expect(info.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
   });
+});
+
+test("Android's app switcher keeps no picture", () => {
+  expect(project.read('android/app/src/main/java/org/communitywarningmap/app/MainActivity.kt')).toMatch(
+    /super\.onCreate\(null\)[^}]*setRecentsScreenshotEnabled\(false\)/,
+  );
 });
