@@ -44,9 +44,9 @@ export const location: LocationService = {
     return () => subscription.remove();
   },
   async watchHeading(onHeading) {
-    // An accuracy of 0 is an error of more than 50 degrees, and a negative heading an unknown one.
+    // An accuracy of 0 is an error of more than 50 degrees, and -1 an unknown heading. Android gives other negative ones.
     const subscription = await Location.watchHeadingAsync(({ trueHeading, accuracy }) =>
-      onHeading(accuracy > 0 && trueHeading >= 0 ? trueHeading : null),
+      onHeading(accuracy > 0 && trueHeading !== -1 ? (trueHeading + 360) % 360 : null),
     );
     return () => subscription.remove();
   },

@@ -35,6 +35,8 @@ export const location: LocationService = {
     // A browser reports only changes, so the last reading holds until the next one or an error.
     let current: GeolocationPosition | null = null;
     const report = (): void => {
+      // A hidden page gets no readings, and no error either.
+      if (document.hidden) current = null;
       if (current) onFix(freshFix(current));
     };
     const onReading = (reading: GeolocationPosition): void => {

@@ -3,6 +3,7 @@ import { selectAlertsActive, selectIsUnlocked } from './account/selectors';
 import { catchUpFrom } from './areas/catchUp';
 import { selectWantedTileIds } from './areas/selectors';
 import {
+  isStale,
   selectChannels,
   selectContactsNeedLink,
   selectIsSharing,
@@ -10,7 +11,7 @@ import {
   selectPairings,
 } from './contacts/selectors';
 import type { Needs } from './link/signals';
-import { selectFix, selectIsResting } from './position/selectors';
+import { selectFix, selectRepose } from './position/selectors';
 import type { State } from './state';
 import { hasElapsed } from './timing';
 
@@ -37,10 +38,10 @@ export const selectIsAwake = (state: State): boolean =>
 
 /** The phone lies in a pocket or on a table, and nobody is waiting for news from it or through it. */
 export const selectIsDozing = (state: State): boolean =>
-  selectIsResting(state) &&
+  selectRepose(state) === 'resting' &&
   !state.device.inFront &&
   !selectOwesContact(state) &&
-  !selectPairings(state).some(({ theirFix }) => theirFix);
+  !selectPairings(state).some(({ theirFix }) => theirFix && !isStale(theirFix, state.region.synced?.at ?? 0));
 
 function isLinkWanted(state: State, now: number): boolean {
   if (selectOwesContact(state)) return true;

@@ -10,8 +10,8 @@ export interface Link {
   /** True once the server has acknowledged it. False when it was refused, or may be lost. */
   send(message: RelayMessage): Promise<boolean>;
   /**
-   * Brings the link up for a fresh answer. True means that the server has told the time and handed over
-   * what it holds for the channels.
+   * Brings the link up for a fresh answer. True means that the server has handed over what it holds for
+   * the channels, and told the time unless it refused the tiles.
    */
   roundTrip(): Promise<boolean>;
   onRelay(listener: (message: RelayMessage) => void): void;

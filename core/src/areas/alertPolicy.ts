@@ -38,6 +38,8 @@ export interface Situation {
   readonly areas: readonly WarningArea[];
   readonly ownReports: readonly OwnReport[];
   readonly rule: AlertRule & { readonly soundsOnRise: boolean };
+  /** The notification takes its highest level's channel. On a muted one, alerts stay due. */
+  readonly audibleLevels: readonly number[];
   readonly now: number;
   readonly isTimeGuessed: boolean;
 }
@@ -101,7 +103,8 @@ export function decideAlert(
   const rest =
     situation.isResting && restBefore && now - restBefore.lastInRangeAt < HOUR_MS ? restBefore : null;
   const soundedLevel = rest?.soundedLevel ?? 0;
-  const sounding = raised.some(({ level }) => level > soundedLevel) ? raised : [];
+  const isAudible = situation.audibleLevels.includes(Math.max(...areas.map(({ level }) => level)));
+  const sounding = isAudible && raised.some(({ level }) => level > soundedLevel) ? raised : [];
   const restAfter = {
     soundedLevel: Math.max(soundedLevel, ...sounding.map(({ level }) => level)),
     lastInRangeAt: rest && areas.length === 0 ? rest.lastInRangeAt : now,

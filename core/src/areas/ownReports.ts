@@ -29,10 +29,15 @@ export function ownReportOf(
   return { cellId, sentAt, areaId: null, level: highestLevelAfter(before?.level ?? null, category) };
 }
 
-/** Any later update of that cell is a neighbour's report, which the user's may never have joined. */
+/**
+ * Finds the report's area by its time: a later one in that cell is a neighbour's, which the user's report may
+ * never have joined. As that area calms down the level follows, so that a new rise is news.
+ */
 export function withUpdates(own: OwnReport, updated: readonly WarningArea[]): OwnReport {
   const area = updated.find(
-    ({ cellId, updatedAt }) => cellId === own.cellId && isSameReport(updatedAt, own.sentAt),
+    ({ id, cellId, updatedAt }) =>
+      cellId === own.cellId &&
+      (id === own.areaId ? updatedAt >= own.sentAt - TRANSIT_MS : isSameReport(updatedAt, own.sentAt)),
   );
   return area ? { ...own, areaId: area.id, level: area.level < own.level ? area.level : own.level } : own;
 }

@@ -1,33 +1,50 @@
 import { bearingDeg, destination, distanceM, type LatLng } from '../geo/distance';
 import { MINUTE_MS, SECOND_MS } from '../time';
-import { areApart, errorOf } from './heldFixes';
+import { areApart, errorOf, FIX_LIMITS } from './heldFixes';
 import type { PrecisePosition } from './precisePosition';
 
 const REST_WITHIN_M = 100;
 const REST_AFTER_MS = 30 * MINUTE_MS;
+// Indoors, a single fix may stray far. Only satellites give one as good as this.
+const SURE_WITHIN_M = 15;
 const MIN_STRIDE_M = 20;
 // Over a longer stride the walker may have turned, and a faster one is a jump of the fixes.
 const MAX_STRIDE_MS = 90 * SECOND_MS;
 const MAX_SPEED_M_PER_S = 50;
 const COURSE_LASTS_MS = MINUTE_MS;
 
+/** The time since the walker last went anywhere. */
+interface Stay {
+  /** The mean of its fixes. */
+  readonly centre: LatLng;
+  readonly fixes: number;
+  readonly durationMs: number;
+  /** The last fix was elsewhere, and the next will tell whether it strayed. */
+  readonly isInDoubt: boolean;
+}
+
 /** What the fixes so far say of the walker's movement. It holds places, so it is never stored. */
 export interface Motion {
-  /** The mean of the fixes since the walker last went anywhere. */
-  readonly stay: { readonly centre: LatLng; readonly fixes: number; readonly since: number };
+  readonly stay: Stay;
   /** Where the last stride ended, and its bearing. */
   readonly stride: { readonly end: PrecisePosition; readonly courseDeg: number | null };
   readonly lastFixAt: number;
 }
 
-const stayAt = (fix: PrecisePosition): Motion['stay'] => ({ centre: fix, fixes: 1, since: fix.takenAt });
+const stayAt = (fix: PrecisePosition): Stay => ({ centre: fix, fixes: 1, durationMs: 0, isInDoubt: false });
 
-function nextStay(stay: Motion['stay'], fix: PrecisePosition): Motion['stay'] {
+function nextStay(stay: Stay, fix: PrecisePosition, sinceLastMs: number): Stay {
   const metres = distanceM(stay.centre, fix);
-  if (metres > Math.max(REST_WITHIN_M, errorOf(fix))) return stayAt(fix);
-  if (metres > REST_WITHIN_M) return stay;
+  if (metres > Math.max(REST_WITHIN_M, errorOf(fix)))
+    return stay.isInDoubt || fix.accuracyM <= SURE_WITHIN_M ? stayAt(fix) : { ...stay, isInDoubt: true };
   const fixes = stay.fixes + 1;
-  return { ...stay, fixes, centre: destination(stay.centre, bearingDeg(stay.centre, fix), metres / fixes) };
+  return {
+    centre: destination(stay.centre, bearingDeg(stay.centre, fix), metres / fixes),
+    fixes,
+    // A long gap, or a clock that was moved, is no proof of having stayed.
+    durationMs: stay.durationMs + Math.max(0, Math.min(sinceLastMs, FIX_LIMITS.alert.ageMs)),
+    isInDoubt: false,
+  };
 }
 
 function nextStride(stride: Motion['stride'], fix: PrecisePosition): Motion['stride'] {
@@ -40,14 +57,19 @@ function nextStride(stride: Motion['stride'], fix: PrecisePosition): Motion['str
   return { end: fix, courseDeg: isJump ? null : bearingDeg(end, fix) };
 }
 
-export function nextMotion(motion: Motion | null, fix: PrecisePosition): Motion {
+export function nextMotion(motion: Motion | null, fix: PrecisePosition): Motion | null {
+  if (fix.accuracyM > FIX_LIMITS.alert.accuracyM) return motion;
   if (!motion) return { stay: stayAt(fix), stride: { end: fix, courseDeg: null }, lastFixAt: fix.takenAt };
-  return { stay: nextStay(motion.stay, fix), stride: nextStride(motion.stride, fix), lastFixAt: fix.takenAt };
+  const stay = nextStay(motion.stay, fix, fix.takenAt - motion.lastFixAt);
+  return { stay, stride: nextStride(motion.stride, fix), lastFixAt: fix.takenAt };
 }
 
-/** The fixes have been within about 100 m for 30 minutes. */
-export function isResting(motion: Motion | null): boolean {
-  return motion !== null && motion.lastFixAt - motion.stay.since >= REST_AFTER_MS;
+/** `resting`: within about 100 m for 30 minutes. `stirring`: the same, but for the last fix. */
+export type Repose = 'moving' | 'stirring' | 'resting';
+
+export function reposeOf(motion: Motion | null): Repose {
+  if (!motion || motion.stay.durationMs < REST_AFTER_MS) return 'moving';
+  return motion.stay.isInDoubt ? 'stirring' : 'resting';
 }
 
 /** The bearing that the walker is moving along. Null unless they are. */

@@ -14,21 +14,23 @@ export function alertNotificationOf(
     approach ? describeApproach(approach, courseDeg) : describeArea(area);
   const [lead, ...others] = shown;
   if (!lead) return null;
-  const worst = others.reduce(
-    (level, { area }) => (area.level > level ? area.level : level),
-    lead.area.level,
-  );
+  const worst = others.reduce((worse, other) => (other.area.level > worse.area.level ? other : worse), lead);
+  const rest = others.filter((other) => other !== worst);
   const way = position && lead.approach && isInside(lead.approach) ? wayOut(position, areas) : null;
+  const advice = t(`levels.${worst.area.level}`);
+  const where = [way && describeWayOut(way), !position && t('alerts.lastKnown')];
+  // "Take care" must not be the first thing read while something worse is in range.
+  const head =
+    worst === lead
+      ? [[advice, ...where], [describeFreshness(lead.area, now)]]
+      : [[describe(worst), advice], [describeFreshness(worst.area, now)], where];
   const lines = [
-    [t(`levels.${lead.area.level}`), way && describeWayOut(way), !position && t('alerts.lastKnown')]
-      .filter(Boolean)
-      .join(' · '),
-    describeFreshness(lead.area, now),
-    ...others.slice(0, MAX_OTHERS).map(describe),
-    others.length > MAX_OTHERS && t('alerts.more', { count: others.length - MAX_OTHERS }),
+    ...head.map((parts) => parts.filter(Boolean).join(' · ')),
+    ...rest.slice(0, MAX_OTHERS).map(describe),
+    rest.length > MAX_OTHERS && t('alerts.more', { count: rest.length - MAX_OTHERS }),
   ];
   return {
-    channel: `level${worst}`,
+    channel: `level${worst.area.level}`,
     title: describe(lead),
     body: lines.filter(Boolean).join('\n'),
     target: { areaId: lead.area.id },

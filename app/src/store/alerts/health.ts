@@ -16,7 +16,7 @@ import { alertEvents } from './alertsSlice';
 const OUTDATED_AFTER_MS = 10 * MINUTE_MS;
 const LONGEST_GAP_MS = 5 * MINUTE_MS;
 // Each note is a write to storage.
-const NOTE_RUN_EVERY_MS = { awake: MINUTE_MS, dozing: 10 * MINUTE_MS };
+const NOTE_RUN_EVERY_MS = { awake: MINUTE_MS, dozing: 15 * MINUTE_MS };
 
 function announce(runtime: Runtime, id: 'lapsed' | 'outdated'): void {
   void notify(runtime, {

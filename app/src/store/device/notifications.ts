@@ -7,29 +7,26 @@ import { alertShownInFront, notificationWithdrawn } from './bannerSlice';
 
 export const SILENCE_MS = 10 * MINUTE_MS;
 
+export function showBanner({ getState, dispatch }: Runtime, notification: LocalNotification): void {
+  if (getState().device.inFront) dispatch(alertShownInFront(notification));
+}
+
 /** Shows a notification, then saves, so that a restart does not repeat it. False when it was not shown. */
 export function notify(runtime: Runtime, notification: LocalNotification): Promise<boolean> {
-  const { getState, dispatch, services, inOrder } = runtime;
+  const show = (): Promise<void> => runtime.services.notifications.show(notification);
   const showAndSave = async (): Promise<boolean> => {
-    const show = async (): Promise<void> => {
-      await services.notifications.show(notification);
-      if (getState().device.inFront && notification.channel !== 'status')
-        dispatch(alertShownInFront(notification));
-    };
-    const isShown = await succeeds(notification.id ? inOrder(notification.id, show) : show());
+    const isShown = await succeeds(notification.id ? runtime.inOrder(notification.id, show) : show());
     if (isShown) await runtime.save();
     return isShown;
   };
+  if (notification.channel !== 'status') showBanner(runtime, notification);
   return runtime.track(showAndSave());
 }
 
 /** Takes back a notification that is no longer true. */
 export function withdraw({ dispatch, services, inOrder, track }: Runtime, id: string): void {
-  const takeBack = (): Promise<void> => {
-    dispatch(notificationWithdrawn(id));
-    return services.notifications.withdraw(id);
-  };
-  void track(succeeds(inOrder(id, takeBack)));
+  dispatch(notificationWithdrawn(id));
+  void track(succeeds(inOrder(id, () => services.notifications.withdraw(id))));
 }
 
 interface Watchdog {

@@ -9,7 +9,7 @@ import {
 } from '@cwm/core';
 import type { StandingMessage } from '../../services/network';
 import { hasElapsed } from '../timing';
-import { retryDelayMs, type Download, type Emit, type Moment, type Ticket } from './signals';
+import { isRetryDue, retryDelayMs, type Download, type Emit, type Moment, type Ticket } from './signals';
 
 // What is said on one open socket.
 
@@ -68,8 +68,13 @@ export const isGreeted = (talk: Conversation): boolean => talk.hasSubscribed || 
 export const isCaughtUp = (talk: Conversation): boolean =>
   isGreeted(talk) && !talk.isRefreshAsked && !isAwaited(talk.subscription) && !isAwaited(talk.membership);
 
-const hasRunOut = (request: Standing, phoneNow: number): boolean =>
-  request.lastsMs !== null && hasElapsed(request.lastsMs, request.sentAt, phoneNow);
+function hasRunOut(request: Standing, moment: Moment): boolean {
+  const { lastsMs, sentAt } = request;
+  if (lastsMs === null) return false;
+  return isRefused(request)
+    ? isRetryDue(sentAt, lastsMs, moment)
+    : hasElapsed(lastsMs, sentAt, moment.phoneNow);
+}
 
 function ask(talk: Conversation, message: StandingMessage, moment: Moment, emit: Emit): Conversation {
   const id = talk.lastId + 1;
@@ -86,7 +91,7 @@ function subscribeIfDue(talk: Conversation, moment: Moment, emit: Emit): Convers
   const last = talk.subscription;
   const key = tileIds.join();
   const hasMoved = walker && last?.walker && distanceM(last.walker, walker) >= REFRESH_AFTER_M;
-  const isDue = last?.key !== key || talk.isRefreshAsked || hasMoved || hasRunOut(last, moment.phoneNow);
+  const isDue = last?.key !== key || talk.isRefreshAsked || hasMoved || hasRunOut(last, moment);
   if (!isDue || isAwaited(last)) return talk;
 
   const since = talk.hasSubscribed ? undefined : moment.needs.since;
@@ -101,7 +106,7 @@ function joinIfDue(talk: Conversation, moment: Moment, emit: Emit): Conversation
   const { channels, pushToken } = moment.needs;
   const last = talk.membership;
   const key = channels.map(({ channelId }) => `${channelId}${pushToken}`).join();
-  const isDue = key !== (last?.key ?? '') || (last && hasRunOut(last, moment.phoneNow));
+  const isDue = key !== (last?.key ?? '') || (last && hasRunOut(last, moment));
   if (!isDue || !isGreeted(talk)) return talk;
   const asked = ask(talk, { kind: 'join', channels: [...channels], pushToken }, moment, emit);
   return { ...asked, membership: renewed(last, asked.lastId, key, moment.phoneNow) };

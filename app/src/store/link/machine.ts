@@ -14,6 +14,7 @@ import {
 } from './conversation';
 import type { LinkView } from './linkSlice';
 import {
+  isRetryDue,
   retryDelayMs,
   type Emit,
   type LinkEvent,
@@ -143,7 +144,7 @@ function meetNeeds(machine: Machine, moment: Moment, emit: Emit): Machine {
   }
   if (socket.is === 'open') return talking(machine, keepUp(socket.talk, moment, emit));
   if (socket.is === 'opening') return machine;
-  if (socket.is === 'waiting' && !hasElapsed(socket.forMs, socket.since, moment.phoneNow)) return machine;
+  if (socket.is === 'waiting' && !isRetryDue(socket.since, socket.forMs, moment)) return machine;
   emit({ type: 'open' });
   return {
     ...machine,

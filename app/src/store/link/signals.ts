@@ -9,6 +9,7 @@ import {
   type WarningArea,
 } from '@cwm/core';
 import type { StandingMessage } from '../../services/network';
+import { hasElapsed } from '../timing';
 
 /** What the rest of the app asks of the link just now. */
 export interface Needs {
@@ -63,6 +64,11 @@ export type LinkOutput =
     };
 
 export type Emit = (output: LinkOutput) => void;
+
+/** A wait that began at rest is cut short when the walker sets off. */
+export function isRetryDue(since: number, waitMs: number, { needs, phoneNow }: Moment): boolean {
+  return hasElapsed(Math.min(waitMs, needs.longestRetryMs[1]), since, phoneNow);
+}
 
 /** Doubles from 1 s. The jitter keeps a whole city from retrying in the same second. */
 export function retryDelayMs(failures: number, { needs, random }: Moment): number {

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@cwm/core';
+import { MINUTE_MS, SECOND_MS } from '@cwm/core';
 import { t } from '../../locales/i18n';
 import type { LocationTaskOptions } from '../../services/types';
 import { selectAlertsActive } from '../account/selectors';
@@ -12,6 +12,8 @@ import type { State } from '../state';
 import { hasElapsed, succeeds } from '../timing';
 
 const CHECK_EVERY_MS = 10 * SECOND_MS;
+// Telling the task restarts it, which an app that is started anew for each fix must not do each time.
+const SETTLED_AFTER_MS = MINUTE_MS;
 
 /** The notice cannot be changed from a pocket, so the one for `both` stays true when the share ends there. */
 function noticeOf(state: State): LocationTaskOptions['notice'] {
@@ -35,6 +37,7 @@ export function runLocationTask({ getState, dispatch, services, inOrder, track }
   // What the task was last told. Null when an earlier process told it.
   let told: LocationTaskOptions['pace'] | 'stop' | null = null;
   let checkedAt: number | null = null;
+  const startedAt = services.system.now();
 
   // One call at a time, so that a quick off and on cannot end with the task stopped.
   const enqueue = (call: () => Promise<void>): void => {
@@ -64,17 +67,19 @@ export function runLocationTask({ getState, dispatch, services, inOrder, track }
     );
     if (!selectCanLocate(state)) return;
     const pace = paceOf(state);
-    const start = (): Promise<void> => task.start({ pace, notice: noticeOf(getState()) });
+    const start = (): Promise<void> => task.start({ pace, notice: noticeOf(state) });
 
     if (inFront) {
       if (told !== pace || isNoticeNew) enqueue(start);
       else if (isCheckDue)
         enqueue(async () => (taskStopped || !(await task.isRunning()) ? start() : undefined));
-    } else if (access?.background !== 'granted') {
+      told = pace;
       return;
-    } else if (told !== null && (told !== pace || (taskStopped && isCheckDue))) {
-      enqueue(start);
     }
+    const isSettled = told !== null || hasElapsed(SETTLED_AFTER_MS, startedAt, services.system.now());
+    // From a pocket only a running task is changed: one started there would lack its service.
+    if (told === pace || !isSettled || taskStopped || access?.background !== 'granted') return;
+    enqueue(async () => ((await task.isRunning()) ? start() : undefined));
     told = pace;
   };
 }

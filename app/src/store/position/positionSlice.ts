@@ -1,20 +1,21 @@
 import {
   courseOf,
   holdFixes,
-  isResting,
   nextMotion,
-  type PrecisePosition,
+  reposeOf,
   usableFix,
   type FixUse,
   type HeldFixes,
   type Motion,
+  type PrecisePosition,
+  type Repose,
 } from '@cwm/core';
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { appReset } from '../events';
 
 /** What the fixes are good for just now. Screens, reports and alerts all go by this. */
 export type Judgement = Readonly<Record<FixUse, PrecisePosition | null>> & {
-  readonly isResting: boolean;
+  readonly repose: Repose;
   readonly courseDeg: number | null;
 };
 
@@ -33,7 +34,7 @@ export function judge({ held, motion }: Pick<PositionState, 'held' | 'motion'>, 
     screen: fixFor('screen'),
     alert: fixFor('alert'),
     any: fixFor('any'),
-    isResting: fixFor('alert') !== null && isResting(motion),
+    repose: fixFor('alert') ? reposeOf(motion) : 'moving',
     courseDeg: courseOf(motion, phoneNow),
   };
 }

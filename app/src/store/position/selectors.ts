@@ -1,4 +1,4 @@
-import { type PrecisePosition, type FixUse } from '@cwm/core';
+import type { FixUse, PrecisePosition, Repose } from '@cwm/core';
 import type { State } from '../state';
 
 export const selectFix = ({ position }: State, use: FixUse): PrecisePosition | null => position.judged[use];
@@ -12,7 +12,10 @@ export function selectPositionQuality(state: State): 'none' | 'weak' | 'good' {
   return selectFix(state, 'any') ? 'weak' : 'none';
 }
 
-export const selectIsResting = ({ position }: State): boolean => position.judged.isResting;
+export const selectRepose = ({ position }: State): Repose => position.judged.repose;
+
+/** A single stray fix must not wake a sleeper. */
+export const selectIsResting = (state: State): boolean => selectRepose(state) !== 'moving';
 
 /** The bearing that the walker is moving along. Null while they stand. */
 export const selectCourse = ({ position }: State): number | null => position.judged.courseDeg;

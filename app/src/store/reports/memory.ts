@@ -13,7 +13,7 @@ import {
 } from './reportsSlice';
 
 const STORAGE_KEY = 'reports';
-// Alerts wait for this, and an alert for one's own report is the lesser harm.
+// Alerts wait for the read this long. An alert for one's own report is a lesser harm than a late one.
 const RECALL_WITHIN_MS = SECOND_MS;
 const RETRY_MS = 5 * SECOND_MS;
 
@@ -23,33 +23,45 @@ export const eraseOwnReports = ({ secureStorage }: Services): Promise<void> =>
 /** Reads what secure storage remembers, drops what has served, and writes each change back. */
 export function keepOwnReports({ getState, dispatch, knownNow, services, track, inOrder }: Runtime): Effect {
   const { secureStorage, system } = services;
-  let written: ReportMemory | null = NO_REPORTS;
+  // What secure storage holds. Nothing is written before it has been read.
+  let stored: ReportMemory | 'unread' | 'reading' | 'unknown' = 'unread';
   let failedAt: number | null = null;
 
   const recall = async (): Promise<void> => {
-    const text = await within(RECALL_WITHIN_MS, secureStorage.getItem(STORAGE_KEY)).catch(() => null);
-    const stored = parseJson(text ?? '', reportMemorySchema);
-    if (text !== null) written = stored.ok ? stored.value : null;
-    dispatch(reportEvents.reportsRecalled(stored.ok ? stored.value : null));
+    stored = 'reading';
+    try {
+      const text = await secureStorage.getItem(STORAGE_KEY);
+      const memory = parseJson(text ?? '', reportMemorySchema);
+      stored = text === null ? NO_REPORTS : 'unknown';
+      if (memory.ok) {
+        stored = memory.value;
+        dispatch(reportEvents.reportsRecalled(memory.value));
+      }
+    } catch {
+      stored = 'unread';
+      failedAt = system.now();
+    }
   };
   const write = async (memory: ReportMemory): Promise<void> => {
-    written = memory;
+    stored = memory;
     const isEmpty = memory.own.length + memory.times.length === 0 && memory.blockedUntil === null;
     const store = (): Promise<void> =>
       isEmpty ? eraseOwnReports(services) : secureStorage.setItem(STORAGE_KEY, JSON.stringify(memory));
     if (await succeeds(inOrder(STORAGE_KEY, store))) return;
-    written = null;
+    stored = 'unknown';
     failedAt = system.now();
   };
-  void track(recall());
 
   return () => {
     const { reports } = getState();
-    if (!reports.isRecalled) return;
     const now = knownNow();
     const memory = now === null ? memoryOf(reports) : recentMemory(reports, now);
     if (!isSameRecord(memory, reports)) dispatch(reportEvents.reportsAged(memory));
-    if (!(written && isSameRecord(memory, written)) && hasElapsed(RETRY_MS, failedAt, system.now()))
-      void track(write(memory));
+    if (stored === 'reading' || !hasElapsed(RETRY_MS, failedAt, system.now())) return;
+    if (stored === 'unread')
+      void track(
+        succeeds(within(RECALL_WITHIN_MS, recall())).then(() => dispatch(reportEvents.recallWaitEnded())),
+      );
+    else if (stored === 'unknown' || !isSameRecord(memory, stored)) void track(write(memory));
   };
 }

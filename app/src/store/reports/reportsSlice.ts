@@ -30,7 +30,7 @@ export type ReportFailure =
   'unavailable' | 'noFix' | 'impreciseFix' | 'notSent' | 'unanswered' | 'networkLimited' | 'error';
 
 interface ReportsState extends ReportMemory {
-  /** Secure storage has been asked for what it remembers. */
+  /** Secure storage has been read, or has had its time. */
   isRecalled: boolean;
   sending: Category | null;
   /** Why the last tap warned nobody. */
@@ -81,8 +81,13 @@ export const reportsSlice = createSlice({
   name: 'reports',
   initialState,
   reducers: {
-    reportsRecalled: (state, { payload }: PayloadAction<ReportMemory | null>) =>
-      state.isRecalled ? state : { ...state, ...payload, isRecalled: true },
+    /** The read may have taken so long that the user has reported again. */
+    reportsRecalled(state, { payload }: PayloadAction<ReportMemory>) {
+      if (state.own.length === 0) return { ...state, ...payload };
+      const times = [...new Set([...payload.times, ...state.times])];
+      return { ...state, times, own: [...payload.own, ...state.own] };
+    },
+    recallWaitEnded: (state) => void (state.isRecalled = true),
     reportsAged: (state, { payload }: PayloadAction<ReportMemory>) => ({ ...state, ...payload }),
     reportTapped: (state, { payload: sending }: PayloadAction<Category>) => ({
       ...state,

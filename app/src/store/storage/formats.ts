@@ -45,7 +45,13 @@ const userSchema = z.union([
       // From here they move to secure storage.
       reports: reportMemorySchema,
     })
-    .transform(({ sync, ...rest }) => ({ ...rest, ...sync, isOsmAccepted: false })),
+    .transform(({ sync, alerts, ...rest }) => {
+      // Format 2 noted these two by the phone's clock.
+      const [lastRunAt = null, pausedAt = null] = [alerts.lastRunAt, alerts.pausedAt].map(
+        (at) => at && at + sync.clockOffsetMs,
+      );
+      return { ...rest, ...sync, alerts: { ...alerts, lastRunAt, pausedAt }, isOsmAccepted: false };
+    }),
 ]);
 
 const areasSchema = z.union([

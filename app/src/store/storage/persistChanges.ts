@@ -13,7 +13,7 @@ import { AREA_RECORD, FORMAT_VERSION, USER_RECORD, userRecordOf } from './format
 
 const SAVE_AGAIN_MS = 5 * SECOND_MS;
 // The cache only has to outlive the process, and an older one catches up.
-const CACHE_EVERY_MS = { awake: 2 * SECOND_MS, dozing: 30 * MINUTE_MS };
+const CACHE_EVERY_MS = { awake: 2 * SECOND_MS, dozing: 20 * MINUTE_MS };
 
 interface Persistence {
   /** Writes what is waiting. False when the user's record could not be written. */
@@ -47,10 +47,15 @@ export function persistChanges(
   const hasCacheChanged = changeWatcher();
   hasCacheChanged(...cacheSources());
   let cachedAt: number | null = null;
+  let cachedShownIds = getState().alerts.shownIds;
   const noteCacheChanges = (afterMs: number): void => {
-    const waitMs = selectIsDozing(getState()) ? CACHE_EVERY_MS.dozing : afterMs;
+    const { shownIds } = getState().alerts;
+    // Without its area, a restarted app would withdraw a live warning.
+    const isNeeded = shownIds.some((id) => !cachedShownIds.includes(id));
+    const waitMs = selectIsDozing(getState()) && !isNeeded ? CACHE_EVERY_MS.dozing : afterMs;
     if (!hasElapsed(waitMs, cachedAt, system.now()) || !hasCacheChanged(...cacheSources())) return;
     cachedAt = system.now();
+    cachedShownIds = shownIds;
     areaWriter.update({ version: FORMAT_VERSION, cache: areaCacheOf(getState()) });
   };
 

@@ -6,10 +6,10 @@ import {
   destination,
   FIX_LIMITS,
   holdFixes,
-  isResting,
   MINUTE_MS,
   nextMotion,
   PrecisePosition,
+  reposeOf,
   SECOND_MS,
   usableFix,
 } from '../../index';
@@ -54,11 +54,11 @@ test('scattered fixes, strays among them, are a rest after 30 minutes', () => {
     fc.property(scatter, (spots) => {
       const fixOf = (step, at) => {
         const [bearing, metres, stray] = spots[step];
-        return stray === 0 && step > 0
+        return stray === 0 && step % 5 > 0
           ? fixAt(bearing, 15 * metres, 800, at)
           : fixAt(bearing, metres, 35, at);
       };
-      expect([isResting(motionOf(60, fixOf)), isResting(motionOf(61, fixOf))]).toEqual([false, true]);
+      expect([reposeOf(motionOf(60, fixOf)), reposeOf(motionOf(61, fixOf))]).toEqual(['moving', 'resting']);
       expect(courseOf(motionOf(61, fixOf), 30 * MINUTE_MS)).toBeNull();
     }),
   );
@@ -68,9 +68,37 @@ test('even a slow walk is no rest, and has its course until a minute after it st
   fc.assert(
     fc.property(between(1, 359), between(0.5, 3), (bearing, speed) => {
       const motion = motionOf(121, (step, at) => fixAt(bearing, 30 * speed * step, 5, at));
-      expect(isResting(motion)).toBe(false);
+      expect(reposeOf(motion)).toBe('moving');
       expect(courseOf(motion, 60 * MINUTE_MS)).toBeCloseTo(bearing, 0);
       expect(courseOf(motion, 61.1 * MINUTE_MS)).toBeNull();
     }),
   );
+});
+
+test.each([
+  ['one rough fix elsewhere', [[150, 30]], 'stirring'],
+  [
+    'a rough fix elsewhere and one back home',
+    [
+      [150, 30],
+      [0, 30],
+    ],
+    'resting',
+  ],
+  [
+    'two rough fixes elsewhere',
+    [
+      [150, 30],
+      [170, 30],
+    ],
+    'moving',
+  ],
+  ['one sure fix elsewhere', [[110, 10]], 'moving'],
+])('after a rest, %s leaves the walker as %j → %s', (_, then, repose) => {
+  const fixOf = (step, at) => fixAt(0, ...(then[step - 61] ?? [0, 30]), at);
+  expect(reposeOf(motionOf(61 + then.length, fixOf))).toBe(repose);
+});
+
+test('a clock that is set forward an hour makes no rest', () => {
+  expect(reposeOf(motionOf(2, (step) => fixAt(0, 0, 10, step * 60 * MINUTE_MS)))).toBe('moving');
 });

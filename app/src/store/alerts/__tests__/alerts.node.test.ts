@@ -144,7 +144,7 @@ test('areas that trigger together make one notification, led by the one that hol
       channel: 'level3',
       title: 'You are inside: Weather or obstacle · level 1',
       body: expect.stringMatching(
-        /^Take care · Way out .*\n1 report · just now\nFight · level 3 · \d+\sm (\w+-)?east$/,
+        /^Fight · level 3 · \d+\sm (\w+-)?east · Stay away\n2 reports · just now\nWay out .*$/,
       ),
     },
   ]);

@@ -111,3 +111,54 @@ test('a share that ends in a pocket takes its high accuracy with it', async () =
   await rest(a, 2 * MINUTE_MS);
   expect(a.os.task.accuracy).toBe('balanced');
 });
+
+test.each([
+  [1300, 800],
+  [120, 30],
+])('a fix that strays %i m, with an accuracy of %i m, wakes nobody', async (metres, accuracyM) => {
+  const phone = await sleeper();
+  for (let report = 0; report < 6; report++) {
+    world.reportAt(0, 0, 'weather');
+    await rest(phone, 25 * MINUTE_MS);
+    await phone.moveTo(destination(HOME, 0, metres), accuracyM);
+    await pass(15 * SECOND_MS);
+    await phone.moveTo(HOME);
+  }
+  expect(sounded(phone)).toEqual(['level1']);
+});
+
+test('setting off ends the long wait that an outage at rest has led to', async () => {
+  const phone = await sleeper();
+  world.server.stop();
+  const connect = jest.spyOn(phone.services.network, 'connect');
+  await rest(phone, 30 * MINUTE_MS);
+  for (connect.mockClear(); connect.mock.calls.length === 0;) await rest(phone, 30 * SECOND_MS);
+  world.server.start();
+  await rest(phone, 30 * SECOND_MS);
+  await phone.moveTo(destination(HOME, 0, 110));
+  expect(phone.state().link.status).toBe('live');
+});
+
+test('an alert from a rest outlives the app being ended, also offline, and the task then speeds up again', async () => {
+  const phone = await sleeper();
+  world.reportAt(0, 0);
+  await rest(phone, 5 * MINUTE_MS);
+  phone.kill();
+  phone.os.network = 'down';
+  await rest(phone, 2 * MINUTE_MS);
+  expect([phone.os.tray.get('approach').title, phone.os.task.pace]).toEqual([
+    'You are inside: Fight · level 2',
+    'walking',
+  ]);
+});
+
+test('a contact whose share has gone stale does not keep the phone awake', async () => {
+  const [a, b] = [await world.phone({ alertsOn: true }), await world.phone()];
+  const [, id] = await pairPhones(a, b);
+  await startSharing(b.runtime, id, null);
+  await pass();
+  b.kill();
+  a.setInFront(false);
+  await rest(a, 31 * MINUTE_MS);
+  expect([a.state().contacts.pairings[0].theirFix !== null, world.server.openConnections]).toEqual([true, 0]);
+});

@@ -90,7 +90,6 @@ test('its distance and age stay true, but one that was swiped away returns only 
   ]);
   phone.os.tray.clear();
   await rest(phone, 2 * MINUTE_MS);
-  await restart(phone);
   expect(title(phone)).toBeUndefined();
   await twoFights();
   expect(title(phone)).toContain('level 3');
@@ -180,4 +179,53 @@ test('a clock that steps forward offline, with the app then ended, repeats nothi
   phone.setNetwork('up');
   await rest(phone, 2 * MINUTE_MS);
   expect(phone.os.notifications.filter(({ channel }) => channel !== 'status')).toHaveLength(1);
+});
+
+test('noise on an area’s own edge does not bring back a notification that was swiped away', async () => {
+  const { phone, area } = await alerted();
+  await moveTo(phone, southOfEdge(area, -4));
+  phone.os.tray.clear();
+  for (const edgeM of [4, -4, 4, -4]) await moveTo(phone, southOfEdge(area, edgeM));
+  expect(title(phone)).toBeUndefined();
+});
+
+test('an app that is started anew for each fix keeps it true as well', async () => {
+  const { phone, area } = await alerted();
+  phone.setInFront(false);
+  const titles = [];
+  for (const [edgeM, accuracyM] of [
+    [-50, 10],
+    [3000, 300],
+  ]) {
+    await pass(15 * SECOND_MS);
+    phone.kill();
+    phone.os.tray.clear();
+    await moveTo(phone, southOfEdge(area, edgeM), accuracyM);
+    titles.push(title(phone));
+  }
+  expect(titles).toEqual(['You are inside: Gathering · level 1', 'Gathering · level 1']);
+});
+
+test('one that cannot be rewritten on a muted channel is withdrawn, and nothing is tried over and over', async () => {
+  const phone = await world.phone({ alertsOn: true });
+  phone.os.access = { ...phone.os.access, mutedChannels: ['level1'] };
+  world.reportAt(0, 0);
+  await rest(phone, 20 * MINUTE_MS);
+  world.reportAt(0, 250, 'weather');
+  await rest(phone, 9 * MINUTE_MS);
+  expect(title(phone)).toContain('Fight');
+  const show = jest.spyOn(phone.services.notifications, 'show');
+  await rest(phone, 90 * SECOND_MS);
+  show.mockClear();
+  await rest(phone, 5 * MINUTE_MS);
+  expect([title(phone), show.mock.calls.length]).toEqual([undefined, 0]);
+});
+
+test('with notifications off, the open app still shows its banner', async () => {
+  const phone = await world.phone({ alertsOn: true });
+  phone.os.access = { ...phone.os.access, notifications: 'denied' };
+  await pass(5 * SECOND_MS);
+  world.reportAt(0, 0);
+  await pass();
+  expect(phone.state().banner.title).toBe('You are inside: Fight · level 2');
 });

@@ -176,6 +176,42 @@ describe('one’s own report', () => {
     expect([phone.state().areas.length, titles(phone)]).toEqual([1, []]);
   });
 
+  test('of a fight does not hide a new one, once its area has calmed down', async () => {
+    const phone = await world.phone({ alertsOn: true, minLevel: 2 });
+    await report(phone);
+    for (const [minutes, category] of [
+      [20, 'weather'],
+      [20, 'weather'],
+      [10, 'fight'],
+    ]) {
+      await rest(phone, minutes * MINUTE_MS);
+      expect(titles(phone)).toEqual([]);
+      world.reportAt(0, 0, category);
+    }
+    await pass();
+    expect(titles(phone)).toHaveLength(1);
+  });
+
+  test.each(['slow', 'failing'])(
+    'still limits the next when secure storage is %s at the start',
+    async (how) => {
+      const phone = await world.phone();
+      await report(phone);
+      const { secureStorage } = phone.os;
+      const text = secureStorage.items.get('reports');
+      jest
+        .spyOn(secureStorage, 'getItem')
+        .mockImplementationOnce(() =>
+          how === 'slow'
+            ? new Promise((resolve) => setTimeout(resolve, 3000, text))
+            : Promise.reject(new Error('locked')),
+        );
+      await restart(phone);
+      await pass(6 * SECOND_MS);
+      expect(await report(phone)).toBe('rateLimited');
+    },
+  );
+
   test('does not silence a new area in that cell', async () => {
     const phone = await world.phone({ alertsOn: true });
     await report(phone);
