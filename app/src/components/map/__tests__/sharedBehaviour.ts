@@ -228,7 +228,7 @@ export function behavesLikeAWarningMap(library) {
     expectCamera(ELSEWHERE, 15);
     expect(library.polygons('mark')).toEqual([]);
     update({ markedCellId: area.cellId, insets: { top: 350, bottom: 350 } });
-    expectCamera(ELSEWHERE, 14);
+    expectCamera(ELSEWHERE, 14.25);
     const [[ring]] = library.polygons('mark');
     expect(new Set(ring.map((point) => Math.round(distanceM(ELSEWHERE, point))))).toEqual(new Set([400]));
   });

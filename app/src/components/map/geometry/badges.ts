@@ -66,7 +66,7 @@ function byUrgency(areas: readonly WarningArea[], view: Viewport, room: BadgeRoo
   return ranked.sort((a, b) => b.rank - a.rank || (a.area.id < b.area.id ? -1 : 1));
 }
 
-/** Where the badge may stand, best first: on the area's own colour, then anywhere in its circle. */
+/** Where the badge may stand, best first. An orange badge on red ground would understate it. */
 function spotsFor(circle: Circle, circles: readonly Circle[], room: BadgeRoom, mustShow: boolean): Offset[] {
   const pulled = pullInto(room.window, circle, room.size);
   const inCircle = [
@@ -82,8 +82,8 @@ function spotsFor(circle: Circle, circles: readonly Circle[], room: BadgeRoom, m
   );
   const isOnOwnColour = (spot: Offset): boolean =>
     higher.every((other) => pointsApart(spot, other) > other.radius + room.size.height / 3);
-  const lastResorts = mustShow ? spotsAround(pulled, LAST_RESORT_RINGS) : [];
-  return [...inCircle.filter(isOnOwnColour), ...inCircle, ...lastResorts];
+  const lastResorts = mustShow ? [...inCircle, ...spotsAround(pulled, LAST_RESORT_RINGS)] : [];
+  return [...inCircle.filter(isOnOwnColour), ...lastResorts];
 }
 
 /**

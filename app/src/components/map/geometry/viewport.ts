@@ -82,10 +82,10 @@ export function cameraOn(place: LatLng, zoom: number, insets: Insets): Camera {
   return { centre: placeAt({ centre: place, zoom }, { x: 0, y: (insets.bottom - insets.top) / 2 }), zoom };
 }
 
-/** The highest whole zoom at which the circle fits between the insets, with a little air. */
+/** The highest zoom, in quarters, at which the circle fits between the insets, with a little air. */
 export function zoomToFit(centre: LatLng, radiusM: number, size: Size, insets: Insets): number {
   const room = Math.max(MIN_FIT_POINTS, Math.min(size.width, size.height - insets.top - insets.bottom) - 8);
-  return Math.floor(Math.log2((room * metresPerPoint(centre.lat, 0)) / (2 * radiusM)));
+  return Math.floor(4 * Math.log2((room * metresPerPoint(centre.lat, 0)) / (2 * radiusM))) / 4;
 }
 
 /** The view's longitude, roughly: it changes seldom, since every shape is worked out again when it does. */

@@ -1,4 +1,4 @@
-import { map as createMap, svg, type LeafletMouseEvent, type Map as LeafletMap } from 'leaflet';
+import { Map as LeafletMap, svg, type LatLngExpression, type LeafletMouseEvent, type Point } from 'leaflet';
 import { useCallback, useEffect, useMemo, useRef, useState, type RefCallback } from 'react';
 import { ZOOM, type Camera } from '../geometry/viewport';
 import type { WarningMapProps } from '../mapProps';
@@ -11,8 +11,15 @@ interface LeafletScene {
   readonly scene: MapScene;
 }
 
+/** Leaflet rounds each corner of a shape to a whole pixel, which makes a curve wobble. */
+class SmoothMap extends LeafletMap {
+  override latLngToLayerPoint(place: LatLngExpression): Point {
+    return this.project(place).subtract(this.getPixelOrigin());
+  }
+}
+
 function openMap(container: HTMLElement): LeafletMap {
-  return createMap(container, {
+  return new SmoothMap(container, {
     attributionControl: false,
     zoomControl: false,
     boxZoom: false,
@@ -43,7 +50,10 @@ export function useLeafletMap(props: WarningMapProps): LeafletScene {
         // Leaflet fires the same events as for a gesture, but before this returns.
         jumping.current = true;
         map.invalidateSize({ animate: false });
+        // A fitted zoom has a fraction. The user's own zooms stay whole, where tiles are sharpest.
+        map.options.zoomSnap = 0;
         map.setView(centre, zoom, { animate: false });
+        map.options.zoomSnap = 1;
         jumping.current = false;
       }),
     [map],
