@@ -5,6 +5,7 @@ import { darkTheme } from '../../../theme/theme';
 import { areaAt, crowd, FILES, HOME } from './fixtures';
 import { all, emit, mountMap } from './phoneMap';
 import { behavesLikeAWarningMap } from './sharedBehaviour';
+import { fetchesItsOwnStreets } from './streetsBehaviour';
 
 const mockNative = { stop: null, tileMounts: 0 };
 
@@ -76,6 +77,7 @@ beforeEach(() => {
 });
 
 behavesLikeAWarningMap(library);
+fetchesItsOwnStreets(library);
 
 test('the style names no server, and north stays up', async () => {
   await open();

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { areaAt, crowd, FILES, HOME, pinAt, SIZE } from './fixtures';
 import { all, emit, mountMap, wait } from './phoneMap';
 import { behavesLikeAWarningMap } from './sharedBehaviour';
+import { fetchesItsOwnStreets } from './streetsBehaviour';
 
 const mockNative = { region: null, durations: [], tileMounts: 0 };
 
@@ -84,6 +85,7 @@ async function open(changes) {
 beforeEach(() => Object.assign(mockNative, { region: null, durations: [], tileMounts: 0 }));
 
 behavesLikeAWarningMap(library);
+fetchesItsOwnStreets(library);
 
 test("Apple's tiles are replaced even before there are streets, and no overlay has a cache folder", async () => {
   const { update } = await open({ streetLayers: [] });

@@ -1,0 +1,98 @@
+import { centreOf, destination, rangeOver, streetTileUrl, tileBounds, tileOf, tilesIn } from '@cwm/core';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Directory, File, Paths } from 'expo-file-system';
+import { palettePng } from '../../../../../core/src/streets/__tests__/palettePng';
+import { App } from '../../../../App';
+import { setUpWorld } from '../../../../test/world';
+import { createStreets } from '../../../services/streets';
+import { resetApp } from '../../../store/account/resetApp';
+import { boundsOf } from '../geometry/viewport';
+import { HOME, SIZE } from './fixtures';
+import { wait } from './phoneMap';
+
+const TILE_URL = 'http://127.0.0.1:2/{z}/{x}/{y}.png';
+const MIDDLE = centreOf(tileBounds(tileOf(HOME)));
+const PICTURE = palettePng([[255, 255, 255]]);
+const folder = () => new Directory(Paths.cache, 'streets');
+const askedUrls = () => fetch.mock.calls.splice(0).map(([url]) => url);
+
+/** The whole app with this phone's map and its own streets service, on Expo's stand-in for the files. */
+export function fetchesItsOwnStreets(library) {
+  describe('in the whole app', () => {
+    const world = setUpWorld();
+    beforeEach(() => {
+      if (folder().exists) folder().delete();
+      // The stand-in's files are all from 1970.
+      jest.spyOn(File.prototype, 'lastModified', 'get').mockImplementation(Date.now);
+      globalThis.fetch = jest.fn(async () => ({
+        ok: true,
+        status: 200,
+        headers: new Map([['Content-Type', 'image/png']]),
+        arrayBuffer: async () => Uint8Array.from(PICTURE).buffer,
+      }));
+    });
+
+    async function show(phone) {
+      render(<App loadRuntime={phone.load} services={phone.services} />);
+      await wait(100);
+      fireEvent(screen.UNSAFE_getByType('MapView'), 'layout', { nativeEvent: { layout: SIZE } });
+      library.becomeReady();
+      await wait(1000);
+      return phone;
+    }
+    const openAt = async (position) =>
+      show(await world.phone({ alertsOffered: true }, { position, streets: createStreets(TILE_URL) }));
+    function close(phone) {
+      screen.unmount();
+      phone.kill();
+    }
+
+    /** The library was given files, and every one that it needs for its view is there. */
+    function expectSharpStreets() {
+      const [[template, zoom], ...others] = library.streets();
+      expect([template.split(':')[0], zoom, others]).toEqual(['file', 15, []]);
+      for (const tile of tilesIn(rangeOver(boundsOf({ ...library.camera(), ...SIZE }), zoom)))
+        expect(Buffer.from(new File(streetTileUrl(template, tile)).bytesSync())).toEqual(PICTURE);
+    }
+
+    test('A18: two people who walk 4 km apart in one region make the same requests', async () => {
+      const asked = [];
+      for (const bearing of [60, 240]) {
+        const start = destination(MIDDLE, bearing, 2000);
+        const phone = await openAt(start);
+        for (const metres of [400, 800, 1200]) {
+          await act(() => phone.moveTo(destination(start, bearing + 80, metres)));
+          await wait(1000);
+          expectSharpStreets();
+        }
+        asked.push(askedUrls());
+        close(phone);
+        folder().delete();
+      }
+      expect(asked[0].length).toBeGreaterThan(150);
+      expect(asked[1]).toEqual(asked[0]);
+    });
+
+    test('a second opening, elsewhere in the region and with no network, has streets and asks for none', async () => {
+      const phone = await openAt(MIDDLE);
+      await act(() => phone.runtime.save());
+      close(phone);
+      askedUrls();
+      Object.assign(phone.os, { network: 'down', position: destination(MIDDLE, 90, 3500) });
+      await show(phone);
+      expectSharpStreets();
+      expect(askedUrls()).toEqual([]);
+
+      await act(async () => void resetApp(phone.runtime));
+      await wait(10_000);
+      expect(folder().exists).toBe(false);
+    });
+
+    test('the map is covered while iOS shows the app switcher', async () => {
+      const { os } = await openAt(MIDDLE);
+      expect(screen.queryByTestId('map-cover', { includeHiddenElements: true })).toBeNull();
+      act(() => os.listeners.appState.forEach((listener) => listener('inactive')));
+      expect(screen.getByTestId('map-cover', { includeHiddenElements: true })).toBeTruthy();
+    });
+  });
+}
