@@ -60,8 +60,9 @@ test('a second opening asks for nothing, the whole region shows with the network
   await phone.button('Settings').click();
   await phone.button(/^Reset App/).click();
   await phone.page
-    .getByRole('dialog')
+
     .getByRole('button', { name: /^Reset/ })
+    .last()
     .click();
   await expect(phone.page.getByRole('checkbox')).toBeVisible();
   await expect.poll(() => storedTiles(phone)).toBe(0);
@@ -103,7 +104,9 @@ test('a hidden tab is covered and fetches nothing', async ({ town }) => {
     Object.defineProperty(document, 'hidden', { value: true });
     document.dispatchEvent(new Event('visibilitychange'));`);
   await expect(page.getByTestId('map-cover')).toBeVisible();
-  expect(await page.evaluate('document.elementFromPoint(195, 330).dataset.testid')).toBe('map-cover');
+  await expect
+    .poll(() => page.evaluate('document.elementFromPoint(195, 330).dataset.testid'))
+    .toBe('map-cover');
   await page.waitForTimeout(500);
   const asked = town.tiles.asked.length;
   await page.waitForTimeout(1500);
