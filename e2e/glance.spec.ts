@@ -79,3 +79,15 @@ test('A17: a Brazilian phone in New York reaches 911 over a sheet, a scrolled pa
   await expect(button(words.common.cancel)).toBeVisible();
   await reachHelp();
 });
+
+test('on a small phone an alert’s banner leaves the dot and the emergency button free', async ({ town }) => {
+  const phone = await town.phone(SMALL);
+  await phone.button('Turn on alerts').click();
+  await town.reportAt(0, 0);
+  const banner = phone.page.getByTestId('alert-banner');
+  await expect(banner).toContainText('Way out');
+  await expectUncovered(phone.page, phone.page.getByTestId('walker'));
+  await phone.button(/^Call emergency number/).click({ trial: true });
+  await banner.getByRole('button', { name: /^You are inside/ }).click();
+  await expect(phone.text('Fight or altercation')).toBeVisible();
+});

@@ -18,7 +18,8 @@ export function WayOutStrip({ wayOut }: { readonly wayOut: WayOut }): ReactEleme
         <DirectionArrow direction={wayOut.direction} color={theme.onAccent} size={22} />
       </View>
       <Text variant={isShort ? 'label' : 'heading'} style={!isShort && styles.headline}>
-        {describeWayOut(wayOut)}
+        {/* The word joiner keeps "south-east" on one line. */}
+        {describeWayOut(wayOut).replace('-', '-\u2060')}
       </Text>
     </View>
   );

@@ -5,6 +5,7 @@ import { useAppSelector } from '../../../hooks/useRuntime';
 import { describeApproach, describeArea, describeFreshness, describeWhere } from '../../../locales/describe';
 import { selectAreas } from '../../../store/areas/selectors';
 import { selectCourse, selectFix } from '../../../store/position/selectors';
+import { useIsShort } from '../../../theme/useIsCramped';
 import { AGE_TICK_MS } from './useSurroundings';
 
 export interface AreaRow {
@@ -18,11 +19,12 @@ export function useAreaRows(areas: readonly WarningArea[]): AreaRow[] {
   const position = useAppSelector((state) => selectFix(state, 'screen'));
   const courseDeg = useAppSelector(selectCourse);
   const now = useNow(AGE_TICK_MS);
+  const separator = useIsShort() ? '\n' : ' · ';
   return areas.map((area) => {
     const approach = position && approachTo(position, area);
     const freshness = describeFreshness(area, now);
     if (approach && isInside(approach)) return { area, title: describeApproach(approach), detail: freshness };
-    const detail = approach ? `${describeWhere(approach, courseDeg)} · ${freshness}` : freshness;
+    const detail = approach ? `${describeWhere(approach, courseDeg)}${separator}${freshness}` : freshness;
     return { area, title: describeArea(area), detail };
   });
 }

@@ -9,6 +9,7 @@ export const useMapScreenStyles = themed((theme) =>
     controls: { ...passThrough, flex: 1, width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
     top: { ...passThrough, flexShrink: 1, minHeight: TOP_BAR_HEIGHT, paddingHorizontal: 12 },
     rigid: { flexShrink: 0 },
+    underBanner: { flexShrink: 1, marginBottom: 6, pointerEvents: 'none' },
     // Notices scroll when large text leaves them no room.
     notices: { flexGrow: 0 },
     noticeList: { gap: 6 },
@@ -40,15 +41,6 @@ export const useMapScreenStyles = themed((theme) =>
     },
     hinderedBell: { borderColor: theme.text, backgroundColor: theme.text },
     bellText: { fontSize: 12 },
-    credit: {
-      alignSelf: 'flex-end',
-      flexShrink: 0,
-      paddingHorizontal: 8,
-      borderRadius: 9,
-      overflow: 'hidden',
-      backgroundColor: theme.card,
-      fontSize: 12,
-    },
     creditOverSheet: { marginRight: 12, marginBottom: 2 },
   }),
 );

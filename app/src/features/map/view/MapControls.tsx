@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { useIsCramped, useIsShort } from '../../../theme/useIsCramped';
 import { StatusCard } from '../../areas/view/StatusCard';
 import { PermissionDialog } from '../../permissions/view/PermissionDialog';
 import { ReportButton } from '../../report/view/ReportButton';
+import { BannerHeight } from '../../shell/view/bannerHeight';
 import { TopBar } from '../../shell/view/TopBar';
 import { useMapScreenStyles } from '../styles/warningMapScreen.styles';
 import { useAlertsState, type AlertsState } from '../viewModel/useAlertsState';
@@ -85,6 +86,7 @@ export function MapControls({ model, onTop, onBottom }: Props): ReactElement {
   const styles = useMapScreenStyles();
   const { top } = useSafeAreaInsets();
   const alerts = useAlertsState();
+  const bannerHeight = use(BannerHeight);
   const isShort = useIsShort();
   const { sheet } = model;
   const isCramped = useIsCramped();
@@ -100,6 +102,7 @@ export function MapControls({ model, onTop, onBottom }: Props): ReactElement {
         <TopBar />
         {!mayCoverMap && (
           <TextScaleLimit value={MAX_SCALE_BESIDE_MAP}>
+            {bannerHeight > 0 && <View style={[styles.underBanner, { height: bannerHeight }]} />}
             <MapNotices model={model} alerts={alerts} />
           </TextScaleLimit>
         )}

@@ -29,5 +29,9 @@ export function useViewedRegion(following: boolean): ViewedRegion {
   const viewedTileId = isElsewhere ? tileOf(centreOf(view)) : null;
   useEffect(() => void dispatch(regionViewed(viewedTileId)), [viewedTileId, dispatch]);
 
-  return { view, setView, partlyUnloaded: view !== null && isBrowsing && !isCovered(view, wantedTileIds) };
+  return {
+    view,
+    setView,
+    partlyUnloaded: view !== null && wantedTileIds.length > 0 && !isCovered(view, wantedTileIds),
+  };
 }

@@ -15,8 +15,8 @@ import { useAppSelector } from '../../../hooks/useRuntime';
 import { selectOwnCell } from '../../../store/reports/selectors';
 import { atStreetLevel } from '../../map/viewModel/useMapFocus';
 
-/** Half the width of three cells, and a little air. */
-const SQUARES_RADIUS_M = 390;
+/** To the middle of each neighbour. Fitting all of them would make them too small to tap on a short screen. */
+const SQUARES_RADIUS_M = 250;
 /** A choice outlasts running on into the next cell, but not a journey with the sheet left open. */
 const KEEP_CHOICE_WITHIN_M = 750;
 

@@ -1,22 +1,24 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Toast } from '../../../components/ui/Toast';
 import { useAlertBanner } from '../viewModel/useAlertBanner';
 import { useAppFrame } from '../viewModel/useAppFrame';
 import { AlertBanner } from './AlertBanner';
+import { BannerHeight } from './bannerHeight';
 import { Frame } from './Frame';
 
 export function AppFrame({ children }: { readonly children: ReactNode }): ReactElement {
   const { toast, ...frame } = useAppFrame();
   const banner = useAlertBanner();
+  const [bannerHeight, setBannerHeight] = useState(0);
   const messages = (
     <>
-      {banner && <AlertBanner {...banner} />}
+      {banner && <AlertBanner {...banner} onHeight={setBannerHeight} />}
       {toast !== null && <Toast text={toast} />}
     </>
   );
   return (
     <Frame {...frame} messages={messages}>
-      {children}
+      <BannerHeight value={banner ? bannerHeight : 0}>{children}</BannerHeight>
     </Frame>
   );
 }
