@@ -1,6 +1,13 @@
 import { areaCentre, destination, distanceM, tileOf } from '@cwm/core';
 import { expect, HOME, receivedAreas, test } from './support/fixtures';
 
+async function expectPainted(phone, level, colour) {
+  const zone = phone.page.locator(`.zone-${level}`);
+  await expect(phone.circles(level)).toHaveCount(1);
+  await expect(zone).toBeVisible();
+  await expect(zone).toHaveAttribute('fill', colour);
+}
+
 test('acceptance 2 and 3: a report makes an orange circle on both maps, and a second turns it red', async ({
   town,
 }) => {
@@ -9,15 +16,14 @@ test('acceptance 2 and 3: a report makes an orange circle on both maps, and a se
 
   await ana.report('Fight or altercation');
   for (const phone of [ana, ben]) await expect(phone.circles(2)).toHaveCount(1, { timeout: 5000 });
-  await expect(ben.circles(2)).toHaveAttribute('fill', /^rgba\(255, 138, 0,/);
+  await expectPainted(ben, 2, /^rgba\(255, 138, 0,/);
   const [area] = receivedAreas(ben);
   expect(distanceM(HOME, areaCentre(area))).toBeGreaterThan(0);
   expect(distanceM(HOME, areaCentre(area))).toBeLessThan(area.radiusM);
   await expect(ben.button(/^You are inside: Fight · level 2/)).toBeVisible();
 
   await ben.report('Fight or altercation');
-  for (const phone of [ana, ben])
-    await expect(phone.circles(3)).toHaveAttribute('fill', /^rgba\(217, 32, 32,/);
+  for (const phone of [ana, ben]) await expectPainted(phone, 3, /^rgba\(217, 32, 32,/);
   await expect(ana.circles()).toHaveCount(1);
 });
 
@@ -115,14 +121,14 @@ test('a map moved far away loads that region too, and keeps the walker’s own',
   await expect(async () => {
     await phone.page.mouse.wheel(0, 300);
     await expect(phone.text('Zoom in to load the grey parts of the map.')).toBeVisible({ timeout: 700 });
-  }).toPass();
+  }).toPass({ timeout: 30_000 });
   await expect(async () => {
     await phone.page.mouse.move(250, 400);
     await phone.page.mouse.down();
     await phone.page.mouse.move(200, 400, { steps: 5 });
     await phone.page.mouse.up();
-    await expect(phone.circles().first()).toBeAttached({ timeout: 1000 });
-  }).toPass();
+    await expect(phone.page.locator('.zone-2')).toBeVisible({ timeout: 1000 });
+  }).toPass({ timeout: 30_000 });
   expect(subscription().slice(0, 9)).toEqual(own);
   expect(own).toContain(tileOf(HOME));
 
