@@ -1,4 +1,4 @@
-import type { ServerMessage } from '@cwm/core';
+import { numberedSchema, parseJson, WIRE_LIMITS, type ServerMessage } from '@cwm/core';
 
 /** A message serialised once, however many connections get it. */
 export interface Frame {
@@ -9,6 +9,12 @@ export interface Frame {
 
 export function frameOf(message: ServerMessage): Frame {
   return { text: JSON.stringify(message), bytes: undefined };
+}
+
+/** The number of a frame that is refused before it is understood, if it can be read. */
+export function idIn(text: string | null): number | undefined {
+  const parsed = parseJson(text ?? '', numberedSchema);
+  return parsed.ok ? parsed.value.id : undefined;
 }
 
 /** How each cap that can refuse a client is named to it. */
@@ -42,5 +48,14 @@ export function refusal(
 export function serverFull(cap: Capped): Refusal {
   return refusal('serverFull', `The server cannot take more ${CAPPED[cap]} just now.`, cap);
 }
+
+export const TOO_FAST = refusal('tooFast', `Send at most ${WIRE_LIMITS.framesPerSecond} frames a second.`);
+export const NETWORK_TOO_FAST = refusal(
+  'tooFast',
+  'This network is asking for too much just now.',
+  'networkTooFast',
+);
+export const NOT_TEXT = refusal('badFrame', 'Frames must be JSON text, not binary.');
+export const UNAVAILABLE = refusal('unavailable', 'The server is not up to date just now.');
 
 export const CLOSE_CODES = { goingAway: 1001, policy: 1008, tooBig: 1009, tryLater: 1013 } as const;

@@ -1,8 +1,6 @@
 import {
   clientMessageSchema,
-  numberedSchema,
   parseJson,
-  WIRE_LIMITS,
   type AreaRandomness,
   type ClientMessage,
   type PushGateway,
@@ -13,7 +11,19 @@ import type { Store } from '../store/store';
 import { NO_TOTALS, type Totals } from '../totals';
 import { Connection } from './connection';
 import type { Context, Finish } from './context';
-import { CLOSE_CODES, frameOf, refusal, serverFull, type Capped, type Refusal } from './frames';
+import {
+  CLOSE_CODES,
+  frameOf,
+  idIn,
+  NETWORK_TOO_FAST,
+  NOT_TEXT,
+  refusal,
+  serverFull,
+  TOO_FAST,
+  UNAVAILABLE,
+  type Capped,
+  type Refusal,
+} from './frames';
 import { saltedNetworkOf } from './network';
 import type { Peer } from './peer';
 import { Relay } from './relay';
@@ -32,21 +42,8 @@ export interface HubOptions {
   readonly totals?: Totals;
 }
 
-const TOO_FAST = refusal('tooFast', `Send at most ${WIRE_LIMITS.framesPerSecond} frames a second.`);
-const NETWORK_TOO_FAST = refusal(
-  'tooFast',
-  'This network is asking for too much just now.',
-  'networkTooFast',
-);
-const NOT_TEXT = refusal('badFrame', 'Frames must be JSON text, not binary.');
-const UNAVAILABLE = refusal('unavailable', 'The server is not up to date just now.');
 /** Refusing takes time too, so a network that goes on to this multiple of its allowance loses connections. */
 const FLOODING_LOAD = 1.25;
-
-function idIn(text: string | null): number | undefined {
-  const parsed = parseJson(text ?? '', numberedSchema);
-  return parsed.ok ? parsed.value.id : undefined;
-}
 
 /** One process of the service, with no transport: text frames come in, and frames go out through each `Peer`. */
 export class Hub {

@@ -62,8 +62,11 @@ export class TileFeed {
     const [first] = frames;
     if (!first) return;
 
-    this.window = setTimeout(() => this.flush(), GATHER_WINDOW_MS).unref();
+    const startedAt = performance.now();
     if (frames.length === 1) for (const { peer } of this.subscribers) peer.send(first);
     else for (const { peer } of this.subscribers) peer.sendAll(frames);
+    // A crowd that takes a whole window to serve would otherwise leave no time for the next reports to come in.
+    const tookMs = Math.floor(performance.now() - startedAt);
+    this.window = setTimeout(() => this.flush(), Math.max(GATHER_WINDOW_MS - tookMs, tookMs / 2)).unref();
   }
 }

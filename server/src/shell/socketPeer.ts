@@ -7,10 +7,11 @@ import type { Peer } from '../hub/peer';
 /** A reader past any of these would hear of trouble too late, so it is cut off and has to reconnect. */
 export const SLOW_READER = { backlogBytes: 512 * 1024, backlogWrites: 256, stalledMs: 30 * SECOND_MS };
 export const CLOSE_GRACE_MS = 2 * SECOND_MS;
-/** What each buffered piece counts for beyond its bytes. It is set high, because those objects fill the heap. */
-export const PIECE_BYTES = 1024;
+/** What a queued write and a kept chunk count for beyond their bytes: more than they take of the heap. */
+export const WRITE_BYTES = 384;
+const CHUNK_BYTES = 1024;
 /** A connection may always have this much half received, which spares ordinary frames the bookkeeping. */
-const FREE_INCOMING_BYTES = 3 * PIECE_BYTES;
+const FREE_INCOMING_BYTES = 3 * CHUNK_BYTES;
 /** No frame takes more, even with the 64 KiB chunk that it began in. */
 const MAX_INCOMING_BYTES = 192 * 1024;
 const CONTROL_HEADER_BYTES = 6;
@@ -41,6 +42,8 @@ export interface PeerEvents<Self> {
 /** One WebSocket as the hub sees it. */
 export class SocketPeer implements Peer {
   private queuedWrites = 0;
+  /** Of the queued frames that were encoded for this connection. The others take memory only once. */
+  private ownBytes = 0;
   private incomingBytes = 0;
   private hasEndedMessage = false;
   private controlBytes = 0;
@@ -65,22 +68,22 @@ export class SocketPeer implements Peer {
 
   send(frame: Frame): void {
     if (!this.isOpen) return;
-    this.stream.write((frame.bytes ??= encode(frame.text)));
-    if (this.isCongested) this.noteBacklog(1);
+    const ownBytes = this.write(frame);
+    if (this.isCongested) this.noteBacklog(1, ownBytes);
   }
 
   sendAll(frames: readonly Frame[]): void {
     if (!this.isOpen) return;
     this.stream.cork();
-    for (const frame of frames) this.stream.write((frame.bytes ??= encode(frame.text)));
+    const ownBytes = frames.reduce((sum, frame) => sum + this.write(frame), 0);
     this.stream.uncork();
-    if (this.isCongested) this.noteBacklog(frames.length);
+    if (this.isCongested) this.noteBacklog(frames.length, ownBytes);
   }
 
   pong(data: Buffer): void {
     // A copy, because the ping's bytes would keep their whole chunk alive.
     this.webSocket.pong(Buffer.from(data));
-    if (this.isOpen && this.isCongested) this.noteBacklog(1);
+    if (this.isOpen && this.isCongested) this.noteBacklog(1, data.length);
   }
 
   close(code: number, reason: string): void {
@@ -107,7 +110,7 @@ export class SocketPeer implements Peer {
   /** Call after ws has seen the chunk. It keeps every chunk since the one in which its last message ended. */
   noteChunk(length: number): void {
     if (this.hasEndedMessage && this.isOpen) this.incomingBytes = 0;
-    if (length > this.controlBytes || !this.isOpen) this.incomingBytes += length + PIECE_BYTES;
+    if (length > this.controlBytes || !this.isOpen) this.incomingBytes += length + CHUNK_BYTES;
     this.hasEndedMessage = false;
     this.controlBytes = 0;
     if (this.incomingBytes > MAX_INCOMING_BYTES) this.terminate();
@@ -119,12 +122,20 @@ export class SocketPeer implements Peer {
     clearTimeout(this.cutOff);
   }
 
-  private noteBacklog(writes: number): void {
+  /** Gives how many bytes it had to encode. */
+  private write(frame: Frame): number {
+    const isShared = frame.bytes !== undefined;
+    this.stream.write((frame.bytes ??= encode(frame.text)));
+    return isShared ? 0 : frame.bytes.length;
+  }
+
+  private noteBacklog(writes: number, ownBytes: number): void {
     if (this.queuedWrites === 0) {
       this.cutOffAfter(SLOW_READER.stalledMs);
       this.awaitFlush();
     }
     this.queuedWrites += writes;
+    this.ownBytes += ownBytes;
     const isTooFarBehind =
       this.queuedWrites > SLOW_READER.backlogWrites || this.stream.writableLength > SLOW_READER.backlogBytes;
     if (isTooFarBehind) this.terminate();
@@ -137,14 +148,14 @@ export class SocketPeer implements Peer {
       if (!this.isOpen || !this.stream.writable) return;
       if (this.isCongested) return this.awaitFlush();
       clearTimeout(this.cutOff);
-      this.queuedWrites = 0;
+      this.queuedWrites = this.ownBytes = 0;
       this.weigh();
       this.events.onDrained(this);
     });
   }
 
   private weigh(): void {
-    const outgoing = this.stream.writableLength + this.queuedWrites * PIECE_BYTES;
+    const outgoing = this.ownBytes + this.queuedWrites * WRITE_BYTES;
     const bytes = outgoing + Math.max(0, this.incomingBytes - FREE_INCOMING_BYTES);
     if (bytes !== this.bufferedBytes) this.events.onBuffered(this, (this.bufferedBytes = bytes));
   }

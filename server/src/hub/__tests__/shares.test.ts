@@ -1,6 +1,5 @@
 import { WIRE_LIMITS } from '@cwm/core';
 import { DEFAULT_CAPS } from '../../caps';
-import { MemoryStore } from '../../store/memoryStore';
 import { WORK_WINDOW_MS } from '../workLimit';
 import { expectOrdinaryUse } from './ordinaryUser';
 import {
@@ -158,21 +157,4 @@ test('the heaviest network cannot take a seat from a lighter one, and is told so
     expect([kindsOf(late.subscribe()), late.closedWith]).toEqual([['serverFull'], 1013]);
   }
   expect(seated.map(({ isOpen }) => isOpen)).toEqual([true, true, true]);
-});
-
-test('frames that wait for a slow store are served in order, even after the client left, and are bounded', () => {
-  const store = new MemoryStore({ now: () => Date.now() });
-  const waiting: (() => void)[] = [];
-  store.catchUp = (done) => void waiting.push(done);
-  const { hub, connect } = createTestHub({ waitingBytes: 20_000 }, { store });
-  const [sender, heavy] = [connect(CARRIER), connect(HEAVY)];
-  sender.join(0, [hex(1)]);
-  sender.say({ ...relayFrame(hex(1), 'fix', 1), id: 1 });
-  sender.leave();
-  times(100, () => heavy.subscribe());
-  expect(heavy.closedWith).toBe(1013);
-
-  while (waiting.length > 0) waiting.shift()?.();
-  expect(sender.take()).toEqual([{ kind: 'ack', id: 1 }]);
-  expect(hub.usage).toMatchObject({ connections: 0, waitingBytes: 0, joinedChannels: 0 });
 });

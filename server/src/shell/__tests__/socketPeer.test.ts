@@ -1,6 +1,6 @@
 import { Duplex } from 'node:stream';
 import type { WebSocket } from 'ws';
-import { CLOSE_GRACE_MS, PIECE_BYTES, SLOW_READER, SocketPeer } from '../socketPeer';
+import { CLOSE_GRACE_MS, SLOW_READER, SocketPeer, WRITE_BYTES } from '../socketPeer';
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick'] }));
 afterEach(() => jest.useRealTimers());
@@ -80,7 +80,9 @@ test('a close that is never answered is forced', () => {
 test('what waits to go out, or is half received, is weighed until it is gone', () => {
   const { peer, send, readAll, buffered } = stalledPeer();
   send(10);
-  expect(buffered()).toBe(12 + PIECE_BYTES);
+  expect(buffered()).toBe(12 + WRITE_BYTES);
+  peer.send({ text: 'shared with others', bytes: Buffer.alloc(10_000) });
+  expect(buffered()).toBe(12 + 2 * WRITE_BYTES);
   readAll();
   expect(buffered()).toBe(0);
   peer.noteChunk(15_000);
