@@ -59,14 +59,16 @@ export function isClose(approach: Approach): boolean {
 }
 
 /**
- * Areas that hold the walker come first, by urgency. Close ones follow, by urgency, and then the rest,
- * by distance. Within those two groups, what a moving walker has behind them goes last.
+ * Areas that hold the walker come first. Those within the usual alert radius follow, then other close ones,
+ * each group by urgency, and then the rest by distance. What a moving walker has behind them yields to
+ * every area that is about as near.
  */
 export function mostPressingFirst(approaches: readonly Approach[], courseDeg: number | null): Approach[] {
   const groupOf = (approach: Approach): number => {
     if (isInside(approach)) return 0;
     const isBehind = courseDeg !== null && sideOf(approach.bearingDeg, courseDeg) === 'behind';
-    return (isClose(approach) ? 1 : 3) + Number(isBehind);
+    if (!isClose(approach)) return isBehind ? 6 : 5;
+    return (approach.edgeM < ALERT_RADIUS_M.default ? 1 : 2) + (isBehind ? 2 : 0);
   };
   return [...approaches].sort(
     (a, b) => groupOf(a) - groupOf(b) || (isClose(a) ? byUrgency(a, b) : a.edgeM - b.edgeM),

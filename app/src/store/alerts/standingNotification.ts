@@ -1,4 +1,4 @@
-import { leaveMarginM, SECOND_MS, type AlertDecision, type Situation } from '@cwm/core';
+import { isInside, leaveMarginM, SECOND_MS, type AlertDecision, type Situation } from '@cwm/core';
 import type { Delivery } from '../../services/types';
 import { notify, showBanner, withdraw } from '../device/notifications';
 import type { Runtime } from '../runtime';
@@ -13,9 +13,8 @@ export const REFRESH_MS = 10 * SECOND_MS;
 interface Posted {
   /** What the user has been told. One more is news, and brings back even a notification that was swiped away. */
   readonly facts: ReadonlySet<string>;
-  /** Its words without their numbers. */
+  /** Its areas in order, and whether the walker is in each. A change of this is written at once. */
   readonly outline: string;
-  readonly text: string;
   readonly at: number;
 }
 
@@ -31,8 +30,7 @@ function factsOf({ shown }: AlertDecision, { position }: Situation, before: Post
 function deliveryOf({ sounding }: AlertDecision, next: Posted, last: Posted | null): Delivery | null {
   if (sounding.length > 0) return 'sound';
   if (!last || [...next.facts].some((fact) => !last.facts.has(fact))) return 'silent';
-  const isDue = next.outline !== last.outline || hasElapsed(REFRESH_MS, last.at, next.at);
-  return isDue && next.text !== last.text ? 'refresh' : null;
+  return next.outline !== last.outline || hasElapsed(REFRESH_MS, last.at, next.at) ? 'refresh' : null;
 }
 
 /** Gives a function that makes the one notification say what was decided. It resolves with false when that failed. */
@@ -40,32 +38,37 @@ export function standingNotification(
   runtime: Runtime,
 ): (decision: AlertDecision, situation: Situation) => Promise<boolean> {
   let posted: Posted | null = null;
+  let postedText = '';
   // An earlier process may have left one.
   let mayBeOnShow = true;
 
   return async (decision, situation) => {
-    const words = alertNotificationOf(decision.shown, situation);
-    if (!words) {
+    const { shown } = decision;
+    if (shown.length === 0) {
       if (mayBeOnShow || posted) withdraw(runtime, ID);
       mayBeOnShow = false;
       posted = null;
       return true;
     }
-    const text = words.title + words.body;
     const facts = factsOf(decision, situation, posted);
-    const next = { facts, outline: text.replace(/\d/g, ''), text, at: runtime.services.system.now() };
+    const outline = shown.map(({ area, approach }) => `${area.id} ${approach && isInside(approach)}`).join();
+    const next = { facts, outline, at: runtime.services.system.now() };
     const delivery = deliveryOf(decision, next, posted);
     posted = delivery ? next : posted && { ...posted, facts };
+    const words = delivery && alertNotificationOf(shown, situation);
+    if (!words || (delivery === 'refresh' && words.title + words.body === postedText)) return true;
+    postedText = words.title + words.body;
+
+    const notification = { ...words, id: ID, delivery };
     // It cannot be rewritten on a channel that is switched off, and must not go on saying what it did.
     if (!selectCanNotify(runtime.getState(), [words.channel])) {
       if (mayBeOnShow) withdraw(runtime, ID);
       mayBeOnShow = false;
-      if (delivery) showBanner(runtime, { ...words, id: ID, delivery });
+      showBanner(runtime, notification);
       return true;
     }
-    if (!delivery) return true;
     mayBeOnShow = true;
-    const isShown = await notify(runtime, { ...words, id: ID, delivery });
+    const isShown = await notify(runtime, notification);
     if (!isShown) posted = null;
     return isShown;
   };

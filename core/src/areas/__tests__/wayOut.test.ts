@@ -62,3 +62,9 @@ test('a moving walker hears of what holds them, then of what is not behind them'
   expect(order(0)).toEqual([holding, yellowAhead, redBehind]);
   expect(order(null)).toEqual([holding, redBehind, yellowAhead]);
 });
+
+test('an area near enough to alert comes before a worse one that is not', () => {
+  const [yellow, red] = [areaAt(HERE, 0, 430, 280, 1), areaAt(HERE, 90, 830, 400, 3)];
+  const order = mostPressingFirst(areasWithin(HERE, [red, yellow], 500), null);
+  expect(order.map(({ area }) => area)).toEqual([yellow, red]);
+});
