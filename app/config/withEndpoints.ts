@@ -61,10 +61,12 @@ export function endpointsFrom(environment: Environment): Endpoints {
   };
 }
 
-/** The stores ask for both pages on the Paywall. A build that is not for them may leave either out. */
-export function legalUrlsFrom(environment: Environment, isForStores: boolean): LegalUrls {
+/** The stores ask for both pages on the Paywall. A development build may leave either out. */
+export function legalUrlsFrom(environment: Environment): LegalUrls {
   const page = (name: string): string | undefined =>
-    isForStores || environment[name] ? checkedUrl(name, environment[name], ['https']).href : undefined;
+    isRelease(environment) || environment[name]
+      ? checkedUrl(name, environment[name], ['https']).href
+      : undefined;
   return { terms: page('TERMS_URL'), privacyPolicy: page('PRIVACY_POLICY_URL') };
 }
 
@@ -79,13 +81,12 @@ export function isWebExport(args: readonly string[]): boolean {
   return positionals[0] === 'export' && platforms.length > 0 && platforms.every((name) => name === 'web');
 }
 
-/** Puts the URLs into `extra`. The exported browser build gets the server's and the tiles' from its server. */
+/** Puts the URLs into `extra`. The exported browser build sells nothing, and gets the other two from its server. */
 const withEndpoints: ConfigPlugin = (config) => {
   if (isWebExport(process.argv.slice(2))) process.env[WEB_EXPORT_MARK] = '1';
-  const isForPhones = !process.env[WEB_EXPORT_MARK];
-  const endpoints = isForPhones ? endpointsFrom(process.env) : {};
-  const legalUrls = legalUrlsFrom(process.env, isForPhones && isRelease(process.env));
-  return { ...config, extra: { ...config.extra, ...endpoints, legalUrls } };
+  if (process.env[WEB_EXPORT_MARK]) return config;
+  const extra = { ...config.extra, ...endpointsFrom(process.env), legalUrls: legalUrlsFrom(process.env) };
+  return { ...config, extra };
 };
 
 export default withEndpoints;

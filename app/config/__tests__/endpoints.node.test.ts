@@ -43,13 +43,13 @@ test.each([
   [{ TERMS_URL: undefined }, /needs TERMS_URL/],
   [{ PRIVACY_POLICY_URL: '' }, /needs PRIVACY_POLICY_URL/],
   [{ PRIVACY_POLICY_URL: 'http://a.example/privacy' }, /PRIVACY_POLICY_URL must be .* https:/],
-])('a build for the stores refuses %j', (env, message) => {
-  expect(() => legalUrlsFrom({ ...OWN, ...env }, true)).toThrow(message);
+])('a release refuses the legal pages %j', (env, message) => {
+  expect(() => legalUrlsFrom({ NODE_ENV: 'production', ...OWN, ...env })).toThrow(message);
 });
 
-test('any other build takes the legal pages that it is given, and checks them', () => {
-  expect(legalUrlsFrom({ TERMS_URL: OWN.TERMS_URL }, false)).toEqual({ terms: OWN.TERMS_URL });
-  expect(() => legalUrlsFrom({ TERMS_URL: 'terms.html' }, false)).toThrow(/TERMS_URL must be/);
+test('a development build takes the legal pages that it is given, and checks them', () => {
+  expect(legalUrlsFrom({ TERMS_URL: OWN.TERMS_URL })).toEqual({ terms: OWN.TERMS_URL });
+  expect(() => legalUrlsFrom({ TERMS_URL: 'terms.html' })).toThrow(/TERMS_URL must be/);
 });
 
 test.each([

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { themed } from '../../../theme/theme';
 
-const PICTURE_SIZE = 132;
+const PICTURE_WIDTH = 132;
 const DOT_SIZE = 14;
 
 export const usePrivacyStyles = themed((theme) =>
@@ -10,8 +10,8 @@ export const usePrivacyStyles = themed((theme) =>
     fact: { flexDirection: 'row', gap: 10 },
     factText: { flex: 1 },
     figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 16 },
-    caption: { flexGrow: 1, flexBasis: 130 },
-    picture: { width: PICTURE_SIZE, height: PICTURE_SIZE },
+    caption: { flexGrow: 1, flexBasis: 110 },
+    picture: { width: PICTURE_WIDTH },
     place: { position: 'absolute', padding: 1.5 },
     square: {
       flex: 1,

@@ -11,16 +11,18 @@ interface Props {
   readonly title: string;
   /** Who gets it. */
   readonly detail: string;
+  readonly picture?: ReactNode;
   readonly facts: readonly string[];
-  /** The values in use, as a picture or as badges. */
+  /** The values in use. */
   readonly children?: ReactNode;
 }
 
-export function FactCard({ icon, title, detail, facts, children }: Props): ReactElement {
+export function FactCard({ icon, title, detail, picture, facts, children }: Props): ReactElement {
   const styles = usePrivacyStyles();
   return (
     <Card>
       <Row lead={icon} title={title} detail={detail} />
+      {picture}
       <View role="list" style={styles.facts}>
         {facts.map((fact) => (
           <View key={fact} role="listitem" style={styles.fact}>

@@ -43,16 +43,15 @@ export function PrivacyScreen(): ReactElement {
           t('privacy.areas.since'),
           t('privacy.areas.rhythm', { move }),
         ]}
-      >
-        {regions && <Squares layout={regions} caption={t('privacy.areas.picture')} />}
-      </FactCard>
+        picture={regions && <Squares layout={regions} caption={t('privacy.areas.picture')} />}
+      />
       <FactCard
         icon="campaign"
         title={t('privacy.report.title')}
         detail={toServer}
         facts={[t('privacy.report.square', { cell }), t('privacy.report.code'), t('privacy.report.public')]}
+        picture={cells && <Squares layout={cells} caption={t('privacy.report.picture')} />}
       >
-        {cells && <Squares layout={cells} caption={t('privacy.report.picture')} />}
         <Badges>
           <Badge
             icon="tag"

@@ -13,12 +13,12 @@ interface Props {
 }
 
 /** The caption says what the picture shows, so screen readers skip the picture. */
-export function Squares({ layout: { squares, walker }, caption }: Props): ReactElement {
+export function Squares({ layout: { squares, aspectRatio, walker }, caption }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = usePrivacyStyles();
   return (
     <View style={styles.figure}>
-      <View aria-hidden style={styles.picture}>
+      <View aria-hidden style={[styles.picture, { aspectRatio }]}>
         {squares.map(({ left, top, width, height, isSent }, index) => (
           <View
             key={index}

@@ -14,6 +14,8 @@ export interface Square extends Spot {
 
 export interface SquaresLayout {
   readonly squares: readonly Square[];
+  /** The picture's width over its height, at which the squares come out square. */
+  readonly aspectRatio: number;
   /** Null when the walker's place is unknown or outside the picture. */
   readonly walker: Spot | null;
 }
@@ -47,6 +49,7 @@ export function layOutSquares(
       height: (square.north - square.south) / down,
       isSent: index < sent.length,
     })),
+    aspectRatio: across / (sent[0].east - sent[0].west) / (down / (sent[0].north - sent[0].south)),
     walker: spot && [spot.left, spot.top].every((share) => share >= 0 && share <= 1) ? spot : null,
   };
 }
