@@ -8,7 +8,7 @@ import { APP } from './expoExport';
 import { usesOfCut, type Source } from './phoneBundles/cutImports';
 import { exportPhones, exportReadablePhones, PLATFORMS } from './phoneBundles/exportPhones';
 
-const MAX_MB = { JavaScript: 3.7, 'Hermes bytecode': 5.2 };
+const MAX_MB = { JavaScript: 3.4, 'Hermes bytecode': 5.3 };
 
 interface SourceMap {
   readonly sections: { readonly map: { readonly sources: string[]; readonly sourcesContent: string[] } }[];

@@ -98,13 +98,34 @@ function namesTakenBy(file: ts.SourceFile, library: string, isInside: boolean): 
   ];
 }
 
+/** Metro remembers a resolution for the whole folder, so a cut also hits the file's siblings. */
+function assertNoSiblingNeeds(
+  importer: Source,
+  specifiers: readonly string[],
+  sources: readonly Source[],
+): void {
+  const isTypeOnly = (node: ts.Node): boolean =>
+    (ts.isExportDeclaration(node) && node.isTypeOnly) ||
+    (ts.isImportDeclaration(node) && node.importClause?.phaseModifier === ts.SyntaxKind.TypeKeyword);
+  for (const sibling of sources) {
+    if (sibling === importer || dirname(sibling.path) !== dirname(importer.path)) continue;
+    const needed = nodesOf(parse(sibling))
+      .filter(ts.isStringLiteral)
+      .find(({ text, parent }) => specifiers.includes(text) && !isTypeOnly(parent));
+    if (needed) throw new Error(`${sibling.path} imports ${needed.text} too, so it cannot be cut`);
+  }
+}
+
 /** One line for each use, by these bundled sources, of a name that the cut leaves undefined. */
 export function usesOfCut(cut: Cut, sources: readonly Source[]): string[] {
   const folder = `/node_modules/${cut.library}/`;
+  // Each map library is in one platform's bundle only.
+  if (!sources.some(({ path }) => path.includes(folder))) return [];
   const lost = new Set(
     Object.entries(cut.imports).flatMap(([name, specifiers = []]) => {
       const source = sources.find(({ path }) => path.endsWith(folder + name));
       if (!source) throw new Error(`${cut.library}/${name} is not in the bundle any more`);
+      assertNoSiblingNeeds(source, specifiers, sources);
       return specifiers.flatMap((specifier) => namesThrough(parse(source), specifier, cut));
     }),
   );

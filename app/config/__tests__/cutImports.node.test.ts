@@ -32,7 +32,14 @@ test('an import that the library itself uses can be cut only behind a prop that 
   expect(uses('/app/a.tsx', screen, index, { ...CUT, onlyThrough: 'fade' })).toHaveLength(1);
 });
 
+test('an import that a file in the same folder shares cannot be cut', () => {
+  expect(() => uses('/node_modules/lib/move.js', "import fade from './fade';")).toThrow('cannot be cut');
+  expect(uses('/node_modules/lib/move.ts', "import type { Fading } from './fade';")).toEqual([]);
+});
+
 test('a cut that no longer matches the library fails', () => {
-  expect(() => usesOfCut(CUT, [])).toThrow('not in the bundle');
+  expect(() => usesOfCut(CUT, [{ path: '/node_modules/lib/main.js', text: INDEX }])).toThrow(
+    'not in the bundle',
+  );
   expect(() => uses('/app/a.ts', '', "export { Fade } from './fading';")).toThrow('no longer imports');
 });
