@@ -18,7 +18,7 @@ test('the demo is labelled, needs no real position, and the arrow keys walk into
     for (let step = 0; step < 40; step++) await phone.page.keyboard.press('ArrowUp');
     await expect
       .poll(phone.notifications)
-      .toEqual([expect.stringMatching(/^Fight · level 2 · [56]\d0 ft north/)]);
+      .toEqual([expect.stringMatching(/^Fight · level 2\s·\s[56]\d0\sft\snorth/)]);
   } finally {
     await demo.kill();
     tiles.close();

@@ -59,11 +59,7 @@ test('a second opening asks for nothing, the whole region shows with the network
 
   await phone.button('Settings').click();
   await phone.button(/^Reset App/).click();
-  await phone.page
-
-    .getByRole('button', { name: /^Reset/ })
-    .last()
-    .click();
+  await phone.button(phone.words.settings.resetConfirm).click();
   await expect(phone.page.getByRole('checkbox')).toBeVisible();
   await expect.poll(() => storedTiles(phone)).toBe(0);
 });
