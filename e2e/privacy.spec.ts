@@ -79,12 +79,11 @@ test('an hour’s walk leaves nothing finer than a region tile, but one report a
   expect(await phone.notifications()).toHaveLength(3);
   await expect(phone.page.locator('canvas[data-zoom="16"]').first()).toBeAttached({ timeout: 60_000 });
   expect(await tracesOf(town, phone)).toEqual([cellOf(HOME)]);
-  const records = (await phone.page.evaluate('writes'))
-    .map(({ value }) => readRecord(value))
-    .filter(({ alerts }) => alerts);
-  const logAges = records.flatMap(({ alerts, sync }) =>
-    Object.values(alerts.log).map((at) => sync.syncedAt - at),
-  );
+  const logAges = (await phone.page.evaluate('writes')).flatMap(({ value, at: writtenAt }) => {
+    const { alerts, clockOffsetMs } = readRecord(value);
+    return Object.values(alerts?.log ?? {}).map((at) => writtenAt + clockOffsetMs - at);
+  });
+  expect(logAges.length).toBeGreaterThan(0);
   expect(Math.max(...logAges)).toBeLessThan(ALERT_REPEAT_MS);
 });
 

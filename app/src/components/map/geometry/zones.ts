@@ -1,4 +1,12 @@
-import { latOfMercator, LEVELS, mercator, RADIANS_PER_DEGREE, type LatLng, type Level, type WarningArea } from '@cwm/core';
+import {
+  latOfMercator,
+  LEVELS,
+  mercator,
+  RADIANS_PER_DEGREE,
+  type LatLng,
+  type Level,
+  type WarningArea,
+} from '@cwm/core';
 import { bordersOf, findNeighbours, pointOn, ringsOf, TURN, type Arc, type Disc } from './arcs';
 import { lngNear, metresPerPoint, TILE_SIZE } from './viewport';
 
@@ -29,7 +37,10 @@ function encloses(ring: readonly LatLng[], { lat, lng }: LatLng): boolean {
   let isInside = false;
   let from = ring.at(-1) ?? { lat, lng };
   for (const to of ring) {
-    if (from.lat > lat !== to.lat > lat && lng < from.lng + ((lat - from.lat) * (to.lng - from.lng)) / (to.lat - from.lat))
+    if (
+      from.lat > lat !== to.lat > lat &&
+      lng < from.lng + ((lat - from.lat) * (to.lng - from.lng)) / (to.lat - from.lat)
+    )
       isInside = !isInside;
     from = to;
   }
@@ -45,7 +56,8 @@ function nest(rings: readonly LatLng[][]): Polygon[] {
     const corners = hole.ring.filter((_, index) => index % Math.ceil(hole.ring.length / 3) === 0);
     const isAround = (outer: typeof hole): boolean =>
       outer === outers.at(-1) ||
-      (outer.area > -hole.area && corners.filter((corner) => encloses(outer.ring, corner)).length * 2 > corners.length);
+      (outer.area > -hole.area &&
+        corners.filter((corner) => encloses(outer.ring, corner)).length * 2 > corners.length);
     outers.find(isAround)?.holes.push(hole.ring);
   }
   return outers.map(({ ring, holes }) => [ring, ...holes]);
@@ -74,16 +86,14 @@ function trace(ring: readonly Arc[], level: Level, sides: number): { corners: La
 /** Lowest level first. A whole circle is drawn with `sides` sides, and longitudes stay near `nearLng`. */
 export function zonesOf(areas: readonly WarningArea[], nearLng: number, sides: number): Zone[] {
   // Mercator keeps a small circle round, so the work is done on the flat map, in radians.
-  const discs = areas.map(
-    ({ centerLat, centerLng, radiusM, level }, index): Disc => ({
-      x: lngNear(centerLng, nearLng) * RADIANS_PER_DEGREE,
-      y: mercator(centerLat),
-      // Under a millimetre apart, so that no two rims coincide.
-      radius: (TURN * (radiusM + (index % 997) * 1e-6)) / (TILE_SIZE * metresPerPoint(centerLat, 0)),
-      level,
-      near: [],
-    }),
-  );
+  const discs = areas.map(({ centerLat, centerLng, radiusM, level }, index): Disc => ({
+    x: lngNear(centerLng, nearLng) * RADIANS_PER_DEGREE,
+    y: mercator(centerLat),
+    // Under a millimetre apart, so that no two rims coincide.
+    radius: (TURN * (radiusM + (index % 997) * 1e-6)) / (TILE_SIZE * metresPerPoint(centerLat, 0)),
+    level,
+    near: [],
+  }));
   findNeighbours(discs);
   const borders = discs.flatMap(bordersOf);
 
@@ -95,6 +105,10 @@ export function zonesOf(areas: readonly WarningArea[], nearLng: number, sides: n
       else if (border.outside === level) arcs.push({ disc: border.disc, from: border.to, to: border.from });
     }
     const rings = ringsOf(arcs).map((ring) => trace(ring, level, sides));
-    return { level, polygons: nest(rings.map(({ corners }) => corners)), edges: rings.flatMap(({ edges }) => edges) };
+    return {
+      level,
+      polygons: nest(rings.map(({ corners }) => corners)),
+      edges: rings.flatMap(({ edges }) => edges),
+    };
   });
 }
