@@ -91,6 +91,24 @@ for (const allowsCors of [true, false]) {
   });
 }
 
+test('once there are streets, no frame is without them while finer ones load or the map jumps', async ({
+  town,
+}) => {
+  town.tiles.bytesPerSecond = 5000;
+  const phone = await town.phone({ viewport: { width: 320, height: 568 } });
+  await phone.page.locator('canvas[data-zoom]').first().waitFor();
+  await phone.page.evaluate(`
+    window.blankFrames = 0;
+    (function check() {
+      if (!document.querySelector('canvas[data-zoom]')) blankFrames++;
+      requestAnimationFrame(check);
+    })();`);
+  await expectSharp(phone);
+  await phone.button('Report').click();
+  await phone.page.waitForTimeout(1500);
+  expect(await phone.page.evaluate('blankFrames')).toBe(0);
+});
+
 test('a hidden tab is covered and fetches nothing', async ({ town }) => {
   town.tiles.bytesPerSecond = 2000;
   const { page } = await town.phone();

@@ -5,12 +5,13 @@ import { useTheme } from '../../theme/theme';
 import type { Camera } from './geometry/viewport';
 import { MapKitAnchor } from './mapkit/MapKitAnchor';
 import { Rim, Shapes } from './mapkit/overlays';
-import { NoAppleMap, Streets } from './mapkit/Streets';
+import { NoAppleMap, Shade, Streets } from './mapkit/Streets';
 import { cameraOf, fromCoordinate, regionOf, toCoordinate } from './mapkit/region';
 import type { WarningMapProps } from './mapProps';
 import { MapMarkers } from './markers/MapMarkers';
 import { OverMap } from './OverMap';
 import type { JumpTo } from './useCamera';
+import { useLayerSets } from './useLayerSets';
 import { useMapScene } from './useMapScene';
 import { useMapStyles } from './warningMap.styles';
 
@@ -27,6 +28,7 @@ export const WarningMap = memo(function WarningMap(props: WarningMapProps): Reac
   const { streetSource, streetLayers, insets } = props;
   const styles = useMapStyles();
   const { dark } = useTheme();
+  const layerSets = useLayerSets(streetLayers);
   const map = useRef<MapView>(null);
   const markerPressedAt = useRef(-Infinity);
   const [ready, setReady] = useState(false);
@@ -73,9 +75,12 @@ export const WarningMap = memo(function WarningMap(props: WarningMapProps): Reac
         onPress={onPress}
       >
         <NoAppleMap />
+        {layerSets.map(({ id, layers }) => (
+          <Streets key={id} source={streetSource} layers={layers} />
+        ))}
         {/* Overlays stack in the order of their mounting, so new streets need new shapes above them. */}
-        <Fragment key={JSON.stringify([streetLayers, dark])}>
-          <Streets source={streetSource} layers={streetLayers} />
+        <Fragment key={`${layerSets.at(-1)?.id} ${dark}`}>
+          <Shade source={streetSource} layers={streetLayers} />
           {scene.rims.map((area) => (
             <Rim key={area.id} area={area} />
           ))}

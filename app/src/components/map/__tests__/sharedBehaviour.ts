@@ -154,7 +154,18 @@ export function behavesLikeAWarningMap(library) {
     const { update } = await open({ streetLayers: [{ zoom: 15, revision: 0, hasNightTwins: true }] });
     expect([library.streets(), library.isDimmed()]).toEqual([[[NIGHT_FILES, 15]], false]);
     update({ streetLayers: [{ zoom: 15, revision: 0, hasNightTwins: false }] });
+    await wait(3000);
     expect([library.streets(), library.isDimmed()]).toEqual([[[FILES, 15]], true]);
+  });
+
+  test('drawn streets stay beneath new ones until those have had time to load', async () => {
+    const { update } = await open({ streetLayers: [{ zoom: 14, revision: 1 }] });
+    const mounts = library.tileMounts();
+    update({ streetLayers: [{ zoom: 15, revision: 1 }] });
+    await wait(2000);
+    expect([library.streets().map(([, zoom]) => zoom), library.tileMounts() - mounts]).toEqual([[14, 15], 1]);
+    await wait(1000);
+    expect([library.streets().map(([, zoom]) => zoom), library.tileMounts() - mounts]).toEqual([[15], 1]);
   });
 
   test('an opaque cover hides it while the app is not active', async () => {

@@ -38,6 +38,8 @@ export function fetchesItsOwnStreets(library) {
       fireEvent(screen.UNSAFE_getByType('MapView'), 'layout', { nativeEvent: { layout: SIZE } });
       library.becomeReady();
       await wait(1000);
+      // The coarser streets linger.
+      await wait(3000);
       return phone;
     }
     const openAt = async (position) =>

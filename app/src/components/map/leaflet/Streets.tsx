@@ -1,16 +1,21 @@
-import type { StreetTile } from '@cwm/core';
+import { streetTileName, type StreetTile } from '@cwm/core';
 import { GridLayer, type Coords } from 'leaflet';
 import { use, useEffect, useMemo, type ReactElement } from 'react';
 import { useTheme } from '../../../theme/theme';
 import { TILE_SIZE, ZOOM } from '../geometry/viewport';
 import type { StreetsProps } from '../streetFiles';
+import { useLayerSets } from '../useLayerSets';
 import { LeafletMapContext, useLayer } from './leafletContext';
+
+const RECENT_PICTURES = 64;
 
 type PictureOf = (tile: StreetTile) => Promise<HTMLImageElement | null>;
 
 /** One zoom of the copy. Its tiles are canvases, which can also show a picture that came without CORS. */
 class CopyLayer extends GridLayer {
   private readonly gaps = new Map<HTMLCanvasElement, Coords>();
+  /** Leaflet makes every tile anew when the map jumps, and these are painted again before the next frame. */
+  private readonly recent = new Map<string, HTMLImageElement>();
 
   constructor(
     private readonly pictureOf: PictureOf,
@@ -19,7 +24,7 @@ class CopyLayer extends GridLayer {
     super({
       minNativeZoom: zoom,
       maxNativeZoom: zoom,
-      minZoom: zoom - 2,
+      minZoom: zoom - 1,
       maxZoom: ZOOM.max,
       zIndex: zoom,
       updateWhenIdle: false,
@@ -39,8 +44,11 @@ class CopyLayer extends GridLayer {
   }
 
   private async paint(canvas: HTMLCanvasElement, tile: Coords): Promise<void> {
-    const picture = await this.pictureOf(tile);
+    const name = streetTileName(tile);
+    const picture = this.recent.get(name) ?? (await this.pictureOf(tile));
     if (!picture || !this.gaps.delete(canvas)) return;
+    this.recent.set(name, picture);
+    [...this.recent.keys()].slice(0, -RECENT_PICTURES).forEach((old) => this.recent.delete(old));
     canvas.width = canvas.height = Math.max(TILE_SIZE, picture.naturalWidth);
     canvas.getContext('2d')?.drawImage(picture, 0, 0, canvas.width, canvas.height);
     canvas.dataset.zoom = String(tile.z);
@@ -61,7 +69,12 @@ function Level({
 export function Streets({ source, layers }: StreetsProps): ReactElement[] | null {
   const { dark } = useTheme();
   const map = use(LeafletMapContext);
+  const byZoom = new Map(
+    useLayerSets(layers).flatMap((set) => set.layers.map((layer) => [layer.zoom, layer])),
+  );
   useEffect(() => void map?.getPane('tilePane')?.classList.toggle('night-streets', dark), [map, dark]);
   if (!('pictureOf' in source)) return null;
-  return layers.map((layer) => <Level key={layer.zoom} pictureOf={source.pictureOf} {...layer} />);
+  return [...byZoom.values()].map((layer) => (
+    <Level key={layer.zoom} pictureOf={source.pictureOf} {...layer} />
+  ));
 }

@@ -11,15 +11,22 @@ interface LeafletScene {
   readonly scene: MapScene;
 }
 
-/** Leaflet rounds each corner of a shape to a whole pixel, which makes a curve wobble. */
-class SmoothMap extends LeafletMap {
+class ExactMap extends LeafletMap {
+  /** A fitted zoom has a fraction. The user's own zooms stay whole, where tiles are sharpest. */
+  jumpTo(centre: LatLngExpression, zoom: number): void {
+    this.options.zoomSnap = 0;
+    this.setView(centre, zoom, { animate: false });
+    this.options.zoomSnap = 1;
+  }
+
+  /** Leaflet would round each corner of a shape to a whole pixel, which makes a curve wobble. */
   override latLngToLayerPoint(place: LatLngExpression): Point {
     return this.project(place).subtract(this.getPixelOrigin());
   }
 }
 
-function openMap(container: HTMLElement): LeafletMap {
-  return new SmoothMap(container, {
+function openMap(container: HTMLElement): ExactMap {
+  return new ExactMap(container, {
     attributionControl: false,
     zoomControl: false,
     boxZoom: false,
@@ -34,7 +41,7 @@ function openMap(container: HTMLElement): LeafletMap {
 
 /** Opens a Leaflet map in the attached element, and ties its camera and its clicks to the scene. */
 export function useLeafletMap(props: WarningMapProps): LeafletScene {
-  const [map, setMap] = useState<LeafletMap | null>(null);
+  const [map, setMap] = useState<ExactMap | null>(null);
   const jumping = useRef(false);
 
   const attach = useCallback((container: HTMLDivElement) => {
@@ -50,10 +57,7 @@ export function useLeafletMap(props: WarningMapProps): LeafletScene {
         // Leaflet fires the same events as for a gesture, but before this returns.
         jumping.current = true;
         map.invalidateSize({ animate: false });
-        // A fitted zoom has a fraction. The user's own zooms stay whole, where tiles are sharpest.
-        map.options.zoomSnap = 0;
-        map.setView(centre, zoom, { animate: false });
-        map.options.zoomSnap = 1;
+        map.jumpTo(centre, zoom);
         jumping.current = false;
       }),
     [map],

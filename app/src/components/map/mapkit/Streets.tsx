@@ -16,14 +16,13 @@ export const NoAppleMap = memo(function NoAppleMap(): ReactElement {
 });
 
 /** Without `tileCachePath`, which would log every tile that is viewed and stamp its file with the time. */
-export const Streets = memo(function Streets(props: StreetsProps): ReactElement {
-  const { template, needsDimming } = useStreetFiles(props);
-  return (
-    <>
-      {props.layers.map(({ zoom }) => (
-        <UrlTile key={zoom} urlTemplate={template} maximumNativeZ={zoom} />
-      ))}
-      {needsDimming && <Shapes name="shade" style={SHADE} polygons={WORLD} />}
-    </>
-  );
+export const Streets = memo(function Streets(props: StreetsProps): ReactElement[] {
+  const { template } = useStreetFiles(props);
+  return props.layers.map(({ zoom }) => (
+    <UrlTile key={`${zoom} ${template}`} urlTemplate={template} maximumNativeZ={zoom} />
+  ));
 });
+
+export function Shade(props: StreetsProps): ReactElement | null {
+  return useStreetFiles(props).needsDimming ? <Shapes name="shade" style={SHADE} polygons={WORLD} /> : null;
+}

@@ -3,8 +3,9 @@ import { memo, type ReactElement } from 'react';
 import { useTheme } from '../../../theme/theme';
 import { TILE_SIZE } from '../geometry/viewport';
 import { useStreetFiles, type StreetsProps } from '../streetFiles';
+import { useLayerSets } from '../useLayerSets';
+import { LOWEST_SHAPE_LAYER } from './layers';
 
-const GROUND_LAYER = 'ground';
 // Each names every property, since the library does not reset one that is left out.
 const AS_IT_IS = {
   'raster-contrast': 0,
@@ -21,21 +22,28 @@ const DIMMED = {
 };
 
 export const Ground = memo(function Ground(): ReactElement {
-  return <Layer id={GROUND_LAYER} type="background" paint={{ 'background-color': useTheme().page }} />;
+  return <Layer id="ground" type="background" paint={{ 'background-color': useTheme().page }} />;
 });
 
 /** MapLibre reads a `file://` tile itself, past its HTTP client and its cache. */
-export const Streets = memo(function Streets(props: StreetsProps): ReactElement[] {
-  const { layers } = props;
-  const { template, needsDimming } = useStreetFiles(props);
-  // Each goes in just above the ground, so the finest is mounted first, and all of them when one changes.
-  const set = layers.map(({ zoom, revision }) => `${zoom}.${revision}`).join('-');
-  return [...layers].reverse().map(({ zoom }) => {
-    const id = `streets ${zoom} of ${set} from ${template}`;
+const Sources = memo(function Sources({
+  setId,
+  ...streets
+}: StreetsProps & { setId: number }): ReactElement[] {
+  const { template, needsDimming } = useStreetFiles(streets);
+  // Each goes in just under the shapes, and so over those that were mounted before it.
+  return streets.layers.map(({ zoom }) => {
+    const id = `streets ${setId} ${zoom} ${template}`;
     return (
       <RasterSource key={id} id={id} tiles={[template]} tileSize={TILE_SIZE} maxzoom={zoom}>
-        <Layer id={id} type="raster" afterId={GROUND_LAYER} paint={needsDimming ? DIMMED : AS_IT_IS} />
+        <Layer id={id} type="raster" beforeId={LOWEST_SHAPE_LAYER} paint={needsDimming ? DIMMED : AS_IT_IS} />
       </RasterSource>
     );
   });
 });
+
+export function Streets({ source, layers }: StreetsProps): ReactElement[] {
+  return useLayerSets(layers).map((set) => (
+    <Sources key={set.id} setId={set.id} source={source} layers={set.layers} />
+  ));
+}

@@ -5,6 +5,8 @@ import { useShapeStyles, type ShapeStyle } from '../shapeStyles';
 import type { Drawing } from '../useDrawings';
 import { featureCollection, lineFeature, polygonFeature, rimFeature } from './geoJson';
 
+export const LOWEST_SHAPE_LAYER = 'rim-1-outline';
+
 interface SourceProps {
   readonly id: string;
   readonly data: string;
