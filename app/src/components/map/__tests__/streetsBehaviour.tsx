@@ -65,6 +65,7 @@ export function fetchesItsOwnStreets(library) {
         for (const metres of [400, 800, 1200]) {
           await act(() => phone.moveTo(destination(start, bearing + 80, metres)));
           await wait(1000);
+          await wait(3000);
           expectSharpStreets();
         }
         asked.push(askedUrls());
