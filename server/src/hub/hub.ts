@@ -74,8 +74,11 @@ export class Hub {
           ? this.subscriptions.publish(topic as TileId, content)
           : this.relay.deliver(topic, content),
       onEvicted: (table) => totals.evicted(table),
-      // A connection that stayed open would pass for up to date.
-      onLost: () => this.connections.forEach((connection) => this.turnAway(connection, UNAVAILABLE)),
+      onLost: () => {
+        // A connection or a tile that stayed would pass for up to date.
+        for (const connection of this.connections) this.turnAway(connection, UNAVAILABLE);
+        this.subscriptions.clear();
+      },
     });
   }
 
@@ -157,6 +160,7 @@ export class Hub {
   /** Closes every connection and the store, and leaves no timer. */
   stop(): void {
     for (const connection of this.connections) this.dismiss(connection);
+    this.subscriptions.clear();
     this.context.work.clear();
     this.context.store.close();
   }

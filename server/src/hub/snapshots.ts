@@ -5,8 +5,8 @@ import { frameOf, type Frame } from './frames';
 
 /** About 14 KB a frame. */
 const AREAS_PER_PAGE = 64;
-/** Fewer are quick to serialise, and their frame would take several times their memory. */
-const AREAS_WORTH_A_KEPT_FRAME = 8;
+/** Fewer are quick to load and serialise, and their frame would take several times their memory. */
+const AREAS_WORTH_KEEPING = 8;
 
 interface Page {
   areas: readonly WarningArea[];
@@ -39,6 +39,11 @@ export class Snapshots {
     return true;
   }
 
+  /** Whether the tile has enough areas that loading them again would cost. */
+  isBusy(tileId: TileId): boolean {
+    return this.tiles.get(tileId)?.some(({ areas }) => areas.length >= AREAS_WORTH_KEEPING) ?? false;
+  }
+
   expire(): void {
     this.states.expire(this.now());
   }
@@ -54,7 +59,7 @@ export class Snapshots {
   *frames(tileId: TileId, since = -Infinity): Generator<Frame, void> {
     for (const page of this.tiles.get(tileId) ?? []) {
       const areas = page.areas.filter(({ updatedAt }) => updatedAt >= since);
-      const isWorthKeeping = areas.length === page.areas.length && areas.length >= AREAS_WORTH_A_KEPT_FRAME;
+      const isWorthKeeping = areas.length === page.areas.length && areas.length >= AREAS_WORTH_KEEPING;
       if (isWorthKeeping) yield (page.frame ??= frameOf({ kind: 'areas', tileId, areas }));
       else if (areas.length > 0) yield frameOf({ kind: 'areas', tileId, areas });
     }

@@ -1,4 +1,5 @@
-import { WIRE_LIMITS, type ClientMessage, type TileId } from '@cwm/core';
+import { MINUTE_MS, WIRE_LIMITS, type ClientMessage, type TileId } from '@cwm/core';
+import { ExpiringMap } from '../collections/expiringMap';
 import { Shares } from '../collections/shares';
 import type { AreaState } from '../store/store';
 import { NONE, type Answer, type Connection } from './connection';
@@ -12,19 +13,25 @@ type Subscribe = Extract<ClientMessage, { kind: 'subscribe' }>;
 
 /** A network that pays for more than this part of the tiles is no ordinary user. */
 const HOARDED_PART = 1 / 100;
+/** Resting phones come and go, and each would otherwise load a busy tile anew. */
+const BUSY_TILE_KEPT_MS = MINUTE_MS;
 
 /** Who watches which tile, and what each of them has yet to hear. */
 export class Subscriptions {
   private readonly feeds = new Map<TileId, TileFeed>();
   private readonly shares = new Shares<Connection>();
   private readonly snapshots: Snapshots;
+  private readonly unwatched: ExpiringMap<TileFeed>;
 
   constructor(private readonly context: Context) {
     this.snapshots = new Snapshots(context.now, (tileId, ids) => this.feeds.get(tileId)?.remove(ids));
+    this.unwatched = new ExpiringMap(context.now, (expired) =>
+      expired.forEach(({ value }) => this.close(value)),
+    );
   }
 
   get watchedTiles(): number {
-    return this.feeds.size;
+    return this.shares.total;
   }
 
   publish(tileId: TileId, state: AreaState): void {
@@ -39,7 +46,7 @@ export class Subscriptions {
     const dropped = subscriber.tileIds.filter((tileId) => !wanted.has(tileId));
     const added = [...wanted].filter((tileId) => !subscriber.tileIds.includes(tileId));
     const moreTiles = (): number =>
-      added.filter((tileId) => !this.feeds.has(tileId)).length -
+      added.filter((tileId) => !this.feeds.get(tileId)?.payer).length -
       dropped.filter((tileId) => this.feeds.get(tileId)?.subscribers.size === 1).length;
     if (
       !makeRoom(this.context, 'watchedTiles', this.shares, subscriber, moreTiles, (heavier) =>
@@ -79,6 +86,11 @@ export class Subscriptions {
     subscriber.answer = undefined;
   }
 
+  /** Call once every subscriber has left. */
+  clear(): void {
+    this.unwatched.expire(Infinity);
+  }
+
   /** Evicting whoever shares all tiles with others frees none, and could go on until nobody is left. */
   private hoards({ tileIds, network: [widest = ''] }: Connection): boolean {
     return (
@@ -99,7 +111,7 @@ export class Subscriptions {
   private load(feed: TileFeed, { network }: Connection): void {
     this.context.store.listAreas(feed.tileId, (states) => {
       this.context.work.charge(network, states.length * WORK.loadedArea);
-      if (feed.subscribers.size === 0) return;
+      if (this.feeds.get(feed.tileId) !== feed) return;
       const byCell = [...states].sort((a, b) => (a.area.cellId < b.area.cellId ? -1 : 1));
       for (const state of byCell) this.snapshots.put(feed.tileId, state);
       const { waiters = [] } = feed;
@@ -133,6 +145,7 @@ export class Subscriptions {
     const feed = this.feeds.get(tileId) ?? new TileFeed(tileId);
     if (feed.subscribers.add(subscriber).size > 1) return feed;
     this.feeds.set(tileId, feed);
+    this.unwatched.delete(tileId);
     this.context.store.listen(tileId);
     this.bill(subscriber, 1);
     return feed;
@@ -146,10 +159,15 @@ export class Subscriptions {
     if (!feed || !wasPayer) return;
     this.bill(subscriber, -1);
     if (feed.payer) return this.bill(feed.payer, 1);
+    if (!this.snapshots.isBusy(tileId)) return this.close(feed);
+    this.unwatched.set(tileId, feed, this.context.now() + BUSY_TILE_KEPT_MS);
+  }
+
+  private close(feed: TileFeed): void {
     feed.stop();
-    this.feeds.delete(tileId);
-    this.snapshots.forget(tileId);
-    this.context.store.unlisten(tileId);
+    this.feeds.delete(feed.tileId);
+    this.snapshots.forget(feed.tileId);
+    this.context.store.unlisten(feed.tileId);
   }
 
   private bill(subscriber: Connection, tiles: number): void {

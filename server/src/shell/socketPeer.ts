@@ -51,7 +51,7 @@ export class SocketPeer implements Peer {
   private cutOff: NodeJS.Timeout | undefined;
 
   constructor(
-    private readonly webSocket: WebSocket,
+    readonly webSocket: WebSocket,
     /** The stream under `webSocket`. Without compression ws queues nothing, so frames stay in order. */
     readonly stream: Duplex,
     private readonly events: PeerEvents<SocketPeer>,

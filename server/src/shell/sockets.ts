@@ -2,10 +2,10 @@ import type { Duplex } from 'node:stream';
 import type { WebSocket } from 'ws';
 import type { Caps } from '../caps';
 import { Shares } from '../collections/shares';
-import type { Connection } from '../hub/connection';
 import type { Hub } from '../hub/hub';
 import { networkOf, type Network } from '../hub/network';
 import type { Totals } from '../totals';
+import { listenersFor, type Link, type Listeners } from './listeners';
 import { SocketPeer, type PeerEvents } from './socketPeer';
 
 type SocketCap = 'otherSockets' | 'bufferedBytes';
@@ -16,14 +16,17 @@ const ignore = (): void => undefined;
 /** Joins sockets to the hub, and shares out what the hub cannot see: other sockets, and buffers. */
 export class Sockets implements PeerEvents<SocketPeer> {
   private readonly shares = { otherSockets: new Shares<Duplex>(), bufferedBytes: new Shares<Duplex>() };
-  private readonly links = new Map<Duplex, { readonly peer: SocketPeer; readonly connection: Connection }>();
-  private readonly listeners = listenersFor(this);
+  /** Each is here twice, under its stream and under its WebSocket. */
+  private readonly links = new Map<Duplex | WebSocket, Link>();
+  private readonly listeners: Listeners;
 
   constructor(
     private readonly hub: Hub,
     private readonly caps: Caps,
     private readonly totals: Totals,
-  ) {}
+  ) {
+    this.listeners = listenersFor(hub, this.links, (stream) => this.onClosed(stream));
+  }
 
   get usage(): Pick<Caps, SocketCap> {
     return { otherSockets: this.shares.otherSockets.total, bufferedBytes: this.shares.bufferedBytes.total };
@@ -41,26 +44,14 @@ export class Sockets implements PeerEvents<SocketPeer> {
     this.weigh('otherSockets', stream, networkOf(address), 1);
   }
 
-  /** No listener closes over `address`, so it is not kept. */
   attach(webSocket: WebSocket, stream: Duplex, address: string): void {
-    const { hub } = this;
     const peer = new SocketPeer(webSocket, stream, this);
-    const connection = hub.connect(peer, address);
-    this.links.set(stream, { peer, connection });
+    const link = { peer, connection: this.hub.connect(peer, address) };
+    this.links.set(stream, link).set(webSocket, link);
     if (webSocket.readyState === webSocket.OPEN) this.shares.otherSockets.delete(stream);
-    const admitControl = (data: Buffer): boolean => {
-      peer.noteControl(data);
-      return hub.admitFrame(connection);
-    };
-    stream.on('data', this.listeners.data);
-    webSocket
-      .on('message', (data, isBinary) => {
-        peer.noteMessage();
-        hub.receive(connection, isBinary ? null : data.toString());
-      })
-      .on('ping', (data) => admitControl(data) && peer.pong(data))
-      .on('pong', admitControl)
-      .on('error', ignore);
+    const { data, message, ping, pong } = this.listeners;
+    stream.on('data', data);
+    webSocket.on('message', message).on('ping', ping).on('pong', pong).on('error', ignore);
   }
 
   onDrained({ stream }: SocketPeer): void {
@@ -78,15 +69,12 @@ export class Sockets implements PeerEvents<SocketPeer> {
     if (link) this.weigh('otherSockets', stream, link.connection.network, 1);
   }
 
-  onChunk(stream: Duplex, length: number): void {
-    this.links.get(stream)?.peer.noteChunk(length);
-  }
-
-  onClosed(stream: Duplex): void {
+  private onClosed(stream: Duplex): void {
     for (const shares of Object.values(this.shares)) shares.delete(stream);
     const link = this.links.get(stream);
     if (!link) return;
     this.links.delete(stream);
+    this.links.delete(link.peer.webSocket);
     link.peer.release();
     this.hub.disconnect(link.connection);
   }
@@ -101,19 +89,4 @@ export class Sockets implements PeerEvents<SocketPeer> {
       this.totals.evicted(cap);
     }
   }
-}
-
-/** One pair of functions serves every socket, where closures would cost memory for each. */
-function listenersFor(sockets: Sockets): {
-  close(this: Duplex): void;
-  data(this: Duplex, chunk: Buffer): void;
-} {
-  return {
-    close() {
-      sockets.onClosed(this);
-    },
-    data(chunk) {
-      sockets.onChunk(this, chunk.length);
-    },
-  };
 }

@@ -195,3 +195,22 @@ test('however reports, time, tile changes and congestion interleave, nothing is 
   });
   fc.assert(property, { numRuns: 150 });
 });
+
+test('a busy tile is kept up to date for a minute after its last subscriber, and not loaded again', () => {
+  const { hub, store, connect, report } = createTestHub();
+  const listAreas = jest.spyOn(store, 'listAreas');
+  const checkInAfter = (ms: number, index: number) => {
+    jest.advanceTimersByTime(ms);
+    report(cell(index));
+    const phone = connect();
+    const areas = areasIn(phone.subscribe(tile(0)));
+    phone.leave();
+    return [areas.length, listAreas.mock.calls.length, hub.usage.watchedTiles];
+  };
+  for (let index = 0; index < 9; index++) report(cell(index));
+  expect(checkInAfter(0, 9)).toEqual([10, 1, 0]);
+  expect(checkInAfter(MINUTE_MS - 1, 10)).toEqual([11, 1, 0]);
+  expect(checkInAfter(MINUTE_MS, 11)).toEqual([12, 2, 0]);
+  hub.stop();
+  expect(jest.getTimerCount()).toBe(0);
+});

@@ -141,7 +141,8 @@ describeWithValkey('a service on Valkey', () => {
     async (fault) => {
       const valkey = await newValkey();
       const servers = [await newServer(valkey), await newServer(valkey)];
-      await (await LiveClient.connect(servers[0]!.url)).report(cell(0));
+      const reporter = await LiveClient.connect(servers[0]!.url);
+      for (let index = 10; index < 20; index++) await reporter.report(cell(index));
       const before = await Promise.all(servers.map(walkerOn));
       const faultAt = Date.now();
       await (fault === 'emptied' ? adminOf(valkey).flushall() : valkey.stop());
