@@ -1,4 +1,4 @@
-import { createHmac } from 'node:crypto';
+import { hash } from 'node:crypto';
 import ipaddr from 'ipaddr.js';
 import type { Path } from '../collections/shares';
 
@@ -20,7 +20,7 @@ export function networkOf(address: string): Network {
 }
 
 export function salted(salt: string, identifier: string): string {
-  return createHmac('sha256', salt).update(identifier).digest().toString('base64url', 0, 12);
+  return hash('sha256', salt + identifier, 'buffer').toString('base64url', 0, 12);
 }
 
 export function saltedNetworkOf(salt: string, address: string): Network {
