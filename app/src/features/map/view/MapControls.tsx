@@ -1,4 +1,4 @@
-import { use, type ReactElement } from 'react';
+import { memo, use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,13 +16,13 @@ import { useMapScreenStyles } from '../styles/warningMapScreen.styles';
 import { useAlertsState, type AlertsState } from '../viewModel/useAlertsState';
 import { useMapNotices } from '../viewModel/useMapNotices';
 import { isList } from '../viewModel/useMapSheet';
-import type { WarningMapModel } from '../viewModel/useWarningMap';
+import type { MapControlsModel } from '../viewModel/useWarningMap';
 import { AlertsButton, AlertsOffer } from './AlertsControls';
 import { MapCredit } from './MapCredit';
 import { MapSheets } from './MapSheets';
 
 interface PartProps {
-  readonly model: WarningMapModel;
+  readonly model: MapControlsModel;
   readonly alerts: AlertsState;
 }
 
@@ -48,7 +48,7 @@ function MainControls({ model, alerts }: PartProps): ReactElement {
   const { t } = useTranslation();
   const styles = useMapScreenStyles();
   const { bottom } = useSafeAreaInsets();
-  const hasWalker = model.map.walker !== null;
+  const { hasWalker } = model;
   // They give way to a sheet, but stay mounted so that the focus can return to them.
   const isHidden = model.sheet !== null;
   return (
@@ -75,14 +75,14 @@ function MainControls({ model, alerts }: PartProps): ReactElement {
 }
 
 interface Props {
-  readonly model: WarningMapModel;
+  readonly model: MapControlsModel;
   /** How much of the map each end covers. */
   readonly onTop: (height: number) => void;
   readonly onBottom: (height: number) => void;
 }
 
 /** One column over the map, so that nothing in it can cover anything else, or the gap that shows the walker. */
-export function MapControls({ model, onTop, onBottom }: Props): ReactElement {
+export const MapControls = memo(function MapControls({ model, onTop, onBottom }: Props): ReactElement {
   const styles = useMapScreenStyles();
   const { top } = useSafeAreaInsets();
   const alerts = useAlertsState();
@@ -119,4 +119,4 @@ export function MapControls({ model, onTop, onBottom }: Props): ReactElement {
       <PermissionDialog flow={alerts.flow} />
     </View>
   );
-}
+});

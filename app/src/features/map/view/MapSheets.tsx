@@ -5,11 +5,11 @@ import { AreaDetail } from '../../areas/view/AreaDetail';
 import { AreaList, NearbyList } from '../../areas/view/AreaList';
 import { ContactSheet } from '../../contacts/view/ContactSheet';
 import { ReportSheet } from '../../report/view/ReportSheet';
-import type { WarningMapModel } from '../viewModel/useWarningMap';
+import type { MapControlsModel } from '../viewModel/useWarningMap';
 
 const TITLES = { nearby: 'area.nearbyTitle', here: 'area.hereTitle', detail: 'area.title' } as const;
 
-export function MapSheets({ sheet, sheets, squares }: WarningMapModel): ReactElement | null {
+export function MapSheets({ sheet, sheets, squares }: MapControlsModel): ReactElement | null {
   const { t } = useTranslation();
   if (!sheet) return null;
   if (sheet.kind === 'report') return <ReportSheet squares={squares} onClose={sheets.closeReport} />;

@@ -16,16 +16,16 @@ function useMeasured(guess: number): [number, (height: number) => void] {
 
 export function WarningMapScreen(): ReactElement {
   const styles = useMapScreenStyles();
-  const model = useWarningMap();
+  const { map, controls, controlsKey } = useWarningMap();
   const [top, onTop] = useMeasured(TOP_BAR_HEIGHT);
   const [bottom, onBottom] = useMeasured(USUAL_BOTTOM_HEIGHT);
   const insets = useMemo(() => ({ top, bottom }), [top, bottom]);
   return (
     <View style={styles.screen}>
       <View style={StyleSheet.absoluteFill}>
-        <WarningMap {...model.map} insets={insets} />
+        <WarningMap {...map} insets={insets} />
       </View>
-      <MapControls key={model.controlsKey} model={model} onTop={onTop} onBottom={onBottom} />
+      <MapControls key={controlsKey} model={controls} onTop={onTop} onBottom={onBottom} />
     </View>
   );
 }

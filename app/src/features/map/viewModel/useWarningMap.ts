@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import type { WarningMapProps } from '../../../components/map/mapProps';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
 import { describeArea } from '../../../locales/describe';
@@ -17,19 +17,25 @@ import type { MapConditions } from './useMapNotices';
 import { useMapSheet, type MapSheet, type MapSheetActions } from './useMapSheet';
 import { useViewedRegion } from './useViewedRegion';
 
-export interface WarningMapModel {
-  readonly map: Omit<WarningMapProps, 'insets'>;
+export interface MapControlsModel {
   readonly conditions: MapConditions;
   readonly sheet: MapSheet | null;
   readonly sheets: MapSheetActions;
   readonly squares: ReportSquares;
-  /** Changes when a tapped alert needs the map's dialogs out of the way. */
-  readonly controlsKey: number;
+  readonly hasWalker: boolean;
   readonly canReport: boolean;
   readonly following: boolean;
   readonly recentre: () => void;
   readonly openReport: () => void;
   readonly openNearby: () => void;
+}
+
+interface WarningMapModel {
+  readonly map: Omit<WarningMapProps, 'insets'>;
+  /** The same object while only the map changes, which it does with every fix, turn and area. */
+  readonly controls: MapControlsModel;
+  /** Changes when a tapped alert needs the map's dialogs out of the way. */
+  readonly controlsKey: number;
 }
 
 export function useWarningMap(): WarningMapModel {
@@ -59,6 +65,42 @@ export function useWarningMap(): WarningMapModel {
     if (fix) lookAt(fix);
   }, [sheet, markedCellId, getState, showArea, lookAt]);
 
+  const latestView = useRef(view);
+  useEffect(() => void (latestView.current = view), [view]);
+  const walker = useAppSelector(selectWalker);
+  const hasWalker = walker !== null;
+  const canReport = useAppSelector(selectCanReport);
+  const controls = useMemo(
+    (): MapControlsModel => ({
+      conditions: { streetNotices: streets.notices, partlyUnloaded },
+      sheet: isFocused ? sheet : null,
+      sheets,
+      squares,
+      hasWalker,
+      canReport,
+      following,
+      recentre: follow,
+      openReport() {
+        // The report is about where the walker is, wherever the map was.
+        follow();
+        sheets.open({ kind: 'report' });
+      },
+      openNearby: () => sheets.open({ kind: 'nearby', view: latestView.current }),
+    }),
+    [
+      streets.notices,
+      partlyUnloaded,
+      isFocused,
+      sheet,
+      sheets,
+      squares,
+      hasWalker,
+      canReport,
+      following,
+      follow,
+    ],
+  );
+
   return {
     map: {
       ...streets.map,
@@ -67,7 +109,7 @@ export function useWarningMap(): WarningMapModel {
       focus: squares.focus ?? focus,
       areas: useAppSelector(selectAreas),
       loadedTileIds: useAppSelector((state) => state.region.loadedTileIds),
-      walker: useAppSelector(selectWalker),
+      walker,
       headingDeg: useAppSelector(selectHeading),
       usesFeet: useAppSelector((state) => state.device.locale.usesFeet),
       contacts: useContactPins(),
@@ -81,19 +123,7 @@ export function useWarningMap(): WarningMapModel {
       onUserMove: letGo,
       onViewChange: setView,
     },
-    conditions: { streetNotices: streets.notices, partlyUnloaded },
-    sheet: isFocused ? sheet : null,
-    sheets,
-    squares,
+    controls,
     controlsKey: requests,
-    canReport: useAppSelector(selectCanReport),
-    following,
-    recentre: follow,
-    openReport() {
-      // The report is about where the walker is, wherever the map was.
-      follow();
-      sheets.open({ kind: 'report' });
-    },
-    openNearby: () => sheets.open({ kind: 'nearby', view }),
   };
 }

@@ -1,5 +1,5 @@
 import type { MapView } from '@cwm/core';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { WarningMapProps } from '../../../components/map/mapProps';
 import type { NoticeProps } from '../../../components/ui/Notice';
@@ -25,17 +25,20 @@ export function useStreets(view: MapView | null, onScreen: boolean): Streets {
   useEffect(() => void dispatch(streetsViewed(onScreen ? view : null)), [view, onScreen, dispatch]);
   useEffect(() => () => void dispatch(streetsViewed(null)), [dispatch]);
 
-  const accept = { label: t('streets.accept'), onPress: () => dispatch(osmAccepted()) };
+  const notices = useMemo((): Streets['notices'] => {
+    const accept = { label: t('streets.accept'), onPress: () => dispatch(osmAccepted()) };
+    return [
+      mustAsk ? { icon: 'layers', text: t('streets.askFirst'), actions: [accept] } : null,
+      isUnavailable && !isOffline ? { icon: 'layers-clear', text: t('streets.unavailable') } : null,
+    ];
+  }, [mustAsk, isUnavailable, isOffline, t, dispatch]);
   return {
     map: {
       streetSource: streetSourceOf(runtime),
       streetLayers: useAppSelector((state) => state.streets.report.layers),
       isCovered: useAppSelector((state) => !state.device.isActive),
     },
-    notices: [
-      mustAsk ? { icon: 'layers', text: t('streets.askFirst'), actions: [accept] } : null,
-      isUnavailable && !isOffline ? { icon: 'layers-clear', text: t('streets.unavailable') } : null,
-    ],
+    notices,
   };
 }
 
