@@ -107,6 +107,19 @@ test('A16: a phone set to US units gets feet and miles on the card and the scale
 });
 
 describe('list and detail', () => {
+  test('the list says when the areas under a finger have all ended', async () => {
+    world.reportAt(0, 0);
+    world.reportAt(0, 300);
+    const app = await subscribedApp(world);
+    await happen(() => app.map().onAreasPress(app.map().areas));
+    expect(rowsOf(app)).toHaveLength(2);
+    await wait(30 * MINUTE_MS);
+    expect(textsIn(app.getByTestId('sheet'))).toEqual([
+      'Areas at this spot',
+      'These warning areas have ended.',
+    ]);
+  });
+
   test('choosing an area shows and marks it, and closing its detail returns to the list', async () => {
     world.reportAt(90, 1500, 'weather');
     world.reportAt(0, 900);

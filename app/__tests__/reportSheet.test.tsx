@@ -91,6 +91,15 @@ describe('a report that fails', () => {
     expect(app.shows(NOT_SENT)).toBe(false);
   });
 
+  test('promises that a second try will not count twice only while that holds', async () => {
+    const app = await openSheet();
+    app.phone.services.network.report = async () => ({ kind: 'unanswered' });
+    await app.tap(FIGHT);
+    expect(app.shows(/will not count twice/)).toBe(true);
+    await wait(5 * MINUTE_MS + 15 * SECOND_MS);
+    expect([app.shows(/will not count twice/), app.shows(/may not have arrived/)]).toEqual([false, true]);
+  });
+
   test('says so on another screen', async () => {
     const app = await reportIntoSilence();
     await app.tap('Contacts');
