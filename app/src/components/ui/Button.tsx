@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
 
 export interface ButtonProps extends Omit<TappableProps, 'children'> {
   readonly label: string;
-  readonly variant?: 'primary' | 'outline' | 'danger' | 'floating';
+  readonly variant?: 'primary' | 'outline' | 'danger';
   readonly icon?: IconName;
   readonly compact?: boolean;
 }
@@ -40,12 +40,6 @@ export function Button({
     primary: { color: theme.onAccent, backgroundColor: theme.accent, borderColor: theme.accent },
     outline: { color: theme.accent, borderColor: theme.accent },
     danger: { color: theme.onDanger, backgroundColor: theme.danger, borderColor: theme.danger },
-    floating: {
-      color: theme.accent,
-      backgroundColor: theme.card,
-      borderColor: theme.border,
-      boxShadow: theme.shadow,
-    },
   }[variant];
   return (
     <Tappable {...props} style={[styles.pill, compact && styles.compact, surface, style]}>
