@@ -81,7 +81,7 @@ test('an hour’s walk leaves nothing finer than a region tile, but one report a
   expect(await tracesOf(town, phone)).toEqual([cellOf(HOME)]);
   const logAges = (await phone.page.evaluate('writes')).flatMap(({ value, at: writtenAt }) => {
     const { alerts, clockOffsetMs } = readRecord(value);
-    return Object.values(alerts?.log ?? {}).map((at) => writtenAt + clockOffsetMs - at);
+    return Object.values(alerts?.log ?? {}).map((at) => writtenAt + Number(clockOffsetMs) - at);
   });
   expect(logAges.length).toBeGreaterThan(0);
   expect(Math.max(...logAges)).toBeLessThan(ALERT_REPEAT_MS);
