@@ -5,6 +5,7 @@ import { areasReceived } from '../../areas/areasSlice';
 import { areaCacheOf } from '../../areas/cache';
 import { selectContacts } from '../../contacts/selectors';
 import format2 from './storedFormat2.json';
+import format3 from './storedFormat3.json';
 
 const world = setUpWorld();
 
@@ -130,7 +131,10 @@ test('a failed write is known, and made good once storage works', async () => {
 });
 
 // Each file was written by the app of its day. Never regenerate one: add one for each new format.
-test.each([[2, format2]])('data stored in format %i opens whole', async (_, stored) => {
+test.each([
+  [2, format2],
+  [3, format3],
+])('data stored in format %i opens whole', async (_, stored) => {
   jest.setSystemTime(stored.savedAt);
   const phone = fakePhone(world.server, { network: 'down' });
   for (const name of ['storage', 'secureStorage'])
