@@ -143,8 +143,21 @@ test('up to eight people who stand together cover neither each other nor the wal
     const pins = steps.map((away, index) => pinAt(`${index}`, destination(HOME, ...away)));
     const boxes = [
       dot,
-      ...placePins(pins, camera, dot, () => ({ width: 90, height: 72, drop: 12 })).map(({ box }) => box),
+      ...placePins(pins, camera, dot, { ...dot, ...SIZE }, () => ({ width: 90, height: 72, drop: 12 })).map(
+        ({ box }) => box,
+      ),
     ];
     expect(boxes.filter((box) => boxes.some((other) => other !== box && overlaps(box, other)))).toEqual([]);
   });
+});
+
+test('on a short screen they step sideways, and not under the controls', () => {
+  const window = { x: 0, y: 0, width: 320, height: 120 };
+  const [dot, pins] = [{ ...window, width: 44, height: 44 }, [pinAt('ana', HOME), pinAt('bo', HOME)]];
+  const placed = placePins(pins, { centre: HOME, zoom: 15 }, dot, window, () => ({
+    width: 90,
+    height: 72,
+    drop: 12,
+  }));
+  expect(placed.map(({ box }) => holds(window, box))).toEqual([true, true]);
 });

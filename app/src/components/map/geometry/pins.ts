@@ -1,6 +1,6 @@
 import type { LatLng } from '@cwm/core';
 import type { ContactPin } from '../mapProps';
-import { overlaps, spotsAround, type Box } from './boxes';
+import { holds, overlaps, spotsAround, type Box } from './boxes';
 import { offsetOf, placeAt, type Camera, type Offset, type Size } from './viewport';
 
 /** Points from where the contact is. */
@@ -16,11 +16,12 @@ export interface PlacedPin {
 /** The room that a pin takes, whose middle is `drop` points below its place. */
 export type PinRoom = (pin: ContactPin) => Size & { readonly drop: number };
 
-/** People who stand together step aside until each can be read, and none covers the walker. */
+/** People who stand together step aside until each can be read, if possible within the window. */
 export function placePins(
   pins: readonly ContactPin[],
   camera: Camera,
   walker: Box | null,
+  window: Box,
   roomFor: PinRoom,
 ): PlacedPin[] {
   const taken = walker ? [walker] : [];
@@ -29,7 +30,8 @@ export function placePins(
     const boxAt = ({ x, y }: Offset): Box => ({ x, y: y + drop, width, height });
     const isFree = (spot: Offset): boolean => !taken.some((other) => overlaps(other, boxAt(spot)));
     const own = offsetOf(camera, pin);
-    const aside = isFree(own) ? undefined : spotsAround(own, RINGS).find(isFree);
+    const free = isFree(own) ? [] : spotsAround(own, RINGS).filter(isFree);
+    const aside = free.find((spot) => holds(window, boxAt(spot))) ?? free[0];
     const box = boxAt(aside ?? own);
     taken.push(box);
     return { pin, box, place: aside ? placeAt(camera, aside) : pin };

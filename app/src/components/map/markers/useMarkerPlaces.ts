@@ -25,7 +25,8 @@ export function useMarkerPlaces(
   return useMemo(() => {
     if (!view || isChoosingSquare) return { badges: [], pins: [] };
     const dot = walker && { ...offsetOf(view, walker), ...WALKER_ROOM };
-    const pins = placePins(contacts, view, dot, pinRoom);
+    const window = { x: 0, y: (top - bottom) / 2, width: view.width, height: view.height - top - bottom };
+    const pins = placePins(contacts, view, dot, window, pinRoom);
     const scale = {
       ...SCALE_BOX,
       x: SCALE_BOX.left + (SCALE_BOX.width - view.width) / 2,
@@ -33,7 +34,7 @@ export function useMarkerPlaces(
     };
     const badges = placeBadges(circles, view, {
       size: BADGE_SIZE,
-      window: { x: 0, y: (top - bottom) / 2, width: view.width, height: view.height - top - bottom },
+      window,
       obstacles: [scale, ...(dot ? [dot] : []), ...pins.map(({ box }) => box)],
       walker,
       markedCellId,
