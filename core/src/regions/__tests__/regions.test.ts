@@ -41,6 +41,11 @@ test.each([
   ['Europe/Oslo', 'US', 'NO'],
   ['America/Nassau', 'CA', 'BS'],
   ['Asia/Calcutta', 'GB', 'IN'],
+  // The north of Vietnam has Bangkok's zone, but no Australian's phone has Tokyo's at home.
+  ['Asia/Bangkok', 'VN', 'VN'],
+  ['Asia/Bangkok', 'US', 'TH'],
+  ['Europe/Belgrade', 'XK', 'XK'],
+  ['Asia/Tokyo', 'AU', 'JP'],
   ['Etc/GMT+3', 'br', 'BR'],
   ['Nowhere/Known', null, null],
   [null, 'DE', 'DE'],
