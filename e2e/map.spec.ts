@@ -136,12 +136,13 @@ test('a map moved far away loads that region too, and keeps the walker’s own',
   await expect.poll(subscription).toEqual(own);
 });
 
-test('without tiles the areas are still drawn', async ({ town }) => {
+test('without tiles the areas are still drawn, and alerts are still offered', async ({ town }) => {
   town.tiles.failing = true;
   await town.reportAt(0, 300);
   const phone = await town.phone();
   await expect(phone.text('The street map is unavailable')).toBeVisible();
   await expect(phone.circles()).toHaveCount(1);
+  await expect(phone.button('Turn on alerts')).toBeVisible();
   town.tiles.failing = false;
   await expect(phone.text('The street map is unavailable')).toBeHidden({ timeout: 30_000 });
 });

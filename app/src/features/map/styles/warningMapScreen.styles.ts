@@ -13,6 +13,7 @@ export const useMapScreenStyles = themed((theme) =>
     // Notices scroll when large text leaves them no room.
     notices: { flexGrow: 0 },
     noticeList: { gap: 6 },
+    offerPlace: { ...passThrough, marginBottom: 6 },
     offer: { ...passThrough, flexDirection: 'row', alignItems: 'center', gap: 8 },
     offerYes: { flex: 1, boxShadow: theme.shadow },
     gap: { flexGrow: 1, minHeight: 48, pointerEvents: 'none' },

@@ -26,21 +26,30 @@ interface PartProps {
   readonly alerts: AlertsState;
 }
 
-/** The offer of alerts waits until nothing else needs saying. */
-function MapNotices({ model, alerts }: PartProps): ReactElement | null {
+/** The offer of alerts waits for every notice but the streets', which can stand for good. */
+function MapNotices({ model, alerts }: PartProps): ReactElement {
   const styles = useMapScreenStyles();
   const notices = useMapNotices(model.conditions);
   const guardShift = useShiftGuard();
-  if (!notices.some(Boolean)) return alerts.shouldOffer && !model.sheet ? <AlertsOffer {...alerts} /> : null;
+  const isQuiet = notices.every((notice) => !notice || model.conditions.streetNotices.includes(notice));
   return (
-    <ScrollView
-      tabIndex={0}
-      style={styles.notices}
-      contentContainerStyle={styles.noticeList}
-      onContentSizeChange={(_, height) => guardShift(height)}
-    >
-      <Notices notices={notices} />
-    </ScrollView>
+    <>
+      {alerts.shouldOffer && isQuiet && !model.sheet && (
+        <View style={styles.offerPlace}>
+          <AlertsOffer {...alerts} />
+        </View>
+      )}
+      {notices.some(Boolean) && (
+        <ScrollView
+          tabIndex={0}
+          style={styles.notices}
+          contentContainerStyle={styles.noticeList}
+          onContentSizeChange={(_, height) => guardShift(height)}
+        >
+          <Notices notices={notices} />
+        </ScrollView>
+      )}
+    </>
   );
 }
 
