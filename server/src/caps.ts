@@ -32,7 +32,7 @@ const STORE_CAPS = {
 /** Together they fit a 256 MB heap. */
 export const DEFAULT_CAPS = { ...PROCESS_CAPS, ...STORE_CAPS };
 /** The memory that Valkey needs for the default caps of the store. */
-const VALKEY_BYTES = 256 * MIB;
+export const VALKEY_BYTES = 256 * MIB;
 
 export type Caps = Readonly<typeof DEFAULT_CAPS>;
 export type StoreCaps = Readonly<typeof STORE_CAPS>;

@@ -19,19 +19,19 @@ import {
   NOT_TEXT,
   refusal,
   serverFull,
-  TOO_FAST,
   UNAVAILABLE,
   type Capped,
   type Refusal,
 } from './frames';
 import { saltedNetworkOf } from './network';
+import { FLOODING, Pace, type RequestKind } from './pace';
 import type { Peer } from './peer';
 import { Relay } from './relay';
 import { reportTransaction } from './reports';
 import { Roster } from './roster';
 import { Subscriptions } from './subscriptions';
 import { Turns } from './turns';
-import { WORK, WorkLimit } from './workLimit';
+import { STANDING_WORK, WORK, WorkLimit } from './workLimit';
 
 export interface HubOptions {
   readonly now: () => number;
@@ -42,15 +42,13 @@ export interface HubOptions {
   readonly totals?: Totals;
 }
 
-/** Refusing takes time too, so a network that goes on to this multiple of its allowance loses connections. */
-const FLOODING_LOAD = 1.25;
-
 /** One process of the service, with no transport: text frames come in, and frames go out through each `Peer`. */
 export class Hub {
   private readonly context: Context;
   private readonly randomness: AreaRandomness;
   private readonly totals: Totals;
   private readonly roster: Roster;
+  private readonly pace: Pace;
   private readonly turns: Turns;
   private readonly subscriptions: Subscriptions;
   private readonly relay: Relay;
@@ -61,10 +59,17 @@ export class Hub {
       connection.peer.send(frameOf(serverFull(cap).answer));
       this.drop(connection, CLOSE_CODES.tryLater, 'full');
     };
-    this.context = { now, store, caps: { ...DEFAULT_CAPS, ...caps }, work: new WorkLimit(), evict };
+    this.context = {
+      now,
+      store,
+      caps: { ...DEFAULT_CAPS, ...caps },
+      work: new WorkLimit(STANDING_WORK),
+      evict,
+    };
     this.randomness = randomness;
     this.totals = totals;
     this.roster = new Roster(this.context, (silent) => this.drop(silent, CLOSE_CODES.policy, 'silent'));
+    this.pace = new Pace(this.context, this.roster);
     this.turns = new Turns(this.context);
     this.subscriptions = new Subscriptions(this.context);
     this.relay = new Relay(this.context, pushGateway);
@@ -99,11 +104,9 @@ export class Hub {
 
   /** A peer that is refused is told why and closed, and the connection that comes back is inert. */
   connect(peer: Peer, address: string): Connection {
-    const { store, work, now } = this.context;
+    const { store, now } = this.context;
     const connection = new Connection(peer, saltedNetworkOf(store.salt, address), now());
-    work.charge(connection.network, WORK.connection);
     if (!store.isReady) this.turnAway(connection, UNAVAILABLE);
-    else if (work.loadOf(connection.network) > 1) this.turnAway(connection, NETWORK_TOO_FAST);
     else this.roster.add(connection);
     return connection;
   }
@@ -117,30 +120,19 @@ export class Hub {
   /** Counts a frame against the rates. The transport calls it itself only for pings and pongs. */
   admitFrame(connection: Connection, text: string | null = null): boolean {
     if (!this.roster.has(connection)) return false;
-    const { work, now } = this.context;
-    work.charge(connection.network, WORK.frame + (text?.length ?? 0) * WORK.perFrameByte);
-    const load = work.loadOf(connection.network);
-    const verdict = connection.countFrame(now());
-    if (verdict === 'allowed' && load <= 1) return true;
-    if (verdict === 'flooding' || load > FLOODING_LOAD) {
-      this.totals.refused('flooding');
+    const refused = this.pace.countFrame(connection, text?.length ?? 0);
+    if (refused === FLOODING) {
+      this.totals.refused(refused.cause);
       this.drop(connection, CLOSE_CODES.policy, 'flooding');
-    } else {
-      this.refuse(connection, verdict === 'tooFast' ? TOO_FAST : NETWORK_TOO_FAST, idIn(text));
-    }
-    return false;
+    } else if (refused) this.refuse(connection, refused, idIn(text));
+    return !refused;
   }
 
-  /** Counts a plain HTTP request against its network's allowance. */
-  admitRequest(address: string): boolean {
-    const { store, work } = this.context;
-    const network = saltedNetworkOf(store.salt, address);
-    if (work.loadOf(network) > 1) {
-      this.totals.refused(NETWORK_TOO_FAST.cause);
-      return false;
-    }
-    work.charge(network, WORK.httpRequest);
-    return true;
+  /** Counts an HTTP request against its network's allowance. */
+  admitRequest(address: string, kind: RequestKind): boolean {
+    const refused = this.pace.countRequest(address, kind);
+    if (refused) this.totals.refused(refused.cause);
+    return !refused;
   }
 
   drained(connection: Connection): void {
@@ -161,7 +153,7 @@ export class Hub {
   stop(): void {
     for (const connection of this.connections) this.dismiss(connection);
     this.subscriptions.clear();
-    this.context.work.clear();
+    this.pace.clear();
     this.context.store.close();
   }
 
@@ -172,8 +164,12 @@ export class Hub {
       return next();
     }
     const { id, kind } = parsed.value;
-    if ((kind === 'subscribe' || kind === 'join') && !this.roster.seat(connection)) {
-      return this.turnAway(connection, serverFull('connections'), id);
+    if ((kind === 'subscribe' || kind === 'join') && !this.roster.isSeated(connection)) {
+      if (this.context.work.loadOf(connection.network) > 1) {
+        this.refuse(connection, NETWORK_TOO_FAST, id);
+        return next();
+      }
+      if (!this.roster.seat(connection)) return this.turnAway(connection, serverFull('connections'), id);
     }
     this.handle(connection, parsed.value, (outcome) => {
       if (outcome && 'cause' in outcome) this.refuse(connection, outcome, id);
@@ -184,13 +180,13 @@ export class Hub {
   }
 
   private handle(connection: Connection, message: ClientMessage, finish: Finish): void {
-    const { store, work } = this.context;
+    const { store } = this.context;
     switch (message.kind) {
       case 'subscribe':
         this.relay.renewToken(connection);
         return this.subscriptions.subscribe(connection, message, finish);
       case 'report':
-        work.charge(connection.network, WORK.report);
+        this.pace.workOf(connection).charge(connection.network, WORK.report);
         return store.transact(reportTransaction(store, this.randomness, connection.network, message, finish));
       case 'join':
         return this.relay.join(connection, message.channels, message.pushToken, finish);

@@ -10,6 +10,7 @@ const FULL_COST = 1800;
 const LEAST_COST = FULL_COST / 150;
 /** What an IPv4 address or a /56 may spend within an area's lifetime. */
 const BUDGET = 30 * FULL_COST;
+const BUSY_ABOVE = 4 * FULL_COST;
 const BUDGETS_IN_A_48 = 10;
 
 export interface Account {
@@ -27,16 +28,23 @@ export function accountsOf(network: Network): Account[] {
   }));
 }
 
-/** A report costs as much as it changes. `before` is the cell's area until now, if it had one. */
-export function costOf(before: WarningArea | undefined, after: WarningArea): number {
-  if (before?.id !== after.id || after.level > before.level) return FULL_COST;
-  const addedLife = (after.expiresAt - before.expiresAt) / AREA_LIFETIME_MS;
-  // While an area has few reports, one more can change what it says.
-  const sway = 1 / before.reportCount ** 2;
-  return Math.max(LEAST_COST, Math.ceil(FULL_COST * Math.max(addedLife, sway)));
+/**
+ * A report costs in full, unless it changes little in an area that a busy network has paid for lately. So a crowd
+ * pays once for each of its few areas, and a vandal for each of many, with no record of who reported where.
+ */
+export function costOf(before: Tables['areas'] | undefined, after: WarningArea): number {
+  const isPaidFor = before?.paidIn !== undefined && after.updatedAt < forgottenAt(before.paidIn);
+  if (!isPaidFor || before.area.id !== after.id || after.level > before.area.level) return FULL_COST;
+  const addedLife = (after.expiresAt - before.area.expiresAt) / AREA_LIFETIME_MS;
+  return Math.max(LEAST_COST, Math.ceil(FULL_COST * addedLife));
 }
 
-/** Only the minute is kept, so that no time ties a network to an area. */
+/** Whether this report makes the next ones cheap. An ordinary one must not, or a vandal could ride on it. */
+export function paysForOthers(spending: Spending, cost: number, now: number): boolean {
+  return cost === FULL_COST && affordableAt(spending, 0, BUSY_ABOVE) > now;
+}
+
+/** Only the minute is kept, since an exact time would tie a network to an area. */
 export function forgottenAt(minute: number): number {
   return (minute + 1) * MINUTE_MS + AREA_LIFETIME_MS;
 }

@@ -14,7 +14,15 @@ import { NONE } from './connection';
 import type { Finish } from './context';
 import { serverFull, type Refusal } from './frames';
 import { salted, type Network } from './network';
-import { accountsOf, affordableAt, costOf, forgottenAt, shareOfBudget, spend } from './reportBudget';
+import {
+  accountsOf,
+  affordableAt,
+  costOf,
+  forgottenAt,
+  paysForOthers,
+  shareOfBudget,
+  spend,
+} from './reportBudget';
 
 type Outcome = Parameters<Finish>[0];
 
@@ -54,7 +62,7 @@ export function reportTransaction(
     }
 
     const { area, minutes } = foldReport(previous, { cellId, category, receivedAt: now }, randomness);
-    const cost = costOf(previous?.area, area);
+    const cost = costOf(previous, area);
     const spendingOf = (key: string): ReturnType<typeof spend> => read('networks', key) ?? NONE;
     const networkFreeAt = Math.max(
       ...accounts.map(({ key, budget }) => affordableAt(spendingOf(key), cost, share * budget)),
@@ -64,11 +72,13 @@ export function reportTransaction(
     const tileId = tileOfCell(cellId);
     const revision = (previous?.revision ?? 0) + 1;
     const minute = Math.floor(now / MINUTE_MS);
+    const own = accounts.at(-1);
+    const paidIn = own && paysForOthers(spendingOf(own.key), cost, now) ? minute : previous?.paidIn;
     const puts: Put[] = [
       {
         table: 'areas',
         key: cellId,
-        value: { area, minutes, revision },
+        value: { area, minutes, revision, paidIn },
         expiresAt: area.expiresAt,
         weight: 1,
         shelf: [tileId],

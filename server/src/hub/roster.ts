@@ -31,8 +31,12 @@ export class Roster {
     return { connections: this.size - spareConnections, spareConnections };
   }
 
+  isSeated(connection: Connection): boolean {
+    return this.seated.weightOf(connection) > 0;
+  }
+
   has(connection: Connection): boolean {
-    return this.seated.weightOf(connection) > 0 || this.visitors.weightOf(connection) > 0;
+    return this.isSeated(connection) || this.visitors.weightOf(connection) > 0;
   }
 
   /** Visitors come last. */
@@ -50,7 +54,6 @@ export class Roster {
 
   /** False when every seat is taken and no other network has more of them. */
   seat(connection: Connection): boolean {
-    if (this.seated.weightOf(connection) > 0) return true;
     if (!makeRoom(this.context, 'connections', this.seated, connection, () => 1)) return false;
     this.visitors.delete(connection);
     this.seated.set(connection, connection.network, 1);

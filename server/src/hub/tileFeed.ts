@@ -14,7 +14,7 @@ export class TileFeed {
   waiters: (() => void)[] | undefined = [];
   private updates: Map<string, WarningArea> | undefined;
   private updatesFrame: Frame | undefined;
-  private removals: Frame[] = [];
+  private removals: Map<string, Frame> | undefined;
   private window: ReturnType<typeof setTimeout> | undefined;
 
   constructor(readonly tileId: TileId) {}
@@ -25,15 +25,18 @@ export class TileFeed {
   }
 
   update(area: WarningArea): void {
+    // Another process can renew an area in its last moment, after this one has seen it end.
+    this.removals?.delete(area.id);
     (this.updates ??= new Map()).set(area.id, area);
     this.updatesFrame = undefined;
     if (!this.window) this.flush();
   }
 
   remove(areaIds: readonly string[]): void {
+    if (this.waiters) return;
     for (const id of areaIds) {
       if (this.updates?.delete(id)) this.updatesFrame = undefined;
-      this.removals.push(frameOf({ kind: 'areaRemoved', id }));
+      (this.removals ??= new Map()).set(id, frameOf({ kind: 'areaRemoved', id }));
     }
     if (!this.window) this.flush();
   }
@@ -49,7 +52,7 @@ export class TileFeed {
   }
 
   private gathered(maxRemovals: number): Frame[] {
-    const removals = this.removals.slice(0, maxRemovals);
+    const removals = [...(this.removals?.values() ?? [])].slice(0, maxRemovals);
     if (!this.updates?.size) return removals;
     this.updatesFrame ??= frameOf({ kind: 'areas', tileId: this.tileId, areas: [...this.updates.values()] });
     return [this.updatesFrame, ...removals];
@@ -58,7 +61,8 @@ export class TileFeed {
   private flush(): void {
     const frames = this.gathered(REMOVALS_PER_WINDOW);
     this.updates = this.updatesFrame = this.window = undefined;
-    this.removals = this.removals.slice(REMOVALS_PER_WINDOW);
+    const later = [...(this.removals ?? [])].slice(REMOVALS_PER_WINDOW);
+    this.removals = later.length > 0 ? new Map(later) : undefined;
     const [first] = frames;
     if (!first) return;
 

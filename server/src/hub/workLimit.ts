@@ -3,7 +3,7 @@ import { LOOPBACK, type Network } from './network';
 
 /** What things cost, in units of roughly 20 µs of the process's time. */
 export const WORK = {
-  connection: 8,
+  handshake: 8,
   frame: 1,
   perFrameByte: 1 / 512,
   tile: 1,
@@ -18,27 +18,41 @@ export const WORK = {
 } as const;
 
 export const WORK_WINDOW_MS = 10 * SECOND_MS;
-/** For an IPv4 address or a /64, a /56 and a /48. The first is enough for 3,000 phones to connect at once. */
-export const WORK_PER_WINDOW = [150_000, 175_000, 200_000] as const;
+/** What an IPv4 address or a /64 may cause with its tiles, channels and pages. */
+export const STANDING_WORK = 150_000;
+/** The same for connecting and reporting, which are kept apart so that a busy network can still report. */
+export const VISITING_WORK = 50_000;
+/** What a /64, a /56 and a /48 get of those. */
+const WIDER_BY = [1, 1.15, 1.3] as const;
+const PARTS_OF_A_PREFIX = 256;
 
 /** Keeps one network from taking the process's time, however many connections it spreads its frames over. */
 export class WorkLimit {
   private readonly spent = new Map<string, number>();
   private window: ReturnType<typeof setTimeout> | undefined;
 
+  constructor(private readonly allowance: number) {}
+
   charge(network: Network, units: number): void {
     if (network === LOOPBACK) return;
-    for (const prefix of network) this.spent.set(prefix, (this.spent.get(prefix) ?? 0) + units);
+    for (let level = 0; level < network.length; level++) {
+      const prefix = network[network.length - 1 - level] ?? '';
+      const spent = (this.spent.get(prefix) ?? 0) + units;
+      this.spent.set(prefix, spent);
+      // It is being refused already, and its neighbours must not pay for that.
+      if (spent > this.allowanceAt(level)) break;
+    }
     this.window ??= setTimeout(() => this.clear(), WORK_WINDOW_MS).unref();
   }
 
-  /** How much of its allowance the network has used. Over 1 is too much. */
+  /** Over 1 is too much. A wider prefix's load counts only for those who took more than an equal part of it. */
   loadOf(network: Network): number {
-    let load = 0;
-    network.forEach((prefix, at) => {
-      const allowance = WORK_PER_WINDOW[network.length - 1 - at] ?? Infinity;
-      load = Math.max(load, (this.spent.get(prefix) ?? 0) / allowance);
-    });
+    let [load, partSpent] = [0, Infinity];
+    for (let level = 0; level < network.length; level++) {
+      const spent = this.spent.get(network[network.length - 1 - level] ?? '') ?? 0;
+      load = Math.max(load, Math.min(spent, partSpent * PARTS_OF_A_PREFIX) / this.allowanceAt(level));
+      partSpent = spent;
+    }
     return load;
   }
 
@@ -46,5 +60,9 @@ export class WorkLimit {
     clearTimeout(this.window);
     this.window = undefined;
     this.spent.clear();
+  }
+
+  private allowanceAt(level: number): number {
+    return this.allowance * (WIDER_BY[level] ?? 1);
   }
 }

@@ -1,4 +1,5 @@
-import { createServer, type IncomingMessage, type Server } from 'node:http';
+import { createServer, STATUS_CODES, type IncomingMessage, type Server } from 'node:http';
+import type { Duplex } from 'node:stream';
 import { WebSocketServer } from 'ws';
 import { createLocalPushGateway, SECOND_MS, SOCKET_PATH, WIRE_LIMITS, type PushGateway } from '@cwm/core';
 import { capsForConnections, DEFAULT_CAPS, type Caps } from '../caps';
@@ -21,7 +22,6 @@ const IDLE_TIMEOUT_MS = 30 * SECOND_MS;
 const MAX_HEADERS = 100;
 /** The app sends each message whole. A few pieces are allowed for whatever lies between. */
 const MAX_FRAGMENTS = 8;
-const NOT_READY = 'HTTP/1.1 503 Service Unavailable\r\nConnection: close\r\nContent-Length: 0\r\n\r\n';
 
 export interface ServerOptions extends Settings {
   readonly web?: WebOptions;
@@ -40,6 +40,11 @@ export interface RunningServer {
 
 const now = (): number => Date.now();
 const warn = (line: string): void => console.warn(line);
+
+function refuseHandshake(stream: Duplex, status: number): void {
+  const answer = `HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\nContent-Length: 0\r\n\r\n`;
+  stream.on('error', () => undefined).end(answer, () => stream.destroy());
+}
 
 function closeServer(server: Server): Promise<void> {
   return new Promise((resolve) => server.close(() => resolve()).closeAllConnections());
@@ -68,7 +73,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const admit = (request: IncomingMessage): boolean => {
     const address = addressOf(request);
     sockets.reassign(request.socket, address);
-    return hub.admitRequest(address);
+    return hub.admitRequest(address, 'httpRequest');
   };
   const webSockets = new WebSocketServer({
     noServer: true,
@@ -85,14 +90,16 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   server.maxHeadersCount = MAX_HEADERS;
   server.timeout = IDLE_TIMEOUT_MS;
   server.on('connection', (socket) => sockets.accept(socket, socket.remoteAddress ?? ''));
+  // Node would answer these itself, past every limit.
+  server.on('checkExpectation', (request) => request.socket.destroy());
   server.on('upgrade', (request, stream, head) => {
+    const address = addressOf(request);
+    if (!hub.admitRequest(address, 'handshake')) return refuseHandshake(stream, 429);
     if (!isReady()) {
       totals.refused('unavailable');
       // A status, so that a proxy can try the next process.
-      stream.on('error', () => undefined).end(NOT_READY, () => stream.destroy());
-      return;
+      return refuseHandshake(stream, 503);
     }
-    const address = addressOf(request);
     webSockets.handleUpgrade(request, stream, head, (socket) => sockets.attach(socket, stream, address));
   });
 

@@ -16,7 +16,11 @@ export interface Letter extends Omit<RelayMessage, 'kind' | 'channelId'> {
 
 /** What each table holds. Every value is plain JSON, and is never changed once it is stored. */
 export interface Tables {
-  areas: AreaState & TalliedArea;
+  areas: AreaState &
+    TalliedArea & {
+      /** The minute in which a busy network last paid in full for it. */
+      readonly paidIn?: number;
+    };
   /** The times of a device's reports. */
   devices: readonly number[];
   /** What a network spent of its budget, by minute. */

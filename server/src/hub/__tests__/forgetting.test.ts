@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@cwm/core';
+import { salted, saltedNetworkOf } from '../network';
 import {
   cell,
   createTestHub,
@@ -44,4 +45,10 @@ test('an hour after the last report, nothing of anyone can be reached from the h
   const times = reachableValues(hub).filter((value) => Number.isFinite(value) && Number(value) > 1e12);
   expect(times).toEqual([START]);
   expect(jest.getTimerCount()).toBe(0);
+});
+
+test('salted names stay the same between versions, which share a Valkey during an upgrade', () => {
+  expect(salted('salt', 'device')).toBe('mVAIwY9N04Mn-0zU');
+  expect(saltedNetworkOf('salt', '192.0.2.1')).toEqual([salted('salt', '192.0.2.1')]);
+  expect(saltedNetworkOf('salt', '2001:db8::1')[0]).toBe(salted('salt', '32.1.13.184.0.0'));
 });

@@ -52,6 +52,20 @@ test('invented devices turn at most 30 of 400 honest yellow areas', () => {
   expectOrdinaryUse(testHub);
 });
 
+test('one address relabels, or keeps alive, at most 30 of 200 well-reported areas', () => {
+  const { hub, connect, report } = createTestHub();
+  times(1200, (index) => report(cell(index % 200), { address: `10.0.${index >> 8}.${index & 255}` }));
+  jest.advanceTimersByTime(2 * MINUTE_MS);
+  times(200, (index) => times(7, () => report(cell(index), { address, category: 'weather' })));
+  const relabelled = areasIn(connect().subscribe(tile(0))).filter(({ category }) => category === 'weather');
+  expect(relabelled.length).toBeGreaterThan(0);
+  expect(relabelled.length).toBeLessThanOrEqual(30);
+  times(200, (index) => report(cell(199 - index), { address: '192.0.2.2' }));
+  jest.advanceTimersByTime(29 * MINUTE_MS);
+  expect(hub.usage.areas - relabelled.length).toBeGreaterThanOrEqual(30);
+  expect(hub.usage.areas - relabelled.length).toBeLessThanOrEqual(31);
+});
+
 test('15 /64s of one /56 paint no more than one address, and the next /56 is not held to it', () => {
   const testHub = createTestHub();
   times(3200, (index) => testHub.report(cell(index >> 1), { address: inOne56(index % 15) }));
@@ -77,9 +91,10 @@ test('opening 30 areas each half hour and refreshing the old ones never keeps 60
 const move = fc.record({
   waitS: fc.constantFrom(0, 1, 59, 60, 300, 899, 1740, 1799, 1800, 1801, 1860),
   target: fc.constantFrom('new', 'own', 'ownOldestFirst', 'honest'),
-  cells: fc.constantFrom(1, 5, 14, 29, 30, 70),
+  cells: fc.constantFrom(1, 5, 14, 29, 30, 100),
   repeats: fc.constantFrom(1, 1, 2, 3),
   category: fc.constantFrom(...CATEGORIES),
+  honestReports: fc.constantFrom(1, 2, 7),
 });
 
 test.each([
@@ -111,13 +126,13 @@ test.each([
 
     const end = Date.now() + 12 * HOUR_MS;
     for (let turn = 0; Date.now() < end; turn++) {
-      const { target, repeats, category, waitS, cells: count } = moves[turn % moves.length]!;
+      const { target, repeats, category, waitS, cells: count, honestReports } = moves[turn % moves.length]!;
       const own = [...lastReportedAt.keys()];
       const targets = target.startsWith('own')
         ? (target === 'own' ? own.reverse() : own).slice(0, count * scale)
         : times(count * scale, () => cell(cells++ % 1_000_000));
       for (const cellId of targets) {
-        if (target === 'honest') report(cellId, { category: 'weather' });
+        if (target === 'honest') times(honestReports, () => report(cellId, { category: 'weather' }));
         if (!times(repeats, () => attack(cellId, category)).includes(true) && scale === 1) break;
       }
       const isRecent = (time: number) => Date.now() - time < AREA_LIFETIME_MS;
@@ -154,6 +169,10 @@ test('500 people behind one address report the same five cells, and none is refu
   expect(refusalsOf(crowd((index) => index * 3600))).toBe(0);
   // The costliest way: the lightest category, and each area's life extended by a whole lifetime.
   expect(refusalsOf(crowd((index) => (index < 495 ? 0 : AREA_LIFETIME_MS - 1)))).toBe(0);
+  const withFightsFirst = crowd((index) => (index < 495 ? 0 : AREA_LIFETIME_MS - 1)).map((person, index) =>
+    index < 5 ? { ...person, place: 0, category: 'fight' as const } : person,
+  );
+  expect(refusalsOf(withFightsFirst)).toBe(0);
   const person = fc.record({
     atMs: fc.nat(AREA_LIFETIME_MS - 1),
     place: fc.nat(4),

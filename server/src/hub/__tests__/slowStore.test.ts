@@ -1,3 +1,4 @@
+import { AREA_LIFETIME_MS } from '@cwm/core';
 import type { Caps } from '../../caps';
 import { MemoryStore } from '../../store/memoryStore';
 import type { News } from '../../store/store';
@@ -85,4 +86,21 @@ test('many subscribers wait for one load of a tile, and one who leaves meanwhile
   expect([leaver!.take(), hub.usage.watchedTiles]).toEqual([[], 1]);
   hub.stop();
   expect(jest.getTimerCount()).toBe(0);
+});
+
+test('an area that was renewed in its last moment stays on the map, though the news comes after its end', () => {
+  const { connect, report, answer, tell } = withSlowStore();
+  const { areaId } = report(cell(0));
+  jest.advanceTimersByTime(AREA_LIFETIME_MS - 1);
+  const walker = connect();
+  walker.subscribe(tile(0));
+  answer();
+  report(cell(1));
+  tell();
+  walker.take();
+  report(cell(0));
+  jest.advanceTimersByTime(2);
+  tell();
+  jest.advanceTimersByTime(2 * GATHER_WINDOW_MS);
+  expect(walker.take()).toMatchObject([{ areas: [{ id: areaId, reportCount: 2 }] }]);
 });

@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { from, LiveClient, startOnLoopback, until } from '../../__tests__/liveClient';
 import { cell, hex, relayFrame, tile, times } from '../../hub/__tests__/testHub';
+import { WORK, WorkLimit } from '../../hub/workLimit';
 import type { RunningServer, ServerOptions } from '../../index';
 
 const HEAVY = '198.51.100.1';
@@ -101,6 +102,25 @@ test('unfinished messages are bounded together, and their sender gives way', asy
     await expectOrdinaryUse();
   },
 );
+
+test('a request with an unknown expectation is not answered', async () => {
+  await start();
+  const socket = rawSocket('GET / HTTP/1.1\r\nHost: x\r\nExpect: x\r\n\r\n'.repeat(500)).resume();
+  await new Promise((resolve) => socket.on('close', resolve));
+  expect(socket.bytesRead).toBe(0);
+});
+
+test('a handshake is charged to its network even when it fails, and refused past the allowance', async () => {
+  await start();
+  const charge = jest.spyOn(WorkLimit.prototype, 'charge');
+  const broken = requestFor('/v1').replace('Host', 'Connection: Upgrade\r\nUpgrade: websocket\r\nHost');
+  expect(String(await once(rawSocket(broken), 'data'))).toMatch(/^HTTP\/1.1 400/);
+  expect(charge.mock.calls).toEqual([[[expect.any(String)], WORK.handshake]]);
+  jest.spyOn(WorkLimit.prototype, 'loadOf').mockReturnValue(2);
+  await expect(LiveClient.connect(server.url, from(HEAVY))).rejects.toThrow('429');
+  expect((await fetch(server.url, from(HEAVY))).status).toBe(429);
+  jest.restoreAllMocks();
+});
 
 test('a request that comes before the last answer has ended is served in its turn', async () => {
   await start();

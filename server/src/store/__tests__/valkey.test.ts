@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
+import { connect, createServer, type AddressInfo } from 'node:net';
 import { Valkey } from 'iovalkey';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@cwm/core';
 import { from, LiveClient, newHash, startOnLoopback, until } from '../../__tests__/liveClient';
@@ -44,6 +46,9 @@ describeWithValkey('a service on Valkey', () => {
   test.each([
     [['--save', '60', '1'], 'saves to disk. Start it with --save ""'],
     [['--appendonly', 'yes'], 'saves to disk. Start it with --appendonly no'],
+    [['--shutdown-on-sigterm', 'save'], 'saves to disk. Start it with --shutdown-on-sigterm default'],
+    [['--shutdown-on-sigint', 'save', 'now'], 'saves to disk. Start it with --shutdown-on-sigint default'],
+    [['--maxmemory', '16mb'], 'has too little memory. Start it with --maxmemory 256mb or more'],
     [['--maxmemory-policy', 'allkeys-lru'], 'would drop warnings'],
     [['--requirepass', 'secret'], 'refuses this server: NOAUTH'],
     [['--rename-command', 'CONFIG', ''], 'refuses this server: ERR unknown command'],
@@ -54,7 +59,14 @@ describeWithValkey('a service on Valkey', () => {
   });
 
   test('takes a password and a database, and keeps apart from a service in another database', async () => {
-    const { port } = await newValkey(['--requirepass', 'p@ss', '--maxmemory', '1gb']);
+    const { port } = await newValkey([
+      '--requirepass',
+      'p@ss',
+      '--maxmemory',
+      '1gb',
+      '--shutdown-on-sigterm',
+      'nosave',
+    ]);
     const [first, second] = [
       await newServer({ url: `redis://:p%40ss@127.0.0.1:${port}/1` }),
       await newServer({ url: `redis://:p%40ss@127.0.0.1:${port}/2` }),
@@ -157,6 +169,56 @@ describeWithValkey('a service on Valkey', () => {
       expect(await second!.walker.next()).toMatchObject({ areas: [{ cellId: cell(1) }] });
     },
   );
+
+  test('that restarts from an old file does not vouch for the time since that file', async () => {
+    const valkey = await newValkey();
+    const server = await newServer(valkey);
+    await adminOf(valkey).save();
+    const restored = await newValkey(['--dir', valkey.folder]);
+    const { knownSince } = await walkerOn(server);
+    expect((await walkerOn(await newServer(restored))).knownSince).toBeGreaterThan(knownSince);
+  });
+
+  test('that no process could reach for minutes keeps its areas, but does not vouch for that time', async () => {
+    const valkey = await newValkey();
+    const old = await newServer(valkey);
+    const { walker, knownSince } = await walkerOn(old);
+    await walker.report(cell(0));
+    await old.close();
+    const admin = adminOf(valkey);
+    await until(async () => (await admin.info('clients')).includes('connected_clients:1\r'));
+    await admin.hincrby('cwm1:service', 'pulsedAt', -2 * MINUTE_MS);
+    const after = await walkerOn(await newServer(valkey));
+    expect(after.knownSince).toBeGreaterThan(knownSince);
+    expect(after.areas).toHaveLength(1);
+  });
+
+  test('gives a distant process its turn at a cell that a near one never leaves alone', async () => {
+    const valkey = await newValkey();
+    const slowWire = createServer((client) => {
+      const upstream = connect(valkey.port, '127.0.0.1').on('error', () => undefined);
+      upstream.pipe(client.on('error', () => undefined).on('close', () => upstream.destroy()));
+      client.on('data', (data) => setTimeout(() => upstream.write(data), 40));
+    }).listen(0, '127.0.0.1');
+    await once(slowWire, 'listening');
+    cleanUps.push(() => slowWire.close());
+    const near = await newServer(valkey);
+    const far = await newServer({ url: `redis://127.0.0.1:${(slowWire.address() as AddressInfo).port}` });
+    const crowd = await Promise.all(times(200, () => LiveClient.connect(far.url)));
+    let [nearReports, isDone] = [0, false];
+    const hammer = async () => {
+      while (!isDone && nearReports < 10_000) {
+        const client = await LiveClient.connect(near.url);
+        for (let sent = 0; sent < 100 && !isDone; sent++, nearReports++) await client.report(cell(0));
+      }
+    };
+    const hammering = Promise.all(times(4, hammer));
+    await Promise.all(crowd.map((client) => client.report(cell(0))));
+    isDone = true;
+    await hammering;
+    expect(nearReports).toBeLessThan(10_000);
+    expect((await walkerOn(far)).areas).toMatchObject([{ reportCount: 200 + nearReports }]);
+  });
 
   test('that starts late is waited for, and one that begins to save or replicate is given up', async () => {
     const port = await freePort();

@@ -1,11 +1,14 @@
 import { ReplyError, type Valkey } from 'iovalkey';
+import { VALKEY_BYTES } from '../../caps';
 import { StartError } from '../../startError';
 
-/** The setting that each must have, and what it would do otherwise. */
+/** Each setting, what it must look like, what it would do otherwise, and a value that will do. */
 const REQUIRED = [
-  ['save', '', 'saves to disk'],
-  ['appendonly', 'no', 'saves to disk'],
-  ['maxmemory-policy', 'noeviction', 'would drop warnings when it is full'],
+  ['save', /^$/, 'saves to disk', '""'],
+  ['appendonly', /^no$/, 'saves to disk', 'no'],
+  ['shutdown-on-sigterm', /^(?!.*\bsave\b)/, 'saves to disk', 'default'],
+  ['shutdown-on-sigint', /^(?!.*\bsave\b)/, 'saves to disk', 'default'],
+  ['maxmemory-policy', /^noeviction$/, 'would drop warnings when it is full', 'noeviction'],
 ] as const;
 
 const refusal = (why: string): StartError => new StartError(`The Valkey of VALKEY_URL ${why}.`);
@@ -18,18 +21,26 @@ export function explained(error: unknown): unknown {
   return isRefusal ? refusal(`refuses this server: ${message.split(/\.?\s*(?:\n|$)/)[0]}`) : error;
 }
 
-/** Throws a `StartError` unless this Valkey is fit to use. Gives its `maxmemory`. */
-export async function inspect(client: Valkey): Promise<number> {
-  const [pairs, replication] = await Promise.all([
+/** Throws a `StartError` unless this Valkey is fit to use. Its `runId` changes when it restarts. */
+export async function inspect(
+  client: Valkey,
+): Promise<{ readonly maxMemory: number; readonly runId: string }> {
+  const [pairs, info] = await Promise.all([
     client.call('CONFIG', 'GET', 'maxmemory', ...REQUIRED.map(([name]) => name)) as Promise<string[]>,
-    client.info('replication'),
+    client.info('server', 'replication'),
   ]);
-  const valueOf = (name: string): string | undefined => pairs[pairs.indexOf(name) + 1];
-  for (const [name, value, harm] of REQUIRED) {
-    if (valueOf(name) !== value) throw refusal(`${harm}. Start it with --${name} ${value || '""'}`);
+  const valueOf = (name: string): string =>
+    pairs.find((_, at) => at % 2 === 1 && pairs[at - 1] === name) ?? '';
+  for (const [name, rule, harm, remedy] of REQUIRED) {
+    if (!rule.test(valueOf(name))) throw refusal(`${harm}. Start it with --${name} ${remedy}`);
   }
   // A replica can save, and one that takes over lacks the last reports without knowing it.
-  if (!/^role:master\s+connected_slaves:0\s/m.test(replication))
+  if (!/^role:master\s+connected_slaves:0\s/m.test(info))
     throw refusal('replicates. Use one that stands alone');
-  return Number(valueOf('maxmemory'));
+  const maxMemory = Number(valueOf('maxmemory'));
+  // The topics of a process take memory too, and no cap of the store counts them.
+  if (maxMemory > 0 && maxMemory < VALKEY_BYTES) {
+    throw refusal(`has too little memory. Start it with --maxmemory ${VALKEY_BYTES / 2 ** 20}mb or more`);
+  }
+  return { maxMemory, runId: /^run_id:(\w+)/m.exec(info)?.[1] ?? '' };
 }

@@ -1,5 +1,5 @@
 import { Valkey } from 'iovalkey';
-import { DAY_MS } from '@cwm/core';
+import { DAY_MS, MINUTE_MS } from '@cwm/core';
 import { capsForValkey, type StoreCaps } from '../../caps';
 import { newSalt } from '../../secureRandomness';
 import { TABLES, type News, type Table } from '../store';
@@ -11,8 +11,13 @@ import { Transactions } from './transactions';
 const PULSE_MS = 500;
 /** Ticks are counted instead of time, so that a busy process does not take its own delay for Valkey's. */
 const SILENT_TICKS_UNTIL_LOST = 5;
-/** The salt must outlive every record that it names. */
-const SERVICE_LIFETIME_MS = 8 * DAY_MS;
+const PULSE_INPUT = {
+  tables: TABLES,
+  /** After longer than this with no process to take reports, the service cannot vouch for the time before. */
+  longestGapMs: MINUTE_MS,
+  /** The salt must outlive every record that it names. */
+  lifetimeMs: 8 * DAY_MS,
+};
 
 export interface LinkOptions {
   readonly url: string;
@@ -109,14 +114,9 @@ export class Link {
   /** Checks that Valkey is there, fit and the same as before, and sweeps its indexes. */
   private pulse(): void {
     this.silentTicks = 1;
-    const input = {
-      tables: TABLES,
-      salt: newSalt(),
-      knownSince: String(this.now()),
-      lifetimeMs: SERVICE_LIFETIME_MS,
-    };
     // Nothing is written before Valkey has passed, not even the salt.
-    this.whenAnswered(Promise.all([inspect(this.client), this.listener.ping()]), ([maxMemory]) => {
+    this.whenAnswered(Promise.all([inspect(this.client), this.listener.ping()]), ([{ maxMemory, runId }]) => {
+      const input = { ...PULSE_INPUT, runId, salt: newSalt(), now: String(this.now()) };
       this.caps = { ...capsForValkey(maxMemory), ...this.options.caps };
       this.whenAnswered(this.client.pulse(JSON.stringify(input)), ([salt, knownSince, isSwept, totals]) => {
         if (this.isReady && salt !== this.salt) return this.fail(new Error('it was emptied'));

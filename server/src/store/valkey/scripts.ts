@@ -8,7 +8,7 @@
 export const KEY_PREFIX = 'cwm1:';
 
 const SHARED = `
-local PREFIX, SWEEP_LIMIT, INDEX_MARGIN_MS = '${KEY_PREFIX}', 1000, 60000
+local PREFIX, SWEEP_LIMIT, INDEX_MARGIN_MS, CLAIM_MS = '${KEY_PREFIX}', 1000, 60000, 250
 local SERVICE = PREFIX .. 'service'
 local time = redis.call('TIME')
 local now = time[1] * 1000 + math.floor(time[2] / 1000)
@@ -53,12 +53,15 @@ local function totalsOf(names)
 end
 `;
 
-/** Takes {tables, salt, knownSince, lifetimeMs}, the last three for an empty Valkey. Gives a `Pulse`. */
+/** Takes {tables, runId, salt, now, longestGapMs, lifetimeMs}. The salt is used only for a new service. Gives a `Pulse`. */
 const pulse = `${SHARED}
 local input = cjson.decode(ARGV[1])
-if redis.call('HSETNX', SERVICE, 'salt', input.salt) == 1 then
-  redis.call('HSET', SERVICE, 'knownSince', input.knownSince)
-end
+local runId, pulsedAt = unpack(redis.call('HMGET', SERVICE, 'runId', 'pulsedAt'))
+-- A Valkey that has restarted knows nothing, or only what some old file of its own held.
+local isNew = runId ~= input.runId
+if isNew then redis.call('HSET', SERVICE, 'runId', input.runId, 'salt', input.salt) end
+if isNew or now - pulsedAt > input.longestGapMs then redis.call('HSET', SERVICE, 'knownSince', input.now) end
+redis.call('HSET', SERVICE, 'pulsedAt', now)
 redis.call('PEXPIRE', SERVICE, input.lifetimeMs)
 local isSwept = 1
 for _, name in ipairs(input.tables) do if not sweep(name) then isSwept = 0 end end
@@ -66,7 +69,7 @@ local service = redis.call('HMGET', SERVICE, 'salt', 'knownSince')
 return { service[1], service[2], isSwept, totalsOf(input.tables) }
 `;
 
-/** Takes {tables, salt, commits}, and applies each commit whose reads still hold. Gives a `Receipt`. */
+/** Takes {tables, salt, process, commits}, and applies each commit whose reads still hold. Gives a `Receipt`. */
 const commit = `${SHARED}
 local input = cjson.decode(ARGV[1])
 if redis.call('HGET', SERVICE, 'salt') ~= input.salt then return redis.error_reply('it was emptied') end
@@ -112,9 +115,35 @@ local function put(record)
   for _, shelf in ipairs(path) do keep(shelfOf(name, shelf), record.lifetimeMs) end
 end
 
+-- A commit that was overtaken claims the record for a moment, and the oldest claim holds off other processes.
+-- Otherwise a process near Valkey could keep a busy record from a distant one for ever.
+local function claimOf(key) return PREFIX .. 'claim:' .. key end
+local function olderClaim(key, ticket)
+  local claim = redis.call('GET', claimOf(key))
+  return claim and claim < ticket and claim
+end
+local function isOwn(claim) return string.sub(claim, -#input.process) == input.process end
+
+local function mayWrite(places, ticket)
+  for _, place in ipairs(places) do
+    local claim = olderClaim(PREFIX .. place.table .. ':' .. place.key, ticket)
+    if claim and not isOwn(claim) then return false end
+  end
+  return true
+end
+
 local function apply(commit)
+  local ticket, isCurrent = commit.since .. input.process, true
   for _, read in ipairs(commit.reads) do
-    if (redis.call('GET', read[1]) or cjson.null) ~= read[2] then return -1 end
+    if (redis.call('GET', read[1]) or cjson.null) ~= read[2] then
+      isCurrent = false
+      if not olderClaim(read[1], ticket) then redis.call('SET', claimOf(read[1]), ticket, 'PX', CLAIM_MS) end
+    end
+  end
+  if not (isCurrent and mayWrite(commit.puts, ticket) and mayWrite(commit.deletes, ticket)) then return -1 end
+  for _, read in ipairs(commit.reads) do
+    local claim = redis.call('GET', claimOf(read[1]))
+    if claim and isOwn(claim) then redis.call('DEL', claimOf(read[1])) end
   end
   for _, place in ipairs(commit.deletes) do delete(place.table, place.key) end
   for _, record in ipairs(commit.puts) do put(record) end

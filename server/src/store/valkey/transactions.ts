@@ -1,5 +1,6 @@
 import type { Valkey } from 'iovalkey';
 import type { StoreCaps } from '../../caps';
+import { newSalt } from '../../secureRandomness';
 import {
   EVICTING_TABLES,
   TABLES,
@@ -25,8 +26,13 @@ export interface TransactionHost {
   onCommitted(totals: readonly number[], evictedFrom: readonly Table[]): void;
 }
 
-interface Attempt {
+interface Job {
   readonly transaction: Transaction<unknown>;
+  /** When it was first asked for, as text that sorts. */
+  readonly since: string;
+}
+
+interface Attempt extends Job {
   readonly result: unknown;
   /** What the script is given. A transaction that only read what Valkey had needs none. */
   readonly commit: object | undefined;
@@ -39,13 +45,14 @@ const keyOf = ({ table, key }: Place): string => `${KEY_PREFIX}${table}:${key}`;
  * has changed. Each sees the writes of those before it, so only another process can make it try again.
  */
 export class Transactions {
-  private readonly queue: Transaction<unknown>[] = [];
+  private readonly queue: Job[] = [];
+  private readonly process = newSalt();
   private isBusy = false;
 
   constructor(private readonly host: TransactionHost) {}
 
   add(transaction: Transaction<unknown>): void {
-    this.queue.push(transaction);
+    this.queue.push({ transaction, since: String(this.host.now()).padStart(16, '0') });
     this.schedule();
   }
 
@@ -59,19 +66,19 @@ export class Transactions {
     const { client, whenAnswered } = this.host;
     let reads = 0;
     const end = this.queue.findIndex(
-      (transaction, at) => (reads += transaction.reads.length) > BATCH.reads || at >= BATCH.transactions,
+      ({ transaction }, at) => (reads += transaction.reads.length) > BATCH.reads || at >= BATCH.transactions,
     );
     const batch = this.queue.splice(0, end < 0 ? this.queue.length : Math.max(1, end));
-    const keys = [...new Set(batch.flatMap((transaction) => transaction.reads.map(keyOf)))];
+    const keys = [...new Set(batch.flatMap(({ transaction }) => transaction.reads.map(keyOf)))];
     whenAnswered(keys.length > 0 ? client.mget(keys) : Promise.resolve([]), (values) => {
       const stored = new Map(keys.map((key, at) => [key, values[at] ?? null]));
       const written = new Map<string, string | null>();
-      this.commit(batch.map((transaction) => this.attempt(transaction, stored, written)));
+      this.commit(batch.map((job) => this.attempt(job, stored, written)));
     });
   }
 
   private attempt(
-    transaction: Transaction<unknown>,
+    { transaction, since }: Job,
     stored: ReadonlyMap<string, string | null>,
     written: Map<string, string | null>,
   ): Attempt {
@@ -88,8 +95,10 @@ export class Transactions {
     const { result, deletes = [], puts = [], news } = decision;
     const isSettled =
       deletes.length + puts.length === 0 && !news && ![...reads.keys()].some((key) => written.has(key));
-    const commit = isSettled ? undefined : { reads: [...reads], ...this.writesOf(decision, now, written) };
-    return { transaction, result, commit };
+    const commit = isSettled
+      ? undefined
+      : { since, reads: [...reads], ...this.writesOf(decision, now, written) };
+    return { transaction, since, result, commit };
   }
 
   private writesOf(
@@ -114,23 +123,27 @@ export class Transactions {
     const { client, whenAnswered, salt } = this.host;
     const committing = attempts.filter(({ commit }) => commit);
     for (const { transaction, result, commit } of attempts) if (!commit) transaction.done?.(result, false);
-    if (committing.length === 0) return this.endBatch([]);
+    if (committing.length === 0) return this.endBatch();
 
-    const input = JSON.stringify({ tables: TABLES, salt, commits: committing.map(({ commit }) => commit) });
+    const input = JSON.stringify({
+      tables: TABLES,
+      salt,
+      process: this.process,
+      commits: committing.map(({ commit }) => commit),
+    });
     whenAnswered(client.commit(input), ([listeners, evictedFrom, totals]) => {
       this.host.onCommitted(totals, evictedFrom as Table[]);
-      const overtaken: Transaction<unknown>[] = [];
-      committing.forEach(({ transaction, result }, at) => {
+      committing.forEach(({ transaction, since, result }, at) => {
         const heard = listeners[at] ?? -1;
-        if (heard < 0) overtaken.push(transaction);
+        // At the back, or a busy record could fill every batch.
+        if (heard < 0) this.queue.push({ transaction, since });
         else transaction.done?.(result, heard > 0);
       });
-      this.endBatch(overtaken);
+      this.endBatch();
     });
   }
 
-  private endBatch(overtaken: readonly Transaction<unknown>[]): void {
-    this.queue.unshift(...overtaken);
+  private endBatch(): void {
     this.isBusy = false;
     this.schedule();
   }
