@@ -12,7 +12,7 @@ const NOON = Date.UTC(2030, 0, 1, 12);
 async function batchesFrom(times) {
   const batches = [];
   defineLocationTask(async (fixes) => void batches.push(fixes.map(({ takenAt }) => takenAt)));
-  await locationTask.start({ accuracy: 'high', notice: { title: 'T', body: 'B' } });
+  await locationTask.start({ pace: 'sharing', notice: { title: 'T', body: 'B' } });
   const [, run] = defineTask.mock.lastCall;
   const [, { deferredUpdatesInterval = 0 }] = startLocationUpdatesAsync.mock.lastCall;
   const deferred = [];
