@@ -1,4 +1,4 @@
-import { centreOf, destination, tileBounds, tileOf } from '@cwm/core';
+import { blockAround, centreOf, destination, levelsOfBlock, tileBounds, tileOf, tilesIn } from '@cwm/core';
 import { expect, HOME, test } from './support/fixtures';
 
 const MIDDLE = centreOf(tileBounds(tileOf(HOME)));
@@ -62,6 +62,28 @@ test('a second opening asks for nothing, the whole region shows with the network
   await phone.button(phone.words.settings.resetConfirm).click();
   await expect(phone.page.getByRole('checkbox')).toBeVisible();
   await expect.poll(() => storedTiles(phone)).toBe(0);
+  await phone.page.context().setOffline(false);
+  await expectSharp(await phone.subscribe());
+});
+
+test("streets beyond the walker's block are shown but never stored", async ({ town }) => {
+  const phone = await town.phone();
+  await expectSharp(phone);
+  const stored = await storedTiles(phone);
+  town.tiles.asked.length = 0;
+  await phone.page.locator('.leaflet-container').focus();
+  for (const zoom of [14, 13, 12, 11, 10, 9]) {
+    await phone.page.keyboard.press('Minus');
+    await expectSharp(phone, zoom);
+  }
+  const inBlock = new Set(
+    levelsOfBlock(blockAround(tileOf(HOME)))
+      .flatMap(tilesIn)
+      .map(({ z, x, y }) => `${z}/${x}/${y}`),
+  );
+  const asked = [...new Set(town.tiles.asked)];
+  expect(asked.filter((tile) => !inBlock.has(tile)).length).toBeGreaterThan(50);
+  expect(await storedTiles(phone)).toBe(stored + asked.filter((tile) => inBlock.has(tile)).length);
 });
 
 test('coarser streets show while finer ones load, and circles wait for neither', async ({ town }) => {
@@ -119,8 +141,8 @@ test('a hidden tab is covered and fetches nothing', async ({ town }) => {
     document.dispatchEvent(new Event('visibilitychange'));`);
   await expect(page.getByTestId('map-cover')).toBeVisible();
   await expect
-    .poll(() => page.evaluate('document.elementFromPoint(195, 330).dataset.testid'))
-    .toBe('map-cover');
+    .poll(() => page.evaluate('[330, 640, 760].map((y) => document.elementFromPoint(195, y).dataset.testid)'))
+    .toEqual(['map-cover', 'map-cover', 'map-cover']);
   await page.waitForTimeout(500);
   const asked = town.tiles.asked.length;
   await page.waitForTimeout(1500);

@@ -1,10 +1,14 @@
-import { forbidsWholeRegions, nightTwinOf, streetTileName, streetTileUrl, type KeptTile } from '@cwm/core';
+import { nightTwinOf, streetTileName, streetTileUrl, type KeptTile } from '@cwm/core';
 import { Directory, File, Paths } from 'expo-file-system';
 import { readAnswer } from './streetsAnswer';
 import type { StreetsService } from './streetsTypes';
 
-/** Names the app, as tile hosts ask, and nothing about the phone. */
-const USER_AGENT = 'CommunityWarningMap/1';
+const HEADERS = {
+  // Names the app, as tile hosts ask, and nothing about the phone.
+  'User-Agent': 'CommunityWarningMap/1',
+  // Android's HTTP client would keep a second copy, out of Reset App's reach.
+  'Cache-Control': 'no-store',
+};
 const KINDS = ['picture', 'blank', 'unclear'] as const;
 const ENDINGS = [...KINDS, 'night'] as const;
 type Ending = (typeof ENDINGS)[number];
@@ -21,11 +25,6 @@ const letOthersRun = (index: number): Promise<void> | undefined =>
  */
 export function createStreets(tileUrl: string): StreetsService {
   const folder = new Directory(Paths.cache, 'streets');
-  const headers = {
-    'User-Agent': USER_AGENT,
-    // Android's HTTP client would keep a second copy. OpenStreetMap's policy asks for just that.
-    ...(!forbidsWholeRegions(tileUrl) && { 'Cache-Control': 'no-store' }),
-  };
 
   function remove(entry: File | Directory): void {
     if (entry.exists) entry.delete();
@@ -69,7 +68,9 @@ export function createStreets(tileUrl: string): StreetsService {
 
     async fetch(tile, signal) {
       const url = streetTileUrl(tileUrl, tile);
-      const { kind, body } = await readAnswer(await fetch(url, { signal, headers, credentials: 'omit' }));
+      const { kind, body } = await readAnswer(
+        await fetch(url, { signal, headers: HEADERS, credentials: 'omit' }),
+      );
       const name = streetTileName(tile);
       const twin = nightTwinOf(body);
       removeTile(name);

@@ -33,13 +33,24 @@ export function createStreets(tileUrl: string): StreetsService {
   // Tiles that were fetched as they were viewed are never stored, so nothing needs to read them.
   let loadsBy: 'fetch' | 'image' | 'either' = forbidsWholeRegions(tileUrl) ? 'image' : 'either';
 
-  async function store(name: string, kind: KeptTile['kind'], picture: Blob): Promise<KeptTile> {
+  async function store(
+    name: string,
+    kind: KeptTile['kind'],
+    picture: Blob,
+    isToKeep: boolean,
+  ): Promise<KeptTile> {
     const tile = { kind, bytes: picture.size, savedAt: Date.now() };
-    await inTileStore('readwrite', (tiles) => tiles.put({ ...tile, name, tileUrl, picture }));
+    if (isToKeep) await inTileStore('readwrite', (tiles) => tiles.put({ ...tile, name, tileUrl, picture }));
+    else inPage.set(name, { ...tile, image: kind === 'picture' ? await imageOf(picture) : null });
     return tile;
   }
 
-  async function fetchTile(name: string, url: string, signal: AbortSignal): Promise<KeptTile> {
+  async function fetchTile(
+    name: string,
+    url: string,
+    signal: AbortSignal,
+    isToKeep: boolean,
+  ): Promise<KeptTile> {
     const response =
       loadsBy === 'image'
         ? null
@@ -47,13 +58,18 @@ export function createStreets(tileUrl: string): StreetsService {
     if (response) {
       const { kind, body } = await readAnswer(response);
       if (kind === 'picture') loadsBy = 'fetch';
-      return store(name, kind, new Blob([body], { type: response.headers.get('Content-Type') ?? '' }));
+      return store(
+        name,
+        kind,
+        new Blob([body], { type: response.headers.get('Content-Type') ?? '' }),
+        isToKeep,
+      );
     }
     const image = loadsBy === 'fetch' || signal.aborted ? null : await loadImage(url, signal);
     signal.throwIfAborted();
     if (!image && !navigator.onLine) throw new Error('There is no network');
     // Error pages seldom allow CORS, so a missing tile and a failing host look alike.
-    if (!image && loadsBy === 'fetch') return store(name, 'unclear', new Blob());
+    if (!image && loadsBy === 'fetch') return store(name, 'unclear', new Blob(), isToKeep);
     if (image) loadsBy = 'image';
     const tile = {
       kind: image ? 'picture' : 'unclear',
@@ -86,7 +102,8 @@ export function createStreets(tileUrl: string): StreetsService {
       return new Map();
     },
 
-    fetch: (tile, signal) => fetchTile(streetTileName(tile), streetTileUrl(tileUrl, tile), signal),
+    fetch: (tile, signal, isToKeep) =>
+      fetchTile(streetTileName(tile), streetTileUrl(tileUrl, tile), signal, isToKeep),
 
     async forget(names) {
       names.forEach((name) => inPage.delete(name));

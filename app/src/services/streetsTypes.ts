@@ -10,8 +10,11 @@ export interface StreetsService {
   readonly source: StreetSource;
   /** What the copy holds. One that came from another tile host is erased first. */
   list(): Promise<Map<string, KeptTile>>;
-  /** Asks the host and keeps its answer. Rejects, and keeps nothing, when it should be asked again later. */
-  fetch(tile: StreetTile, signal: AbortSignal): Promise<KeptTile>;
+  /**
+   * Asks the host and holds its answer. Rejects, and holds nothing, when it should be asked again later.
+   * A tile that is not to be kept stays out of a browser's storage, since a tab can close without warning.
+   */
+  fetch(tile: StreetTile, signal: AbortSignal, isToKeep: boolean): Promise<KeptTile>;
   forget(names: readonly string[]): Promise<void>;
   erase(): Promise<void>;
 }

@@ -10,6 +10,12 @@ export interface MapView extends Bounds {
 
 // Steps over the border between two regions.
 const NUDGE_DEGREES = 1e-7;
+/** From this level of a region on, counted from 0, its neighbours are too large to fetch just in case. */
+const STREET_LEVEL = 3;
+/** In screens: half of one, and as far as a sheet pushes the walker off the middle. */
+const REACH = 0.9;
+/** In regions: the walker keeps theirs until they are 1 km outside it. */
+const SLACK_SHARE = 0.12;
 const OSM_HOST = /^https?:\/\/([^/?#]*[.@])?(openstreetmap\.(org|de|fr)|osm\.org)\.?(:\d+)?([/?#]|$)/i;
 
 /** OpenStreetMap's own servers forbid fetching tiles ahead of their being shown. */
@@ -31,13 +37,23 @@ function regionsIn({ south, west, north, east }: Bounds): TileId[] {
   return [...regions].sort();
 }
 
-/** Enough tiles to fill a view of this size wherever in its region it is centred. */
-function wideTilesAround(region: TileId, view: MapView, z: number): TileRange {
-  const { left, right, top, bottom } = levelOf(region, z);
-  const reach = (side: number): number => Math.ceil((side * 2 ** z) / 2);
-  const across = reach((view.east - view.west) / 360);
-  const down = reach((mercator(view.north) - mercator(view.south)) / (2 * Math.PI));
-  return { z, left: left - across, right: right + across, top: top - down, bottom: bottom + down };
+/** The ground that a view of this size can show while it follows someone anywhere in the region. */
+function reachAround(region: TileId, view: MapView): Bounds {
+  const { south, west, north, east } = tileBounds(region);
+  const across = REACH * (view.east - view.west) + SLACK_SHARE * (east - west);
+  const down =
+    REACH * (mercator(view.north) - mercator(view.south)) + SLACK_SHARE * (mercator(north) - mercator(south));
+  return {
+    south: latOfMercator(mercator(south) - down),
+    north: latOfMercator(mercator(north) + down),
+    west: west - across,
+    east: east + across,
+  };
+}
+
+function isWithin(view: Bounds, { south, west, north, east }: Bounds): boolean {
+  const turns = 360 * Math.round((west + east - view.west - view.east) / 720);
+  return view.south >= south && view.north <= north && view.west + turns >= west && view.east + turns <= east;
 }
 
 /** The place in the middle of the screen, which is north or south of the mean latitude. */
@@ -47,15 +63,19 @@ function middleRegionOf(view: MapView): TileId {
 }
 
 /**
- * What to fetch for a view, coarse to fine. It depends on the zoom and on which regions the view touches,
- * and never on where it is within them.
+ * What to fetch for a view, coarse to fine. At street zoom that is the regions that it touches. Further out,
+ * which ones it touches would tell where in `home`, the walker's region, it is, so it is all that it could touch.
  */
-export function levelsFor(view: MapView): TileRange[] {
-  const middle = middleRegionOf(view);
-  if (view.zoom < firstZoomOf(middle)) return [wideTilesAround(middle, view, Math.floor(view.zoom))];
+export function levelsFor(view: MapView, home: TileId | null): TileRange[] {
+  const anchor = home && isWithin(view, reachAround(home, view)) ? home : middleRegionOf(view);
+  const [first, last] = [firstZoomOf(anchor), Math.round(view.zoom)];
+  if (view.zoom < first) return [rangeOver(reachAround(anchor, view), Math.floor(view.zoom))];
+  const regions =
+    last < first + STREET_LEVEL
+      ? [...new Set([anchor, ...regionsIn(reachAround(anchor, view))])]
+      : regionsIn(view);
   const levels: TileRange[] = [];
-  const regions = regionsIn(view);
-  for (let z = firstZoomOf(middle); z <= Math.round(view.zoom); z++)
+  for (let z = first; z <= last; z++)
     levels.push(...regions.filter((region) => z <= lastZoomOf(region)).map((region) => levelOf(region, z)));
   return levels;
 }

@@ -14,11 +14,10 @@ interface Props {
   readonly view: Viewport | null;
 }
 
-/** What lies over every library's map: the scale, or the cover. */
+/** What lies over every library's map: the scale. */
 export function OverMap({ map, view }: Props): ReactElement | null {
   const { t } = useTranslation();
   const styles = useMapStyles();
-  if (map.isCovered) return <View testID="map-cover" style={styles.cover} />;
   if (!view) return null;
   const metres = metresPerPoint(view.centre.lat, view.zoom);
   const { count, unit, points } = scaleFor(metres, MAX_BAR_POINTS, map.usesFeet ?? false);

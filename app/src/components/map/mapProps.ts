@@ -31,8 +31,6 @@ export interface WarningMapProps {
   readonly streetLayers: readonly StreetLayer[];
   /** The map does not move while this is false. */
   readonly onScreen: boolean;
-  /** Hides the map, so that the app switcher keeps no picture of it. */
-  readonly isCovered: boolean;
   /** The map moves here whenever this is a new object. */
   readonly focus: MapFocus;
   /**

@@ -7,7 +7,6 @@ export const useMapStyles = themed((theme) =>
     // The stacking context keeps the library's own layers below the screen's controls.
     ground: { position: 'absolute', inset: 0, zIndex: 0, overflow: 'hidden', backgroundColor: theme.page },
     map: { flex: 1 },
-    cover: { position: 'absolute', inset: 0, backgroundColor: theme.page },
     scale: {
       position: 'absolute',
       left: SCALE_BOX.left,

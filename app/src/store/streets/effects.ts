@@ -1,78 +1,49 @@
-import {
-  blockAround,
-  forbidsWholeRegions,
-  levelsFor,
-  levelsOfBlock,
-  onlyInView,
-  SECOND_MS,
-  type MapView,
-  type TileRange,
-} from '@cwm/core';
+import { SECOND_MS, type MapView, type TileRange } from '@cwm/core';
 import { changeWatcher } from '../changes';
-import { selectLocationProblem } from '../device/selectors';
 import { selectConnectionId } from '../link/selectors';
-import { selectWalker } from '../position/selectors';
 import type { Effect, Runtime } from '../runtime';
 import { createQueues, hasElapsed, succeeds } from '../timing';
 import { createDownloads } from './downloads';
-import { selectMustAskForOsm } from './selectors';
+import { createPlanner } from './planner';
 import { createStreetCopy } from './streetCopy';
 import { streetsReported } from './streetsSlice';
 
-const FIRST_FIX_MS = 5 * SECOND_MS;
 const READ_AGAIN_MS = 10 * SECOND_MS;
 /** In steps, so that not every tile redraws the screen. */
 const PROGRESS_STEP = 5;
 
-/** Until the first fix the map shows a guess, whose streets are fetched only if the fix is long in coming. */
-function guessWatcher({ getState, services }: Runtime): (view: MapView | null) => boolean {
-  const isNewView = changeWatcher();
-  let guessedAt: number | null = null;
-  return (view) => {
-    const now = services.system.uptimeMs();
-    if (isNewView(view)) guessedAt = view && !selectWalker(getState()) ? (guessedAt ?? now) : null;
-    return !hasElapsed(FIRST_FIX_MS, guessedAt, now) && selectLocationProblem(getState()) === null;
-  };
-}
-
 /** Fetches the streets that the map needs, keeps those of the walker's block, and tells the map what to draw. */
 function keepStreets(runtime: Runtime): Effect {
-  const { services, config, getState, dispatch, track } = runtime;
+  const { services, getState, dispatch, track } = runtime;
   const { now, uptimeMs } = services.system;
-  const byRegion = !forbidsWholeRegions(config.tileUrl);
-  const copy = createStreetCopy(services.streets);
+  const planner = createPlanner(runtime);
+  const copy = createStreetCopy(services.streets, planner.isToKeep);
   const downloads = createDownloads(copy, uptimeMs, advance);
-  const isGuess = guessWatcher(runtime);
   const inTurn = createQueues();
-  const [isNewView, isNewPlan, isNewConnection, isNewFront] = [
-    changeWatcher(),
-    changeWatcher(),
-    changeWatcher(),
-    changeWatcher(),
-  ];
-  const [isNewBlock, isNewlyFull] = [changeWatcher(), changeWatcher()];
+  const [isNewConnection, isNewlyActive, isNewBlock] = [changeWatcher(), changeWatcher(), changeWatcher()];
+  const [isNewlyFull, isNewlyFailing, isNewReset] = [changeWatcher(), changeWatcher(), changeWatcher()];
   let view: MapView | null = null;
   let wanted: readonly TileRange[] = [];
   /** Tidyings that have yet to finish. Nothing is fetched meanwhile. */
   let tidying = 0;
   let unreadableAt: number | null = null;
   // A start in a pocket looks at no file, unless the walker has moved on.
-  isNewFront(false);
+  isNewlyActive(false);
   isNewBlock(getState().region.centreTileId);
+  isNewReset(getState().streets.resets);
 
-  /** The system may have cleared files while the app was away, so the copy is read each time it returns. */
-  async function tidy(readsFirst: boolean): Promise<void> {
+  async function tidy(first: 'erase' | 'read' | null): Promise<void> {
     tidying++;
     downloads.want([]);
     const work = inTurn('tidy', async () => {
       await downloads.drained();
-      if (readsFirst) await copy.read();
-      const { centreTileId } = getState().region;
-      const block = byRegion && centreTileId ? levelsOfBlock(blockAround(centreTileId)) : [];
-      await copy.tidy(wanted, block, now());
+      // Reset App has erased the copy itself, but a tile that was on its way may have landed since.
+      if (first === 'erase') await services.streets.erase();
+      if (first) await copy.read();
+      await copy.tidy(wanted, planner.levelsToKeep(), now());
     });
     if (!(await succeeds(work))) unreadableAt = uptimeMs();
-    else if (readsFirst) unreadableAt = null;
+    else if (first) unreadableAt = null;
     if (--tidying > 0) return;
     if (unreadableAt === null) downloads.want(wanted);
     advance();
@@ -97,25 +68,26 @@ function keepStreets(runtime: Runtime): Effect {
     report();
   }
 
-  function plan(): void {
-    const mayFetch = !isGuess(view) && !selectMustAskForOsm(getState(), config);
-    if (!isNewView(view, mayFetch)) return;
-    wanted = view && mayFetch ? (byRegion ? levelsFor : onlyInView)(view) : [];
-    if (isNewPlan(JSON.stringify(wanted)) && tidying === 0 && unreadableAt === null) downloads.want(wanted);
-    if (!view) downloads.cancel();
-  }
-
   return () => {
     const { streets, device, region } = getState();
-    view = device.inFront ? streets.view : null;
-    plan();
-    const hasTurned = isNewFront(device.inFront);
+    // Not merely in front: iOS ends an app from its switcher without a word.
+    view = device.isActive ? streets.view : null;
+    const planned = planner.levelsFor(view);
+    if (planned !== wanted && tidying === 0 && unreadableAt === null) downloads.want(planned);
+    wanted = planned;
+    if (!view) downloads.cancel();
+
+    const hasTurned = isNewlyActive(device.isActive);
     const hasMoved = isNewBlock(region.centreTileId);
+    const needsRoom = isNewlyFull(downloads.isFull() && wanted) && downloads.isFull();
+    // The system may clear the files while the app is away, or under it, which shows as a failure.
+    const hasFailed = isNewlyFailing(downloads.isFailing()) && downloads.isFailing();
     const isReadDue =
       unreadableAt !== null && tidying === 0 && hasElapsed(READ_AGAIN_MS, unreadableAt, uptimeMs());
-    const needsRoom = isNewlyFull(downloads.isFull() && JSON.stringify(wanted)) && downloads.isFull();
-    if (device.inFront ? hasTurned || isReadDue : hasMoved) void track(tidy(true));
-    else if (hasTurned || needsRoom || hasMoved) void track(tidy(false));
+    if (isNewReset(streets.resets)) void track(tidy('erase'));
+    else if (device.isActive ? hasTurned || hasFailed || isReadDue : hasMoved) void track(tidy('read'));
+    else if (hasTurned || needsRoom || hasMoved) void track(tidy(null));
+
     // Our own server's answer is the best sign that the network is back.
     const connection = selectConnectionId(getState());
     if (isNewConnection(connection) && connection !== null) downloads.hurry();

@@ -35,7 +35,10 @@ export interface StreetCopy {
   layersFor(view: MapView, isAwaited: (tile: StreetTile) => boolean): StreetLayer[];
 }
 
-export function createStreetCopy(service: StreetsService): StreetCopy {
+export function createStreetCopy(
+  service: StreetsService,
+  isToKeep: (tile: StreetTile) => boolean,
+): StreetCopy {
   let kept = new Map<string, KeptTile>();
   let shown = new Map<string, KeptTile>();
   let bytes = 0;
@@ -57,7 +60,7 @@ export function createStreetCopy(service: StreetsService): StreetCopy {
 
     async fetch(tile, signal) {
       const name = streetTileName(tile);
-      const answer = await service.fetch(tile, signal);
+      const answer = await service.fetch(tile, signal, isToKeep(tile));
       kept.set(name, answer);
       bytes += answer.bytes;
       if (answer.kind === 'picture')

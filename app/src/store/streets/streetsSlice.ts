@@ -14,6 +14,10 @@ export interface StreetsReport {
 interface StreetsState {
   /** Null while no map is on screen. Never stored. */
   readonly view: MapView | null;
+  /** The Report Sheet holds the map. */
+  readonly isReporting: boolean;
+  /** How often Reset App has run in this process. */
+  readonly resets: number;
   readonly report: StreetsReport;
   /** The user has accepted that OpenStreetMap's servers see which streets are shown. */
   readonly isOsmAccepted: boolean;
@@ -21,6 +25,8 @@ interface StreetsState {
 
 const initialState: StreetsState = {
   view: null,
+  isReporting: false,
+  resets: 0,
   report: { layers: [], progress: null, isUnavailable: false },
   isOsmAccepted: false,
 };
@@ -37,9 +43,14 @@ export const streetsSlice = createSlice({
       ...state,
       report,
     }),
+    reportSheetShown: (state, { payload: isReporting }: PayloadAction<boolean>): StreetsState => ({
+      ...state,
+      isReporting,
+    }),
     osmAccepted: (state): StreetsState => ({ ...state, isOsmAccepted: true }),
   },
-  extraReducers: (builder) => builder.addCase(appReset, () => initialState),
+  extraReducers: (builder) =>
+    builder.addCase(appReset, ({ resets }): StreetsState => ({ ...initialState, resets: resets + 1 })),
 });
 
-export const { streetsViewed, streetsReported, osmAccepted } = streetsSlice.actions;
+export const { streetsViewed, streetsReported, reportSheetShown, osmAccepted } = streetsSlice.actions;

@@ -7,7 +7,7 @@ import {
   lastZoomOf,
   latOfMercator,
   levelOf,
-  levelsFor,
+  levelsFor as levelsForView,
   levelsOfBlock,
   mercator,
   onlyInView,
@@ -35,6 +35,7 @@ function viewOn({ lat, lng }, zoom) {
     zoom,
   };
 }
+const levelsFor = (view, home = null) => levelsForView(view, home);
 const namesIn = (...levels) => levels.flatMap(tilesIn).map(streetTileName);
 const holding = (names, tile = {}) =>
   new Map(names.map((name) => [name, { kind: 'picture', bytes: 10, savedAt: 0, ...tile }]));
@@ -80,13 +81,41 @@ test('A18: two views that touch only one region want the same tiles in the same 
   );
 });
 
+test('zoomed out, the requests are the same from anywhere in the region, also with a sheet open', () => {
+  const share = between(0, 1);
+  const spot = fc.tuple(share, share, between(0, 0.3));
+  fc.assert(
+    fc.property(
+      between(-55, 55),
+      between(-180, 180),
+      spot,
+      spot,
+      fc.constantFrom(5, 9, 11, 12, 13, 14, 14.25),
+      (lat, lng, first, second, zoom) => {
+        const home = tileOf({ lat, lng });
+        const { south, west, north, east } = tileBounds(home);
+        const [one, other] = [first, second].map(([up, across, pushed]) => {
+          const northing =
+            mercator(south + up * (north - south)) - (pushed * 844 * 2 * Math.PI) / (256 * 2 ** zoom);
+          return levelsFor(
+            viewOn({ lat: latOfMercator(northing), lng: west + across * (east - west) }, zoom),
+            home,
+          );
+        });
+        expect(one).toEqual(other);
+      },
+    ),
+  );
+});
+
 test('what is wanted fills the view, and only tiles wider than a region come outside a whole level', () => {
   fc.assert(
     fc.property(anywhere, between(5, 18), (place, zoom) => {
       const view = viewOn(place, zoom);
       const levels = levelsFor(view);
       const { z } = levels[0];
-      expect(namesIn(...levels)).toEqual(expect.arrayContaining(namesIn(rangeOver(view, z))));
+      const names = new Set(namesIn(...levels));
+      expect(namesIn(rangeOver(view, z)).filter((name) => !names.has(name))).toEqual([]);
       const { west, east } = tileBounds(tileOf(place));
       if (360 / 2 ** z > (east - west) * 1.02) return;
       for (const level of levels.filter((each) => each.z >= z + 3)) {

@@ -41,7 +41,6 @@ export const mapProps = (changes) => ({
   streetSource: { fileTemplate: FILES, nightTemplate: NIGHT_FILES },
   streetLayers: [{ zoom: 15, revision: 0 }],
   onScreen: true,
-  isCovered: false,
   focus: { ...HOME, zoom: 15 },
   insets: { top: 0, bottom: 0 },
   areas: [],

@@ -168,17 +168,6 @@ export function behavesLikeAWarningMap(library) {
     expect([library.streets().map(([, zoom]) => zoom), library.tileMounts() - mounts]).toEqual([[15], 1]);
   });
 
-  test('an opaque cover hides it while the app is not active', async () => {
-    const { update } = await open();
-    expect(screen.queryByTestId('map-cover')).toBeNull();
-    update({ isCovered: true });
-    expect(screen.getByTestId('map-cover')).toHaveStyle({
-      position: 'absolute',
-      inset: 0,
-      backgroundColor: lightTheme.page,
-    });
-  });
-
   test('A15: the dot shows which way the walker faces, and the map has a scale', async () => {
     const { update } = await open();
     expect(screen.queryByTestId('heading')).toBeNull();

@@ -88,7 +88,30 @@ export function fetchesItsOwnStreets(library) {
 
       await act(async () => void resetApp(phone.runtime));
       await wait(10_000);
-      expect(folder().exists).toBe(false);
+      expect(
+        folder()
+          .list()
+          .map(({ name }) => name),
+      ).toEqual(['host']);
+    });
+
+    test('streets come again after Reset App, and after the system has cleared the files', async () => {
+      const phone = await openAt(MIDDLE);
+      await act(async () => void resetApp(phone.runtime));
+      await wait(10_000);
+      screen.unmount();
+      await show(await phone.subscribe({ alertsOffered: true }));
+      expectSharpStreets();
+
+      folder().delete();
+      library.drag();
+      library.rest(MIDDLE, 16);
+      await wait(10_000);
+      library.drag();
+      library.rest(MIDDLE, 15);
+      await wait(1000);
+      await wait(3000);
+      expectSharpStreets();
     });
 
     test('the map is covered while iOS shows the app switcher', async () => {

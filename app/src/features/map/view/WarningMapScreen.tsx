@@ -2,6 +2,7 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WarningMap } from '../../../components/map/WarningMap';
 import { TOP_BAR_HEIGHT } from '../../../theme/theme';
+import { MapCover } from '../../streets/view/MapCover';
 import { useMapScreenStyles } from '../styles/warningMapScreen.styles';
 import { useWarningMap } from '../viewModel/useWarningMap';
 import { MapControls } from './MapControls';
@@ -26,6 +27,7 @@ export function WarningMapScreen(): ReactElement {
         <WarningMap {...map} insets={insets} />
       </View>
       <MapControls key={controlsKey} model={controls} onTop={onTop} onBottom={onBottom} />
+      <MapCover />
     </View>
   );
 }

@@ -55,7 +55,12 @@ export function useMapFocus(): MapFollowing {
   useEffect(() => {
     if (!following) return;
     let shown: PrecisePosition | null = null;
+    let hadProblem = false;
     const keepUp = (): void => {
+      // After a restart the phone says only a moment later that location is not to be had.
+      const hasProblem = selectLocationProblem(runtime.getState()) !== null;
+      if (hasProblem && !hadProblem && !hasFoundWalker.current) setFocus(firstFocus(runtime));
+      hadProblem = hasProblem;
       const walker = selectWalker(runtime.getState());
       if (walker && (walker.lat !== shown?.lat || walker.lng !== shown.lng)) {
         setFocus(onWalker(walker, hasFoundWalker.current ? null : STREET_ZOOM));

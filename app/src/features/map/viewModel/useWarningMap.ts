@@ -46,7 +46,7 @@ export function useWarningMap(): WarningMapModel {
   const { sheet, actions: sheets, requests } = useMapSheet();
   const isFocused = useIsFocused();
   const onScreen = useAppSelector((state) => state.device.inFront) && isFocused;
-  const streets = useStreets(view, onScreen);
+  const streets = useStreets(view, onScreen, sheet?.kind === 'report');
   const squares = useReportSquares(sheet?.kind === 'report');
   const markedCellId = useAppSelector(
     (state) => (sheet?.kind === 'detail' && selectDrawnArea(state, sheet.areaId)?.cellId) || null,

@@ -40,3 +40,33 @@ test('nothing is fetched behind another screen, and progress shows only while st
   expect(app.queryByRole('progressbar')).toBeNull();
   expect(app.map().streetLayers).toMatchObject([{ zoom: 15 }]);
 });
+
+test('the Report Sheet’s view fetches nothing, while it is open or as it closes', async () => {
+  const app = await subscribedApp(world);
+  await look(app);
+  const { asked } = app.os.streets;
+  asked.length = 0;
+  await app.tap('Report');
+  const wider = { ...boundsOf({ centre: HOME, zoom: 14, width: 390, height: 844 }), zoom: 14 };
+  await happen(() => app.map().onViewChange(wider));
+  await wait(60_000);
+  expect(app.map().streetLayers).toMatchObject([{ zoom: 14 }]);
+  await app.tap('Fight or altercation');
+  await wait(4000);
+  expect(asked).toEqual([]);
+  await wait(30_000);
+  expect(asked).not.toEqual([]);
+});
+
+test('with location denied, a restart opens on the locale’s region and not on the last one', async () => {
+  const phone = await world.phone({ alertsOffered: true }, { region: 'DE' });
+  await wait(5000);
+  phone.kill();
+  phone.os.access = { ...phone.os.access, foreground: 'denied' };
+  const { getAccess } = phone.services.location;
+  phone.services.location.getAccess = () =>
+    new Promise((resolve) => setTimeout(resolve, 200)).then(getAccess);
+  const app = await openApp(phone);
+  await wait(1000);
+  expect(app.map().focus).toMatchObject({ lat: 51, lng: 9 });
+});

@@ -10,6 +10,7 @@ export const useStreetsStyles = themed((theme) =>
       overflow: 'hidden',
       backgroundColor: theme.card,
     },
+    cover: { position: 'absolute', inset: 0, zIndex: 10, backgroundColor: theme.page },
     creditText: { fontSize: 12 },
     progress: {
       position: 'absolute',

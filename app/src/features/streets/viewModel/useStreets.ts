@@ -6,15 +6,15 @@ import type { NoticeProps } from '../../../components/ui/Notice';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
 import { selectAreasOutage } from '../../../store/link/selectors';
 import { selectMustAskForOsm, streetSourceOf } from '../../../store/streets/selectors';
-import { osmAccepted, streetsViewed } from '../../../store/streets/streetsSlice';
+import { osmAccepted, reportSheetShown, streetsViewed } from '../../../store/streets/streetsSlice';
 
 export interface Streets {
-  readonly map: Pick<WarningMapProps, 'streetSource' | 'streetLayers' | 'isCovered'>;
+  readonly map: Pick<WarningMapProps, 'streetSource' | 'streetLayers'>;
   readonly notices: readonly (NoticeProps | null)[];
 }
 
 /** Tells the store what the map shows, and gives the map the streets that there are for it. */
-export function useStreets(view: MapView | null, onScreen: boolean): Streets {
+export function useStreets(view: MapView | null, onScreen: boolean, isReporting: boolean): Streets {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const { dispatch, config } = runtime;
@@ -22,6 +22,11 @@ export function useStreets(view: MapView | null, onScreen: boolean): Streets {
   const isUnavailable = useAppSelector((state) => state.streets.report.isUnavailable);
   const isOffline = useAppSelector(selectAreasOutage) === 'offline';
 
+  useEffect(() => {
+    if (!isReporting) return;
+    dispatch(reportSheetShown(true));
+    return () => void dispatch(reportSheetShown(false));
+  }, [isReporting, dispatch]);
   useEffect(() => void dispatch(streetsViewed(onScreen ? view : null)), [view, onScreen, dispatch]);
   useEffect(() => () => void dispatch(streetsViewed(null)), [dispatch]);
 
@@ -36,10 +41,13 @@ export function useStreets(view: MapView | null, onScreen: boolean): Streets {
     map: {
       streetSource: streetSourceOf(runtime),
       streetLayers: useAppSelector((state) => state.streets.report.layers),
-      isCovered: useAppSelector((state) => !state.device.isActive),
     },
     notices,
   };
+}
+
+export function useIsAppActive(): boolean {
+  return useAppSelector((state) => state.device.isActive);
 }
 
 /** In per cent, while streets are loading. */
