@@ -63,7 +63,9 @@ test('a second opening asks for nothing, the whole region shows with the network
   await expect(phone.page.getByRole('checkbox')).toBeVisible();
   await expect.poll(() => storedTiles(phone)).toBe(0);
   await phone.page.context().setOffline(false);
-  await expectSharp(await phone.subscribe());
+  await phone.page.getByRole('checkbox').click();
+  await phone.button('Continue').click();
+  await expectSharp(phone);
 });
 
 test("streets beyond the walker's block are shown but never stored", async ({ town }) => {
