@@ -48,9 +48,12 @@ const Line = memo(function Line({
 
 export const Shapes = memo(function Shapes(drawing: Drawing): ReactElement[] {
   const { style } = drawing;
-  return 'lines' in drawing
-    ? drawing.lines.map((line) => <Line key={keyOf(line)} line={line} style={style} />)
-    : drawing.polygons.map((rings) => <Patch key={keyOf(rings.flat())} rings={rings} style={style} />);
+  const shapes =
+    'lines' in drawing
+      ? drawing.lines.map((line) => <Line key={keyOf(line)} line={line} style={style} />)
+      : drawing.polygons.map((rings) => <Patch key={keyOf(rings.flat())} rings={rings} style={style} />);
+  // Two people at one place give the same shape twice.
+  return [...new Map(shapes.map((shape) => [shape.key, shape])).values()];
 });
 
 export const Rim = memo(function Rim({ area }: { area: WarningArea }): ReactElement {
