@@ -11,12 +11,12 @@ export function showBanner({ getState, dispatch }: Runtime, notification: LocalN
   if (getState().device.inFront) dispatch(alertShownInFront(notification));
 }
 
-/** Shows a notification, then saves, so that a restart does not repeat it. False when it was not shown. */
+/** Shows a notification, and saves after a sound so that a restart does not repeat it. False when it was not shown. */
 export function notify(runtime: Runtime, notification: LocalNotification): Promise<boolean> {
   const show = (): Promise<void> => runtime.services.notifications.show(notification);
   const showAndSave = async (): Promise<boolean> => {
     const isShown = await succeeds(notification.id ? runtime.inOrder(notification.id, show) : show());
-    if (isShown) await runtime.save();
+    if (isShown && (notification.delivery ?? 'sound') === 'sound') await runtime.save();
     return isShown;
   };
   if (notification.channel !== 'status') showBanner(runtime, notification);

@@ -25,9 +25,7 @@ const DEVICE_HASH_BYTES = 32;
 /** `reportedEarlier`: the try before this one had arrived after all. */
 type ReportOutcome = 'reported' | 'reportedEarlier' | 'rateLimited' | 'alreadySending' | ReportFailure;
 
-async function waitForCell(runtime: Runtime): Promise<CellId | null> {
-  const known = selectOwnCell(runtime.getState());
-  if (known) return known;
+function waitForCell(runtime: Runtime): Promise<CellId | null> {
   let unsubscribe = (): void => undefined;
   const arrival = new Promise<CellId>((resolve) => {
     unsubscribe = runtime.store.subscribe(() => {
@@ -82,7 +80,8 @@ async function attempt(
   const state = runtime.getState();
   if (selectNextReportAt(state) > runtime.now()) return 'rateLimited';
   if (!selectCanReport(state)) return 'unavailable';
-  const cellId = chosenCell ?? (await waitForCell(runtime));
+  // With the cell at hand nothing is awaited, so the connection opens before the screen redraws.
+  const cellId = chosenCell ?? selectOwnCell(state) ?? (await waitForCell(runtime));
   return cellId ? sendCell(runtime, cellId, category) : whyNoCell(runtime.getState());
 }
 

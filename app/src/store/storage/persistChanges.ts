@@ -12,8 +12,10 @@ import { hasElapsed, succeeds } from '../timing';
 import { AREA_RECORD, FORMAT_VERSION, USER_RECORD, userRecordOf } from './formats';
 
 const SAVE_AGAIN_MS = 5 * SECOND_MS;
+// Writing thousands of areas takes long enough to hold up the circle that has just arrived.
+const CACHE_AFTER_MS = 2 * SECOND_MS;
 // The cache only has to outlive the process, and an older one catches up.
-const CACHE_EVERY_MS = { awake: 2 * SECOND_MS, dozing: 20 * MINUTE_MS };
+const DOZING_CACHE_EVERY_MS = 20 * MINUTE_MS;
 
 interface Persistence {
   /** Writes what is waiting. False when the user's record could not be written. */
@@ -46,16 +48,21 @@ export function persistChanges(
   const cacheSources = (): unknown[] => [getState().areas, getState().region.synced];
   const hasCacheChanged = changeWatcher();
   hasCacheChanged(...cacheSources());
-  let cachedAt: number | null = null;
-  let cachedShownIds = getState().alerts.shownIds;
+  let changedAt: number | null = null;
+  let cached: { at: number | null; shownIds: readonly string[] } = {
+    at: null,
+    shownIds: getState().alerts.shownIds,
+  };
   const noteCacheChanges = (afterMs: number): void => {
+    const now = system.now();
+    if (hasCacheChanged(...cacheSources())) changedAt ??= now;
+    if (changedAt === null || !hasElapsed(afterMs, changedAt, now)) return;
     const { shownIds } = getState().alerts;
     // Without its area, a restarted app would withdraw a live warning.
-    const isNeeded = shownIds.some((id) => !cachedShownIds.includes(id));
-    const waitMs = selectIsDozing(getState()) && !isNeeded ? CACHE_EVERY_MS.dozing : afterMs;
-    if (!hasElapsed(waitMs, cachedAt, system.now()) || !hasCacheChanged(...cacheSources())) return;
-    cachedAt = system.now();
-    cachedShownIds = shownIds;
+    const isNeeded = shownIds.some((id) => !cached.shownIds.includes(id));
+    if (!isNeeded && selectIsDozing(getState()) && !hasElapsed(DOZING_CACHE_EVERY_MS, cached.at, now)) return;
+    changedAt = null;
+    cached = { at: now, shownIds };
     areaWriter.update({ version: FORMAT_VERSION, cache: areaCacheOf(getState()) });
   };
 
@@ -72,7 +79,7 @@ export function persistChanges(
     maintain({ track }) {
       let triedAt: number | null = null;
       return () => {
-        noteCacheChanges(CACHE_EVERY_MS.awake);
+        noteCacheChanges(CACHE_AFTER_MS);
         // A Stop or a setting that storage has missed would be undone by the next start of the app.
         if (!getState().device.saveFailed || !hasElapsed(SAVE_AGAIN_MS, triedAt, system.now())) return;
         triedAt = system.now();

@@ -1,5 +1,5 @@
 import type { Category, CellId } from '@cwm/core';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { NoticeProps } from '../../../components/ui/Notice';
 import { useNow } from '../../../hooks/useNow';
@@ -25,6 +25,31 @@ interface ReportSheet {
   readonly report: (category: Category) => void;
 }
 
+const SHOW_SENDING_AFTER_MS = 100;
+
+/** The report under way, once it has taken a moment. Redrawing at once would hold up the report itself. */
+function useSlowReport(): Category | null {
+  const { store } = useRuntime();
+  const [slow, setSlow] = useState(store.getState().reports.sending);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    let seen = store.getState().reports.sending;
+    const unsubscribe = store.subscribe(() => {
+      const { sending } = store.getState().reports;
+      if (sending === seen) return;
+      seen = sending;
+      clearTimeout(timer);
+      if (sending) timer = setTimeout(() => setSlow(sending), SHOW_SENDING_AFTER_MS);
+      else setSlow(null);
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [store]);
+  return slow;
+}
+
 /** A report outlives the sheet that sent it, so `onReported` may be called after the sheet has closed. */
 export function useReportSheet(chosenCellId: CellId | undefined, onReported: () => void): ReportSheet {
   const { t } = useTranslation();
@@ -32,7 +57,7 @@ export function useReportSheet(chosenCellId: CellId | undefined, onReported: () 
   const navigation = useAppNavigation();
   const waitMs = useAppSelector(selectNextReportAt) - useNow();
   const canReport = useAppSelector(selectCanReport);
-  const sending = useAppSelector((state) => state.reports.sending);
+  const sending = useSlowReport();
   const failure = useAppSelector(selectReportFailure);
 
   useEffect(() => {
