@@ -50,6 +50,8 @@ export function capsForConnections(connections: number): Partial<Caps> {
 /** The caps that fit a Valkey's `maxmemory`. 0 means that it has none. */
 export function capsForValkey(maxMemory: number): StoreCaps {
   const scale = maxMemory / VALKEY_BYTES || 1;
-  const scaled = Object.entries(STORE_CAPS).map(([table, cap]) => [table, Math.floor(scale * cap)]);
+  // Most phones of a large service are resting, and each of those needs its push tokens kept.
+  const caps = { ...STORE_CAPS, pushTokens: 4 * STORE_CAPS.pushTokens };
+  const scaled = Object.entries(caps).map(([table, cap]) => [table, Math.floor(scale * cap)]);
   return Object.fromEntries(scaled);
 }

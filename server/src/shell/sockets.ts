@@ -10,6 +10,9 @@ import { SocketPeer, type PeerEvents } from './socketPeer';
 
 type SocketCap = 'otherSockets' | 'bufferedBytes';
 
+/** With its headers and an open file, one can take as much as this many connections. */
+const SEATS_PER_OTHER_SOCKET = 3;
+
 // ws has already sent the right close code, and the error's text could hold what the client sent.
 const ignore = (): void => undefined;
 
@@ -29,7 +32,16 @@ export class Sockets implements PeerEvents<SocketPeer> {
   }
 
   get usage(): Pick<Caps, SocketCap> {
-    return { otherSockets: this.shares.otherSockets.total, bufferedBytes: this.shares.bufferedBytes.total };
+    return {
+      otherSockets: Math.max(0, this.shares.otherSockets.total - this.borrowedRoom),
+      bufferedBytes: this.shares.bufferedBytes.total,
+    };
+  }
+
+  /** After an outage, thousands of phones have connected and not yet sent their handshakes. */
+  private get borrowedRoom(): number {
+    // Each WebSocket is in `links` twice.
+    return Math.floor(Math.max(0, this.caps.connections - this.links.size / 2) / SEATS_PER_OTHER_SOCKET);
   }
 
   /** A new TCP connection, which has yet to say what it wants. */
@@ -82,7 +94,8 @@ export class Sockets implements PeerEvents<SocketPeer> {
   private weigh(cap: SocketCap, stream: Duplex, network: Network, weight: number): void {
     const shares = this.shares[cap];
     if (!stream.destroyed) shares.set(stream, network, weight);
-    while (shares.total > this.caps[cap]) {
+    const room = this.caps[cap] + (cap === 'otherSockets' ? this.borrowedRoom : 0);
+    while (shares.total > room) {
       const heaviest = shares.heaviest() ?? stream;
       shares.delete(heaviest);
       heaviest.destroy();

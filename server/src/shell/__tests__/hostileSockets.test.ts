@@ -133,7 +133,7 @@ test('a request that comes before the last answer has ended is served in its tur
 });
 
 test('sockets that say nothing, or do not read, oust each other and not a visitor who is loading the page', async () => {
-  await start({ caps: { otherSockets: 20 } });
+  await start({ caps: { otherSockets: 20, connections: 2 } });
   const visitor = rawSocket(requestFor('/bundle.js', '192.0.2.1'));
   await once(visitor, 'readable');
   let closed = 0;
@@ -149,6 +149,16 @@ test('sockets that say nothing, or do not read, oust each other and not a visito
   visitor.on('data', (chunk) => (bytes += chunk.length)).resume();
   await until(() => bytes > 16 * 1024 * 1024);
   [visitor, ...sockets].forEach((socket) => socket.destroy());
+});
+
+test('while the server has room, a wave of sockets may wait before they speak', async () => {
+  await start({ caps: { otherSockets: 10, connections: 300 } });
+  const sockets = times(110, () => rawSocket(''));
+  await until(() => usage().otherSockets === 10);
+  sockets.forEach((socket) => socket.write(requestFor('/healthz')));
+  const answers = await Promise.all(sockets.map((socket) => once(socket, 'data')));
+  expect(answers.filter((answer) => String(answer).startsWith('HTTP/1.1 200'))).toHaveLength(110);
+  sockets.forEach((socket) => socket.destroy());
 });
 
 test('metrics give the use of each cap, refusals by cause and the event loop’s delay, and nothing of anyone', async () => {

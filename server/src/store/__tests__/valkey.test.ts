@@ -75,7 +75,7 @@ describeWithValkey('a service on Valkey', () => {
     await (await LiveClient.connect(second.url)).report(cell(0));
     await walker.subscribe(tile(0));
     expect(areasIn(walker.received)).toEqual([]);
-    expect(first.read().caps.areas).toBe(4 * DEFAULT_CAPS.areas);
+    expect(first.read().caps).toMatchObject({ areas: 4 * DEFAULT_CAPS.areas, pushTokens: 4 * 48 * 2 ** 20 });
     await expect(newServer({ url: `redis://:wrong@127.0.0.1:${port}` })).rejects.toThrow('WRONGPASS');
   });
 
