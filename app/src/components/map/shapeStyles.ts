@@ -66,5 +66,3 @@ export const useShapeStyles = themed((theme) => {
     standingAt: { fill: theme.accent, outline: theme.markerRing, outlineWidth: 1.5 },
   };
 });
-
-export type ShapeStyles = ReturnType<typeof useShapeStyles>;

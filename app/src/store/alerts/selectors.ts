@@ -1,7 +1,7 @@
 import { LEVELS } from '@cwm/core';
 import type { NotificationChannel } from '../../services/types';
 import { selectAlertsActive } from '../account/selectors';
-import { toPhoneTime } from '../clock/clock';
+import { selectIsAskingTime, toPhoneTime } from '../clock/clock';
 import { selectLocationProblem } from '../device/selectors';
 import { selectNeedsBackground } from '../needs';
 import type { State } from '../state';
@@ -21,7 +21,7 @@ export function selectCanNotify(
 /** By the phone's clock. It waits for the time to be known, which may yet show that there was no pause. */
 export function selectPausedAt(state: State): number | null {
   const { pausedAt } = state.alerts;
-  return pausedAt === null || state.clock.trust === 'asking' ? null : toPhoneTime(state, pausedAt);
+  return pausedAt === null || selectIsAskingTime(state) ? null : toPhoneTime(state, pausedAt);
 }
 
 export type AlertProblem = 'location' | 'notifications' | 'background' | 'taskStopped';

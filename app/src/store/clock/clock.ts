@@ -10,6 +10,8 @@ import { clockJumped, clockStepped, timeGuessed } from './clockSlice';
 const JUMP_MS = 2 * REFRESH_INTERVAL_MS;
 const ASK_FOR_MS = 6 * SECOND_MS;
 
+export const selectIsAskingTime = ({ clock }: State): boolean => clock.trust === 'asking';
+
 export const selectIsTimeGuessed = ({ clock }: State): boolean => clock.trust !== 'confirmed';
 
 /** For showing a time, which the user compares with the phone's own clock. */
@@ -56,7 +58,7 @@ export function createClock({ getState, dispatch }: Store<State>, system: System
 
   return {
     now,
-    knownNow: () => (getState().clock.trust === 'asking' ? null : now()),
+    knownNow: () => (selectIsAskingTime(getState()) ? null : now()),
     watch: (link) => () => {
       const [earlier, current] = [last, read()];
       last = current;
@@ -68,8 +70,8 @@ export function createClock({ getState, dispatch }: Store<State>, system: System
       link.restart();
     },
     stopAsking() {
-      const { clock, link } = getState();
-      if (clock.trust !== 'asking') return;
+      if (!selectIsAskingTime(getState())) return;
+      const { link } = getState();
       if (link.phase !== 'greeting' || hasElapsed(ASK_FOR_MS, askedAt, system.now())) dispatch(timeGuessed());
     },
   };

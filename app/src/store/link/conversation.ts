@@ -129,9 +129,9 @@ export function sendRelay(
 }
 
 /** Hands on the areas that were held, and fails the relays that have no answer. */
-export function giveUp(talk: Conversation, emit: Emit): Conversation {
+export function giveUp(talk: Conversation, emit: Emit): void {
   for (const { ticket } of talk.relays) emit({ type: 'settled', ticket, hasSucceeded: false });
-  return { ...releaseAreas(talk, emit), relays: [] };
+  releaseAreas(talk, emit);
 }
 
 function releaseAreas(talk: Conversation, emit: Emit): Conversation {
