@@ -1,19 +1,17 @@
 import {
   clientMessageSchema,
   parseJson,
-  serverMessageSchema,
   SECOND_MS,
+  serverMessageSchema,
   type ClientMessage,
   type ReportMessage,
   type ServerMessage,
+  type StandingMessage,
 } from '@cwm/core';
 
 const REPORT_ANSWER_MS = 8 * SECOND_MS;
 
 export type Socket = Pick<WebSocket, 'send' | 'close' | 'onopen' | 'onmessage' | 'onclose' | 'onerror'>;
-
-/** A report is left out: its cell never shares a connection with tiles or channels. */
-export type StandingMessage = Exclude<ClientMessage, ReportMessage>;
 
 export interface ConnectionEvents {
   onOpen(): void;

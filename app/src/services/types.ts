@@ -1,9 +1,9 @@
-import type { Level, PrecisePosition, PushGateway, Sha256 } from '@cwm/core';
+import type { Delivery, Level, PrecisePosition, PushGateway, Sha256 } from '@cwm/core';
 import type { Billing } from './billing';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { Network } from './network';
-import type { TaskPace } from './taskPace';
 import type { StreetsService } from './streetsTypes';
+import type { TaskPace } from './taskPace';
 
 export type Unsubscribe = () => void;
 export type Permission = 'undetermined' | 'granted' | 'denied';
@@ -49,9 +49,6 @@ export interface LocationTask {
 
 export type NotificationChannel = `level${Level}` | 'contacts' | 'status';
 export type NotificationTarget = { readonly areaId: string } | { readonly pairingId: string };
-
-/** `refresh` is silent too, and only rewrites a notification that the user has not swiped away. */
-export type Delivery = 'sound' | 'silent' | 'refresh';
 
 export interface LocalNotification {
   /** A notification replaces the one with the same id. */

@@ -1,6 +1,12 @@
-import { MINUTE_MS, REFRESH_INTERVAL_MS, SECOND_MS } from '@cwm/core';
+import {
+  catchUpFrom,
+  hasElapsed,
+  MINUTE_MS,
+  REFRESH_INTERVAL_MS,
+  SECOND_MS,
+  type LinkNeeds,
+} from '@cwm/core';
 import { selectAlertsActive, selectIsUnlocked } from './account/selectors';
-import { catchUpFrom } from './areas/catchUp';
 import { selectWantedTileIds } from './areas/selectors';
 import {
   isStale,
@@ -10,10 +16,8 @@ import {
   selectIsStopping,
   selectPairings,
 } from './contacts/selectors';
-import type { Needs } from './link/signals';
 import { selectFix, selectRepose } from './position/selectors';
 import type { State } from './state';
-import { hasElapsed } from './timing';
 
 // What has to run, given what every domain wants.
 
@@ -55,7 +59,7 @@ function isLinkWanted(state: State, now: number): boolean {
   return state.link.connection > 0 || isOlderThan(REFRESH_INTERVAL_MS);
 }
 
-export function selectLinkNeeds(state: State, now: number): Needs {
+export function selectLinkNeeds(state: State, now: number): LinkNeeds {
   const tileIds = selectWantedTileIds(state);
   return {
     isWanted: isLinkWanted(state, now),

@@ -1,13 +1,5 @@
 import { SECOND_MS } from '@cwm/core';
 
-/** Clocks that differ by less than this agree. */
-export const CLOCK_SLACK_MS = 5 * SECOND_MS;
-
-/** A clock that was set back counts as time having passed, so that nothing waits for it to catch up. */
-export function hasElapsed(durationMs: number, since: number | null, now: number): boolean {
-  return since === null || Math.abs(now - since) >= durationMs;
-}
-
 /** Rejects when the work takes longer. The work itself goes on. */
 export async function within<T>(durationMs: number, work: Promise<T>): Promise<T> {
   let timer: ReturnType<typeof setTimeout> | undefined;

@@ -73,6 +73,8 @@ export const clientMessageSchema = z.discriminatedUnion('kind', [
 ]);
 export type ClientMessage = z.infer<typeof clientMessageSchema>;
 export type ReportMessage = Extract<ClientMessage, { kind: 'report' }>;
+/** A report is left out: its cell never shares a connection with tiles or channels. */
+export type StandingMessage = Exclude<ClientMessage, ReportMessage>;
 
 export const serverMessageSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('areas'), tileId: tileIdSchema, areas: z.array(warningAreaSchema) }),

@@ -1,3 +1,4 @@
 export * from './heldFixes';
+export * from './judgement';
 export * from './motion';
 export * from './precisePosition';

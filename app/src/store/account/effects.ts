@@ -1,6 +1,5 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@cwm/core';
+import { DAY_MS, hasElapsed, HOUR_MS, MINUTE_MS } from '@cwm/core';
 import type { Effect, Runtime } from '../runtime';
-import { hasElapsed } from '../timing';
 import { TRUST_OFFLINE_MS, uncheckedMsOf, uncheckedTimeCounted } from './entitlementSlice';
 import { refreshEntitlement } from './subscription';
 

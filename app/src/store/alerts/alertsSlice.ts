@@ -1,10 +1,9 @@
-import { correctedAlertTime, levelSchema, MINUTE_MS, type AlertMemory } from '@cwm/core';
+import { CLOCK_SLACK_MS, correctedAlertTime, levelSchema, MINUTE_MS, type AlertMemory } from '@cwm/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { tilesSynced } from '../areas/regionSlice';
 import { timeConfirmed } from '../clock/clockSlice';
 import { appReset } from '../events';
-import { CLOCK_SLACK_MS } from '../timing';
 
 export const storedAlertsSchema = z.object({
   /** The AlertLog: when each area, by id, last sounded. */

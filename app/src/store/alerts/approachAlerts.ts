@@ -1,5 +1,7 @@
 import {
+  ALERT_REFRESH_MS,
   decideAlert,
+  hasElapsed,
   LEVELS,
   recentAlerts,
   SECOND_MS,
@@ -15,10 +17,9 @@ import { selectIsTimeGuessed } from '../clock/clock';
 import { selectCourse, selectFix, selectIsResting } from '../position/selectors';
 import type { Effect, Runtime } from '../runtime';
 import type { State } from '../state';
-import { hasElapsed } from '../timing';
 import { alertEvents } from './alertsSlice';
 import { selectCanNotify } from './selectors';
-import { REFRESH_MS, standingNotification } from './standingNotification';
+import { standingNotification } from './standingNotification';
 
 const RETRY_MS = 5 * SECOND_MS;
 
@@ -53,12 +54,12 @@ export function raiseApproachAlerts(runtime: Runtime): Effect {
     const { alerts, areas, device, position, reports, settings } = state;
     const phoneNow = services.system.now();
     // A process that has just started has not lost the position. It is about to be handed one.
-    const awaitsFix = position.held.length === 0 && !hasElapsed(REFRESH_MS, startedAt, phoneNow);
+    const awaitsFix = position.held.length === 0 && !hasElapsed(ALERT_REFRESH_MS, startedAt, phoneNow);
     if (awaitsFix || !reports.isRecalled || !hasElapsed(RETRY_MS, failedAt, phoneNow)) return;
 
     const now = runtime.now();
     const isRowOver = recentAlerts(alerts.log, now, selectIsTimeGuessed(state)) !== alerts.log;
-    const wordsAge = alerts.shownIds.length > 0 && Math.floor(now / REFRESH_MS);
+    const wordsAge = alerts.shownIds.length > 0 && Math.floor(now / ALERT_REFRESH_MS);
     const inputs = [position.judged, areas, settings, reports.own, device.access, selectAlertsActive(state)];
     if (!hasChanged(...inputs, failedAt, wordsAge) && !isRowOver) return;
 

@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from '@cwm/core';
+import { hasElapsed, MINUTE_MS, SECOND_MS } from '@cwm/core';
 import { t } from '../../locales/i18n';
 import { selectAlertsActive } from '../account/selectors';
 import { selectIsTimeGuessed } from '../clock/clock';
@@ -8,7 +8,6 @@ import { selectAreasOutage } from '../link/selectors';
 import { selectIsDozing } from '../needs';
 import { selectFix } from '../position/selectors';
 import type { Effect, Runtime } from '../runtime';
-import { hasElapsed } from '../timing';
 import { alertEvents } from './alertsSlice';
 
 // Telling the user when alerts are on but are not protecting them.

@@ -1,7 +1,14 @@
-import { blockAround, tileOfCell, warningAreaSchema, type TileId, type WarningArea } from '@cwm/core';
+import {
+  blockAround,
+  coverageSchema,
+  tileOfCell,
+  warningAreaSchema,
+  type TileId,
+  type WarningArea,
+} from '@cwm/core';
 import { z } from 'zod';
 import type { State } from '../state';
-import { coverageSchema, syncedSchema } from './regionSlice';
+import { syncedSchema } from './regionSlice';
 
 // Android cannot read back a value of more than 2 MB.
 const MAX_CACHED_AREAS = 5000;

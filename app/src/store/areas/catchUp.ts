@@ -1,18 +1,7 @@
-import { AREA_LIFETIME_MS, MINUTE_MS, type TileId } from '@cwm/core';
-import { clockAheadMs } from '../clock/clock';
+import { CLOCK_SLACK_MS, clockAheadMs, type LinkOutput } from '@cwm/core';
 import { timeConfirmed } from '../clock/clockSlice';
-import type { LinkOutput } from '../link/signals';
 import type { Runtime } from '../runtime';
-import { CLOCK_SLACK_MS } from '../timing';
-import { coverageLost, tilesSynced, type Coverage } from './regionSlice';
-
-/** The `since` of a connection's first `subscribe`. Undefined asks for every area. */
-export function catchUpFrom(coverage: Coverage, tileIds: readonly TileId[], now: number): number | undefined {
-  const isCovered = tileIds.length > 0 && tileIds.every((tileId) => coverage.tileIds.includes(tileId));
-  if (!isCovered || now - coverage.at >= AREA_LIFETIME_MS) return undefined;
-  // An exact time would let the server recognise the phone from its last connection.
-  return Math.floor((coverage.at - CLOCK_SLACK_MS) / MINUTE_MS) * MINUTE_MS;
-}
+import { coverageLost, tilesSynced } from './regionSlice';
 
 /** Sets the clock by the answer to a `subscribe`. False when the areas have gaps, which only a new connection fills. */
 export function finishDownload(

@@ -1,19 +1,9 @@
-import { tileIdSchema, type TileId } from '@cwm/core';
+import { tileIdSchema, type Coverage, type TileId } from '@cwm/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { appReset } from '../events';
 import { linkMoved } from '../link/linkSlice';
 import { areasExpired } from './areasSlice';
-
-/** How complete the known areas are, so that a new connection need not download them all again. */
-export const coverageSchema = z.object({
-  /** No area of these tiles that was last updated before `at` is missing. */
-  tileIds: z.array(tileIdSchema).readonly(),
-  at: z.number(),
-  /** The latest time by which areas were dropped since. A clock that was ahead dropped live ones. */
-  expiredBy: z.number(),
-});
-export type Coverage = z.infer<typeof coverageSchema>;
 
 /** When the areas were last known to be up to date, and around which tile. */
 export const syncedSchema = z.object({ at: z.number(), centreTileId: tileIdSchema.nullable() });

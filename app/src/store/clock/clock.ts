@@ -1,9 +1,8 @@
-import { REFRESH_INTERVAL_MS, SECOND_MS } from '@cwm/core';
+import { hasElapsed, REFRESH_INTERVAL_MS, SECOND_MS, stepBetween, type ClockReading } from '@cwm/core';
 import type { Store } from '@reduxjs/toolkit';
 import type { SystemService } from '../../services/types';
 import type { Effect, Link, Runtime } from '../runtime';
 import type { State } from '../state';
-import { CLOCK_SLACK_MS, hasElapsed } from '../timing';
 import { clockJumped, clockStepped, timeGuessed } from './clockSlice';
 
 // Past a missed heartbeat, the socket cannot be trusted either.
@@ -25,25 +24,9 @@ interface Clock extends Pick<Runtime, 'now' | 'knownNow'> {
   readonly stopAsking: Effect;
 }
 
-interface Reading {
-  readonly phoneNow: number;
-  readonly bootTime: number;
-  readonly inFront: boolean;
-}
-
-/**
- * How far the phone's clock was moved between two readings, where that can be told. Uptime stops while
- * a phone sleeps, so in the background a step forward looks just like sleep.
- */
-function stepBetween(earlier: Reading, later: Reading): number {
-  const stepMs = later.bootTime - earlier.bootTime;
-  const wasAwake = earlier.inFront && later.inFront;
-  return stepMs < -CLOCK_SLACK_MS || (wasAwake && stepMs > CLOCK_SLACK_MS) ? stepMs : 0;
-}
-
 /** Keeps the server's time steady when the phone's clock is changed, so that nothing ends early or late. */
 export function createClock({ getState, dispatch }: Store<State>, system: SystemService): Clock {
-  const read = (): Reading => {
+  const read = (): ClockReading => {
     const phoneNow = system.now();
     return { phoneNow, bootTime: phoneNow - system.uptimeMs(), inFront: getState().device.inFront };
   };
@@ -75,12 +58,4 @@ export function createClock({ getState, dispatch }: Store<State>, system: System
       if (link.phase !== 'greeting' || hasElapsed(ASK_FOR_MS, askedAt, system.now())) dispatch(timeGuessed());
     },
   };
-}
-
-/**
- * How far the phone's idea of the time is ahead, at the least. The server read its clock at some point
- * of the round trip, so a slow download proves nothing about the clocks.
- */
-export function clockAheadMs(sentAt: number, answeredAt: number, serverNow: number): number {
-  return Math.max(0, Math.min(sentAt, answeredAt) - serverNow) + Math.min(0, answeredAt - serverNow);
 }

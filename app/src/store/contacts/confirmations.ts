@@ -1,7 +1,6 @@
-import { SECOND_MS } from '@cwm/core';
+import { hasElapsed, SECOND_MS } from '@cwm/core';
 import { selectConnectionId } from '../link/selectors';
 import type { Effect, Runtime } from '../runtime';
-import { hasElapsed } from '../timing';
 import type { Keyring, Keys } from './keyring';
 import { selectPairings } from './selectors';
 import { sendLetter } from './sendLetter';

@@ -1,18 +1,25 @@
-import { withEntry, type AreaEntry, type RelayMessage, type Stay } from '@cwm/core';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { timeConfirmed } from '../clock/clockSlice';
-import { appReset } from '../events';
-import type { ContactsState, NewPairing, Pairing, PeerFix, Share } from './records';
 import {
   activateIfConfirmed,
-  add,
+  addPairing,
   draftFarewell,
   dropFarewell,
   findWithSamePhone,
   formerNicknameOf,
   handOver,
-  remove,
-} from './transitions';
+  removePairing,
+  withEntry,
+  type AreaEntry,
+  type ContactsState,
+  type NewPairing,
+  type Pairing,
+  type PeerFix,
+  type RelayMessage,
+  type Share,
+  type Stay,
+} from '@cwm/core';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { timeConfirmed } from '../clock/clockSlice';
+import { appReset } from '../events';
 
 const initialState: ContactsState = {
   pairings: [],
@@ -36,13 +43,13 @@ export const contactsSlice = createSlice({
   initialState,
   reducers: {
     callBegan: (state, { payload }: PayloadAction<NewPairing>) =>
-      add(state, { ...payload, state: 'calling', safetyCode: '' }),
+      addPairing(state, { ...payload, state: 'calling', safetyCode: '' }),
     callAccepted: onPairing<{ safetyCode: string }>((pairing, { safetyCode }) => {
       pairing.state = 'comparing';
       pairing.safetyCode = safetyCode;
     }),
     comparisonBegan: (state, { payload }: PayloadAction<NewPairing & { safetyCode: string }>) =>
-      add(state, { ...payload, state: 'comparing' }),
+      addPairing(state, { ...payload, state: 'comparing' }),
     userConfirmed: onPairing<{ nickname: string; now: number }>((pairing, { nickname, now }, state) => {
       pairing.nickname = nickname;
       pairing.state = 'pending';
@@ -60,13 +67,13 @@ export const contactsSlice = createSlice({
     counterAdvanced: onPairing((pairing) => void pairing.counter++),
     pairingEnded: onPairing<{ now: number }>((pairing, { now }, state) => {
       draftFarewell(state, pairing, 'unpair', now);
-      remove(state, pairing);
+      removePairing(state, pairing);
     }),
     pairingUnconfirmed: onPairing<{ now: number }>((pairing, { now }, state) => {
       if (pairing.state !== 'pending') return;
       state.unconfirmedNicknames.push(formerNicknameOf(pairing));
       draftFarewell(state, pairing, 'unpair', now);
-      remove(state, pairing);
+      removePairing(state, pairing);
     }),
     /** Ended by something other than this user, who has to be told. */
     pairingLost: onPairing((pairing, _, state) => {
@@ -75,7 +82,7 @@ export const contactsSlice = createSlice({
       if (later) return handOver(state, pairing, later);
       if (pairing.state === 'active') state.endedNicknames.push(formerNicknameOf(pairing));
       if (pairing.state === 'pending') state.unconfirmedNicknames.push(formerNicknameOf(pairing));
-      remove(state, pairing);
+      removePairing(state, pairing);
     }),
     endedAcknowledged(state) {
       state.endedNicknames = [];

@@ -1,4 +1,4 @@
-import { HOUR_MS, unpackEntries, type AreaEntry, type EntryNews } from '@cwm/core';
+import { HOUR_MS, unpackEntries, type AreaEntry, type EntryNews, type Pairing } from '@cwm/core';
 import { describeArea } from '../../locales/describe';
 import { t } from '../../locales/i18n';
 import { formatClock, formatDate } from '../../locales/times';
@@ -6,7 +6,6 @@ import { toPhoneTime } from '../clock/clock';
 import { notify } from '../device/notifications';
 import type { Runtime } from '../runtime';
 import { contactActions } from './contactsSlice';
-import type { Pairing } from './records';
 
 const NAME_THE_DAY_AFTER_MS = 12 * HOUR_MS;
 

@@ -1,10 +1,9 @@
-import { CONFIRMATION_HELD_MS, MINUTE_MS } from '@cwm/core';
+import { CONFIRM_WITHIN_MS, CONFIRMATION_HELD_MS, MINUTE_MS, type Farewell, type Pairing } from '@cwm/core';
 import { selectContactsOutage } from '../link/selectors';
 import type { Effect, Runtime } from '../runtime';
 import { contactActions } from './contactsSlice';
 import type { Keyring } from './keyring';
 import { flowActions } from './pairingFlowSlice';
-import { CONFIRM_WITHIN_MS, type Farewell, type Pairing } from './records';
 import { selectPairingFlow, selectPairings } from './selectors';
 
 // A scan in an offer's last second must hear "expired" and not silence.

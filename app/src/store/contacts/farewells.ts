@@ -1,4 +1,5 @@
 import {
+  hasElapsed,
   packEntries,
   seal,
   SECOND_MS,
@@ -6,14 +7,13 @@ import {
   unseal,
   type AreaEntry,
   type OutgoingBody,
+  type Pairing,
   type RelayMessage,
 } from '@cwm/core';
 import { selectConnectionId } from '../link/selectors';
 import type { Effect, Runtime } from '../runtime';
-import { hasElapsed } from '../timing';
 import { contactActions } from './contactsSlice';
 import type { Keys } from './keyring';
-import type { Pairing } from './records';
 import { selectChannels } from './selectors';
 
 export function sealFarewells({ getState, dispatch, together, services }: Runtime, keys: Keys): void {

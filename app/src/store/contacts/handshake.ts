@@ -1,22 +1,23 @@
 import {
   channelIdOf,
+  hasElapsed,
   helloKeyOf,
   offerIdOf,
   receiptOf,
   safetyCodeOf,
+  SCANNER_SIDE,
   seal,
   SECOND_MS,
+  SHOWER_SIDE,
   unseal,
   type Channel,
   type OutgoingBody,
   type RelayMessage,
 } from '@cwm/core';
 import type { Effect, Runtime } from '../runtime';
-import { hasElapsed } from '../timing';
 import { contactActions } from './contactsSlice';
 import type { Keyring, Keys } from './keyring';
 import { flowActions, type OwnOffer, type Scan } from './pairingFlowSlice';
-import { SCANNER_SIDE, SHOWER_SIDE } from './records';
 
 const HELLO_AGAIN_MS = 3 * SECOND_MS;
 

@@ -1,7 +1,7 @@
-import { SECOND_MS, sharedKeyOf, toText } from '@cwm/core';
+import { hasElapsed, SECOND_MS, sharedKeyOf, toText } from '@cwm/core';
 import type { DeviceIdentity } from '../account/identity';
 import type { Effect, Runtime } from '../runtime';
-import { hasElapsed, within } from '../timing';
+import { within } from '../timing';
 import { selectNeedsKey, selectPairings } from './selectors';
 import { redoUnsavedEndings } from './unsavedEndings';
 

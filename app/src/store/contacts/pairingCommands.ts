@@ -1,11 +1,13 @@
 import {
   channelIdOf,
+  MAX_PAIRINGS,
   meetingIdOf,
   nicknameSchema,
   OFFER_LIFETIME_MS,
   offerIdOf,
   parseOffer,
   SALT_BYTES,
+  SCANNER_SIDE,
   SECOND_MS,
   toText,
 } from '@cwm/core';
@@ -15,7 +17,6 @@ import type { Runtime } from '../runtime';
 import { contactActions } from './contactsSlice';
 import { keysOf, readIdentity, type Keys } from './keyring';
 import { flowActions } from './pairingFlowSlice';
-import { MAX_PAIRINGS, SCANNER_SIDE } from './records';
 import { selectComparison, selectPairingFlow, selectPairings } from './selectors';
 
 const ANSWER_WITHIN_MS = 15 * SECOND_MS;

@@ -1,4 +1,13 @@
-import { SECOND_MS, unseal, type RelayMessage, type ShareBody } from '@cwm/core';
+import {
+  CONFIRM_WITHIN_MS,
+  isConfirmedHere,
+  SECOND_MS,
+  unseal,
+  type Pairing,
+  type PeerFix,
+  type RelayMessage,
+  type ShareBody,
+} from '@cwm/core';
 import type { Effect, Runtime } from '../runtime';
 import { answerConfirmation } from './confirmations';
 import { contactActions } from './contactsSlice';
@@ -6,7 +15,6 @@ import { alertToEntries } from './entryAlerts';
 import { answerHello, receiveAnswer } from './handshake';
 import type { Keyring, Keys } from './keyring';
 import { flowActions } from './pairingFlowSlice';
-import { CONFIRM_WITHIN_MS, isConfirmedHere, type Pairing, type PeerFix } from './records';
 import { selectPairings } from './selectors';
 
 // The two phones' deadlines lie a moment apart, and the first to pass ends the pairing for both.

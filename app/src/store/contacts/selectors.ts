@@ -1,15 +1,17 @@
-import { MINUTE_MS, WIRE_LIMITS, type Channel } from '@cwm/core';
-import { createSelector } from '@reduxjs/toolkit';
-import type { State } from '../state';
-import type { PairingFlow } from './pairingFlowSlice';
 import {
   isConfirmedHere,
+  MINUTE_MS,
   SCANNER_SIDE,
   SHOWER_SIDE,
+  WIRE_LIMITS,
+  type Channel,
   type FormerNickname,
   type Pairing,
   type PeerFix,
-} from './records';
+} from '@cwm/core';
+import { createSelector } from '@reduxjs/toolkit';
+import type { State } from '../state';
+import type { PairingFlow } from './pairingFlowSlice';
 
 const STALE_AFTER_MS = 15 * MINUTE_MS;
 

@@ -1,56 +1,25 @@
 import {
-  distanceM,
+  isFixDue,
   MINUTE_MS,
   offsetPosition,
   packEntries,
-  SECOND_MS,
+  unsentEntriesOf,
+  type FixAttempt,
+  type Pairing,
   type PrecisePosition,
+  type Share,
 } from '@cwm/core';
 import { toServerTime } from '../clock/clock';
 import { selectConnectionId } from '../link/selectors';
 import { selectFix } from '../position/selectors';
 import type { Effect, Runtime } from '../runtime';
-import { hasElapsed } from '../timing';
 import { contactActions } from './contactsSlice';
 import type { Keyring, Keys } from './keyring';
-import { unsentEntriesOf, type Pairing, type Share } from './records';
 import { selectIsSharing, selectPairings } from './selectors';
 import { sendLetter } from './sendLetter';
 
-const FIX_INTERVAL_MS = MINUTE_MS;
-const RETRY_MS = 10 * SECOND_MS;
-const LAST_TURN_BEFORE_END_MS = 10 * SECOND_MS;
-const FIX_AFTER_M = 50;
 // Where the user was earlier than this before a share began is not the contact's to know.
 const BEFORE_START_MS = MINUTE_MS;
-
-/** The last try for one contact. It holds a position, so it stays in memory. */
-interface Attempt {
-  readonly shareId: number;
-  readonly position: PrecisePosition;
-  readonly at: number;
-  readonly connectionId: number;
-  readonly isEntryWaiting: boolean;
-  isDelivered: boolean;
-}
-
-type Candidate = Omit<Attempt, 'isDelivered'>;
-
-/** A process that has just started cannot tell how far the user has moved, so it sends. */
-function isDue(next: Candidate, last: Attempt | undefined, endsAt: number | null): boolean {
-  if (last?.shareId !== next.shareId) return true;
-  if (
-    !last.isDelivered &&
-    (last.connectionId !== next.connectionId || hasElapsed(RETRY_MS, last.at, next.at))
-  )
-    return true;
-  if (distanceM(last.position, next.position) >= FIX_AFTER_M) return true;
-  const lastTurnAt = (endsAt ?? Infinity) - LAST_TURN_BEFORE_END_MS;
-  const isTurn =
-    hasElapsed(FIX_INTERVAL_MS, last.at, next.at) || (last.at < lastTurnAt && next.at >= lastTurnAt);
-  // Repeating a fix would tell the user that all is well while the phone has lost its position.
-  return isTurn && (next.position.takenAt !== last.position.takenAt || next.isEntryWaiting);
-}
 
 const takenAt = ({ getState }: Runtime, position: PrecisePosition): number =>
   Math.round(toServerTime(getState(), position.takenAt));
@@ -60,7 +29,7 @@ async function sendFix(
   keys: Keys,
   pairing: Pairing,
   share: Share,
-  attempt: Attempt,
+  attempt: FixAttempt,
 ): Promise<void> {
   const { pairingId } = pairing;
   const { id: shareId, endsAt, entries } = share;
@@ -83,7 +52,7 @@ async function sendFix(
 
 /** Sends the newest fix every 60 s or 50 m. An area entry waits for that turn, so its timing tells nothing. */
 export function sendFixes(runtime: Runtime, keyring: Keyring): Effect {
-  const attempts = new Map<string, Attempt>();
+  const attempts = new Map<string, FixAttempt>();
 
   return () => {
     const state = runtime.getState();
@@ -99,7 +68,7 @@ export function sendFixes(runtime: Runtime, keyring: Keyring): Effect {
       if (takenAt(runtime, position) < myShare.startedAt - BEFORE_START_MS) continue;
       const isEntryWaiting = unsentEntriesOf(pairing).length > 0;
       const next = { shareId: myShare.id, position, at: runtime.now(), connectionId, isEntryWaiting };
-      if (!isDue(next, attempts.get(pairingId), myShare.endsAt)) continue;
+      if (!isFixDue(next, attempts.get(pairingId), myShare.endsAt)) continue;
       const attempt = { ...next, isDelivered: false };
       attempts.set(pairingId, attempt);
       void runtime.track(sendFix(runtime, keys, pairing, myShare, attempt));

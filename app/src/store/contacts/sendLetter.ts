@@ -1,8 +1,7 @@
-import { seal, type OutgoingBody } from '@cwm/core';
+import { seal, type OutgoingBody, type Pairing } from '@cwm/core';
 import type { Runtime } from '../runtime';
 import { contactActions } from './contactsSlice';
 import type { Keys } from './keyring';
-import type { Pairing } from './records';
 import { selectPairing } from './selectors';
 
 /**

@@ -1,8 +1,7 @@
-import { MINUTE_MS } from '@cwm/core';
+import { hasElapsed, MINUTE_MS } from '@cwm/core';
 import { changeWatcher } from '../changes';
 import { createWatchdog, SILENCE_MS } from '../device/notifications';
 import type { Effect, Runtime } from '../runtime';
-import { hasElapsed } from '../timing';
 import { selectPairings } from './selectors';
 
 /** Puts off "Your location is not going out" for as long as fixes keep reaching the server. */

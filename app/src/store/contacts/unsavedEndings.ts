@@ -1,6 +1,6 @@
+import type { Pairing } from '@cwm/core';
 import type { Runtime } from '../runtime';
 import { contactActions } from './contactsSlice';
-import type { Pairing } from './records';
 import { selectPairing, selectPairings } from './selectors';
 
 // A Stop or End Pairing that storage has missed would be undone by the next start. So it is noted in

@@ -1,8 +1,8 @@
-import { DAY_MS, MINUTE_MS } from '@cwm/core';
+import { DAY_MS, hasElapsed, MINUTE_MS } from '@cwm/core';
 import type { Unsubscribe } from '../../services/types';
 import { settingsEvents } from '../account/settingsSlice';
 import type { Effect, Runtime } from '../runtime';
-import { hasElapsed, succeeds } from '../timing';
+import { succeeds } from '../timing';
 import { selectPairings } from './selectors';
 
 const REGISTER_AGAIN_MS = { registered: DAY_MS, unanswered: MINUTE_MS };

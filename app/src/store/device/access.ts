@@ -1,7 +1,7 @@
-import { MINUTE_MS, SECOND_MS } from '@cwm/core';
+import { hasElapsed, MINUTE_MS, SECOND_MS } from '@cwm/core';
 import type { Permission } from '../../services/types';
 import type { Effect, Runtime } from '../runtime';
-import { hasElapsed, succeeds } from '../timing';
+import { succeeds } from '../timing';
 import { accessRead } from './deviceSlice';
 
 export type PermissionKind = 'foreground' | 'notifications' | 'background' | 'camera';

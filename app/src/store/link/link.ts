@@ -1,4 +1,13 @@
-import type { RelayMessage } from '@cwm/core';
+import {
+  advanceLink,
+  isLinkBusy,
+  LINK_AT_START,
+  linkViewOf,
+  type LinkEvent,
+  type LinkOutput,
+  type RelayMessage,
+  type Ticket,
+} from '@cwm/core';
 import type { Connection } from '../../services/network';
 import { areaRemoved, areasReceived } from '../areas/areasSlice';
 import { finishDownload } from '../areas/catchUp';
@@ -7,8 +16,6 @@ import { isSameRecord } from '../changes';
 import { selectLinkNeeds } from '../needs';
 import type { Effect, Link, Runtime } from '../runtime';
 import { linkMoved } from './linkSlice';
-import { advance, AT_START, isBusy, viewOf } from './machine';
-import type { LinkEvent, LinkOutput, Ticket } from './signals';
 
 interface DrivenLink extends Link {
   /** Opens, refreshes, retries or closes the connection, as the state and the time require. */
@@ -23,7 +30,7 @@ export function createLink(runtime: Omit<Runtime, 'link' | 'stop'>): DrivenLink 
   const waiting = new WeakMap<Ticket, (hasSucceeded: boolean) => void>();
   // An output can cause an event, which has to wait for the outputs after it.
   const events: LinkEvent[] = [];
-  let machine = AT_START;
+  let machine = LINK_AT_START;
   let socket: Connection | null = null;
   let endWait: (() => void) | null = null;
 
@@ -57,9 +64,9 @@ export function createLink(runtime: Omit<Runtime, 'link' | 'stop'>): DrivenLink 
   }
 
   function publish(): void {
-    const view = viewOf(machine);
+    const view = linkViewOf(machine);
     if (!isSameRecord(view, getState().link)) dispatch(linkMoved(view));
-    if (!isBusy(machine)) {
+    if (!isLinkBusy(machine)) {
       endWait?.();
       endWait = null;
     } else if (!endWait) {
@@ -75,7 +82,7 @@ export function createLink(runtime: Omit<Runtime, 'link' | 'stop'>): DrivenLink 
         for (const next of events) {
           const serverNow = runtime.now();
           const needs = selectLinkNeeds(getState(), serverNow);
-          const result = advance(machine, next, {
+          const result = advanceLink(machine, next, {
             needs,
             serverNow,
             phoneNow: services.system.now(),

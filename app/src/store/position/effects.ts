@@ -1,12 +1,11 @@
-import { SECOND_MS, wrapLng } from '@cwm/core';
+import { hasElapsed, judgeFixes, SECOND_MS, wrapLng } from '@cwm/core';
 import type { Unsubscribe } from '../../services/types';
 import { selectNeedsAreas } from '../areas/selectors';
 import { isSameRecord } from '../changes';
 import { selectCanLocate } from '../device/selectors';
 import type { Effect, Runtime } from '../runtime';
-import { hasElapsed } from '../timing';
 import { receiveFixes, requestFix } from './commands';
-import { compassTurned, fixesAged, judge, locationLost } from './positionSlice';
+import { compassTurned, fixesAged, locationLost } from './positionSlice';
 
 const ASK_AGAIN_MS = 20 * SECOND_MS;
 // A compass reports many times a second, and each change redraws the map.
@@ -17,7 +16,7 @@ export function judgePosition({ getState, dispatch, services }: Runtime): Effect
     const { position, device } = getState();
     if (position.held.length > 0 && device.access && !selectCanLocate(getState()))
       return void dispatch(locationLost());
-    const judged = judge(position, services.system.now());
+    const judged = judgeFixes(position.held, position.motion, services.system.now());
     if (!isSameRecord(judged, position.judged)) dispatch(fixesAged(judged));
   };
 }

@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from '@cwm/core';
+import { hasElapsed, MINUTE_MS, SECOND_MS } from '@cwm/core';
 import { t } from '../../locales/i18n';
 import type { LocationTaskOptions } from '../../services/types';
 import { selectAlertsActive } from '../account/selectors';
@@ -9,7 +9,7 @@ import { selectCanLocate } from '../device/selectors';
 import { selectIsDozing, selectNeedsBackground } from '../needs';
 import type { Effect, Runtime } from '../runtime';
 import type { State } from '../state';
-import { hasElapsed, succeeds } from '../timing';
+import { succeeds } from '../timing';
 
 const CHECK_EVERY_MS = 10 * SECOND_MS;
 // Telling the task restarts it, which an app that is started anew for each fix must not do each time.

@@ -1,23 +1,14 @@
 import {
-  courseOf,
   holdFixes,
+  judgeFixes,
   nextMotion,
-  reposeOf,
-  usableFix,
-  type FixUse,
   type HeldFixes,
+  type Judgement,
   type Motion,
   type PrecisePosition,
-  type Repose,
 } from '@cwm/core';
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { appReset } from '../events';
-
-/** What the fixes are good for just now. Screens, reports and alerts all go by this. */
-export type Judgement = Readonly<Record<FixUse, PrecisePosition | null>> & {
-  readonly repose: Repose;
-  readonly courseDeg: number | null;
-};
 
 /** Never stored. */
 interface PositionState {
@@ -27,20 +18,12 @@ interface PositionState {
   readonly compassDeg: number | null;
 }
 
-export function judge({ held, motion }: Pick<PositionState, 'held' | 'motion'>, phoneNow: number): Judgement {
-  const fixFor = (use: FixUse): PrecisePosition | null => usableFix(held, use, phoneNow);
-  return {
-    report: fixFor('report'),
-    screen: fixFor('screen'),
-    alert: fixFor('alert'),
-    any: fixFor('any'),
-    repose: fixFor('alert') ? reposeOf(motion) : 'moving',
-    courseDeg: courseOf(motion, phoneNow),
-  };
-}
-
-const NO_FIXES = { held: [], motion: null };
-const initialState: PositionState = { ...NO_FIXES, judged: judge(NO_FIXES, 0), compassDeg: null };
+const initialState: PositionState = {
+  held: [],
+  motion: null,
+  judged: judgeFixes([], null, 0),
+  compassDeg: null,
+};
 
 export const positionSlice = createSlice({
   name: 'position',
@@ -53,7 +36,7 @@ export const positionSlice = createSlice({
       const state = original(draft) ?? draft;
       const held = holdFixes(state.held, fixes, phoneNow);
       const motion = [...fixes].sort((a, b) => a.takenAt - b.takenAt).reduce(nextMotion, state.motion);
-      return { ...state, held, motion, judged: judge({ held, motion }, phoneNow) };
+      return { ...state, held, motion, judged: judgeFixes(held, motion, phoneNow) };
     },
     fixesAged: (state, { payload: judged }: PayloadAction<Judgement>) => ({ ...state, judged }),
     compassTurned: (state, { payload: compassDeg }: PayloadAction<number | null>) => ({

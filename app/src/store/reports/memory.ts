@@ -1,16 +1,18 @@
-import { parseJson, SECOND_MS } from '@cwm/core';
+import {
+  hasElapsed,
+  NO_REPORTS,
+  parseJson,
+  recentReportMemory,
+  reportMemoryOf,
+  reportMemorySchema,
+  SECOND_MS,
+  type ReportMemory,
+} from '@cwm/core';
 import type { Services } from '../../services/types';
 import { isSameRecord } from '../changes';
 import type { Effect, Runtime } from '../runtime';
-import { hasElapsed, succeeds, within } from '../timing';
-import {
-  memoryOf,
-  NO_REPORTS,
-  recentMemory,
-  reportEvents,
-  reportMemorySchema,
-  type ReportMemory,
-} from './reportsSlice';
+import { succeeds, within } from '../timing';
+import { reportEvents } from './reportsSlice';
 
 const STORAGE_KEY = 'reports';
 // Alerts wait for the read this long. An alert for one's own report is a lesser harm than a late one.
@@ -55,7 +57,7 @@ export function keepOwnReports({ getState, dispatch, knownNow, services, track, 
   return () => {
     const { reports } = getState();
     const now = knownNow();
-    const memory = now === null ? memoryOf(reports) : recentMemory(reports, now);
+    const memory = now === null ? reportMemoryOf(reports) : recentReportMemory(reports, now);
     if (!isSameRecord(memory, reports)) dispatch(reportEvents.reportsAged(memory));
     if (stored === 'reading' || !hasElapsed(RETRY_MS, failedAt, system.now())) return;
     if (stored === 'unread')

@@ -1,30 +1,7 @@
-import {
-  HOUR_MS,
-  ownReportSchema,
-  recentReportTimes,
-  REPORT_GAP_MS,
-  withUpdates,
-  type Category,
-  type OwnReport,
-} from '@cwm/core';
+import { NO_REPORTS, withUpdates, type Category, type OwnReport, type ReportMemory } from '@cwm/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
 import { areasReceived } from '../areas/areasSlice';
 import { appReset } from '../events';
-import { hasElapsed } from '../timing';
-
-/** The last hour's reports. It says who reported what and where, so it goes only to secure storage. */
-export const reportMemorySchema = z.object({
-  /** Of the reports that arrived, oldest first. */
-  times: z.array(z.number()),
-  /** Set when the server refused for this device's limit. */
-  blockedUntil: z.number().nullable(),
-  /** A report left at this time, and no answer has come. */
-  unansweredAt: z.number().nullable(),
-  own: z.array(ownReportSchema).default([]),
-  deviceHash: z.string().nullable().default(null),
-});
-export type ReportMemory = z.infer<typeof reportMemorySchema>;
 
 export type ReportFailure =
   'unavailable' | 'noFix' | 'impreciseFix' | 'notSent' | 'unanswered' | 'networkLimited' | 'error';
@@ -37,45 +14,7 @@ interface ReportsState extends ReportMemory {
   failure: ReportFailure | null;
 }
 
-export const NO_REPORTS: ReportMemory = {
-  times: [],
-  blockedUntil: null,
-  unansweredAt: null,
-  own: [],
-  deviceHash: null,
-};
 const initialState: ReportsState = { ...NO_REPORTS, isRecalled: false, sending: null, failure: null };
-
-export const memoryOf = ({
-  times,
-  blockedUntil,
-  unansweredAt,
-  own,
-  deviceHash,
-}: ReportMemory): ReportMemory => ({
-  times,
-  blockedUntil,
-  unansweredAt,
-  own,
-  deviceHash,
-});
-
-/** What still serves. The hash goes with the last report, so that it links no more than an hour's. */
-export function recentMemory(memory: ReportMemory, now: number): ReportMemory {
-  const keep = <T>(all: T[], recent: T[]): T[] => (recent.length === all.length ? all : recent);
-  const { blockedUntil, unansweredAt } = memory;
-  const own = keep(
-    memory.own,
-    memory.own.filter(({ sentAt }) => !hasElapsed(HOUR_MS, sentAt, now)),
-  );
-  return {
-    times: keep(memory.times, recentReportTimes(memory.times, now)),
-    blockedUntil: blockedUntil !== null && now < blockedUntil ? blockedUntil : null,
-    unansweredAt: hasElapsed(REPORT_GAP_MS, unansweredAt, now) ? null : unansweredAt,
-    own,
-    deviceHash: own.length > 0 ? memory.deviceHash : null,
-  };
-}
 
 export const reportsSlice = createSlice({
   name: 'reports',

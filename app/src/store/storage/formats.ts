@@ -1,4 +1,4 @@
-import { tileIdSchema } from '@cwm/core';
+import { reportMemorySchema, storedContactsSchema, tileIdSchema } from '@cwm/core';
 import { getStoredState } from 'redux-persist';
 import { z } from 'zod';
 import type { KeyValueStorage } from '../../services/keyValueStorage';
@@ -9,8 +9,7 @@ import { NO_ALERTS, storedAlertsSchema } from '../alerts/alertsSlice';
 import { areaCacheSchema } from '../areas/cache';
 import { regionSlice } from '../areas/regionSlice';
 import { clockSlice } from '../clock/clockSlice';
-import { storedContactsSchema } from '../contacts/records';
-import { reportMemorySchema, reportsSlice } from '../reports/reportsSlice';
+import { reportsSlice } from '../reports/reportsSlice';
 import type { State } from '../state';
 import { streetsSlice } from '../streets/streetsSlice';
 

@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from '@cwm/core';
+import { hasElapsed, MINUTE_MS, SECOND_MS } from '@cwm/core';
 import type { Store } from '@reduxjs/toolkit';
 import { createPersistoid } from 'redux-persist';
 import type { Services } from '../../services/types';
@@ -8,7 +8,7 @@ import { writeFailed, writeSucceeded } from '../device/deviceSlice';
 import { selectIsDozing } from '../needs';
 import type { Effect, Runtime } from '../runtime';
 import type { State } from '../state';
-import { hasElapsed, succeeds } from '../timing';
+import { succeeds } from '../timing';
 import { AREA_RECORD, FORMAT_VERSION, USER_RECORD, userRecordOf } from './formats';
 
 const SAVE_AGAIN_MS = 5 * SECOND_MS;

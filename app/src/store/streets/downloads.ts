@@ -1,4 +1,5 @@
 import {
+  hasElapsed,
   HOUR_MS,
   MAX_STREET_BYTES,
   MAX_TILE_BYTES,
@@ -9,7 +10,6 @@ import {
   type StreetTile,
   type TileRange,
 } from '@cwm/core';
-import { hasElapsed } from '../timing';
 import type { StreetCopy } from './streetCopy';
 
 const REQUESTS_AT_A_TIME = 4;

@@ -1,8 +1,8 @@
-import { SECOND_MS, type MapView, type TileRange } from '@cwm/core';
+import { hasElapsed, SECOND_MS, type MapView, type TileRange } from '@cwm/core';
 import { changeWatcher } from '../changes';
 import { selectConnectionId } from '../link/selectors';
 import type { Effect, Runtime } from '../runtime';
-import { createQueues, hasElapsed, succeeds } from '../timing';
+import { createQueues, succeeds } from '../timing';
 import { createDownloads } from './downloads';
 import { createPlanner } from './planner';
 import { createStreetCopy } from './streetCopy';

@@ -1,6 +1,7 @@
 import {
   blockAround,
   forbidsWholeRegions,
+  hasElapsed,
   levelsFor,
   levelsOfBlock,
   onlyInView,
@@ -17,7 +18,6 @@ import { selectLocationProblem } from '../device/selectors';
 import { selectWalker } from '../position/selectors';
 import type { Runtime } from '../runtime';
 import type { State } from '../state';
-import { hasElapsed } from '../timing';
 import { selectMustAskForOsm } from './selectors';
 
 const FIRST_FIX_MS = 5 * SECOND_MS;

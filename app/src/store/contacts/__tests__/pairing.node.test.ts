@@ -3,6 +3,7 @@ import {
   destination,
   formatOffer,
   HOUR_MS,
+  MAX_PAIRINGS,
   MINUTE_MS,
   parseOffer,
   SECOND_MS,
@@ -13,7 +14,6 @@ import { pairPhones, scanCode, showCode } from '../../../../test/pairPhones';
 import { HOME, pass, setUpWorld } from '../../../../test/world';
 import { confirmPairing, endPairing, leavePairing, renameContact, scanOffer, showOffer } from '../commands';
 import { contactActions } from '../contactsSlice';
-import { MAX_PAIRINGS } from '../records';
 import { selectContactsNeedLink, selectEndedNicknames, selectUnconfirmedNicknames } from '../selectors';
 import {
   contactOf,

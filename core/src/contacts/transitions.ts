@@ -1,4 +1,5 @@
-import { DAY_MS, HOUR_MS, phoneTagOf } from '@cwm/core';
+import { DAY_MS, HOUR_MS } from '../time';
+import { phoneTagOf } from './keys';
 import {
   CONFIRM_WITHIN_MS,
   isConfirmedHere,
@@ -10,13 +11,16 @@ import {
   type Pairing,
 } from './records';
 
-// The steps that several of the slice's reducers share. They change the state in place.
+// How pairings begin, replace one another and end. Each step changes the record that it is given, which is a draft.
 
 const KEEP_FAREWELL_MS = 7 * DAY_MS;
 // Staying awake takes the location task, which must not run for days after a Stop.
 const AWAKE_FOR_FAREWELL_MS = 2 * HOUR_MS;
 
-export function add(state: ContactsState, pairing: NewPairing & Pick<Pairing, 'state' | 'safetyCode'>): void {
+export function addPairing(
+  state: ContactsState,
+  pairing: NewPairing & Pick<Pairing, 'state' | 'safetyCode'>,
+): void {
   state.pairings.push({
     ...pairing,
     peerConfirmed: false,
@@ -31,7 +35,7 @@ export function add(state: ContactsState, pairing: NewPairing & Pick<Pairing, 's
   });
 }
 
-export function remove(state: ContactsState, { pairingId }: Pairing): void {
+export function removePairing(state: ContactsState, { pairingId }: Pairing): void {
   state.pairings = state.pairings.filter((pairing) => pairing.pairingId !== pairingId);
 }
 
@@ -103,7 +107,7 @@ export function handOver(state: ContactsState, earlier: Pairing, later: Pairing)
   // Ids and serials belong to a pairing's counters, and no share that the later one starts has the id 0.
   const entries = unsentEntriesOf(earlier).map((entry) => ({ ...entry, serial: ++later.entries.made }));
   later.myShare = earlier.myShare && { ...earlier.myShare, id: 0, entries };
-  remove(state, earlier);
+  removePairing(state, earlier);
 }
 
 export function activateIfConfirmed(state: ContactsState, pairing: Pairing, now: number): void {

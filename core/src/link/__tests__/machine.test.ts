@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { advance, AT_START, isBusy, viewOf } from '../machine';
+import { advanceLink, LINK_AT_START, isLinkBusy, linkViewOf } from '../machine';
 
 const RELAY = {
   kind: 'relay',
@@ -19,10 +19,10 @@ function rig() {
     walker: null,
     channels: [],
   };
-  const it = { needs, now: 0, machine: AT_START, socket: 'none', owed: [], tickets: new Map() };
+  const it = { needs, now: 0, machine: LINK_AT_START, socket: 'none', owed: [], tickets: new Map() };
   const feed = (event) => {
     const before = Object.freeze(it.machine);
-    const { machine, outputs } = advance(before, event, {
+    const { machine, outputs } = advanceLink(before, event, {
       needs,
       phoneNow: it.now,
       serverNow: it.now,
@@ -80,7 +80,11 @@ test('whatever came before, a link that is not wanted answers each caller once, 
       const { it, moves } = after(story);
       moves.want(0);
       for (let second = 0; second < 20; second++) moves.wait(1);
-      expect([viewOf(it.machine).status, it.socket, isBusy(it.machine)]).toEqual(['idle', 'none', false]);
+      expect([linkViewOf(it.machine).status, it.socket, isLinkBusy(it.machine)]).toEqual([
+        'idle',
+        'none',
+        false,
+      ]);
       expect([...it.tickets.values()].filter((answers) => answers.length !== 1)).toEqual([]);
     }),
     { numRuns: 300 },
@@ -97,7 +101,7 @@ test('whatever came before, a wanted link is live within 20 s of the server answ
         moves.open();
         while (it.owed.length > 0) moves.accept();
       }
-      expect(viewOf(it.machine)).toMatchObject({
+      expect(linkViewOf(it.machine)).toMatchObject({
         status: 'live',
         areTilesRefused: false,
         areChannelsRefused: false,

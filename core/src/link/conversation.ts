@@ -1,14 +1,12 @@
+import type { WarningArea } from '../areas/warningArea';
+import { distanceM, type LatLng } from '../geo/distance';
 import {
-  distanceM,
   REFRESH_INTERVAL_MS,
-  SECOND_MS,
-  type LatLng,
   type RelayMessage,
   type ServerMessage,
-  type WarningArea,
-} from '@cwm/core';
-import type { StandingMessage } from '../../services/network';
-import { hasElapsed } from '../timing';
+  type StandingMessage,
+} from '../protocol/messages';
+import { hasElapsed, SECOND_MS } from '../time';
 import { isRetryDue, retryDelayMs, type Download, type Emit, type Moment, type Ticket } from './signals';
 
 // What is said on one open socket.

@@ -1,5 +1,5 @@
-import { SECOND_MS, type ServerMessage } from '@cwm/core';
-import { hasElapsed } from '../timing';
+import type { ServerMessage } from '../protocol/messages';
+import { hasElapsed, SECOND_MS } from '../time';
 import {
   giveUp,
   hear,
@@ -12,13 +12,13 @@ import {
   sendRelay,
   type Conversation,
 } from './conversation';
-import type { LinkView } from './linkSlice';
 import {
   isRetryDue,
   retryDelayMs,
   type Emit,
   type LinkEvent,
   type LinkOutput,
+  type LinkView,
   type Moment,
   type Ticket,
 } from './signals';
@@ -45,7 +45,7 @@ export interface Machine {
   readonly roundTrips: readonly { readonly ticket: Ticket; readonly since: number }[];
 }
 
-export const AT_START: Machine = {
+export const LINK_AT_START: Machine = {
   socket: { is: 'closed' },
   connection: 0,
   failures: 0,
@@ -164,7 +164,7 @@ function settleRoundTrips(machine: Machine, { phoneNow }: Moment, emit: Emit): M
   return { ...machine, roundTrips: machine.roundTrips.filter((trip) => !over.includes(trip)) };
 }
 
-export function advance(
+export function advanceLink(
   before: Machine,
   event: LinkEvent,
   moment: Moment,
@@ -192,13 +192,13 @@ function statusOf(machine: Machine): LinkView['status'] {
 }
 
 /** An answer is on its way, which a background task should wait for. */
-export function isBusy({ socket, roundTrips }: Machine): boolean {
+export function isLinkBusy({ socket, roundTrips }: Machine): boolean {
   return (
     roundTrips.length > 0 || socket.is === 'opening' || (socket.is === 'open' && isAnswerOwed(socket.talk))
   );
 }
 
-export function viewOf(machine: Machine): LinkView {
+export function linkViewOf(machine: Machine): LinkView {
   const talk = machine.socket.is === 'open' ? machine.socket.talk : NEW_CONVERSATION;
   return {
     phase: phaseOf(machine),

@@ -1,5 +1,7 @@
-import { channelSchema, entrySchema, MINUTE_MS, relaySchema, severityOf, type AreaEntry } from '@cwm/core';
 import { z } from 'zod';
+import { channelSchema, relaySchema } from '../protocol/messages';
+import { MINUTE_MS } from '../time';
+import { entrySchema, severityOf, type AreaEntry } from './entries';
 
 /** Half of a connection's channels. The rest is for farewells and QR codes. */
 export const MAX_PAIRINGS = 32;

@@ -1,18 +1,12 @@
 // What goes into the link's state machine, and what comes out.
-import {
-  SECOND_MS,
-  type Channel,
-  type LatLng,
-  type RelayMessage,
-  type ServerMessage,
-  type TileId,
-  type WarningArea,
-} from '@cwm/core';
-import type { StandingMessage } from '../../services/network';
-import { hasElapsed } from '../timing';
+import type { WarningArea } from '../areas/warningArea';
+import type { LatLng } from '../geo/distance';
+import type { TileId } from '../geo/grid';
+import type { Channel, RelayMessage, ServerMessage, StandingMessage } from '../protocol/messages';
+import { hasElapsed, SECOND_MS } from '../time';
 
 /** What the rest of the app asks of the link just now. */
-export interface Needs {
+export interface LinkNeeds {
   readonly isWanted: boolean;
   /** The range that the wait between attempts grows to. */
   readonly longestRetryMs: readonly [from: number, to: number];
@@ -25,7 +19,7 @@ export interface Needs {
 }
 
 export interface Moment {
-  readonly needs: Needs;
+  readonly needs: LinkNeeds;
   /** Waits go by the phone's clock, which an answer of the server does not move. */
   readonly phoneNow: number;
   readonly serverNow: number;
@@ -62,6 +56,18 @@ export type LinkOutput =
       readonly now: number;
       readonly knownSince?: number;
     };
+
+/** What the rest of the app sees of the link's state machine. */
+export interface LinkView {
+  readonly phase: 'closed' | 'waiting' | 'greeting' | 'talking';
+  /** `offline` lasts from the first failure to the next answer, through every retry. */
+  readonly status: 'idle' | 'connecting' | 'live' | 'offline';
+  /** Counts the sockets that this process has opened. */
+  readonly connection: number;
+  readonly areTilesRefused: boolean;
+  readonly areChannelsRefused: boolean;
+  readonly wasRelayRefused: boolean;
+}
 
 export type Emit = (output: LinkOutput) => void;
 

@@ -1,0 +1,2 @@
+export * from './machine';
+export type { LinkEvent, LinkNeeds, LinkOutput, LinkView, Ticket } from './signals';
