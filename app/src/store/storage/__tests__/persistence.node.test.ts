@@ -1,5 +1,6 @@
 import { cellOf, destination, HOUR_MS, SECOND_MS } from '@cwm/core';
-import { fakePhone, HOME } from '../../../../test/fakePhone';
+import { fakePhone } from '../../../../test/fakePhone';
+import { HOME } from '../../../../test/fakeSystem';
 import { pass, restart, setUpWorld } from '../../../../test/world';
 import { areasReceived } from '../../areas/areasSlice';
 import { areaCacheOf } from '../../areas/cache';
