@@ -1,6 +1,6 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
-import { createInstance, type PostProcessorModule } from 'i18next';
+import { createInstance, type ParseKeys, type PostProcessorModule } from 'i18next';
 import { TRANSLATIONS, type Texts } from './translations';
 
 declare module 'i18next' {
@@ -32,6 +32,17 @@ void i18n.init({
 });
 
 export const t = i18n.t.bind(i18n);
+
+type TopicOf<Key> = Key extends `${infer Topic}.body`
+  ? `${Topic}.title` extends ParseKeys
+    ? Topic
+    : never
+  : never;
+
+/** For a notification that has nothing to fill in. */
+export function wordsOf(topic: TopicOf<ParseKeys>): { title: string; body: string } {
+  return { title: t(`${topic}.title`), body: t(`${topic}.body`) };
+}
 
 /** Takes the first of the phone's languages that the app speaks. */
 export function chooseLanguage(preferred: readonly string[]): void {

@@ -3,7 +3,8 @@ import type { Services } from '../services/types';
 import { checkEntitlement } from './account/effects';
 import { createIdentityKeeper } from './account/identity';
 import { listenToStore } from './account/subscription';
-import { alertEffects } from './alerts/effects';
+import { raiseApproachAlerts } from './alerts/approachAlerts';
+import { putOffWatchdog, watchOutage, watchRunning } from './alerts/health';
 import { expireAreas, followWalker } from './areas/effects';
 import { createClock } from './clock/clock';
 import { contactEffects } from './contacts/contactEffects';
@@ -18,8 +19,8 @@ import type { Runtime } from './runtime';
 import { createStore } from './state';
 import { readStoredState } from './storage/formats';
 import { persistChanges } from './storage/persistChanges';
-import { streetEffects } from './streets/effects';
-import { createQueues } from './timing';
+import { keepStreets } from './streets/effects';
+import { createQueues, untilItWorks } from './timing';
 
 /** Rejects, and writes nothing, when the stored data cannot be read or is in use. */
 async function startRuntime(services: Services): Promise<Runtime> {
@@ -67,13 +68,16 @@ async function startRuntime(services: Services): Promise<Runtime> {
     judgePosition(runtime),
     followWalker(runtime),
     keepOwnReports(runtime),
-    ...alertEffects(runtime),
+    raiseApproachAlerts(runtime),
+    watchRunning(runtime),
+    watchOutage(runtime),
+    putOffWatchdog(runtime),
     watchAccess(runtime),
     checkEntitlement(runtime),
     watchPositionInFront(runtime),
     runLocationTask(runtime),
     ...contactEffects(runtime),
-    ...streetEffects(runtime),
+    keepStreets(runtime),
     persistence.maintain(runtime),
     // Last, so that it stays up for whatever the others have just sent.
     link.maintain,
@@ -82,15 +86,8 @@ async function startRuntime(services: Services): Promise<Runtime> {
   return runtime;
 }
 
-/** Starts the runtime once, and tries again on the next call if that failed. */
-export function runtimeLoader(services: Services): () => Promise<Runtime> {
-  let starting: Promise<Runtime> | null = null;
-  return () =>
-    (starting ??= startRuntime(services).catch((error: unknown) => {
-      starting = null;
-      throw error;
-    }));
-}
+export const runtimeLoader = (services: Services): (() => Promise<Runtime>) =>
+  untilItWorks(() => startRuntime(services));
 
 export const whyNotStarted = (error: unknown): 'inUse' | 'unreadable' =>
   error instanceof StorageInUse ? 'inUse' : 'unreadable';

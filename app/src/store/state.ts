@@ -1,4 +1,4 @@
-import { combineSlices, configureStore, Tuple, type Store } from '@reduxjs/toolkit';
+import { combineSlices, configureStore, Tuple, type Store, type UnknownAction } from '@reduxjs/toolkit';
 import { entitlementSlice } from './account/entitlementSlice';
 import { settingsSlice } from './account/settingsSlice';
 import { alertsSlice } from './alerts/alertsSlice';
@@ -10,12 +10,13 @@ import { pairingFlowSlice } from './contacts/pairingFlowSlice';
 import { bannerSlice } from './device/bannerSlice';
 import { deviceSlice } from './device/deviceSlice';
 import { screenSlice } from './device/screenSlice';
+import { appReset } from './events';
 import { linkSlice } from './link/linkSlice';
 import { positionSlice } from './position/positionSlice';
 import { reportsSlice } from './reports/reportsSlice';
 import { streetsSlice } from './streets/streetsSlice';
 
-const reducer = combineSlices(
+const slices = combineSlices(
   alertsSlice,
   areasSlice,
   bannerSlice,
@@ -33,7 +34,14 @@ const reducer = combineSlices(
   streetsSlice,
 );
 
-export type State = ReturnType<typeof reducer>;
+export type State = ReturnType<typeof slices>;
+
+/** Reset App erases every slice but these, which outlast it or erase themselves. */
+function reducer(state: Partial<State> = {}, action: UnknownAction): State {
+  if (!appReset.match(action)) return slices(state, action);
+  const { clock, contacts, device, link, pairingFlow, reports, streets } = state;
+  return slices({ clock, contacts, device, link, pairingFlow, reports, streets }, action);
+}
 
 export function createStore(preloadedState: Partial<State>): Store<State> {
   // No thunks are used, and a debugging extension has no business seeing the position.

@@ -13,6 +13,16 @@ export async function within<T>(durationMs: number, work: Promise<T>): Promise<T
   }
 }
 
+/** Gives a function whose calls share one attempt. After that has failed, the next call makes another. */
+export function untilItWorks<T>(attempt: () => Promise<T>): () => Promise<T> {
+  let shared: Promise<T> | null = null;
+  return () =>
+    (shared ??= attempt().catch((error: unknown) => {
+      shared = null;
+      throw error;
+    }));
+}
+
 const HOLD_QUEUE_MS = 10 * SECOND_MS;
 
 export type InOrder = <T>(topic: string, call: () => Promise<T>) => Promise<T>;

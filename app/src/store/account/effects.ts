@@ -1,4 +1,5 @@
 import { DAY_MS, hasElapsed, HOUR_MS, MINUTE_MS } from '@cwm/core';
+import { riseWatcher } from '../changes';
 import type { Effect, Runtime } from '../runtime';
 import { TRUST_OFFLINE_MS, uncheckedMsOf, uncheckedTimeCounted } from './entitlementSlice';
 import { refreshEntitlement } from './subscription';
@@ -11,21 +12,15 @@ const COUNT_EVERY_MS = HOUR_MS;
 export function checkEntitlement(runtime: Runtime): Effect {
   const { getState, dispatch } = runtime;
   let askedAt: number | null = null;
-  let wasInFront = false;
-  let wasTrusted = true;
+  const [isOpened, isNewlyDoubted] = [riseWatcher(), riseWatcher()];
 
   return () => {
     const { settings, device, entitlement } = getState();
     const { status, cached, countedAt } = entitlement;
     const now = runtime.now();
-    const inFront = device.inFront && settings.ageConfirmed;
-    const cameToFront = inFront && !wasInFront;
-    wasInFront = inFront;
-
+    const cameToFront = isOpened(device.inFront && settings.ageConfirmed);
     const uncheckedMs = uncheckedMsOf(entitlement, now);
-    const isTrusted = uncheckedMs < TRUST_OFFLINE_MS;
-    const trustRanOut = status === 'active' && wasTrusted && !isTrusted;
-    wasTrusted = isTrusted;
+    const trustRanOut = isNewlyDoubted(uncheckedMs >= TRUST_OFFLINE_MS) && status === 'active';
     if (status === 'active' && (trustRanOut || hasElapsed(COUNT_EVERY_MS, countedAt, now)))
       dispatch(uncheckedTimeCounted(now));
 

@@ -2,7 +2,6 @@ import { HOUR_MS } from '@cwm/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { purchaseSchema, type Entitlement } from '../../services/billing';
 import { z } from 'zod';
-import { appReset } from '../events';
 
 export const TRUST_OFFLINE_MS = 72 * HOUR_MS;
 
@@ -43,7 +42,6 @@ export const entitlementSlice = createSlice({
       state.countedAt = now;
     },
   },
-  extraReducers: (builder) => builder.addCase(appReset, () => initialState),
 });
 
 export const { storeAnswered, storeFailed, uncheckedTimeCounted } = entitlementSlice.actions;

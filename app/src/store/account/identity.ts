@@ -1,6 +1,7 @@
 import { base64 } from '@scure/base';
 import { z } from 'zod';
 import type { Services } from '../../services/types';
+import { untilItWorks } from '../timing';
 import nacl from 'tweetnacl';
 
 const STORAGE_KEY = 'identity';
@@ -33,16 +34,12 @@ export function createIdentityKeeper({ secureStorage, crypto, system }: Services
     return { ...stored, keyPair: nacl.box.keyPair.fromSecretKey(base64.decode(secretKey)) };
   };
 
-  let loading: Promise<DeviceIdentity> | null = null;
+  let loadOnce = untilItWorks(load);
   return {
-    get: () =>
-      (loading ??= load().catch((error: unknown) => {
-        loading = null;
-        throw error;
-      })),
+    get: () => loadOnce(),
     async erase() {
       await secureStorage.removeItem(STORAGE_KEY);
-      loading = null;
+      loadOnce = untilItWorks(load);
     },
   };
 }

@@ -5,14 +5,13 @@ import { appReset } from '../events';
 import { eraseOwnReports } from '../reports/memory';
 import type { Runtime } from '../runtime';
 import { eraseStoredState } from '../storage/formats';
-import { eraseStreets } from '../streets/commands';
 import { succeeds } from '../timing';
 import { createIdentityKeeper } from './identity';
 
 async function eraseTraces(services: Services): Promise<void> {
   await Promise.all([
     eraseOwnReports(services),
-    eraseStreets(services),
+    services.streets.erase(),
     succeeds(services.notifications.dismissAll()),
   ]);
 }

@@ -1,7 +1,6 @@
 import { ALERT_RADIUS_M, levelSchema, type Level } from '@cwm/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import { appReset } from '../events';
 
 /** A field that is missing or damaged takes its default, which the screens then show. */
 export const settingsSchema = z.object({
@@ -35,7 +34,6 @@ export const settingsSlice = createSlice({
     alertsOfferAnswered: (state) => void (state.alertsOffered = true),
     pushTokenIssued: (state, { payload }: PayloadAction<string>) => void (state.pushToken = payload),
   },
-  extraReducers: (builder) => builder.addCase(appReset, () => initialState),
 });
 
 export const settingsEvents = settingsSlice.actions;

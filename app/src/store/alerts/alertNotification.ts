@@ -2,6 +2,7 @@ import { isInside, wayOut, type AlertDecision, type Situation } from '@cwm/core'
 import { describeApproach, describeArea, describeFreshness, describeWayOut } from '../../locales/describe';
 import { t } from '../../locales/i18n';
 import type { LocalNotification } from '../../services/types';
+import { channelOfLevel } from '../device/notifications';
 
 const MAX_OTHERS = 3;
 
@@ -30,7 +31,7 @@ export function alertNotificationOf(
     rest.length > MAX_OTHERS && t('alerts.more', { count: rest.length - MAX_OTHERS }),
   ];
   return {
-    channel: `level${worst.area.level}`,
+    channel: channelOfLevel(worst.area.level),
     title: describe(lead),
     body: lines.filter(Boolean).join('\n'),
     target: { areaId: lead.area.id },

@@ -3,7 +3,6 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { tilesSynced } from '../areas/regionSlice';
 import { timeConfirmed } from '../clock/clockSlice';
-import { appReset } from '../events';
 
 export const storedAlertsSchema = z.object({
   /** The AlertLog: when each area, by id, last sounded. */
@@ -62,8 +61,7 @@ export const alertsSlice = createSlice({
         if (aheadMs >= (state.pauseDoubtMs ?? Infinity)) state.pausedAt = null;
         state.pauseDoubtMs = null;
         if (state.lastRunAt !== null && Math.abs(aheadMs) > CLOCK_SLACK_MS) state.lastRunAt = now;
-      })
-      .addCase(appReset, () => NO_ALERTS),
+      }),
 });
 
 export const alertEvents = alertsSlice.actions;

@@ -14,6 +14,7 @@ import { selectAlertsActive } from '../account/selectors';
 import { selectAreas } from '../areas/selectors';
 import { changeWatcher } from '../changes';
 import { selectIsTimeGuessed } from '../clock/clock';
+import { channelOfLevel } from '../device/notifications';
 import { selectCourse, selectFix, selectIsResting } from '../position/selectors';
 import type { Effect, Runtime } from '../runtime';
 import type { State } from '../state';
@@ -31,7 +32,7 @@ function situationOf(state: State, now: number): Situation {
     areas: selectAlertsActive(state) ? selectAreas(state) : [],
     ownReports: state.reports.own,
     rule: state.settings,
-    audibleLevels: LEVELS.filter((level) => selectCanNotify(state, [`level${level}`])),
+    audibleLevels: LEVELS.filter((level) => selectCanNotify(state, [channelOfLevel(level)])),
     now,
     isTimeGuessed: selectIsTimeGuessed(state),
   };

@@ -1,6 +1,7 @@
 import { hasElapsed, MINUTE_MS, SECOND_MS } from '@cwm/core';
-import { t } from '../../locales/i18n';
+import { wordsOf } from '../../locales/i18n';
 import { selectAlertsActive } from '../account/selectors';
+import { riseWatcher } from '../changes';
 import { selectIsTimeGuessed } from '../clock/clock';
 import { createWatchdog, notify, SILENCE_MS, withdraw } from '../device/notifications';
 import { selectLocationProblem } from '../device/selectors';
@@ -18,12 +19,7 @@ const LONGEST_GAP_MS = 5 * MINUTE_MS;
 const NOTE_RUN_EVERY_MS = { awake: MINUTE_MS, dozing: 15 * MINUTE_MS };
 
 function announce(runtime: Runtime, id: 'lapsed' | 'outdated'): void {
-  void notify(runtime, {
-    id,
-    channel: 'status',
-    title: t(`alerts.${id}.title`),
-    body: t(`alerts.${id}.body`),
-  });
+  void notify(runtime, { id, channel: 'status', ...wordsOf(`alerts.${id}`) });
 }
 
 /** Notes that alerts are running, and so finds the times when they were not. */
@@ -53,7 +49,7 @@ export function watchRunning(runtime: Runtime): Effect {
 /** Announces an outage once it has lasted, and takes that back when it ends. */
 export function watchOutage(runtime: Runtime): Effect {
   const { getState, dispatch } = runtime;
-  let wasWatched = false;
+  const isOpened = riseWatcher();
   let wasAnnounced = getState().alerts.outdatedNoticeSent;
   return () => {
     const state = getState();
@@ -61,8 +57,7 @@ export function watchOutage(runtime: Runtime): Effect {
     if (wasAnnounced && !alerts.outdatedNoticeSent) withdraw(runtime, 'outdated');
     wasAnnounced = alerts.outdatedNoticeSent;
     const isActive = selectAlertsActive(state);
-    const isNewlyWatched = isActive && ((device.inFront && !wasWatched) || alerts.watchedAt === null);
-    wasWatched = isActive && device.inFront;
+    const isNewlyWatched = isOpened(isActive && device.inFront) || (isActive && alerts.watchedAt === null);
     if (isNewlyWatched) return void dispatch(alertEvents.alertsWatched(runtime.now()));
 
     const now = runtime.knownNow();

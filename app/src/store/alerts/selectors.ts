@@ -2,6 +2,7 @@ import { LEVELS } from '@cwm/core';
 import type { NotificationChannel } from '../../services/types';
 import { selectAlertsActive } from '../account/selectors';
 import { selectIsAskingTime, toPhoneTime } from '../clock/clock';
+import { channelOfLevel } from '../device/notifications';
 import { selectLocationProblem } from '../device/selectors';
 import { selectNeedsBackground } from '../needs';
 import type { State } from '../state';
@@ -31,9 +32,7 @@ export function selectAlertProblem(state: State): AlertProblem | null {
   const { access, taskStopped } = state.device;
   if (!access || !selectNeedsBackground(state)) return null;
   if (selectLocationProblem(state)) return 'location';
-  const channels = LEVELS.filter((level) => level >= state.settings.minLevel).map(
-    (level) => `level${level}` as const,
-  );
+  const channels = LEVELS.filter((level) => level >= state.settings.minLevel).map(channelOfLevel);
   if (selectAlertsActive(state) && !selectCanNotify(state, channels)) return 'notifications';
   if (selectAlertsActive(state) && access.background !== 'granted') return 'background';
   return taskStopped ? 'taskStopped' : null;

@@ -1,6 +1,5 @@
 import type { WarningArea } from '@cwm/core';
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
-import { appReset } from '../events';
 
 const initialState: readonly WarningArea[] = [];
 
@@ -27,7 +26,6 @@ export const areasSlice = createSlice({
     areasExpired: (state, { payload: now }: PayloadAction<number>) =>
       plain(state).filter((area) => area.expiresAt > now),
   },
-  extraReducers: (builder) => builder.addCase(appReset, () => initialState),
 });
 
 export const { areasReceived, areaRemoved, areasExpired } = areasSlice.actions;

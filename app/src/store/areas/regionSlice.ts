@@ -1,7 +1,6 @@
 import { tileIdSchema, type Coverage, type TileId } from '@cwm/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import { appReset } from '../events';
 import { linkMoved } from '../link/linkSlice';
 import { areasExpired } from './areasSlice';
 
@@ -61,8 +60,7 @@ export const regionSlice = createSlice({
       })
       .addCase(linkMoved, (state, { payload: { status } }) => {
         if (status === 'idle' && state.loadedTileIds.length > 0) state.loadedTileIds = [];
-      })
-      .addCase(appReset, () => initialState),
+      }),
 });
 
 export const { centreTileEntered, regionViewed, coverageLost, tilesSynced } = regionSlice.actions;

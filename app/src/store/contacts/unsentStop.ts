@@ -1,4 +1,4 @@
-import { t } from '../../locales/i18n';
+import { wordsOf } from '../../locales/i18n';
 import { notify, withdraw } from '../device/notifications';
 import type { Effect, Runtime } from '../runtime';
 import { selectIsStopUnsent } from './shareHealth';
@@ -15,8 +15,7 @@ export function tellOfUnsentStop(runtime: Runtime): Effect {
     const isUnsent = selectIsStopUnsent(state);
     if (isUnsent && !state.device.inFront && !mayBeShown) {
       mayBeShown = true;
-      const words = { title: t('contacts.stopWaiting.title'), body: t('contacts.stopWaiting.body') };
-      void notify(runtime, { id: ID, channel: 'status', ...words });
+      void notify(runtime, { id: ID, channel: 'status', ...wordsOf('contacts.stopWaiting') });
     } else if (!isUnsent && mayBeShown) {
       mayBeShown = false;
       withdraw(runtime, ID);

@@ -1,6 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { LocalNotification } from '../../services/types';
-import { appReset } from '../events';
 import { appStateRead } from './deviceSlice';
 
 /** An alert that the open app shows over its screens. It is rewritten and withdrawn with its notification. */
@@ -17,9 +16,9 @@ export const bannerSlice = createSlice({
     bannerEnded: () => null,
   },
   extraReducers: (builder) =>
-    builder
-      .addCase(appStateRead, (banner, { payload }) => (payload.appState === 'background' ? null : banner))
-      .addCase(appReset, () => null),
+    builder.addCase(appStateRead, (banner, { payload }) =>
+      payload.appState === 'background' ? null : banner,
+    ),
 });
 
 export const { alertShownInFront, notificationWithdrawn, bannerEnded } = bannerSlice.actions;

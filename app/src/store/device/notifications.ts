@@ -1,11 +1,13 @@
-import { MINUTE_MS } from '@cwm/core';
-import { t } from '../../locales/i18n';
-import type { LocalNotification, WatchdogId } from '../../services/types';
+import { MINUTE_MS, type Level } from '@cwm/core';
+import { wordsOf } from '../../locales/i18n';
+import type { LocalNotification, NotificationChannel, WatchdogId } from '../../services/types';
 import type { Runtime } from '../runtime';
 import { succeeds } from '../timing';
 import { alertShownInFront, notificationWithdrawn } from './bannerSlice';
 
 export const SILENCE_MS = 10 * MINUTE_MS;
+
+export const channelOfLevel = (level: Level): NotificationChannel => `level${level}`;
 
 export function showBanner({ getState, dispatch }: Runtime, notification: LocalNotification): void {
   if (getState().device.inFront) dispatch(alertShownInFront(notification));
@@ -46,7 +48,7 @@ export function createWatchdog(
   return {
     set(afterMs) {
       mayBeSet = true;
-      const words = { title: t(`watchdog.${id}.title`), body: t(`watchdog.${id}.body`) };
+      const words = wordsOf(`watchdog.${id}`);
       call(() => notifications.setWatchdog(id, { channel: 'status', ...words }, afterMs));
     },
     cancel() {

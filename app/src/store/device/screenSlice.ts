@@ -1,6 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { NotificationTarget } from '../../services/types';
-import { appReset } from '../events';
 
 /** What the store has for the screens to show. Never stored. */
 interface ScreenState {
@@ -21,7 +20,6 @@ export const screenSlice = createSlice({
     toastShown: (state, { payload: text }: PayloadAction<string>) => void (state.toast = { text }),
     toastEnded: (state) => void (state.toast = null),
   },
-  extraReducers: (builder) => builder.addCase(appReset, () => initialState),
 });
 
 export const { notificationTapped, tapAnswered, toastShown, toastEnded } = screenSlice.actions;

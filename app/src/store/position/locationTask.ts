@@ -1,5 +1,5 @@
 import { hasElapsed, MINUTE_MS, SECOND_MS } from '@cwm/core';
-import { t } from '../../locales/i18n';
+import { wordsOf } from '../../locales/i18n';
 import type { LocationTaskOptions } from '../../services/types';
 import { selectAlertsActive } from '../account/selectors';
 import { changeWatcher } from '../changes';
@@ -18,11 +18,10 @@ const SETTLED_AFTER_MS = MINUTE_MS;
 /** The notice cannot be changed from a pocket, so the one for `both` stays true when the share ends there. */
 function noticeOf(state: State): LocationTaskOptions['notice'] {
   if (!state.device.inFront) return null;
-  if (!selectIsSharing(state) && !selectAlertsActive(state))
-    return { title: t('contacts.stopWaiting.title'), body: t('contacts.stopWaiting.body') };
+  if (!selectIsSharing(state) && !selectAlertsActive(state)) return wordsOf('contacts.stopWaiting');
   const ifSharing = selectAlertsActive(state) ? 'both' : 'sharing';
   const purpose = selectIsSharing(state) ? ifSharing : 'alerts';
-  return { title: t(`task.${purpose}.title`), body: t(`task.${purpose}.body`) };
+  return wordsOf(`task.${purpose}`);
 }
 
 function paceOf(state: State): LocationTaskOptions['pace'] {

@@ -8,7 +8,6 @@ import {
   type PrecisePosition,
 } from '@cwm/core';
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
-import { appReset } from '../events';
 
 /** Never stored. */
 interface PositionState {
@@ -45,7 +44,6 @@ export const positionSlice = createSlice({
     }),
     locationLost: () => initialState,
   },
-  extraReducers: (builder) => builder.addCase(appReset, () => initialState),
 });
 
 export const { fixesReceived, fixesAged, compassTurned, locationLost } = positionSlice.actions;

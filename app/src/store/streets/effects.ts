@@ -1,5 +1,5 @@
 import { hasElapsed, SECOND_MS, type MapView, type TileRange } from '@cwm/core';
-import { changeWatcher } from '../changes';
+import { changeWatcher, riseWatcher } from '../changes';
 import { selectConnectionId } from '../link/selectors';
 import type { Effect, Runtime } from '../runtime';
 import { createQueues, succeeds } from '../timing';
@@ -13,7 +13,7 @@ const READ_AGAIN_MS = 10 * SECOND_MS;
 const PROGRESS_STEP = 5;
 
 /** Fetches the streets that the map needs, keeps those of the walker's block, and tells the map what to draw. */
-function keepStreets(runtime: Runtime): Effect {
+export function keepStreets(runtime: Runtime): Effect {
   const { services, getState, dispatch, track } = runtime;
   const { now, uptimeMs } = services.system;
   const planner = createPlanner(runtime);
@@ -21,7 +21,7 @@ function keepStreets(runtime: Runtime): Effect {
   const downloads = createDownloads(copy, uptimeMs, advance);
   const inTurn = createQueues();
   const [isNewConnection, isNewlyActive, isNewBlock] = [changeWatcher(), changeWatcher(), changeWatcher()];
-  const [isNewlyFull, isNewlyFailing, isNewReset] = [changeWatcher(), changeWatcher(), changeWatcher()];
+  const [isNewlyFull, isNewlyFailing, isNewReset] = [changeWatcher(), riseWatcher(), changeWatcher()];
   let view: MapView | null = null;
   let wanted: readonly TileRange[] = [];
   /** Tidyings that have yet to finish. Nothing is fetched meanwhile. */
@@ -81,7 +81,7 @@ function keepStreets(runtime: Runtime): Effect {
     const hasMoved = isNewBlock(region.centreTileId);
     const needsRoom = isNewlyFull(downloads.isFull() && wanted) && downloads.isFull();
     // The system may clear the files while the app is away, or under it, which shows as a failure.
-    const hasFailed = isNewlyFailing(downloads.isFailing()) && downloads.isFailing();
+    const hasFailed = isNewlyFailing(downloads.isFailing());
     const isReadDue =
       unreadableAt !== null && tidying === 0 && hasElapsed(READ_AGAIN_MS, unreadableAt, uptimeMs());
     if (isNewReset(streets.resets)) void track(tidy('erase'));
@@ -94,5 +94,3 @@ function keepStreets(runtime: Runtime): Effect {
     advance();
   };
 }
-
-export const streetEffects = (runtime: Runtime): Effect[] => [keepStreets(runtime)];

@@ -2,6 +2,7 @@ import { LEVELS, SECOND_MS, type Level } from '@cwm/core';
 import { useEffect } from 'react';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
 import { bannerEnded } from '../../../store/device/bannerSlice';
+import { channelOfLevel } from '../../../store/device/notifications';
 import { notificationTapped } from '../../../store/device/screenSlice';
 
 const BANNER_MS = 12 * SECOND_MS;
@@ -32,7 +33,7 @@ export function useAlertBanner(): AlertBannerModel | null {
   return {
     title,
     body,
-    level: LEVELS.find((level) => channel === `level${level}`) ?? null,
+    level: LEVELS.find((level) => channel === channelOfLevel(level)) ?? null,
     open() {
       dismiss();
       if (target) dispatch(notificationTapped(target));
