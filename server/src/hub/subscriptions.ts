@@ -47,7 +47,7 @@ export class Subscriptions {
     const added = [...wanted].filter((tileId) => !subscriber.tileIds.includes(tileId));
     const moreTiles = (): number =>
       added.filter((tileId) => !this.feeds.get(tileId)?.payer).length -
-      dropped.filter((tileId) => this.feeds.get(tileId)?.subscribers.size === 1).length;
+      dropped.filter((tileId) => this.feeds.get(tileId)?.size === 1).length;
     if (
       !makeRoom(this.context, 'watchedTiles', this.shares, subscriber, moreTiles, (heavier) =>
         this.hoards(heavier),
@@ -94,7 +94,7 @@ export class Subscriptions {
   /** Evicting whoever shares all tiles with others frees none, and could go on until nobody is left. */
   private hoards({ tileIds, network: [widest = ''] }: Connection): boolean {
     return (
-      tileIds.some((tileId) => this.feeds.get(tileId)?.subscribers.size === 1) ||
+      tileIds.some((tileId) => this.feeds.get(tileId)?.size === 1) ||
       this.shares.weightOfGroup(widest) >
         Math.max(WIRE_LIMITS.tiles, HOARDED_PART * this.context.caps.watchedTiles)
     );
@@ -136,14 +136,15 @@ export class Subscriptions {
     }
     subscriber.answer = undefined;
     // `subscribed` says "you are up to date", which is false while an update waits in a window.
-    for (const tileId of tilesBehind) this.feeds.get(tileId)?.bringUpToDate(peer);
+    for (const tileId of tilesBehind) this.feeds.get(tileId)?.bringUpToDate(subscriber);
     const { knownSince } = store;
     for (const id of answer.endings) peer.send(frameOf({ kind: 'subscribed', now: now(), knownSince, id }));
   }
 
   private joinFeed(subscriber: Connection, tileId: TileId): TileFeed {
     const feed = this.feeds.get(tileId) ?? new TileFeed(tileId);
-    if (feed.subscribers.add(subscriber).size > 1) return feed;
+    feed.add(subscriber);
+    if (feed.size > 1) return feed;
     this.feeds.set(tileId, feed);
     this.unwatched.delete(tileId);
     this.context.store.listen(tileId);
@@ -155,7 +156,7 @@ export class Subscriptions {
     subscriber.answer?.snapshots.delete(tileId);
     const feed = this.feeds.get(tileId);
     const wasPayer = feed?.payer === subscriber;
-    feed?.subscribers.delete(subscriber);
+    feed?.delete(subscriber);
     if (!feed || !wasPayer) return;
     this.bill(subscriber, -1);
     if (feed.payer) return this.bill(feed.payer, 1);
@@ -164,7 +165,6 @@ export class Subscriptions {
   }
 
   private close(feed: TileFeed): void {
-    feed.stop();
     this.feeds.delete(feed.tileId);
     this.snapshots.forget(feed.tileId);
     this.context.store.unlisten(feed.tileId);

@@ -1,76 +1,104 @@
 import type { TileId, WarningArea } from '@cwm/core';
-import type { Connection } from './connection';
-import { frameOf, type Frame } from './frames';
-import type { Peer } from './peer';
+import { Audience } from './audience';
+import { NONE, type Connection } from './connection';
+import { frameOf } from './frames';
 
 export const GATHER_WINDOW_MS = 250;
-/** Each removal is a frame of its own and none is urgent, so a mass expiry must not hold up warnings. */
-const REMOVALS_PER_WINDOW = 16;
+/** While a burst reaches a crowd, the server's time goes into writes, and this saves a quarter of them. */
+export const BURST_WINDOW_MS = 350;
+/** Serving this many holds the process up for less than 10 ms. More than one audience is a crowd. */
+export const AUDIENCE_SIZE = 500;
+/** A process accepts one connection per turn, so a crowd that left it no pause would keep new reports out. */
+const WINDOW_PER_ROUND = 1.25;
 
-/** Sends one tile's changes to its subscribers: the first at once, those that follow once per window. */
+export function windowAfter(areasSent: number, subscribers: number): number {
+  return areasSent > 1 && subscribers > AUDIENCE_SIZE ? BURST_WINDOW_MS : GATHER_WINDOW_MS;
+}
+
+/**
+ * Sends one tile's changes to its subscribers: the first at once, those that follow once per window. A crowd
+ * is served one audience per turn of the event loop, each with all that has come in by then.
+ */
 export class TileFeed {
-  readonly subscribers = new Set<Connection>();
+  size = 0;
   /** Who waits for the tile's areas to come from the store. Undefined once they have. */
   waiters: (() => void)[] | undefined = [];
-  private updates: Map<string, WarningArea> | undefined;
-  private updatesFrame: Frame | undefined;
-  private removals: Map<string, Frame> | undefined;
-  private window: ReturnType<typeof setTimeout> | undefined;
+  private audiences: readonly Audience[] = NONE;
+  /** Those that wait for their turn. Undefined when nobody has been served in this one. */
+  private due: Set<Audience> | undefined;
 
   constructor(readonly tileId: TileId) {}
 
-  /** The tile counts against the share of whoever has watched it longest. */
+  /** The tile counts against the share of one subscriber, until that one leaves. */
   get payer(): Connection | undefined {
-    return this.subscribers.values().next().value;
+    return this.audiences[0]?.members.values().next().value;
+  }
+
+  add(subscriber: Connection): void {
+    const withRoom = this.audiences.find(({ members }) => members.size < AUDIENCE_SIZE);
+    const audience = withRoom ?? new Audience(this.tileId);
+    if (!withRoom) this.audiences = this.audiences.concat(audience);
+    audience.members.add(subscriber);
+    this.size++;
+  }
+
+  delete(subscriber: Connection): void {
+    const audience = this.audienceOf(subscriber);
+    if (!audience) return;
+    audience.members.delete(subscriber);
+    this.size--;
+    if (audience.members.size > 0) return;
+    clearTimeout(audience.window);
+    this.due?.delete(audience);
+    this.audiences = this.audiences.filter((other) => other !== audience);
   }
 
   update(area: WarningArea): void {
-    // Another process can renew an area in its last moment, after this one has seen it end.
-    this.removals?.delete(area.id);
-    (this.updates ??= new Map()).set(area.id, area);
-    this.updatesFrame = undefined;
-    if (!this.window) this.flush();
+    for (const audience of this.audiences) audience.update(area);
+    for (const audience of this.audiences) this.serveIfDue(audience);
   }
 
   remove(areaIds: readonly string[]): void {
     if (this.waiters) return;
     for (const id of areaIds) {
-      if (this.updates?.delete(id)) this.updatesFrame = undefined;
-      (this.removals ??= new Map()).set(id, frameOf({ kind: 'areaRemoved', id }));
+      const frame = frameOf({ kind: 'areaRemoved', id });
+      for (const audience of this.audiences) audience.remove(id, frame);
     }
-    if (!this.window) this.flush();
+    for (const audience of this.audiences) this.serveIfDue(audience);
   }
 
-  /** Sends one subscriber what is being gathered, ahead of the others. */
-  bringUpToDate(peer: Peer): void {
-    const frames = this.gathered(Infinity);
-    if (frames.length > 0) peer.sendAll(frames);
+  bringUpToDate(subscriber: Connection): void {
+    this.audienceOf(subscriber)?.bringUpToDate(subscriber);
   }
 
-  stop(): void {
-    clearTimeout(this.window);
+  private audienceOf(subscriber: Connection): Audience | undefined {
+    return this.audiences.find(({ members }) => members.has(subscriber));
   }
 
-  private gathered(maxRemovals: number): Frame[] {
-    const removals = [...(this.removals?.values() ?? [])].slice(0, maxRemovals);
-    if (!this.updates?.size) return removals;
-    this.updatesFrame ??= frameOf({ kind: 'areas', tileId: this.tileId, areas: [...this.updates.values()] });
-    return [this.updatesFrame, ...removals];
+  private serveIfDue(audience: Audience): void {
+    if (audience.window || !audience.hasChanges) return;
+    if (this.due) this.due.add(audience);
+    else this.serve(audience);
   }
 
-  private flush(): void {
-    const frames = this.gathered(REMOVALS_PER_WINDOW);
-    this.updates = this.updatesFrame = this.window = undefined;
-    const later = [...(this.removals ?? [])].slice(REMOVALS_PER_WINDOW);
-    this.removals = later.length > 0 ? new Map(later) : undefined;
-    const [first] = frames;
-    if (!first) return;
+  private serve(audience: Audience): void {
+    if (this.due || this.audiences.length > 1) {
+      this.due ??= new Set();
+      setImmediate(() => this.takeTurn());
+    }
+    const roundMs = this.audiences.reduce((sum, { tookMs }) => sum + tookMs, 0);
+    const windowMs = Math.max(windowAfter(audience.gatheredAreas, this.size), WINDOW_PER_ROUND * roundMs);
+    audience.window = setTimeout(() => {
+      audience.window = undefined;
+      this.serveIfDue(audience);
+    }, windowMs).unref();
+    audience.serve();
+  }
 
-    const startedAt = performance.now();
-    if (frames.length === 1) for (const { peer } of this.subscribers) peer.send(first);
-    else for (const { peer } of this.subscribers) peer.sendAll(frames);
-    // A crowd that takes a whole window to serve would otherwise leave no time for the next reports to come in.
-    const tookMs = Math.floor(performance.now() - startedAt);
-    this.window = setTimeout(() => this.flush(), Math.max(GATHER_WINDOW_MS - tookMs, tookMs / 2)).unref();
+  private takeTurn(): void {
+    const [next] = this.due ?? [];
+    if (!next) return void (this.due = undefined);
+    this.due?.delete(next);
+    this.serve(next);
   }
 }

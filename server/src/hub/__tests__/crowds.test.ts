@@ -1,0 +1,103 @@
+import fc from 'fast-check';
+import { AREA_LIFETIME_MS } from '@cwm/core';
+import { AUDIENCE_SIZE, BURST_WINDOW_MS, GATHER_WINDOW_MS } from '../tileFeed';
+import { areasIn, cell, createTestHub, tile, times, withFixedClock, type TestClient } from './testHub';
+
+withFixedClock();
+afterEach(() => jest.restoreAllMocks());
+
+function withCrowd(size: number) {
+  const testHub = createTestHub();
+  const arrive = () => {
+    const walker = testHub.connect();
+    return Object.assign(walker, { snapshot: walker.subscribe(tile(0)) });
+  };
+  const crowd = times(size, arrive);
+  return { ...testHub, arrive, crowd, first: crowd[0]!, last: crowd.at(-1)! };
+}
+const cellsOf = (walker: TestClient) => areasIn(walker.take()).map(({ cellId }) => cellId);
+
+test('a crowd holds up no other work, and those served later get what came in meanwhile', () => {
+  const { connect, report, first, last } = withCrowd(2 * AUDIENCE_SIZE + 1);
+  const elsewhere = connect();
+  elsewhere.subscribe(tile(1));
+  [0, 1, 1600].forEach((index) => report(cell(index)));
+  expect([first, elsewhere, last].map(cellsOf)).toEqual([[cell(0)], [cell(1600)], []]);
+  jest.advanceTimersByTime(5);
+  expect([first, last].map(cellsOf)).toEqual([[], [cell(0), cell(1)]]);
+});
+
+test('"subscribed" does not overtake an update that waits for its turn', () => {
+  const { report, last } = withCrowd(AUDIENCE_SIZE + 1);
+  report(cell(0));
+  expect(last.subscribe(tile(0))).toMatchObject([{ areas: [{ cellId: cell(0) }] }, { kind: 'subscribed' }]);
+});
+
+test.each([
+  [AUDIENCE_SIZE, 2, GATHER_WINDOW_MS],
+  [AUDIENCE_SIZE + 1, 1, GATHER_WINDOW_MS],
+  [AUDIENCE_SIZE + 1, 2, BURST_WINDOW_MS],
+])('%i subscribers who were just sent %i areas get the next after %i ms', (size, areas, windowMs) => {
+  const { report, first } = withCrowd(size);
+  times(1 + areas, (index) => report(cell(index)));
+  jest.advanceTimersByTime(GATHER_WINDOW_MS);
+  expect(cellsOf(first)).toHaveLength(1 + areas);
+  report(cell(9));
+  jest.advanceTimersByTime(windowMs - 1);
+  expect(cellsOf(first)).toEqual([]);
+  jest.advanceTimersByTime(1);
+  expect(cellsOf(first)).toEqual([cell(9)]);
+});
+
+test.each([
+  ['a crowd that is slow to serve leaves the process a pause', 8, 40, 400],
+  ['a stall of the process does not put off the next warning', 1, 10_000, GATHER_WINDOW_MS],
+])('%s', (_, audiences, servingMs, windowMs) => {
+  const { report, first } = withCrowd(audiences * AUDIENCE_SIZE);
+  let readings = 0;
+  jest.spyOn(performance, 'now').mockImplementation(() => servingMs * readings++);
+  report(cell(0));
+  jest.advanceTimersByTime(10 * GATHER_WINDOW_MS);
+  [1, 2].forEach((index) => report(cell(index)));
+  jest.advanceTimersByTime(windowMs - 1);
+  expect(cellsOf(first)).toHaveLength(2);
+  jest.advanceTimersByTime(1);
+  expect(cellsOf(first)).toEqual([cell(2)]);
+});
+
+test('however a crowd comes and goes, each who stays has every area in time, and the tile is paid once', () => {
+  const step = fc.oneof(
+    fc.record({ reports: fc.array(fc.nat(5), { minLength: 1, maxLength: 3 }) }),
+    fc.record({ waitMs: fc.constantFrom(0, 1, 100, GATHER_WINDOW_MS) }),
+    fc.record({ arrivals: fc.constantFrom(1, AUDIENCE_SIZE) }),
+    fc.record({ from: fc.constantFrom(0, AUDIENCE_SIZE), leavers: fc.constantFrom(1, AUDIENCE_SIZE) }),
+  );
+  const property = fc.property(fc.array(step, { minLength: 5, maxLength: 15 }), (steps) => {
+    const { hub, report, arrive } = withCrowd(0);
+    // These expire during the run.
+    [3, 4, 5].forEach((index) => report(cell(index)));
+    jest.advanceTimersByTime(AREA_LIFETIME_MS - 50);
+    const crowd = times(2 * AUDIENCE_SIZE + 1, arrive);
+    for (const action of steps) {
+      if ('reports' in action) action.reports.forEach((index) => report(cell(index)));
+      if ('waitMs' in action) jest.advanceTimersByTime(action.waitMs);
+      if ('arrivals' in action) crowd.push(...times(action.arrivals, arrive));
+      if ('leavers' in action) crowd.splice(action.from, action.leavers).forEach((walker) => walker.leave());
+      expect(hub.usage.watchedTiles).toBe(Math.min(1, crowd.length));
+    }
+    jest.advanceTimersByTime(BURST_WINDOW_MS + 70);
+    const mapOf = (walker: (typeof crowd)[number]) => {
+      const counts = new Map<string, number>();
+      for (const { kind, id, areas = [] } of [...walker.snapshot, ...walker.take()]) {
+        if (kind === 'areaRemoved') counts.delete(id);
+        for (const area of areas) counts.set(area.id, area.reportCount);
+      }
+      return [...counts].sort().join();
+    };
+    expect(new Set([...crowd, arrive()].map(mapOf)).size).toBe(1);
+    hub.stop();
+    jest.advanceTimersByTime(1);
+    expect(jest.getTimerCount()).toBe(0);
+  });
+  fc.assert(property, { numRuns: 25 });
+});
