@@ -41,6 +41,7 @@ export function reportTransaction(
 ): Transaction<Outcome> {
   const device = salted(store.salt, deviceHash);
   const accounts = accountsOf(network);
+  const tileId = tileOfCell(cellId);
 
   const decide = (read: Read, now: number): Decision<Outcome> => {
     const times = read('devices', device);
@@ -69,7 +70,6 @@ export function reportTransaction(
     );
     if (networkFreeAt > now) return { result: rateLimited('network', networkFreeAt, now) };
 
-    const tileId = tileOfCell(cellId);
     const revision = (previous?.revision ?? 0) + 1;
     const minute = Math.floor(now / MINUTE_MS);
     const own = accounts.at(-1);
@@ -109,6 +109,8 @@ export function reportTransaction(
       { table: 'devices', key: device },
       ...accounts.map(({ key }) => ({ table: 'networks', key }) as const),
     ],
+    // The tile's feed would gather their news anyway.
+    series: tileId,
     decide,
     done,
   };

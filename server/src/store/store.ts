@@ -71,6 +71,8 @@ export type Read = <Name extends Table>(table: Name, key: string) => Tables[Name
 export interface Transaction<Result> {
   /** All that `decide` may read. */
   readonly reads: readonly Place[];
+  /** Those of one series that come in quick succession may be held for a moment, to be run together. */
+  readonly series?: string;
   /** It may run more than once, and only its last decision counts. */
   decide(read: Read, now: number): Decision<Result>;
   /** `wasHeard` tells whether any process listened to the news. */

@@ -8,6 +8,7 @@ import { describeWithValkey, freePort, startValkey, type ValkeyProcess } from '.
 import { DEFAULT_CAPS } from '../../caps';
 import { areasIn, cell, kindsOf, relayFrame, tile, times } from '../../hub/__tests__/testHub';
 import { StartError, type RunningServer } from '../../index';
+import { ValkeyStore } from '../valkey/valkeyStore';
 
 describeWithValkey('a service on Valkey', () => {
   let cleanUps: (() => unknown)[];
@@ -193,7 +194,7 @@ describeWithValkey('a service on Valkey', () => {
     expect(after.areas).toHaveLength(1);
   });
 
-  test('gives a distant process its turn at a cell that a near one never leaves alone', async () => {
+  test('gives a distant process its turn at a record that a near one never leaves alone', async () => {
     const valkey = await newValkey();
     const slowWire = createServer((client) => {
       const upstream = connect(valkey.port, '127.0.0.1').on('error', () => undefined);
@@ -202,22 +203,34 @@ describeWithValkey('a service on Valkey', () => {
     }).listen(0, '127.0.0.1');
     await once(slowWire, 'listening');
     cleanUps.push(() => slowWire.close());
-    const near = await newServer(valkey);
-    const far = await newServer({ url: `redis://127.0.0.1:${(slowWire.address() as AddressInfo).port}` });
-    const crowd = await Promise.all(times(200, () => LiveClient.connect(far.url)));
-    let [nearReports, isDone] = [0, false];
-    const hammer = async () => {
-      while (!isDone && nearReports < 10_000) {
-        const client = await LiveClient.connect(near.url);
-        for (let sent = 0; sent < 100 && !isDone; sent++, nearReports++) await client.report(cell(0));
-      }
+    const open = async (url: string) => {
+      const store = await ValkeyStore.open({ url, now: Date.now, warn: console.warn });
+      cleanUps.push(() => store.close());
+      return store;
     };
-    const hammering = Promise.all(times(4, hammer));
-    await Promise.all(crowd.map((client) => client.report(cell(0))));
+    const near = await open(valkey.url);
+    const far = await open(`redis://127.0.0.1:${(slowWire.address() as AddressInfo).port}`);
+    const count = (store: ValkeyStore) =>
+      new Promise<number>((done) =>
+        store.transact({
+          reads: [{ table: 'devices', key: 'k' }],
+          decide(read, now) {
+            const result = (read('devices', 'k')?.[0] ?? 0) + 1;
+            const record = { key: 'k', value: [result], expiresAt: now + HOUR_MS, weight: 1, shelf: [] };
+            return { result, puts: [{ table: 'devices', ...record }] };
+          },
+          done,
+        }),
+      );
+    let [nearCounts, isDone] = [0, false];
+    const hammering = (async () => {
+      for (; !isDone && nearCounts < 10_000; nearCounts++) await count(near);
+    })();
+    await Promise.all(times(200, () => count(far)));
     isDone = true;
     await hammering;
-    expect(nearReports).toBeLessThan(10_000);
-    expect((await walkerOn(far)).areas).toMatchObject([{ reportCount: 200 + nearReports }]);
+    expect(nearCounts).toBeLessThan(10_000);
+    expect(await count(far)).toBe(201 + nearCounts);
   });
 
   test('that starts late is waited for, and one that begins to save or replicate is given up', async () => {

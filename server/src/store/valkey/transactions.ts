@@ -15,6 +15,8 @@ import type { WhenAnswered } from './topics';
 
 /** Valkey serves nobody else while it applies a batch. */
 const BATCH = { transactions: 128, reads: 2048 };
+/** A trip wakes Valkey and every listening process, which costs several times what a transaction in it does. */
+export const SERIES_GAP_MS = 80;
 
 export interface TransactionHost {
   readonly client: Valkey & Scripts;
@@ -46,13 +48,30 @@ const keyOf = ({ table, key }: Place): string => `${KEY_PREFIX}${table}:${key}`;
  */
 export class Transactions {
   private readonly queue: Job[] = [];
+  /** For each series that has just had a trip, what waits for its next. */
+  private readonly held = new Map<string, Job[]>();
   private readonly process = newSalt();
   private isBusy = false;
 
   constructor(private readonly host: TransactionHost) {}
 
   add(transaction: Transaction<unknown>): void {
-    this.queue.push({ transaction, since: String(this.host.now()).padStart(16, '0') });
+    const job = { transaction, since: String(this.host.now()).padStart(16, '0') };
+    const { series } = transaction;
+    if (series === undefined) this.enqueue([job]);
+    else if (!this.held.get(series)?.push(job)) this.release(series, [job]);
+  }
+
+  private release(series: string, jobs: readonly Job[]): void {
+    if (jobs.length === 0) return void this.held.delete(series);
+    const next: Job[] = [];
+    this.held.set(series, next);
+    setTimeout(() => this.release(series, next), SERIES_GAP_MS).unref();
+    this.enqueue(jobs);
+  }
+
+  private enqueue(jobs: readonly Job[]): void {
+    for (const job of jobs) this.queue.push(job);
     this.schedule();
   }
 
