@@ -28,10 +28,10 @@ export function clockAheadMs(sentAt: number, answeredAt: number, serverNow: numb
 
 const DELIVERED_WITHIN_MS = 30 * SECOND_MS;
 
-/** Android may stamp a fix with satellite time while the phone's own clock is `behindMs` behind. */
-export function byPhoneClock(fix: PrecisePosition, phoneNow: number, behindMs: number): PrecisePosition {
+/** Android may stamp a fix with satellite time, which is the phone's own plus `offsetMs`. */
+export function byPhoneClock(fix: PrecisePosition, phoneNow: number, offsetMs: number): PrecisePosition {
   const { lat, lng, accuracyM, takenAt } = fix;
-  const corrected = takenAt - behindMs;
+  const corrected = takenAt - offsetMs;
   const isJustTaken = (time: number): boolean =>
     time > phoneNow - DELIVERED_WITHIN_MS && time < phoneNow + CLOCK_SLACK_MS;
   // Any looser, and an old fix would pass as new on a phone whose clock is ahead.

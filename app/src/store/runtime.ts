@@ -33,6 +33,8 @@ export interface Runtime {
   readonly now: () => number;
   /** The same, but null while the server is being asked for it. Whatever cannot be undone waits for that. */
   readonly knownNow: () => number | null;
+  /** Notices a change of the phone's clock. */
+  readonly watchClock: () => void;
   /** Runs every effect. */
   readonly tick: () => void;
   /** Holds the effects back until all these changes are made. */

@@ -32,7 +32,7 @@ async function startRuntime(services: Services): Promise<Runtime> {
   const clock = createClock(store, services.system);
   const pending = new Set<Promise<unknown>>();
 
-  const base: Omit<Runtime, 'link' | 'stop'> = {
+  const base: Omit<Runtime, 'link' | 'watchClock' | 'stop'> = {
     services,
     config: services.config,
     store,
@@ -58,12 +58,13 @@ async function startRuntime(services: Services): Promise<Runtime> {
   const runtime: Runtime = {
     ...base,
     link,
+    watchClock: clock.watch(link),
     stop: () => [...unsubscribes, loop.stop, persistence.stop, link.stop].forEach((stop) => stop()),
   };
   const unsubscribes = [...listenToPhone(runtime), listenToStore(runtime)];
 
   loop.start([
-    clock.watch(link),
+    runtime.watchClock,
     expireAreas(runtime),
     judgePosition(runtime),
     followWalker(runtime),

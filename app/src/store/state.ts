@@ -36,7 +36,7 @@ const slices = combineSlices(
 
 export type State = ReturnType<typeof slices>;
 
-/** Reset App erases every slice but these, which outlast it or erase themselves. */
+/** Reset App erases every slice but these. The clock and the link outlast it, and the others handle it themselves. */
 function reducer(state: Partial<State> = {}, action: UnknownAction): State {
   if (!appReset.match(action)) return slices(state, action);
   const { clock, contacts, device, link, pairingFlow, reports, streets } = state;

@@ -14,8 +14,8 @@ const shareTimesSchema = z.object({
   id: z.number(),
   startedAt: z.number(),
   endsAt: z.number().nullable(),
-  /** Those two times come from a clock that the server has yet to confirm. */
-  isTimeGuessed: z.boolean().default(false),
+  /** Those two times come from a clock that the server has yet to confirm. `beforeJump`: it may have moved since. */
+  isTimeGuessed: z.literal([false, true, 'beforeJump']).default(false),
   /** When a fix last reached the server. */
   lastSentAt: z.number().nullable(),
 });

@@ -13,6 +13,8 @@ import { isRetryDue, retryDelayMs, type Download, type Emit, type Moment, type T
 
 const REFRESH_AFTER_M = 1000;
 const HOLD_AREAS_MS = 2 * SECOND_MS;
+// A refused letter that still matters is sent again well within this.
+const RELAY_REFUSAL_STANDS_MS = 30 * SECOND_MS;
 
 /** The newest `subscribe` or `join`. Each replaces the one before, so a refused one is simply made again. */
 interface Standing {
@@ -38,7 +40,8 @@ export interface Conversation {
   readonly heldAreas: readonly WarningArea[];
   readonly membership: Standing | null;
   readonly relays: readonly { readonly id: number; readonly ticket: Ticket }[];
-  readonly wasRelayRefused: boolean;
+  /** Null once a later one is accepted, or nobody has tried again for a while. */
+  readonly relayRefusedAt: number | null;
 }
 
 export const NEW_CONVERSATION: Conversation = {
@@ -50,7 +53,7 @@ export const NEW_CONVERSATION: Conversation = {
   heldAreas: [],
   membership: null,
   relays: [],
-  wasRelayRefused: false,
+  relayRefusedAt: null,
 };
 
 const isAwaited = (request: Standing | null): boolean => request?.lastsMs === null;
@@ -110,8 +113,10 @@ function joinIfDue(talk: Conversation, moment: Moment, emit: Emit): Conversation
   return { ...asked, membership: renewed(last, asked.lastId, key, moment.phoneNow) };
 }
 
-/** Sends whichever of `subscribe` and `join` is due. */
-export function keepUp(talk: Conversation, moment: Moment, emit: Emit): Conversation {
+/** Sends whichever of `subscribe` and `join` is due, and forgets an old refusal. */
+export function keepUp(before: Conversation, moment: Moment, emit: Emit): Conversation {
+  const isRefusalOver = hasElapsed(RELAY_REFUSAL_STANDS_MS, before.relayRefusedAt, moment.phoneNow);
+  const talk = isRefusalOver ? { ...before, relayRefusedAt: null } : before;
   return joinIfDue(subscribeIfDue(talk, moment, emit), moment, emit);
 }
 
@@ -160,7 +165,11 @@ function answered(
   const relay = relays.find((waiting) => waiting.id === id);
   if (!relay) return talk;
   emit({ type: 'settled', ticket: relay.ticket, hasSucceeded: isAccepted });
-  return { ...talk, relays: relays.filter((waiting) => waiting !== relay), wasRelayRefused: !isAccepted };
+  return {
+    ...talk,
+    relays: relays.filter((waiting) => waiting !== relay),
+    relayRefusedAt: isAccepted ? null : moment.phoneNow,
+  };
 }
 
 export function hear(before: Conversation, message: ServerMessage, moment: Moment, emit: Emit): Conversation {

@@ -206,6 +206,6 @@ export function linkViewOf(machine: Machine): LinkView {
     connection: machine.connection,
     areTilesRefused: isRefused(talk.subscription),
     areChannelsRefused: isRefused(talk.membership),
-    wasRelayRefused: talk.wasRelayRefused,
+    wasRelayRefused: talk.relayRefusedAt !== null,
   };
 }

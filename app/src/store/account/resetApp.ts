@@ -20,7 +20,11 @@ async function eraseEverything(runtime: Runtime): Promise<void> {
   // First, because telling the contacts needs the key.
   await endAllPairings(runtime);
   await runtime.identity.erase();
-  runtime.dispatch(appReset());
+  runtime.together(() => {
+    // The server would not send this connection the areas again that are about to be erased.
+    runtime.link.restart();
+    runtime.dispatch(appReset());
+  });
   const [isSaved] = await Promise.all([runtime.save(), eraseTraces(runtime.services)]);
   if (isSaved) return;
   // A full disk may still let the old record go, which the next start would otherwise bring back.

@@ -32,6 +32,8 @@ export function createClock({ getState, dispatch }: Store<State>, system: System
   };
   let last = read();
   let askedAt = last.phoneNow;
+  // Nobody watched the clock while the app was not running.
+  dispatch(clockJumped());
 
   // A command may come before the effect has seen a step.
   const now = (): number => {

@@ -18,7 +18,7 @@ import {
   type Stay,
 } from '@cwm/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { timeConfirmed } from '../clock/clockSlice';
+import { clockJumped, timeConfirmed } from '../clock/clockSlice';
 import { appReset } from '../events';
 
 const initialState: ContactsState = {
@@ -144,12 +144,17 @@ export const contactsSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
+      .addCase(clockJumped, ({ pairings }) => {
+        for (const { myShare } of pairings) if (myShare?.isTimeGuessed) myShare.isTimeGuessed = 'beforeJump';
+      })
       .addCase(timeConfirmed, ({ pairings }, { payload: { aheadMs } }) => {
         // Begun by a wrong clock, a share would run that much too long or too short.
         for (const { myShare } of pairings) {
           if (!myShare?.isTimeGuessed) continue;
-          myShare.startedAt -= aheadMs;
-          myShare.endsAt &&= myShare.endsAt - aheadMs;
+          // The error may be newer than the share, and then ending early is the safe side.
+          const earlierMs = myShare.isTimeGuessed === 'beforeJump' ? Math.max(0, aheadMs) : aheadMs;
+          myShare.startedAt -= earlierMs;
+          myShare.endsAt &&= myShare.endsAt - earlierMs;
           myShare.isTimeGuessed = false;
         }
       })

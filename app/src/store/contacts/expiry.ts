@@ -17,16 +17,18 @@ export function expirePairings({ getState, dispatch, now: clock, knownNow }: Run
   return () => {
     const { contacts, pairingFlow } = getState();
     const now = clock();
+    const isTimeKnown = knownNow() !== null;
     if (pairingFlow.scan && pairingFlow.scan.until <= now)
       dispatch(flowActions.failed(selectContactsOutage(getState()) ?? 'noAnswer'));
     const expiredBy = now - REFUSE_AFTER_EXPIRY_MS;
     if (pairingFlow.offers.some(({ expiresAt }) => expiresAt <= expiredBy))
       dispatch(flowActions.offersForgotten(expiredBy));
-    if (knownNow() !== null && contacts.farewells.some((farewell) => nextDeadlineOf(farewell) <= now))
+    if (isTimeKnown && contacts.farewells.some((farewell) => nextDeadlineOf(farewell) <= now))
       dispatch(contactActions.farewellsAged(now));
 
     for (const { pairingId, state, createdAt, theirFix } of contacts.pairings) {
-      if ((theirFix?.endsAt ?? Infinity) <= now) dispatch(contactActions.peerShareRanOut({ pairingId }));
+      if (isTimeKnown && (theirFix?.endsAt ?? Infinity) <= now)
+        dispatch(contactActions.peerShareRanOut({ pairingId }));
       // The other phone may have taken the scan, and must not be left showing digits to nobody.
       if (state === 'calling' && getState().pairingFlow.scan?.pairingId !== pairingId)
         dispatch(contactActions.pairingEnded({ pairingId, now }));

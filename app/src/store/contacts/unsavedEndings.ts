@@ -1,38 +1,47 @@
 import type { Pairing } from '@cwm/core';
+import { nextFound } from '../changes';
 import type { Runtime } from '../runtime';
+import { succeeds } from '../timing';
 import { contactActions } from './contactsSlice';
 import { selectPairing, selectPairings } from './selectors';
 
-// A Stop or End Pairing that storage has missed would be undone by the next start. So it is noted in
-// secure storage, which no pairing works without: as this word, or as the start of the stopped share.
+// A Stop or End Pairing that storage has missed would be undone by the next start. So until it is saved, it
+// is noted in secure storage, which no pairing works without: as a word, or as the count of Stops so far.
 const UNPAIRED = 'unpaired';
+const STOPS = 'stops ';
 const keyOf = ({ pairingId }: Pairing): string => `ended-${pairingId}`;
 
+function missesStop({ stops, myShare }: Pairing, note: string): boolean {
+  if (note.startsWith(STOPS)) return stops < Number(note.slice(STOPS.length));
+  // Format 2 noted the start of the stopped share.
+  return myShare !== null && myShare.startedAt <= Number(note);
+}
+
+async function removeOnceSaved({ store, save, services }: Runtime, pairing: Pairing): Promise<void> {
+  while (!(await save())) await nextFound(store, ({ device }) => (device.saveFailed ? null : true)).found;
+  await succeeds(services.secureStorage.removeItem(keyOf(pairing)));
+}
+
 /** Takes the pairing as it was before the ending. */
-export async function saveEnding({ getState, save, services }: Runtime, before: Pairing): Promise<void> {
-  if (await save()) return;
-  const note = selectPairing(getState(), before.pairingId) ? before.myShare?.startedAt : UNPAIRED;
+export async function saveEnding(runtime: Runtime, before: Pairing): Promise<void> {
+  if (await runtime.save()) return;
+  const after = selectPairing(runtime.getState(), before.pairingId);
+  const note = after ? STOPS + after.stops : UNPAIRED;
   // If this fails too, the screens already say that changes are not saved.
-  if (note) await Promise.allSettled([services.secureStorage.setItem(keyOf(before), String(note))]);
+  await succeeds(runtime.services.secureStorage.setItem(keyOf(before), note));
+  void removeOnceSaved(runtime, before);
 }
 
 /** Rejects when secure storage cannot be read. Nothing may be sent before this has resolved. */
-export async function redoUnsavedEndings({
-  getState,
-  dispatch,
-  now,
-  save,
-  services,
-}: Runtime): Promise<void> {
+export async function redoUnsavedEndings(runtime: Runtime): Promise<void> {
+  const { getState, dispatch, now, services } = runtime;
   const redo = async (pairing: Pairing): Promise<void> => {
     const note = await services.secureStorage.getItem(keyOf(pairing));
     if (note === null) return;
     const ending = { pairingId: pairing.pairingId, now: now() };
     if (note === UNPAIRED) dispatch(contactActions.pairingEnded(ending));
-    // The stored share may be an even earlier one, whose end was missed too.
-    else if (pairing.myShare && pairing.myShare.startedAt <= Number(note))
-      dispatch(contactActions.shareStopped(ending));
-    if (await save()) await services.secureStorage.removeItem(keyOf(pairing));
+    else if (missesStop(pairing, note)) dispatch(contactActions.shareStopped(ending));
+    void removeOnceSaved(runtime, pairing);
   };
   await Promise.all(selectPairings(getState()).map(redo));
 }

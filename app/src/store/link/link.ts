@@ -24,7 +24,7 @@ interface DrivenLink extends Link {
 }
 
 /** Feeds the state machine its events, and carries out what it puts out. */
-export function createLink(runtime: Omit<Runtime, 'link' | 'stop'>): DrivenLink {
+export function createLink(runtime: Omit<Runtime, 'link' | 'watchClock' | 'stop'>): DrivenLink {
   const { getState, dispatch, services } = runtime;
   const relayListeners = new Set<(message: RelayMessage) => void>();
   const waiting = new WeakMap<Ticket, (hasSucceeded: boolean) => void>();

@@ -2,12 +2,13 @@ import {
   holdFixes,
   judgeFixes,
   nextMotion,
+  PrecisePosition,
   type HeldFixes,
   type Judgement,
   type Motion,
-  type PrecisePosition,
 } from '@cwm/core';
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { clockStepped } from '../clock/clockSlice';
 
 /** Never stored. */
 interface PositionState {
@@ -44,6 +45,13 @@ export const positionSlice = createSlice({
     }),
     locationLost: () => initialState,
   },
+  // A fix keeps its true age, so that an old one cannot pass for new.
+  extraReducers: (builder) =>
+    builder.addCase(clockStepped, (state, { payload: stepMs }) => {
+      state.held = state.held.map(
+        ({ lat, lng, accuracyM, takenAt }) => new PrecisePosition(lat, lng, accuracyM, takenAt + stepMs),
+      );
+    }),
 });
 
 export const { fixesReceived, fixesAged, compassTurned, locationLost } = positionSlice.actions;

@@ -10,6 +10,7 @@ import {
 import { hex } from '@scure/base';
 import { t } from '../../locales/i18n';
 import { selectAreas } from '../areas/selectors';
+import { nextFound } from '../changes';
 import { toastShown } from '../device/screenSlice';
 import { requestFix } from '../position/commands';
 import { selectFix } from '../position/selectors';
@@ -26,17 +27,11 @@ const DEVICE_HASH_BYTES = 32;
 type ReportOutcome = 'reported' | 'reportedEarlier' | 'rateLimited' | 'alreadySending' | ReportFailure;
 
 function waitForCell(runtime: Runtime): Promise<CellId | null> {
-  let unsubscribe = (): void => undefined;
-  const arrival = new Promise<CellId>((resolve) => {
-    unsubscribe = runtime.store.subscribe(() => {
-      const cellId = selectOwnCell(runtime.getState());
-      if (cellId) resolve(cellId);
-    });
-  });
+  const { found, cancel } = nextFound(runtime.store, selectOwnCell);
   requestFix(runtime);
-  return within(WAIT_FOR_FIX_MS, arrival)
+  return within(WAIT_FOR_FIX_MS, found)
     .catch(() => null)
-    .finally(unsubscribe);
+    .finally(cancel);
 }
 
 function whyNoCell(state: State): ReportFailure {

@@ -117,7 +117,8 @@ export async function beginEvening(world, check) {
       await open(person);
       const durationMs = size % 3 ? 15 * MINUTE_MS : null;
       await startSharing(person.phone.runtime, person.pairingId, durationMs);
-      person.share = { from: Date.now(), until: Date.now() + (durationMs ?? Infinity) };
+      const isByWrongClock = person.phone.runtime.now() !== Date.now();
+      person.share = { from: Date.now(), until: Date.now() + (durationMs ?? Infinity), isByWrongClock };
     },
     async stop(person) {
       await open(person);
@@ -145,6 +146,8 @@ export async function beginEvening(world, check) {
       person.phone.os.clockErrorMs = [10, -10, 25, -25, 120, -120, 0][size % 7] * MINUTE_MS;
     },
     kill(person) {
+      const isUnconfirmed = person.phone.state().contacts.pairings[0].myShare?.isTimeGuessed;
+      if (person.share?.isByWrongClock && isUnconfirmed) person.share.wasKilledUncorrected = true;
       person.isRunning = person.phone.os.inFront = false;
       person.phone.kill();
     },

@@ -60,6 +60,8 @@ const PROMISES = {
     if (!share || ago(share.until) >= 0 || storageFailedAt >= share.from) return true;
     // With the server out of reach a moved clock has to be believed, and ending early is the safe side.
     if (clockMovedAt >= share.from && cutOffAt >= clockMovedAt) return true;
+    // After a restart, a clock that was wrong all along looks just like one that was moved since.
+    if (share.wasKilledUncorrected) return true;
     seen.runningShares++;
     return selectIsSharing(phone.state());
   },

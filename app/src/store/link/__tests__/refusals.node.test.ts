@@ -2,7 +2,7 @@ import { destination, MINUTE_MS, SECOND_MS } from '@cwm/core';
 import { pairPhones } from '../../../../test/pairPhones';
 import { HOME, pass, rest, setUpWorld } from '../../../../test/world';
 import { selectIsUpToDate } from '../../areas/selectors';
-import { startSharing, stopSharing } from '../../contacts/commands';
+import { endPairing, startSharing, stopSharing } from '../../contacts/commands';
 import { selectContacts } from '../../contacts/selectors';
 import { selectAreasOutage, selectContactsOutage } from '../selectors';
 
@@ -79,4 +79,18 @@ test('requests are numbered anew on each connection, so that two cannot be linke
   await rest(phone, 3 * MINUTE_MS);
   await reconnect(phone);
   expect(world.sent('subscribe').at(-1).id).toBe(1);
+});
+
+test('"busy" lasts while letters are refused, and ends when none is left to send', async () => {
+  const { a, b } = await sharing();
+  await pairPhones(a, await world.phone());
+  a.os.refused = ['relay'];
+  await rest(a, MINUTE_MS);
+  for (let second = 0; second < 70; second++) {
+    await pass(SECOND_MS);
+    expect(outages(a)).toEqual([null, 'busy']);
+  }
+  endPairing(b.runtime, selectContacts(b.state())[0].pairingId);
+  await pass(30 * SECOND_MS);
+  expect(outages(a)).toEqual([null, null]);
 });
