@@ -4,16 +4,12 @@ import { frameOf, type Frame } from './frames';
 
 /** Each removal is a frame of its own and none is urgent, so a mass expiry must not hold up warnings. */
 const REMOVALS_PER_WINDOW = 16;
-/** Any longer, and the process was held up by something else. */
-const LONGEST_SERVING_MS = 50;
 
 /** Some of a tile's subscribers, who are served in one go, and the changes that they have yet to get. */
 export class Audience {
   readonly members = new Set<Connection>();
   /** Runs while changes are being gathered. */
   window: ReturnType<typeof setTimeout> | undefined;
-  /** How long it last took to serve them. */
-  tookMs = 0;
   private updates: Map<string, WarningArea> | undefined;
   private updatesFrame: Frame | undefined;
   private removals: Map<string, Frame> | undefined;
@@ -24,7 +20,11 @@ export class Audience {
     return this.updates?.size ?? 0;
   }
 
-  get hasChanges(): boolean {
+  get isDue(): boolean {
+    return !this.window && this.hasChanges;
+  }
+
+  private get hasChanges(): boolean {
     return this.gatheredAreas > 0 || Boolean(this.removals?.size);
   }
 
@@ -46,7 +46,6 @@ export class Audience {
   }
 
   serve(): void {
-    const startedAt = performance.now();
     const frames = this.gathered(REMOVALS_PER_WINDOW);
     this.updates = this.updatesFrame = undefined;
     const later = [...(this.removals ?? [])].slice(REMOVALS_PER_WINDOW);
@@ -54,7 +53,6 @@ export class Audience {
     const only = frames.length === 1 ? frames[0] : undefined;
     if (only) for (const { peer } of this.members) peer.send(only);
     else for (const { peer } of this.members) peer.sendAll(frames);
-    this.tookMs = Math.min(LONGEST_SERVING_MS, Math.round(performance.now() - startedAt));
   }
 
   private gathered(maxRemovals: number): Frame[] {

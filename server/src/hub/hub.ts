@@ -102,6 +102,11 @@ export class Hub {
     };
   }
 
+  /** The transport has taken a socket, and more may be waiting behind it. */
+  noteAccept(): void {
+    this.subscriptions.rota.giveWay();
+  }
+
   /** A peer that is refused is told why and closed, and the connection that comes back is inert. */
   connect(peer: Peer, address: string): Connection {
     const { store, now } = this.context;
@@ -144,14 +149,14 @@ export class Hub {
     if (this.roster.has(connection)) this.turns.take(connection, 0, () => this.forget(connection));
   }
 
-  /** Tells the client that this process is going away. */
+  /** Tells the client that this process is going away, once what it has sent so far is answered. */
   dismiss(connection: Connection): void {
-    if (this.roster.has(connection)) this.drop(connection, CLOSE_CODES.goingAway, 'stopping');
+    if (this.roster.has(connection)) this.turns.take(connection, 0, () => this.sendAway(connection));
   }
 
   /** Closes every connection and the store, and leaves no timer. */
   stop(): void {
-    for (const connection of this.connections) this.dismiss(connection);
+    for (const connection of this.connections) this.sendAway(connection);
     this.subscriptions.clear();
     this.pace.clear();
     this.context.store.close();
@@ -203,6 +208,10 @@ export class Hub {
   private turnAway(connection: Connection, reason: Refusal, id?: number): void {
     this.refuse(connection, reason, id);
     this.drop(connection, CLOSE_CODES.tryLater, reason === UNAVAILABLE ? 'unavailable' : 'full');
+  }
+
+  private sendAway(connection: Connection): void {
+    this.drop(connection, CLOSE_CODES.goingAway, 'stopping');
   }
 
   private drop(connection: Connection, code: number, reason: string): void {

@@ -5,6 +5,7 @@ import type { AreaState } from '../store/store';
 import { NONE, type Answer, type Connection } from './connection';
 import { makeRoom, type Context, type Finish } from './context';
 import { frameOf, serverFull } from './frames';
+import { Rota } from './rota';
 import { Snapshots } from './snapshots';
 import { TileFeed } from './tileFeed';
 import { WORK } from './workLimit';
@@ -18,6 +19,7 @@ const BUSY_TILE_KEPT_MS = MINUTE_MS;
 
 /** Who watches which tile, and what each of them has yet to hear. */
 export class Subscriptions {
+  readonly rota = new Rota();
   private readonly feeds = new Map<TileId, TileFeed>();
   private readonly shares = new Shares<Connection>();
   private readonly snapshots: Snapshots;
@@ -89,6 +91,7 @@ export class Subscriptions {
   /** Call once every subscriber has left. */
   clear(): void {
     this.unwatched.expire(Infinity);
+    this.rota.clear();
   }
 
   /** Evicting whoever shares all tiles with others frees none, and could go on until nobody is left. */
@@ -142,7 +145,7 @@ export class Subscriptions {
   }
 
   private joinFeed(subscriber: Connection, tileId: TileId): TileFeed {
-    const feed = this.feeds.get(tileId) ?? new TileFeed(tileId);
+    const feed = this.feeds.get(tileId) ?? new TileFeed(tileId, this.rota);
     feed.add(subscriber);
     if (feed.size > 1) return feed;
     this.feeds.set(tileId, feed);

@@ -4,6 +4,7 @@ import type { Hub } from '../hub/hub';
 
 const MS_PER_CONNECTION = 10;
 const LONGEST_DRAIN_MS = 10 * SECOND_MS;
+const LAST_ANSWERS_MS = SECOND_MS;
 
 /** Sends the clients away a few at a time, so that the other processes do not get them all in one second. */
 export async function drain(hub: Hub): Promise<void> {
@@ -15,4 +16,6 @@ export async function drain(hub: Hub): Promise<void> {
     if (waitMs > 0) await sleep(waitMs);
     hub.dismiss(connection);
   }
+  const until = performance.now() + LAST_ANSWERS_MS;
+  while (hub.connections.length > 0 && performance.now() < until) await sleep(MS_PER_CONNECTION);
 }

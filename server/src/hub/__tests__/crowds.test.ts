@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { AREA_LIFETIME_MS } from '@cwm/core';
+import { TURNS_GIVEN_WAY } from '../rota';
 import { AUDIENCE_SIZE, BURST_WINDOW_MS, GATHER_WINDOW_MS } from '../tileFeed';
 import { areasIn, cell, createTestHub, tile, times, withFixedClock, type TestClient } from './testHub';
 
 withFixedClock();
-afterEach(() => jest.restoreAllMocks());
 
 function withCrowd(size: number) {
   const testHub = createTestHub();
@@ -17,13 +17,23 @@ function withCrowd(size: number) {
 }
 const cellsOf = (walker: TestClient) => areasIn(walker.take()).map(({ cellId }) => cellId);
 
+/** Gives the function that ends a turn of the event loop. Jest's own timers would run several. */
+function turnByTurn() {
+  const due: (() => void)[] = [];
+  jest.spyOn(globalThis, 'setImmediate').mockImplementation((step) => due.push(step) as any);
+  return () => due.splice(0).forEach((step) => step());
+}
+
 test('a crowd holds up no other work, and those served later get what came in meanwhile', () => {
-  const { connect, report, first, last } = withCrowd(2 * AUDIENCE_SIZE + 1);
+  const endTurn = turnByTurn();
+  const { connect, report, first, last } = withCrowd(4 * AUDIENCE_SIZE);
   const elsewhere = connect();
   elsewhere.subscribe(tile(1));
   [0, 1, 1600].forEach((index) => report(cell(index)));
-  expect([first, elsewhere, last].map(cellsOf)).toEqual([[cell(0)], [cell(1600)], []]);
-  jest.advanceTimersByTime(5);
+  expect([first, elsewhere, last].map(cellsOf)).toEqual([[cell(0)], [], []]);
+  times(2, endTurn);
+  expect([elsewhere, last].map(cellsOf)).toEqual([[cell(1600)], []]);
+  endTurn();
   expect([first, last].map(cellsOf)).toEqual([[], [cell(0), cell(1)]]);
 });
 
@@ -49,20 +59,32 @@ test.each([
   expect(cellsOf(first)).toEqual([cell(9)]);
 });
 
+test('the last of a crowd is served before the first is served again', () => {
+  const endTurn = turnByTurn();
+  const { report, first, last } = withCrowd(2 * AUDIENCE_SIZE);
+  [0, 1].forEach((index) => report(cell(index)));
+  jest.advanceTimersByTime(GATHER_WINDOW_MS);
+  endTurn();
+  expect([first, last].map(cellsOf)).toEqual([[cell(0)], [cell(0), cell(1)]]);
+});
+
+test('however many tiles have news, one turn serves one audience', () => {
+  const endTurn = turnByTurn();
+  const { report, crowd, last } = withCrowd(AUDIENCE_SIZE);
+  for (const walker of crowd) walker.subscribe(...times(9, tile));
+  times(9, (at) => report(cell(1600 * at)));
+  for (let at = 0; at < 9; at++, endTurn()) expect(cellsOf(last)).toEqual([cell(1600 * at)]);
+});
+
 test.each([
-  ['a crowd that is slow to serve leaves the process a pause', 8, 40, 400],
-  ['a stall of the process does not put off the next warning', 1, 10_000, GATHER_WINDOW_MS],
-])('%s', (_, audiences, servingMs, windowMs) => {
-  const { report, first } = withCrowd(audiences * AUDIENCE_SIZE);
-  let readings = 0;
-  jest.spyOn(performance, 'now').mockImplementation(() => servingMs * readings++);
+  [1, 2],
+  [1000, TURNS_GIVEN_WAY + 1],
+])('while %i connections wait to be accepted, the next audience is served in turn %i', (waiting, turn) => {
+  const endTurn = turnByTurn();
+  const { hub, report, last } = withCrowd(2 * AUDIENCE_SIZE);
   report(cell(0));
-  jest.advanceTimersByTime(10 * GATHER_WINDOW_MS);
-  [1, 2].forEach((index) => report(cell(index)));
-  jest.advanceTimersByTime(windowMs - 1);
-  expect(cellsOf(first)).toHaveLength(2);
-  jest.advanceTimersByTime(1);
-  expect(cellsOf(first)).toEqual([cell(2)]);
+  const sent = times(20, (at) => (at < waiting && hub.noteAccept(), endTurn(), last.take().length));
+  expect(sent.indexOf(1) + 1).toBe(turn);
 });
 
 test('however a crowd comes and goes, each who stays has every area in time, and the tile is paid once', () => {

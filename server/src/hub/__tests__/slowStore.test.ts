@@ -72,15 +72,15 @@ test('news that is older than a loaded tile does not take an area backwards', ()
   expect(areasIn(walker.take())).toMatchObject([{ reportCount: 4 }]);
 });
 
-test('many subscribers wait for one load of a tile, and one who leaves meanwhile leaves nothing', () => {
-  const { hub, connect, report, calls, answer } = withSlowStore();
+test('many subscribers wait for one load of a tile, and one who is dropped meanwhile leaves nothing', () => {
+  const { hub, connect, report, calls, answer } = withSlowStore({ waitingBytes: 0 });
   [0, 1600].forEach((index) => report(cell(index)));
   const [leaver, ...walkers] = times(4, () => connect());
   leaver!.subscribe(tile(0), tile(1));
   walkers.forEach((walker) => walker.subscribe(tile(0)));
   calls.splice(0).forEach((call) => call());
   expect(calls).toHaveLength(2);
-  hub.dismiss(leaver!.connection);
+  expect(kindsOf(leaver!.subscribe())).toEqual(['serverFull']);
   answer();
   expect(walkers.map((walker) => kindsOf(walker.take()))).toEqual(times(3, () => ['areas', 'subscribed']));
   expect([leaver!.take(), hub.usage.watchedTiles]).toEqual([[], 1]);

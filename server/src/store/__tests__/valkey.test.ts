@@ -279,4 +279,15 @@ describeWithValkey('a service on Valkey', () => {
     await closed;
     expect(new Set(await Promise.all(clients.map((client) => client.closed)))).toEqual(new Set([1001]));
   });
+
+  test('has a stopping process answer the reports that it has taken', async () => {
+    const server = await newServer(await newValkey());
+    const client = await LiveClient.connect(server.url);
+    times(4, (at) =>
+      client.send({ kind: 'report', cellId: cell(at), category: 'fight', deviceHash: newHash() }),
+    );
+    await client.next();
+    await server.close();
+    expect([await client.closed, kindsOf(client.received)]).toEqual([1001, times(4, () => 'reported')]);
+  });
 });
