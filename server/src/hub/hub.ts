@@ -211,6 +211,8 @@ export class Hub {
   }
 
   private sendAway(connection: Connection): void {
+    // A lone process takes its areas with it.
+    this.subscriptions.bringUpToDate(connection, connection.tileIds);
     this.drop(connection, CLOSE_CODES.goingAway, 'stopping');
   }
 

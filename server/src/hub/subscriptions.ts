@@ -82,6 +82,11 @@ export class Subscriptions {
     this.sendAnswer(subscriber, subscriber.tileIds);
   }
 
+  /** Sends what these tiles are gathering, ahead of its time. */
+  bringUpToDate(subscriber: Connection, tileIds: readonly TileId[]): void {
+    for (const tileId of tileIds) this.feeds.get(tileId)?.bringUpToDate(subscriber);
+  }
+
   leave(subscriber: Connection): void {
     for (const tileId of subscriber.tileIds) this.leaveFeed(subscriber, tileId);
     subscriber.tileIds = NONE;
@@ -139,7 +144,7 @@ export class Subscriptions {
     }
     subscriber.answer = undefined;
     // `subscribed` says "you are up to date", which is false while an update waits in a window.
-    for (const tileId of tilesBehind) this.feeds.get(tileId)?.bringUpToDate(subscriber);
+    this.bringUpToDate(subscriber, tilesBehind);
     const { knownSince } = store;
     for (const id of answer.endings) peer.send(frameOf({ kind: 'subscribed', now: now(), knownSince, id }));
   }

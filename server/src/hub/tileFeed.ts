@@ -50,6 +50,7 @@ export class TileFeed {
     this.size--;
     if (audience.members.size > 0) return;
     clearTimeout(audience.window);
+    if (this.audiences.indexOf(audience) <= this.lastServed) this.lastServed--;
     this.audiences = this.audiences.filter((other) => other !== audience);
   }
 

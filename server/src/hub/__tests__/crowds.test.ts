@@ -68,6 +68,22 @@ test('the last of a crowd is served before the first is served again', () => {
   expect([first, last].map(cellsOf)).toEqual([[cell(0)], [cell(0), cell(1)]]);
 });
 
+test('an audience keeps its place when the one before it leaves', () => {
+  const endTurn = turnByTurn();
+  const { report, crowd } = withCrowd(3 * AUDIENCE_SIZE);
+  report(cell(0));
+  crowd.splice(0, AUDIENCE_SIZE).forEach((walker) => walker.leave());
+  endTurn();
+  expect(cellsOf(crowd[0]!)).toEqual([cell(0)]);
+});
+
+test('a process that stops first sends what it has gathered', () => {
+  const { hub, report, first, last } = withCrowd(AUDIENCE_SIZE + 1);
+  [0, 1].forEach((index) => report(cell(index)));
+  hub.stop();
+  expect([first, last].map(cellsOf)).toEqual(times(2, () => [cell(0), cell(1)]));
+});
+
 test('however many tiles have news, one turn serves one audience', () => {
   const endTurn = turnByTurn();
   const { report, crowd, last } = withCrowd(AUDIENCE_SIZE);
