@@ -8,14 +8,16 @@ export interface ClockReading {
   readonly inFront: boolean;
 }
 
+export const wasWatched = (earlier: ClockReading, later: ClockReading): boolean =>
+  earlier.inFront && later.inFront;
+
 /**
  * How far the phone's clock was moved between two readings, where that can be told. Uptime stops while
  * a phone sleeps, so in the background a step forward looks just like sleep.
  */
 export function stepBetween(earlier: ClockReading, later: ClockReading): number {
   const stepMs = later.bootTime - earlier.bootTime;
-  const wasAwake = earlier.inFront && later.inFront;
-  return stepMs < -CLOCK_SLACK_MS || (wasAwake && stepMs > CLOCK_SLACK_MS) ? stepMs : 0;
+  return stepMs < -CLOCK_SLACK_MS || (wasWatched(earlier, later) && stepMs > CLOCK_SLACK_MS) ? stepMs : 0;
 }
 
 /**

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '../time';
+import { CLOCK_SLACK_MS, DAY_MS, HOUR_MS } from '../time';
 import { phoneTagOf } from './keys';
 import {
   CONFIRM_WITHIN_MS,
@@ -9,6 +9,7 @@ import {
   type FormerNickname,
   type NewPairing,
   type Pairing,
+  type Share,
 } from './records';
 
 // How pairings begin, replace one another and end. Each step changes the record that it is given, which is a draft.
@@ -121,4 +122,17 @@ export function activateIfConfirmed(state: ContactsState, pairing: Pairing, now:
   }
   pairing.state = 'active';
   forgetEndingsOf(state, pairing);
+}
+
+/** Begun by a wrong clock, a share would run that much too long or too short. */
+export function correctShareTimes(share: Share, aheadMs: number, now: number): void {
+  // The error may be newer than the share, and then ending early is the safe side.
+  const earlierMs = share.isTimeGuessed === 'beforeJump' ? Math.max(0, aheadMs) : aheadMs;
+  share.startedAt -= earlierMs;
+  share.endsAt &&= share.endsAt - earlierMs;
+  share.isTimeGuessed = false;
+  if (share.startedAt <= now + CLOCK_SLACK_MS) return;
+  // Its clock has been put right since, so nothing tells how long it has run.
+  share.startedAt = now;
+  share.endsAt &&= now;
 }

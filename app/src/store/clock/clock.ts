@@ -1,9 +1,16 @@
-import { hasElapsed, REFRESH_INTERVAL_MS, SECOND_MS, stepBetween, type ClockReading } from '@cwm/core';
+import {
+  hasElapsed,
+  REFRESH_INTERVAL_MS,
+  SECOND_MS,
+  stepBetween,
+  wasWatched,
+  type ClockReading,
+} from '@cwm/core';
 import type { Store } from '@reduxjs/toolkit';
 import type { SystemService } from '../../services/types';
 import type { Effect, Link, Runtime } from '../runtime';
 import type { State } from '../state';
-import { clockJumped, clockStepped, timeGuessed } from './clockSlice';
+import { clockJumped, clockStepped, clockUnwatched, timeGuessed } from './clockSlice';
 
 // Past a missed heartbeat, the socket cannot be trusted either.
 const JUMP_MS = 2 * REFRESH_INTERVAL_MS;
@@ -33,7 +40,7 @@ export function createClock({ getState, dispatch }: Store<State>, system: System
   let last = read();
   let askedAt = last.phoneNow;
   // Nobody watched the clock while the app was not running.
-  dispatch(clockJumped());
+  dispatch(clockUnwatched());
 
   // A command may come before the effect has seen a step.
   const now = (): number => {
@@ -52,6 +59,7 @@ export function createClock({ getState, dispatch }: Store<State>, system: System
       if (!hasElapsed(JUMP_MS, earlier.phoneNow, current.phoneNow)) return;
       askedAt = current.phoneNow;
       dispatch(clockJumped());
+      if (!wasWatched(earlier, current)) dispatch(clockUnwatched());
       link.restart();
     },
     stopAsking() {

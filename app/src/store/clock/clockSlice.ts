@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 interface ClockState {
   /** The server's clock minus the phone's. */
@@ -26,5 +26,8 @@ export const clockSlice = createSlice({
     },
   },
 });
+
+/** The phone's clock may have been moved by an amount that nobody measured. */
+export const clockUnwatched = createAction('clock/clockUnwatched');
 
 export const { clockStepped, clockJumped, timeGuessed, timeConfirmed } = clockSlice.actions;

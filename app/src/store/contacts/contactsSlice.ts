@@ -1,6 +1,7 @@
 import {
   activateIfConfirmed,
   addPairing,
+  correctShareTimes,
   draftFarewell,
   dropFarewell,
   findWithSamePhone,
@@ -18,7 +19,7 @@ import {
   type Stay,
 } from '@cwm/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { clockJumped, timeConfirmed } from '../clock/clockSlice';
+import { clockUnwatched, timeConfirmed } from '../clock/clockSlice';
 import { appReset } from '../events';
 
 const initialState: ContactsState = {
@@ -144,19 +145,12 @@ export const contactsSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(clockJumped, ({ pairings }) => {
+      .addCase(clockUnwatched, ({ pairings }) => {
         for (const { myShare } of pairings) if (myShare?.isTimeGuessed) myShare.isTimeGuessed = 'beforeJump';
       })
-      .addCase(timeConfirmed, ({ pairings }, { payload: { aheadMs } }) => {
-        // Begun by a wrong clock, a share would run that much too long or too short.
-        for (const { myShare } of pairings) {
-          if (!myShare?.isTimeGuessed) continue;
-          // The error may be newer than the share, and then ending early is the safe side.
-          const earlierMs = myShare.isTimeGuessed === 'beforeJump' ? Math.max(0, aheadMs) : aheadMs;
-          myShare.startedAt -= earlierMs;
-          myShare.endsAt &&= myShare.endsAt - earlierMs;
-          myShare.isTimeGuessed = false;
-        }
+      .addCase(timeConfirmed, ({ pairings }, { payload: { aheadMs, now } }) => {
+        for (const { myShare } of pairings)
+          if (myShare?.isTimeGuessed) correctShareTimes(myShare, aheadMs, now);
       })
       .addCase(appReset, ({ farewells }) => ({
         ...initialState,

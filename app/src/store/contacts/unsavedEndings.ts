@@ -1,4 +1,4 @@
-import type { Pairing } from '@cwm/core';
+import { findWithSamePhone, type Pairing } from '@cwm/core';
 import { nextFound } from '../changes';
 import type { Runtime } from '../runtime';
 import { succeeds } from '../timing';
@@ -8,13 +8,19 @@ import { selectPairing, selectPairings } from './selectors';
 // A Stop or End Pairing that storage has missed would be undone by the next start. So until it is saved, it
 // is noted in secure storage, which no pairing works without: as a word, or as the count of Stops so far.
 const UNPAIRED = 'unpaired';
+const CANCELLED = 'cancelled';
 const STOPS = 'stops ';
 const keyOf = ({ pairingId }: Pairing): string => `ended-${pairingId}`;
 
-function missesStop({ stops, myShare }: Pairing, note: string): boolean {
-  if (note.startsWith(STOPS)) return stops < Number(note.slice(STOPS.length));
+function noteOf(before: Pairing, after: Pairing | undefined): string {
+  if (after) return STOPS + after.stops;
+  return before.state === 'active' ? UNPAIRED : CANCELLED;
+}
+
+function missedStops({ stops, myShare }: Pairing, note: string): number {
+  if (note.startsWith(STOPS)) return Number(note.slice(STOPS.length)) - stops;
   // Format 2 noted the start of the stopped share.
-  return myShare !== null && myShare.startedAt <= Number(note);
+  return myShare && myShare.startedAt <= Number(note) ? 1 : 0;
 }
 
 async function removeOnceSaved({ store, save, services }: Runtime, pairing: Pairing): Promise<void> {
@@ -25,8 +31,7 @@ async function removeOnceSaved({ store, save, services }: Runtime, pairing: Pair
 /** Takes the pairing as it was before the ending. */
 export async function saveEnding(runtime: Runtime, before: Pairing): Promise<void> {
   if (await runtime.save()) return;
-  const after = selectPairing(runtime.getState(), before.pairingId);
-  const note = after ? STOPS + after.stops : UNPAIRED;
+  const note = noteOf(before, selectPairing(runtime.getState(), before.pairingId));
   // If this fails too, the screens already say that changes are not saved.
   await succeeds(runtime.services.secureStorage.setItem(keyOf(before), note));
   void removeOnceSaved(runtime, before);
@@ -38,9 +43,16 @@ export async function redoUnsavedEndings(runtime: Runtime): Promise<void> {
   const redo = async (pairing: Pairing): Promise<void> => {
     const note = await services.secureStorage.getItem(keyOf(pairing));
     if (note === null) return;
-    const ending = { pairingId: pairing.pairingId, now: now() };
-    if (note === UNPAIRED) dispatch(contactActions.pairingEnded(ending));
-    else if (missesStop(pairing, note)) dispatch(contactActions.shareStopped(ending));
+    // Storage may also have missed that this pairing took over from an earlier one.
+    const hadTakenOver = pairing.state === 'pending' && note !== CANCELLED;
+    const earlier = hadTakenOver && findWithSamePhone(getState().contacts, pairing, 'active');
+    for (const { pairingId } of earlier ? [pairing, earlier] : [pairing]) {
+      const ending = { pairingId, now: now() };
+      if (note === UNPAIRED || note === CANCELLED) dispatch(contactActions.pairingEnded(ending));
+      else
+        for (let left = missedStops(pairing, note); left > 0; left--)
+          dispatch(contactActions.shareStopped(ending));
+    }
     void removeOnceSaved(runtime, pairing);
   };
   await Promise.all(selectPairings(getState()).map(redo));

@@ -1,6 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@cwm/core';
+import { scanCode, showCode } from '../../../../test/pairPhones';
 import { pass, rest, setUpWorld } from '../../../../test/world';
-import { endPairing, stopSharing } from '../commands';
+import { confirmPairing, endPairing, stopSharing } from '../commands';
 import { contactOf, pairedPhones, relayed, restart, share } from './helpers';
 
 const world = setUpWorld();
@@ -34,6 +35,48 @@ test.each([stopSharing, endPairing])('the note of %p goes once storage works aga
   a.os.storage.failWrites = false;
   await pass(10 * SECOND_MS);
   expect(keys()).toEqual(['identity']);
+});
+
+test.each([
+  ['a Stop', stopSharing, true, [false]],
+  ['End Pairing', endPairing, true, []],
+  ['cancelling it', endPairing, false, [true]],
+])(
+  'when storage misses the end of a second pairing, %s holds after a restart',
+  async (_, end, isConfirmed, shares) => {
+    const { a, b } = await pairedPhones(world);
+    const pairings = () => a.state().contacts.pairings;
+    await share(a);
+    await scanCode(b, await showCode(a));
+    confirmPairing(a.runtime, 'Ben');
+    await pass(SECOND_MS);
+    a.os.storage.failWrites = true;
+    if (isConfirmed) confirmPairing(b.runtime, 'Ana');
+    await pass(SECOND_MS);
+    end(a.runtime, pairings().at(-1).pairingId);
+    await pass(SECOND_MS);
+    a.kill();
+    a.os.storage.failWrites = false;
+    const fixesBefore = relayed(world, 'fix').length;
+    await a.load();
+    expect(
+      pairings()
+        .filter(({ state }) => state === 'active')
+        .map(({ myShare }) => myShare !== null),
+    ).toEqual(shares);
+    await rest(a, 3 * MINUTE_MS);
+    expect(relayed(world, 'fix').length > fixesBefore).toBe(shares.includes(true));
+  },
+);
+
+test('a note that could not be removed stops no later share', async () => {
+  const { a, idOnA } = await pairedPhones(world);
+  for (const goesOn of [false, true]) {
+    await share(a);
+    a.os.secureStorage.items.set(`ended-${idOnA}`, 'stops 2');
+    await restart(a);
+    expect(contactOf(a).myShare !== null).toBe(goesOn);
+  }
 });
 
 test.each([

@@ -23,17 +23,41 @@ test.each([10, 60])(
   },
 );
 
-test('a share begun offline by a clock that is ahead still ends in time after a restart', async () => {
+async function sharingOfflineBy(clockErrorMs: number) {
   const { a } = await pairedPhones(world);
   a.setNetwork('down');
   await a.runtime.save();
   a.kill();
-  a.os.clockErrorMs = HOUR_MS;
+  a.os.clockErrorMs = clockErrorMs;
   await a.load();
   await share(a, 15 * MINUTE_MS);
-  a.os.network = 'up';
-  await restart(a);
-  await rest(a, 15 * MINUTE_MS);
+  return a;
+}
+
+test.each([
+  ['still is', HOUR_MS],
+  ['has been put right', 0],
+])(
+  'a share begun offline by a clock that was ahead, and %s, ends in time after a restart',
+  async (_, clockErrorMs) => {
+    const a = await sharingOfflineBy(HOUR_MS);
+    await rest(a, 5 * MINUTE_MS);
+    a.kill();
+    Object.assign(a.os, { network: 'up', clockErrorMs });
+    await a.load();
+    await rest(a, 10 * MINUTE_MS);
+    expect(contactOf(a).myShare).toBeNull();
+  },
+);
+
+test('a share begun offline keeps its length when the open app sees the clock put right', async () => {
+  const a = await sharingOfflineBy(-HOUR_MS);
+  a.os.clockErrorMs = 0;
+  await rest(a, MINUTE_MS);
+  a.setNetwork('up');
+  await rest(a, 13 * MINUTE_MS);
+  expect(contactOf(a).myShare).not.toBeNull();
+  await rest(a, MINUTE_MS);
   expect(contactOf(a).myShare).toBeNull();
 });
 
