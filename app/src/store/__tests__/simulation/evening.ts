@@ -137,6 +137,8 @@ export async function beginEvening(world, check) {
     async server(_, size) {
       people.forEach((person) => (person.cutOffAt = Date.now()));
       world.server.stop();
+      // Its last frames are still on their way to the observer.
+      await pass();
       evening.areas.clear();
       evening.isServerUp = size > 2;
       if (evening.isServerUp) await (world.server.start(), observe());
