@@ -1,6 +1,6 @@
 // How the phone's clock stands to the server's.
 import { CLOCK_SLACK_MS, SECOND_MS } from './time';
-import { PrecisePosition } from './walker/precisePosition';
+import type { PrecisePosition } from './walker/precisePosition';
 
 export interface ClockReading {
   readonly phoneNow: number;
@@ -32,12 +32,12 @@ const DELIVERED_WITHIN_MS = 30 * SECOND_MS;
 
 /** Android may stamp a fix with satellite time, which is the phone's own plus `offsetMs`. */
 export function byPhoneClock(fix: PrecisePosition, phoneNow: number, offsetMs: number): PrecisePosition {
-  const { lat, lng, accuracyM, takenAt } = fix;
+  const { takenAt } = fix;
   const corrected = takenAt - offsetMs;
   const isJustTaken = (time: number): boolean =>
     time > phoneNow - DELIVERED_WITHIN_MS && time < phoneNow + CLOCK_SLACK_MS;
   // Any looser, and an old fix would pass as new on a phone whose clock is ahead.
   const isSatelliteTime =
     takenAt > phoneNow + CLOCK_SLACK_MS || (!isJustTaken(takenAt) && isJustTaken(corrected));
-  return new PrecisePosition(lat, lng, accuracyM, Math.min(phoneNow, isSatelliteTime ? corrected : takenAt));
+  return fix.restamped(Math.min(phoneNow, isSatelliteTime ? corrected : takenAt));
 }

@@ -14,6 +14,10 @@ export class PrecisePosition implements LatLng {
     readonly takenAt: number,
   ) {}
 
+  restamped(takenAt: number): PrecisePosition {
+    return new PrecisePosition(this.lat, this.lng, this.accuracyM, takenAt);
+  }
+
   toJSON(): 'withheld' {
     return 'withheld';
   }

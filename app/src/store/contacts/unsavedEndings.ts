@@ -37,23 +37,25 @@ export async function saveEnding(runtime: Runtime, before: Pairing): Promise<voi
   void removeOnceSaved(runtime, before);
 }
 
+function redoEnding({ getState, dispatch, now }: Runtime, pairing: Pairing, note: string): void {
+  // Storage may also have missed that this pairing took over from an earlier one.
+  const hadTakenOver = pairing.state === 'pending' && note !== CANCELLED;
+  const earlier = hadTakenOver && findWithSamePhone(getState().contacts, pairing, 'active');
+  const [ending, times] =
+    note === UNPAIRED || note === CANCELLED
+      ? [contactActions.pairingEnded, 1]
+      : [contactActions.shareStopped, missedStops(pairing, note)];
+  for (const { pairingId } of earlier ? [pairing, earlier] : [pairing])
+    for (let done = 0; done < times; done++) dispatch(ending({ pairingId, now: now() }));
+}
+
 /** Rejects when secure storage cannot be read. Nothing may be sent before this has resolved. */
 export async function redoUnsavedEndings(runtime: Runtime): Promise<void> {
-  const { getState, dispatch, now, services } = runtime;
   const redo = async (pairing: Pairing): Promise<void> => {
-    const note = await services.secureStorage.getItem(keyOf(pairing));
+    const note = await runtime.services.secureStorage.getItem(keyOf(pairing));
     if (note === null) return;
-    // Storage may also have missed that this pairing took over from an earlier one.
-    const hadTakenOver = pairing.state === 'pending' && note !== CANCELLED;
-    const earlier = hadTakenOver && findWithSamePhone(getState().contacts, pairing, 'active');
-    for (const { pairingId } of earlier ? [pairing, earlier] : [pairing]) {
-      const ending = { pairingId, now: now() };
-      if (note === UNPAIRED || note === CANCELLED) dispatch(contactActions.pairingEnded(ending));
-      else
-        for (let left = missedStops(pairing, note); left > 0; left--)
-          dispatch(contactActions.shareStopped(ending));
-    }
+    redoEnding(runtime, pairing, note);
     void removeOnceSaved(runtime, pairing);
   };
-  await Promise.all(selectPairings(getState()).map(redo));
+  await Promise.all(selectPairings(runtime.getState()).map(redo));
 }

@@ -2,10 +2,10 @@ import {
   holdFixes,
   judgeFixes,
   nextMotion,
-  PrecisePosition,
   type HeldFixes,
   type Judgement,
   type Motion,
+  type PrecisePosition,
 } from '@cwm/core';
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { clockStepped } from '../clock/clockSlice';
@@ -48,9 +48,7 @@ export const positionSlice = createSlice({
   // A fix keeps its true age, so that an old one cannot pass for new.
   extraReducers: (builder) =>
     builder.addCase(clockStepped, (state, { payload: stepMs }) => {
-      state.held = state.held.map(
-        ({ lat, lng, accuracyM, takenAt }) => new PrecisePosition(lat, lng, accuracyM, takenAt + stepMs),
-      );
+      state.held = state.held.map((fix) => fix.restamped(fix.takenAt + stepMs));
     }),
 });
 

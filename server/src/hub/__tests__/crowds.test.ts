@@ -4,6 +4,8 @@ import { TURNS_GIVEN_WAY } from '../rota';
 import { AUDIENCE_SIZE, BURST_WINDOW_MS, GATHER_WINDOW_MS } from '../tileFeed';
 import { areasIn, cell, createTestHub, tile, times, withFixedClock, type TestClient } from './testHub';
 
+// First, or the fake timers cannot put the real `setImmediate` back.
+afterEach(() => jest.restoreAllMocks());
 withFixedClock();
 
 function withCrowd(size: number) {
