@@ -14,7 +14,7 @@ import type { State } from '../state';
 import { streetsSlice } from '../streets/streetsSlice';
 
 /** Raise this, and read the old shape beside the new, whenever a stored shape changes. */
-export const FORMAT_VERSION = 3;
+export const FORMAT_VERSION = 4;
 
 export const USER_RECORD = 'user';
 // A record of its own: it is large, changes often, and the server can replace it.
@@ -29,7 +29,7 @@ const inEveryFormat = {
 
 const userSchema = z.union([
   z.object({
-    version: z.literal(FORMAT_VERSION),
+    version: z.literal([3, FORMAT_VERSION]),
     ...inEveryFormat,
     clockOffsetMs: z.number(),
     centreTileId: tileIdSchema.nullable(),
@@ -54,7 +54,7 @@ const userSchema = z.union([
 ]);
 
 const areasSchema = z.union([
-  z.object({ version: z.literal(FORMAT_VERSION), cache: areaCacheSchema }),
+  z.object({ version: z.literal([3, FORMAT_VERSION]), cache: areaCacheSchema }),
   z.object({
     version: z.literal(2),
     cache: areaCacheSchema.omit({ synced: true }).transform((cache) => ({

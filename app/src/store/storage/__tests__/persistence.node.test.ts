@@ -56,7 +56,7 @@ test('a slow read erases nothing, and holds the task for less than 10 s', async 
 
 test.each([
   ['damaged', '{"settings":'],
-  ['from a newer version', '{"version":"4"}'],
+  ['from a newer version', '{"version":"5"}'],
 ])('data that is %s is left as it is', async (_, text) => {
   const { phone } = await stoppedPhone();
   phone.os.storage.items.set('persist:user', text);
