@@ -12,7 +12,7 @@ import {
 
 export const AREA_LIFETIME_MS = 30 * MINUTE_MS;
 export const MAX_JITTER_M = 100;
-const WEIGHTS: Record<Category, number> = { fight: 3, police: 2, gathering: 1, weather: 1 };
+export const CATEGORY_WEIGHTS: Record<Category, number> = { fight: 3, police: 2, gathering: 1, weather: 1 };
 // Half a cell's diagonal plus the jitter is 278 m, so even the smallest circle holds its reporter.
 const RADIUS_M: Record<Level, number> = { 1: 280, 2: 340, 3: 400 };
 
@@ -45,7 +45,7 @@ export function levelOfScore(score: number): Level {
 /** The most that one report can make of a cell whose area has this level, or that has none. */
 export function highestLevelAfter(level: Level | null, category: Category): Level {
   const highestScore = level === null ? 0 : 3 * level - 1;
-  return levelOfScore(highestScore + WEIGHTS[category]);
+  return levelOfScore(highestScore + CATEGORY_WEIGHTS[category]);
 }
 
 function countReport(minutes: readonly MinuteCounts[], report: Report): MinuteCounts[] {
@@ -74,7 +74,7 @@ function summarise(
   let leader: { category: Category; count: number } = { category: CATEGORIES[0], count: 0 };
   for (const category of CATEGORIES) {
     const count = minutes.reduce((sum, counts) => sum + counts[category], 0);
-    score += count * WEIGHTS[category];
+    score += count * CATEGORY_WEIGHTS[category];
     reportCount += count;
     if (count > 0) counted.push(category);
     if (count > leader.count) leader = { category, count };

@@ -31,9 +31,24 @@ export function areaCentre(area: WarningArea): LatLng {
   return { lat: area.centerLat, lng: area.centerLng };
 }
 
+type Categorised = Pick<WarningArea, 'category' | 'otherCategories'>;
+
+/** Everything that was reported in an area, heaviest first. */
+export function categoriesOf({ category, otherCategories = [] }: Categorised): Category[] {
+  return CATEGORIES.filter((other) => other === category || otherCategories.includes(other));
+}
+
+export function heaviestCategoryOf(area: Categorised): Category {
+  return categoriesOf(area)[0] ?? area.category;
+}
+
+export function hasFight(area: Categorised): boolean {
+  return heaviestCategoryOf(area) === 'fight';
+}
+
 /**
- * After a server restart a cell can hold two areas. They are one warning: the higher level's, which
- * also names the other's categories. An area that is alone in its cell comes back as the same object.
+ * After a server restart a cell can hold two areas. They are one warning, with the higher level, the newer
+ * age, the later expiry and every category. An area that is alone in its cell comes back as the same object.
  */
 export function onePerCell(areas: readonly WarningArea[]): WarningArea[] {
   const byCell = new Map<CellId, WarningArea>();
@@ -45,9 +60,19 @@ export function onePerCell(areas: readonly WarningArea[]): WarningArea[] {
 }
 
 function combine(first: WarningArea, second: WarningArea): WarningArea {
-  const [leader, lesser] = second.level > first.level ? [second, first] : [first, second];
-  const named = [leader, lesser].flatMap((area) => [area.category, ...(area.otherCategories ?? [])]);
-  return { ...leader, ...categoriesBeside(leader.category, named) };
+  const [older, newer] = second.updatedAt < first.updatedAt ? [second, first] : [first, second];
+  const { level, radiusM, category } = older.level > newer.level ? older : newer;
+  return {
+    // The circle does not move, and an open sheet or a notification still finds it by its id.
+    ...older,
+    level,
+    radiusM,
+    category,
+    ...categoriesBeside(category, [older, newer].flatMap(categoriesOf)),
+    reportCount: older.reportCount + newer.reportCount,
+    updatedAt: newer.updatedAt,
+    expiresAt: Math.max(older.expiresAt, newer.expiresAt),
+  };
 }
 
 /** An area's `otherCategories`: those of `counted` but `category`, heaviest first. */

@@ -3,6 +3,7 @@ import { anywhere, between, fraction, pointIn } from '../../geo/__tests__/arbitr
 import {
   areaCentre,
   CATEGORIES,
+  categoriesOf,
   cellBounds,
   cellOf,
   centreOf,
@@ -10,6 +11,7 @@ import {
   distanceM,
   dueAlerts,
   foldReport,
+  hasFight,
   HOUR_MS,
   MINUTE_MS,
   nearbyAreas,
@@ -102,11 +104,26 @@ describe('area rules', () => {
     );
   });
 
-  test('two areas in one cell are one warning, with the higher level’s own times and count', () => {
+  test('two areas in one cell are one warning: the higher level, the newer times and every category', () => {
     const [red, yellow] = [areaAfter('fight', 'fight'), areaAfter(['weather', 10])];
-    expect(onePerCell([yellow, red])).toEqual([{ ...red, otherCategories: ['weather'] }]);
-    expect(onePerCell([red, areaAfter(['fight', 10])])).toStrictEqual([red]);
+    const { updatedAt, expiresAt } = yellow;
+    const both = { ...red, otherCategories: ['weather'], reportCount: 3, updatedAt, expiresAt };
+    expect([onePerCell([yellow, red]), onePerCell([red, yellow])]).toEqual([[both], [both]]);
     expect(onePerCell([red])[0]).toBe(red);
+  });
+
+  test('a fight in the cell of an older gathering of its level leads, in the gathering’s circle', () => {
+    const gathering = areaAfter('gathering', 'gathering', 'gathering');
+    const fight = { ...areaAfter(['fight', 10]), centerLat: gathering.centerLat + 0.001 };
+    expect(onePerCell([gathering, fight])).toMatchObject([
+      { id: gathering.id, centerLat: gathering.centerLat, category: 'fight', otherCategories: ['gathering'] },
+    ]);
+  });
+
+  test('a fight counts wherever it is among an area’s categories', () => {
+    const mixed = areaAfter('gathering', 'gathering', 'weather', 'fight');
+    expect(categoriesOf(mixed)).toEqual(['fight', 'gathering', 'weather']);
+    expect([mixed, areaAfter('fight'), areaAfter('police')].map(hasFight)).toEqual([true, true, false]);
   });
 });
 
