@@ -1,4 +1,5 @@
 export * from './alertDelivery';
+export * from './alertNews';
 export * from './alertPolicy';
 export * from './approach';
 export * from './areaRules';
