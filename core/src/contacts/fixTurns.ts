@@ -1,35 +1,23 @@
-// When a shared fix goes out.
+// When a share's next fix is due.
 import { distanceM } from '../geo/distance';
 import { hasElapsed, MINUTE_MS, SECOND_MS } from '../time';
 import type { PrecisePosition } from '../walker/precisePosition';
 
 const FIX_INTERVAL_MS = MINUTE_MS;
-const RETRY_MS = 10 * SECOND_MS;
 const LAST_TURN_BEFORE_END_MS = 10 * SECOND_MS;
 const FIX_AFTER_M = 50;
 
-/** The last try for one contact. It holds a position, so it stays in memory. */
-export interface FixAttempt {
+/** What one contact was sent, and when. It holds a position, so it stays in memory. */
+export interface FixTurn {
   readonly shareId: number;
   readonly position: PrecisePosition;
   readonly at: number;
-  readonly connectionId: number;
   readonly isEntryWaiting: boolean;
-  isDelivered: boolean;
 }
 
 /** A process that has just started cannot tell how far the user has moved, so it sends. */
-export function isFixDue(
-  next: Omit<FixAttempt, 'isDelivered'>,
-  last: FixAttempt | undefined,
-  endsAt: number | null,
-): boolean {
+export function isFixDue(next: FixTurn, last: FixTurn | undefined, endsAt: number | null): boolean {
   if (last?.shareId !== next.shareId) return true;
-  if (
-    !last.isDelivered &&
-    (last.connectionId !== next.connectionId || hasElapsed(RETRY_MS, last.at, next.at))
-  )
-    return true;
   if (distanceM(last.position, next.position) >= FIX_AFTER_M) return true;
   const lastTurnAt = (endsAt ?? Infinity) - LAST_TURN_BEFORE_END_MS;
   const isTurn =

@@ -5,6 +5,7 @@ export * from './letters';
 export * from './nickname';
 export * from './offer';
 export * from './records';
+export * from './resending';
 export * from './sealing';
 export * from './stays';
 export * from './transitions';

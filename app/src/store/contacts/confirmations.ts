@@ -1,36 +1,32 @@
-import { hasElapsed, SECOND_MS } from '@cwm/core';
-import { selectConnectionId } from '../link/selectors';
+import type { Pairing } from '@cwm/core';
 import type { Effect, Runtime } from '../runtime';
 import type { Keyring, Keys } from './keyring';
-import { selectPairings } from './selectors';
-import { sendLetter } from './sendLetter';
+import type { Outbox, Posting } from './outbox';
+import { sealLetter } from './sealLetter';
+import { selectPairing, selectPairings } from './selectors';
 
-const CONFIRM_AGAIN_MS = 10 * SECOND_MS;
-
-/** Repeats this user's confirmation until the other's has arrived. */
-export function sendConfirmations(runtime: Runtime, keyring: Keyring): Effect {
-  const lastSent = new Map<string, { connectionId: number; at: number }>();
-  return () => {
-    const state = runtime.getState();
-    const connectionId = selectConnectionId(state);
-    const keys = keyring.current();
-    if (!keys || connectionId === null) return;
-
-    for (const { pairingId, state: step, counter } of selectPairings(state)) {
-      const last = lastSent.get(pairingId);
-      const now = runtime.now();
-      if (step === 'pending') {
-        if (last?.connectionId === connectionId && !hasElapsed(CONFIRM_AGAIN_MS, last.at, now)) continue;
-        lastSent.set(pairingId, { connectionId, at: now });
-        void runtime.track(sendLetter(runtime, keys, pairingId, { type: 'confirm', isAnswer: false }));
-      } else if (step === 'active' && counter === 0) {
-        // The other phone confirmed first, and has heard nothing from this one yet.
-        answerConfirmation(runtime, keys, pairingId);
-      }
-    }
+/** A pending pairing asks for the other's confirmation until that has come. An active one answers it. */
+export function confirmationOf(runtime: Runtime, keys: Keys, pairing: Pairing): Posting {
+  const { pairingId, channelId, state } = pairing;
+  const isAnswer = state === 'active';
+  return {
+    kind: isAnswer ? 'answer' : 'confirmation',
+    channelId,
+    envelope: () => sealLetter(runtime, keys, pairingId, { type: 'confirm', isAnswer }),
+    isWanted: () => selectPairing(runtime.getState(), pairingId)?.state === state,
   };
 }
 
-export function answerConfirmation(runtime: Runtime, keys: Keys, pairingId: string): void {
-  void runtime.track(sendLetter(runtime, keys, pairingId, { type: 'confirm', isAnswer: true }));
+export function postConfirmations(runtime: Runtime, keyring: Keyring, outbox: Outbox): Effect {
+  return () => {
+    const keys = keyring.current();
+    if (!keys) return;
+    for (const pairing of selectPairings(runtime.getState())) {
+      const { state, channelId, counter } = pairing;
+      const mustAsk = state === 'pending' && !outbox.holds('confirmation', channelId);
+      // The other phone confirmed first, and has heard nothing from this one yet.
+      const mustAnswer = state === 'active' && counter === 0;
+      if (mustAsk || mustAnswer) outbox.post(confirmationOf(runtime, keys, pairing));
+    }
+  };
 }

@@ -1,12 +1,13 @@
 import type { Effect, Runtime } from '../runtime';
 import { noteAreaEntries } from './areaEntries';
-import { sendConfirmations } from './confirmations';
+import { postConfirmations } from './confirmations';
 import { dropOrphanedPairings, expirePairings, expirePendingPairings, expireShares } from './expiry';
-import { sealFarewells, sendFarewells } from './farewells';
-import { sayHello } from './handshake';
+import { sealFarewells, postFarewells } from './farewells';
+import { postHello } from './handshake';
 import { createKeyring } from './keyring';
+import { createOutbox } from './outbox';
 import { openMail } from './receive';
-import { sendFixes } from './sendFixes';
+import { postFixes } from './sharedFixes';
 import { putOffShareWatchdog } from './shareWatchdog';
 import { tellOfUnsentStop } from './unsentStop';
 import { answerWakeUps, registerForWakeUps } from './wakeUps';
@@ -14,6 +15,7 @@ import { answerWakeUps, registerForWakeUps } from './wakeUps';
 /** In order: what has run out ends, what has arrived is read, and only then is anything sent. */
 export function contactEffects(runtime: Runtime): Effect[] {
   const keyring = createKeyring(runtime);
+  const outbox = createOutbox(runtime);
 
   return [
     dropOrphanedPairings(runtime, keyring),
@@ -26,14 +28,15 @@ export function contactEffects(runtime: Runtime): Effect[] {
     keyring.maintain,
     registerForWakeUps(runtime),
     answerWakeUps(runtime),
-    openMail(runtime, keyring),
-    sayHello(runtime, keyring),
-    sendConfirmations(runtime, keyring),
+    openMail(runtime, keyring, outbox),
+    postHello(runtime, keyring, outbox),
+    postConfirmations(runtime, keyring, outbox),
     expirePendingPairings(runtime, keyring),
-    sendFarewells(runtime),
+    postFarewells(runtime, outbox),
     tellOfUnsentStop(runtime),
     noteAreaEntries(runtime, keyring),
-    sendFixes(runtime, keyring),
+    postFixes(runtime, keyring, outbox),
+    outbox.maintain,
     putOffShareWatchdog(runtime),
   ];
 }

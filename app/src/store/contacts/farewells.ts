@@ -1,8 +1,6 @@
 import {
-  hasElapsed,
   packEntries,
   seal,
-  SECOND_MS,
   unpackEntries,
   unseal,
   type AreaEntry,
@@ -10,11 +8,10 @@ import {
   type Pairing,
   type RelayMessage,
 } from '@cwm/core';
-import { selectConnectionId } from '../link/selectors';
 import type { Effect, Runtime } from '../runtime';
 import { contactActions } from './contactsSlice';
 import type { Keys } from './keyring';
-import { selectChannels } from './selectors';
+import type { Outbox } from './outbox';
 
 export function sealFarewells({ getState, dispatch, together, services }: Runtime, keys: Keys): void {
   together(() => {
@@ -41,52 +38,31 @@ export function entriesInKeptStop({ getState }: Runtime, keys: Keys, pairing: Pa
   return body?.type === 'shareStop' ? unpackEntries(body) : [];
 }
 
-const RETRY_MS = 10 * SECOND_MS;
-
-interface Progress {
-  /** The connection that has it, or is being given it. */
-  sentOn: number | null;
-  failedAt: number | null;
-}
-
-/** Sends each kept farewell once per connection: sockets die silently, and a restarted server forgets. */
-export function sendFarewells(runtime: Runtime): Effect {
-  const { getState, dispatch, link, services } = runtime;
-  const progress = new WeakMap<RelayMessage, 'saving' | Progress>();
-  const markUnsent = (letter: RelayMessage): void =>
-    void progress.set(letter, { sentOn: null, failedAt: null });
+/** Hands each kept farewell to the outbox, a new one after it has been saved. */
+export function postFarewells(runtime: Runtime, outbox: Outbox): Effect {
   const keptLetters = (): RelayMessage[] =>
-    getState().contacts.farewells.flatMap(({ sealed }) => sealed ?? []);
-  keptLetters().forEach(markUnsent);
+    runtime.getState().contacts.farewells.flatMap(({ sealed }) => sealed ?? []);
+  const post = (sealed: RelayMessage): void =>
+    outbox.post({
+      kind: 'farewell',
+      channelId: sealed.channelId,
+      envelope: { sealed, delivered: contactActions.farewellDelivered(sealed) },
+      isWanted: () => keptLetters().includes(sealed),
+    });
+  const known = new WeakSet(keptLetters());
+  keptLetters().forEach(post);
 
-  const saveAndDeliver = async (fresh: RelayMessage[]): Promise<void> => {
-    for (const letter of fresh) progress.set(letter, 'saving');
+  const saveAndPost = async (fresh: RelayMessage[]): Promise<void> => {
     // It goes out even if this fails, since a full disk is no reason to leave a marker on a map.
     await runtime.save();
-    fresh.forEach(markUnsent);
+    fresh.forEach(post);
     // In the background nothing else holds the link once the last share has run out.
-    await link.roundTrip();
+    await runtime.link.roundTrip();
   };
 
   return () => {
-    const state = getState();
-    const connectionId = selectConnectionId(state);
-    const fresh = keptLetters().filter((letter) => !progress.has(letter));
-    if (fresh.length > 0) void runtime.track(saveAndDeliver(fresh));
-    if (connectionId === null) return;
-
-    for (const letter of keptLetters()) {
-      const last = progress.get(letter);
-      if (typeof last !== 'object') continue;
-      const isRetryDue = last.failedAt !== null && hasElapsed(RETRY_MS, last.failedAt, services.system.now());
-      if (last.sentOn === connectionId && !isRetryDue) continue;
-      if (!selectChannels(state).some(({ channelId }) => channelId === letter.channelId)) continue;
-      const attempt: Progress = { sentOn: connectionId, failedAt: null };
-      progress.set(letter, attempt);
-      void link.send(letter).then((hasArrived) => {
-        if (hasArrived) dispatch(contactActions.farewellDelivered(letter));
-        else attempt.failedAt = services.system.now();
-      });
-    }
+    const fresh = keptLetters().filter((letter) => !known.has(letter));
+    for (const letter of fresh) known.add(letter);
+    if (fresh.length > 0) void runtime.track(saveAndPost(fresh));
   };
 }

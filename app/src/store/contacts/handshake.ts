@@ -1,13 +1,11 @@
 import {
   channelIdOf,
-  hasElapsed,
   helloKeyOf,
   offerIdOf,
   receiptOf,
   safetyCodeOf,
   SCANNER_SIDE,
   seal,
-  SECOND_MS,
   SHOWER_SIDE,
   unseal,
   type Channel,
@@ -17,29 +15,29 @@ import {
 import type { Effect, Runtime } from '../runtime';
 import { contactActions } from './contactsSlice';
 import type { Keyring, Keys } from './keyring';
+import type { Envelope, Outbox } from './outbox';
 import { flowActions, type OwnOffer, type Scan } from './pairingFlowSlice';
 
-const HELLO_AGAIN_MS = 3 * SECOND_MS;
-
 /** Letters on the meeting channel need no counter: a repeated one only gets the same answer again. */
-function sendOnMeeting(runtime: Runtime, meeting: Channel, offerId: string, body: OutgoingBody): void {
+function sealForMeeting(runtime: Runtime, meeting: Channel, offerId: string, body: OutgoingBody): Envelope {
   const letter = { ...meeting, counter: 0, sentAt: runtime.now(), body };
-  void runtime.link.send(seal(letter, helloKeyOf(offerId), runtime.services.crypto.randomBytes));
+  return { sealed: seal(letter, helloKeyOf(offerId), runtime.services.crypto.randomBytes) };
 }
 
-/** The scanner's side. It repeats itself, since another scanner's hello can displace its own. */
-export function sayHello(runtime: Runtime, keyring: Keyring): Effect {
-  let last: { scan: Scan; at: number } | null = null;
+/** The scanner's side. */
+export function postHello(runtime: Runtime, keyring: Keyring, outbox: Outbox): Effect {
   return () => {
-    const { pairingFlow, link } = runtime.getState();
-    const { scan } = pairingFlow;
+    const { scan } = runtime.getState().pairingFlow;
     const keys = keyring.current();
-    if (!scan || !keys || link.status !== 'live') return;
-    if (last?.scan === scan && !hasElapsed(HELLO_AGAIN_MS, last.at, runtime.now())) return;
-    last = { scan, at: runtime.now() };
-    const { meetingId, offer, nonce, until } = scan;
+    if (!scan || !keys || outbox.holds('hello', scan.meetingId)) return;
+    const { meetingId: channelId, offer, nonce, until } = scan;
     const hello = { type: 'hello', publicKey: keys.publicKey, nonce, until } as const;
-    sendOnMeeting(runtime, { channelId: meetingId, side: SCANNER_SIDE }, offer.offerId, hello);
+    outbox.post({
+      kind: 'hello',
+      channelId,
+      envelope: sealForMeeting(runtime, { channelId, side: SCANNER_SIDE }, offer.offerId, hello),
+      isWanted: () => runtime.getState().pairingFlow.scan === scan,
+    });
   };
 }
 
@@ -50,6 +48,7 @@ export function sayHello(runtime: Runtime, keyring: Keyring): Effect {
 export async function answerHello(
   runtime: Runtime,
   keys: Keys,
+  outbox: Outbox,
   { meetingId, offerId, salt }: OwnOffer,
   message: RelayMessage,
 ): Promise<void> {
@@ -85,7 +84,13 @@ export async function answerHello(
   }
 
   const receipt = findOffer()?.receipt;
-  sendOnMeeting(runtime, meeting, offerId, receipt ? { type: 'accept', salt, receipt } : { type: 'refuse' });
+  const answer: OutgoingBody = receipt ? { type: 'accept', salt, receipt } : { type: 'refuse' };
+  outbox.post({
+    kind: 'answer',
+    channelId: meetingId,
+    envelope: sealForMeeting(runtime, meeting, offerId, answer),
+    isWanted: () => findOffer() !== undefined,
+  });
 }
 
 /** The scanner's side. */

@@ -9,13 +9,14 @@ import {
   type ShareBody,
 } from '@cwm/core';
 import type { Effect, Runtime } from '../runtime';
-import { answerConfirmation } from './confirmations';
+import { confirmationOf } from './confirmations';
 import { contactActions } from './contactsSlice';
 import { alertToEntries } from './entryAlerts';
 import { answerHello, receiveAnswer } from './handshake';
 import type { Keyring, Keys } from './keyring';
+import type { Outbox } from './outbox';
 import { flowActions } from './pairingFlowSlice';
-import { selectPairings } from './selectors';
+import { selectPairing, selectPairings } from './selectors';
 
 // The two phones' deadlines lie a moment apart, and the first to pass ends the pairing for both.
 const DEADLINE_SLACK_MS = 20 * SECOND_MS;
@@ -47,7 +48,13 @@ function receiveUnpair({ dispatch, now }: Runtime, pairing: Pairing): void {
   if (!isConfirmedHere(pairing)) dispatch(flowActions.failed(ranOut ? 'timedOut' : 'cancelled'));
 }
 
-function receiveLetter(runtime: Runtime, keys: Keys, pairing: Pairing, message: RelayMessage): void {
+function receiveLetter(
+  runtime: Runtime,
+  keys: Keys,
+  outbox: Outbox,
+  pairing: Pairing,
+  message: RelayMessage,
+): void {
   const letter = unseal(message, keys.sharedWith(pairing.peerPublicKey), pairing);
   if (!letter) return;
   const { body, counter } = letter;
@@ -56,14 +63,16 @@ function receiveLetter(runtime: Runtime, keys: Keys, pairing: Pairing, message: 
   if (body.type === 'unpair') return receiveUnpair(runtime, pairing);
   if (body.type === 'confirm' && counter > heard.confirm) {
     runtime.dispatch(contactActions.peerConfirmed({ pairingId, counter, now: runtime.now() }));
-    if (isConfirmedHere(pairing) && !body.isAnswer) answerConfirmation(runtime, keys, pairingId);
+    const confirmed = selectPairing(runtime.getState(), pairingId);
+    if (confirmed?.state === 'active' && !body.isAnswer)
+      outbox.post(confirmationOf(runtime, keys, confirmed));
   }
   const isOfShare = body.type === 'fix' || body.type === 'areaEnter' || body.type === 'shareStop';
   if (isOfShare && isConfirmedHere(pairing)) receiveShare(runtime, pairing, counter, body);
 }
 
 /** The channel decides how a message is opened. Its outer type and time are never read. */
-function receiveRelay(runtime: Runtime, keys: Keys, message: RelayMessage): void {
+function receiveRelay(runtime: Runtime, keys: Keys, outbox: Outbox, message: RelayMessage): void {
   const state = runtime.getState();
   const { offers, scan } = state.pairingFlow;
   const pairing = selectPairings(state).find(({ channelId }) => channelId === message.channelId);
@@ -71,20 +80,20 @@ function receiveRelay(runtime: Runtime, keys: Keys, message: RelayMessage): void
   // If hashing fails, the scanner's next hello tries again.
   const attempt = (work: Promise<void>): void => void Promise.allSettled([runtime.track(work)]);
 
-  if (pairing) runtime.together(() => receiveLetter(runtime, keys, pairing, message));
-  else if (offer) attempt(answerHello(runtime, keys, offer, message));
+  if (pairing) runtime.together(() => receiveLetter(runtime, keys, outbox, pairing, message));
+  else if (offer) attempt(answerHello(runtime, keys, outbox, offer, message));
   else if (scan?.meetingId === message.channelId) attempt(receiveAnswer(runtime, keys, scan, message));
 }
 
 /** Opens what arrives. While the key cannot be read, the newest of each kind waits, as it would at the relay. */
-export function openMail(runtime: Runtime, keyring: Keyring): Effect {
+export function openMail(runtime: Runtime, keyring: Keyring, outbox: Outbox): Effect {
   const unopened = new Map<string, RelayMessage>();
   const openAll = (): void => {
     const keys = keyring.current();
     if (!keys) return;
     for (const [slot, message] of unopened) {
       unopened.delete(slot);
-      receiveRelay(runtime, keys, message);
+      receiveRelay(runtime, keys, outbox, message);
     }
   };
   runtime.link.onRelay((message) => {
