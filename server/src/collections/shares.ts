@@ -27,6 +27,11 @@ export class Shares<Holder> {
     return this.root.weight;
   }
 
+  /** Of the widest groups. */
+  get heaviestGroupWeight(): number {
+    return this.root.parts?.[0]?.weight ?? 0;
+  }
+
   keys(): Iterable<Holder> {
     return this.holders.keys();
   }

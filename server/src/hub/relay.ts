@@ -71,7 +71,7 @@ export class Relay {
       reads: [tokenPlace(key)],
       decide: (read, time) => ({
         result: read('pushTokens', key),
-        ...posting(key, letter, member.network, time),
+        ...posting({ from: own.key, to: key }, letter, member.network, time),
       }),
       done: (push, wasHeard) => {
         finish();

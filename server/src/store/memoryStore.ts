@@ -4,6 +4,7 @@ import { Shares } from '../collections/shares';
 import { newSalt } from '../secureRandomness';
 import {
   EVICTING_TABLES,
+  FLOODED_PART,
   TABLES,
   type AreaState,
   type Put,
@@ -17,9 +18,11 @@ import {
 class MemoryTable {
   readonly records: ExpiringMap<unknown>;
   readonly shelves = new Shares<string>();
+  /** In the order in which they were put, which is also the order in which they go stale. */
+  readonly staleTimes = new Map<string, number>();
 
   constructor(now: () => number) {
-    this.records = new ExpiringMap(now, (expired) => expired.forEach(({ key }) => this.shelves.delete(key)));
+    this.records = new ExpiringMap(now, (expired) => expired.forEach(({ key }) => this.delete(key)));
   }
 
   /** The records of a table with no shelves weigh 1 each. */
@@ -30,6 +33,13 @@ class MemoryTable {
   delete(key: string): void {
     this.records.delete(key);
     this.shelves.delete(key);
+    this.staleTimes.delete(key);
+  }
+
+  nextToEvict(cap: number, now: number): string | undefined {
+    const [key, staleAt = Infinity] = this.staleTimes.entries().next().value ?? [];
+    const isFlooded = this.shelves.heaviestGroupWeight > FLOODED_PART * cap;
+    return staleAt <= now && !isFlooded ? key : this.shelves.heaviest();
   }
 }
 
@@ -106,22 +116,25 @@ export class MemoryStore implements Store {
   }
 
   close(): void {
-    for (const { records, shelves } of Object.values(this.tables)) {
+    for (const { records, shelves, staleTimes } of Object.values(this.tables)) {
       records.clear();
       shelves.clear();
+      staleTimes.clear();
     }
   }
 
-  private put({ table: name, key, value, expiresAt, weight, shelf }: Put): void {
+  private put({ table: name, key, value, expiresAt, staleAt, weight, shelf }: Put): void {
     const table = this.tables[name];
     table.shelves.delete(key);
+    table.staleTimes.delete(key);
     while (EVICTING_TABLES.includes(name) && table.shelves.total + weight > this.caps[name]) {
-      const heaviest = table.shelves.heaviest();
-      if (heaviest === undefined) break;
-      table.delete(heaviest);
+      const evicted = table.nextToEvict(this.caps[name], this.now());
+      if (evicted === undefined) break;
+      table.delete(evicted);
       this.events?.onEvicted(name);
     }
     table.records.set(key, value, expiresAt);
     if (shelf.length > 0) table.shelves.set(key, shelf, weight);
+    if (staleAt !== undefined) table.staleTimes.set(key, staleAt);
   }
 }

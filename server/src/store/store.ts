@@ -32,10 +32,12 @@ export type Table = keyof Tables;
 export const TABLES: readonly Table[] = ['areas', 'devices', 'networks', 'letters', 'pushTokens'];
 
 /**
- * A put into one of these always succeeds: when the table is full, the heaviest shelf loses its heaviest
- * and oldest records. The other tables lose nothing, so their writers have to mind the cap.
+ * A put into one of these always succeeds. When the table is full, stale records go first, and then the
+ * heaviest shelf's heaviest and oldest. The other tables lose nothing, so their writers have to mind the cap.
  */
 export const EVICTING_TABLES: readonly Table[] = ['letters', 'pushTokens'];
+/** A shelf with more than this part of the cap gives way even before stale records, or a flood would oust them all. */
+export const FLOODED_PART = 1 / 4;
 
 export interface Place<Name extends Table = Table> {
   readonly table: Name;
@@ -46,6 +48,8 @@ export type Put = {
   [Name in Table]: Place<Name> & {
     readonly value: Tables[Name];
     readonly expiresAt: number;
+    /** From then on it is kept only while there is room. */
+    readonly staleAt?: number;
     /** What it counts for against the table's cap. */
     readonly weight: number;
     /** Where it is filed, for listing and for eviction. Empty for nowhere. */

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '@cwm/core';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@cwm/core';
 import { salted, saltedNetworkOf } from '../network';
 import {
   cell,
@@ -27,13 +27,16 @@ test('the hub keeps neither an address nor a device hash as it came, and salts d
   expect(first.filter((value) => second.includes(value)).sort()).toEqual([tile(0), cell(0), 'fight']);
 });
 
-test('an hour after the last report, nothing of anyone can be reached from the hub, and no timer runs', () => {
+test('an hour after the last report and a day after the last fix, nothing of anyone can be reached from the hub, and no timer runs', () => {
   const { hub, connect, report } = createTestHub();
   const fresh = { strings: stringsIn(hub), usage: hub.usage };
+  const sharer = connect('192.0.2.2');
+  sharer.join(1, [hex(1)]);
+  sharer.say(relayFrame(hex(1), 'fix', 1));
+  jest.advanceTimersByTime(DAY_MS - 110 * MINUTE_MS);
   const walker = connect('192.0.2.1');
   walker.subscribe(tile(0), tile(1));
   walker.join(0, [hex(1)]);
-  walker.say(relayFrame(hex(1), 'fix', 1));
   for (let index = 0; index < 100; index++) {
     jest.advanceTimersByTime(index % 2 === 0 ? 10 : MINUTE_MS);
     report(cell(index * 37), { address: `198.51.100.${index}` });

@@ -62,7 +62,7 @@ test('each join hands over the newest message per type in arrival order, deliver
 test.each<[RelayType, number]>([
   ['pair', 5 * MINUTE_MS],
   ['pairConfirm', DAY_MS],
-  ['fix', 15 * MINUTE_MS],
+  ['fix', DAY_MS],
   ['areaEnter', 15 * MINUTE_MS],
   ['shareStop', 7 * DAY_MS],
   ['unpair', 7 * DAY_MS],
@@ -76,14 +76,17 @@ test.each<[RelayType, number]>([
   expect(connect().join(1, [CHANNEL])).toEqual([]);
 });
 
-test.each<RelayType>(['shareStop', 'unpair'])("%s drops its own side's fix, but not a later one", (type) => {
+test.each<[RelayType, string, number[]]>([
+  ['shareStop', "its own side's fix", [1]],
+  ['unpair', 'the fixes of both sides', []],
+])('%s drops %s, but not a later one', (type, _, contactsFixes) => {
   const { connect, sender } = withSender();
   const contact = connect();
   contact.join(1, [CHANNEL]);
   contact.say(relayFrame(CHANNEL, 'fix', 1));
   sender.say(relayFrame(CHANNEL, 'fix', 2));
   sender.say(relayFrame(CHANNEL, type, 3));
-  expect(timesOf(connect().join(0, [CHANNEL]))).toEqual([1]);
+  expect(timesOf(connect().join(0, [CHANNEL]))).toEqual(contactsFixes);
   expect(timesOf(connect().join(1, [CHANNEL]))).toEqual([3]);
   sender.say(relayFrame(CHANNEL, 'fix', 4));
   expect(timesOf(connect().join(1, [CHANNEL]))).toEqual([3, 4]);
@@ -151,6 +154,45 @@ test('with full queues, a stop replaces its fix and no other, and any further le
   expect(held()).toEqual([1, 3]);
   expect(sender.say(relayFrame(CHANNEL, 'fix', 4))).toEqual([]);
   expect(held()).toEqual([3, 4]);
+});
+
+describe('the fix of a phone that died hours ago', () => {
+  function withDeadPhones(count: number) {
+    const { hub, connect } = createTestHub({ letters: 100 * weightOf(8, LOOPBACK) });
+    const send = (address: string, index: number, type: RelayType = 'fix') => {
+      const phone = connect(address);
+      phone.join(0, [hex(index)]);
+      phone.say(relayFrame(hex(index), type, index));
+      phone.leave();
+    };
+    const heldOf = (first: number, length: number) =>
+      times(length, (at) => connect().join(1, [hex(first + at)])).flat();
+    times(count, (at) => send(`10.0.0.${at}`, 1000 + at));
+    jest.advanceTimersByTime(DAY_MS / 2);
+    return { hub, send, heldOf };
+  }
+
+  test.each<RelayType>(['shareStop', 'unpair'])('is taken away by %s', (type) => {
+    const { send, heldOf } = withDeadPhones(1);
+    expect(heldOf(1000, 1)).toMatchObject([{ type: 'fix' }]);
+    send('192.0.2.1', 1000, type);
+    expect(heldOf(1000, 1)).toMatchObject([{ type }]);
+  });
+
+  test('gives way to the live fixes of a crowd behind one address, oldest first', () => {
+    const { hub, send, heldOf } = withDeadPhones(100);
+    const full = hub.usage.letters;
+    times(20, (at) => send('192.0.2.1', 2000 + at));
+    expect(heldOf(2000, 20)).toHaveLength(20);
+    expect(timesOf(heldOf(1000, 100))).toEqual(times(80, (at) => 1020 + at));
+    expect(hub.usage.letters).toBe(full);
+  });
+
+  test('does not give way to a flood', () => {
+    const { send, heldOf } = withDeadPhones(50);
+    times(500, (at) => send('192.0.2.1', 2000 + at));
+    expect(heldOf(1000, 50)).toHaveLength(50);
+  });
 });
 
 test('a ciphertext may have 2,048 characters', () => {

@@ -139,6 +139,26 @@ function contract(open: () => Promise<{ stores: [Store, Store]; close(): unknown
     expect([b.usage.letters, evicted]).toEqual([90, ['letters', 'letters']]);
   });
 
+  test.each([
+    ['its stale records first', 25, ['renewed', 'fresh', 'heavy', 'other']],
+    ['no stale record to a shelf that floods it', 26, ['renewed', 'stale', 'fresh', 'other']],
+  ])('a full table loses %s', async (_, heaviest, kept) => {
+    const letter = (key: string, weight: number, staleAt?: number) =>
+      put('letters', key, key, { weight, staleAt, shelf: [`of ${key}`] });
+    const letters = [
+      letter('renewed', 10, now() + HOUR_MS),
+      letter('fresh', 10, now() + HOUR_MS),
+      letter('heavy', heaviest),
+      letter('other', 24),
+    ];
+    await write(a, { puts: [letter('renewed', 10, now() - 2000), letter('stale', 20, now() - 1000)] });
+    await write(a, { puts: letters });
+    await write(b, { puts: [letter('newcomer', 20)] });
+    expect((await get(a, 'letters', 'renewed', 'stale', 'fresh', 'heavy', 'other')).filter(Boolean)).toEqual(
+      kept,
+    );
+  });
+
   test('through any puts and deletes, usage is the weight of what is there, and the last put stays', async () => {
     const keys = [...'abcdefghijkl'];
     const step = fc.tuple(fc.constantFrom(...keys), fc.nat(30), fc.nat(5));

@@ -100,7 +100,7 @@ describeWithValkey('a service on Valkey', () => {
       areas: 31 * MINUTE_MS,
       devices: HOUR_MS + MINUTE_MS,
       networks: 32 * MINUTE_MS,
-      letters: 16 * MINUTE_MS,
+      letters: DAY_MS + MINUTE_MS,
     };
     const keys = await admin.keys('*');
     expect(keys.filter((key) => key.split(':')[1]! in longest)).toHaveLength(4);

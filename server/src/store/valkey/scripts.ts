@@ -4,6 +4,8 @@
 //   cwm1:due:TABLE         a sorted set of its keys by expiry, by which a sweep finds what Valkey has dropped
 //   cwm1:ledger:TABLE      a hash of each key's weight and shelf, and of their total under ''
 //   cwm1:shelf:TABLE:NAME  a sorted set of a shelf's parts by weight. The root's name is ''.
+//   cwm1:stale:TABLE       a sorted set of the keys that go stale, by when they do
+import { FLOODED_PART } from '../store';
 
 export const KEY_PREFIX = 'cwm1:';
 
@@ -15,6 +17,7 @@ local now = time[1] * 1000 + math.floor(time[2] / 1000)
 
 local function ledgerOf(name) return PREFIX .. 'ledger:' .. name end
 local function dueOf(name) return PREFIX .. 'due:' .. name end
+local function staleOf(name) return PREFIX .. 'stale:' .. name end
 local function shelfOf(name, shelf) return PREFIX .. 'shelf:' .. name .. ':' .. shelf end
 local function totalOf(name) return tonumber(redis.call('HGET', ledgerOf(name), '')) or 0 end
 
@@ -32,6 +35,7 @@ end
 local function delete(name, key)
   local entry = redis.call('HGET', ledgerOf(name), key)
   redis.call('ZREM', dueOf(name), key)
+  redis.call('ZREM', staleOf(name), key)
   if not entry then return end
   local weight, path = unpack(cjson.decode(entry))
   redis.call('DEL', PREFIX .. name .. ':' .. key)
@@ -85,6 +89,12 @@ local function heaviestKey(name)
   return redis.call('ZRANGE', dueOf(name), 0, 0)[1]
 end
 
+local function nextToEvict(name, cap)
+  local heaviestWeight = tonumber(redis.call('ZREVRANGE', shelfOf(name, ''), 0, 0, 'WITHSCORES')[2]) or 0
+  if heaviestWeight > ${FLOODED_PART} * cap then return heaviestKey(name) end
+  return redis.call('ZRANGEBYSCORE', staleOf(name), '-inf', now, 'LIMIT', 0, 1)[1] or heaviestKey(name)
+end
+
 -- An index outlives its records, and goes by itself should no process be left to sweep it.
 local function keep(index, lifetimeMs)
   local wanted = lifetimeMs + INDEX_MARGIN_MS
@@ -97,9 +107,9 @@ local function put(record)
   delete(name, key)
   if record.cap and totalOf(name) + record.weight > record.cap then sweep(name) end
   while record.cap and totalOf(name) + record.weight > record.cap do
-    local heaviest = heaviestKey(name)
-    if not heaviest then break end
-    delete(name, heaviest)
+    local loser = nextToEvict(name, record.cap)
+    if not loser then break end
+    delete(name, loser)
     evicted[#evicted + 1] = name
   end
   redis.call('SET', PREFIX .. name .. ':' .. key, record.value, 'PX', record.lifetimeMs)
@@ -108,6 +118,10 @@ local function put(record)
   local innermost = weigh(name, path, record.weight)
   keep(dueOf(name), record.lifetimeMs)
   keep(ledgerOf(name), record.lifetimeMs)
+  if record.freshMs then
+    redis.call('ZADD', staleOf(name), now + record.freshMs, key)
+    keep(staleOf(name), record.lifetimeMs)
+  end
   if #path == 0 then return end
   -- Ranked by weight, and among equals by age.
   redis.call('ZADD', innermost, record.weight * 1e10 - now, key)

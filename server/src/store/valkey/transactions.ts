@@ -128,11 +128,12 @@ export class Transactions {
     for (const place of deletes) written.set(keyOf(place), null);
     return {
       deletes,
-      puts: puts.map(({ expiresAt, ...put }) => {
+      puts: puts.map(({ expiresAt, staleAt, ...put }) => {
         const value = JSON.stringify(put.value);
         written.set(keyOf(put), value);
         const cap = EVICTING_TABLES.includes(put.table) ? this.host.caps[put.table] : undefined;
-        return { ...put, value, cap, lifetimeMs: Math.max(1, expiresAt - now) };
+        const freshMs = staleAt === undefined ? undefined : staleAt - now;
+        return { ...put, value, cap, freshMs, lifetimeMs: Math.max(1, expiresAt - now) };
       }),
       news: news && [this.host.topicPrefix + news.topic, JSON.stringify(news.content)],
     };
