@@ -1,9 +1,11 @@
 import {
   compassPointOf,
+  heaviestCategoryOf,
   isInside,
   MINUTE_MS,
   sideOf,
   type Approach,
+  type Category,
   type WarningArea,
   type WayOut,
 } from '@cwm/core';
@@ -19,14 +21,21 @@ export function chooseUnits(feet: boolean): void {
   usesFeet = feet;
 }
 
+type Rounding = (value: number) => number;
+
+/** In steps of 10 m or 50 ft. */
+function describeInSmallUnits(metres: number, round: Rounding): string {
+  return usesFeet
+    ? t('units.feet', { value: Math.max(50, round(metres / METRES_PER_FOOT / 50) * 50) })
+    : t('units.metres', { value: Math.max(10, round(metres / 10) * 10) });
+}
+
 /** Rounded down unless told otherwise, so that an area is never said to be further away than it is. */
-export function describeDistance(metres: number, round: (value: number) => number = Math.floor): string {
-  const feet = metres / METRES_PER_FOOT;
-  if (usesFeet && feet < FEET_PER_MILE / 2)
-    return t('units.feet', { value: Math.max(50, round(feet / 50) * 50) });
-  if (usesFeet) return t('units.miles', { value: round((10 * feet) / FEET_PER_MILE) / 10 });
-  return metres < 1000
-    ? t('units.metres', { value: Math.max(10, round(metres / 10) * 10) })
+export function describeDistance(metres: number, round: Rounding = Math.floor): string {
+  const miles = metres / METRES_PER_FOOT / FEET_PER_MILE;
+  if (usesFeet ? miles < 0.5 : metres < 1000) return describeInSmallUnits(metres, round);
+  return usesFeet
+    ? t('units.miles', { value: round(10 * miles) / 10 })
     : t('units.kilometres', { value: round(metres / 100) / 10 });
 }
 
@@ -37,9 +46,18 @@ export function describeSetDistance(metres: number): string {
   return usesFeet ? `${inMetres} (${inFeet})` : inMetres;
 }
 
-/** "Fight · level 2" */
-export function describeArea({ category, level }: Pick<WarningArea, 'category' | 'level'>): string {
-  return t('area.summary', { category: t(`categories.${category}.short`), level });
+/** "Gathering, police" */
+export function describeCategories(categories: readonly Category[]): string {
+  return categories
+    .map((category) => t(`categories.${category}.short`))
+    .map((name, index) => (index === 0 ? name : name.toLowerCase()))
+    .join(', ');
+}
+
+/** "Police · level 2". The heaviest category is named even when outnumbered: "Gathering, fight · level 3". */
+export function describeArea(area: Pick<WarningArea, 'category' | 'otherCategories' | 'level'>): string {
+  const named = new Set([area.category, heaviestCategoryOf(area)]);
+  return t('area.summary', { category: describeCategories([...named]), level: area.level });
 }
 
 /** "250 m north-east"; for a walker on a course, "250 m ahead"; or "You are inside this area" */
@@ -58,10 +76,14 @@ export function describeApproach(approach: Approach, courseDeg: number | null = 
     : t('area.approach', { area, where: describeWhere(approach, courseDeg) });
 }
 
-/** "Way out 120 m south". Rounded up, so that going that far is enough. */
-export function describeWayOut({ metres, direction }: WayOut): string {
-  return t('area.wayOut', {
-    distance: describeDistance(metres, Math.ceil),
+/**
+ * "Way out 120 m south", or "Way out of level 3: 120 m south" when a lower level follows. It is rounded up,
+ * so that going that far is enough, and in small steps, so that it does not overshoot into the next area.
+ */
+export function describeWayOut({ metres, direction, level, leavesEveryArea }: WayOut): string {
+  return t(leavesEveryArea ? 'area.wayOut' : 'area.wayOutOfLevel', {
+    level,
+    distance: describeInSmallUnits(metres, Math.ceil),
     direction: t(`directions.${direction}`),
   });
 }

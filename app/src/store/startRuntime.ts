@@ -6,6 +6,7 @@ import { listenToStore } from './account/subscription';
 import { raiseApproachAlerts } from './alerts/approachAlerts';
 import { putOffWatchdog, watchOutage, watchRunning } from './alerts/health';
 import { expireAreas, followWalker } from './areas/effects';
+import { findWayOut } from './areas/wayOut';
 import { createClock } from './clock/clock';
 import { contactEffects } from './contacts/contactEffects';
 import { watchAccess } from './device/access';
@@ -68,6 +69,7 @@ async function startRuntime(services: Services): Promise<Runtime> {
     expireAreas(runtime),
     judgePosition(runtime),
     followWalker(runtime),
+    findWayOut(runtime),
     keepOwnReports(runtime),
     raiseApproachAlerts(runtime),
     watchRunning(runtime),

@@ -4,6 +4,7 @@ import { settingsSlice } from './account/settingsSlice';
 import { alertsSlice } from './alerts/alertsSlice';
 import { areasSlice } from './areas/areasSlice';
 import { regionSlice } from './areas/regionSlice';
+import { wayOutSlice } from './areas/wayOutSlice';
 import { clockSlice } from './clock/clockSlice';
 import { contactsSlice } from './contacts/contactsSlice';
 import { pairingFlowSlice } from './contacts/pairingFlowSlice';
@@ -32,6 +33,7 @@ const slices = combineSlices(
   screenSlice,
   settingsSlice,
   streetsSlice,
+  wayOutSlice,
 );
 
 export type State = ReturnType<typeof slices>;

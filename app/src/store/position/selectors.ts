@@ -1,4 +1,4 @@
-import type { FixUse, PrecisePosition, Repose } from '@cwm/core';
+import { sideOf, type FixUse, type PrecisePosition, type Repose } from '@cwm/core';
 import type { State } from '../state';
 
 export const selectFix = ({ position }: State, use: FixUse): PrecisePosition | null => position.judged[use];
@@ -17,8 +17,12 @@ export const selectRepose = ({ position }: State): Repose => position.judged.rep
 /** A single stray fix must not wake a sleeper. */
 export const selectIsResting = (state: State): boolean => selectRepose(state) !== 'moving';
 
-/** The bearing that the walker is moving along. Null while they stand. */
-export const selectCourse = ({ position }: State): number | null => position.judged.courseDeg;
+/** The bearing that the walker is moving along. Null while they stand, and once they have turned from it. */
+export function selectCourse({ position: { judged, compassDeg } }: State): number | null {
+  const { courseDeg } = judged;
+  const hasTurned = courseDeg !== null && compassDeg !== null && sideOf(compassDeg, courseDeg) !== 'ahead';
+  return hasTurned ? null : courseDeg;
+}
 
 /** Which way the walker faces: by the compass, or else by their course. */
 export const selectHeading = (state: State): number | null =>

@@ -1,15 +1,25 @@
 import fc from 'fast-check';
-import { anywhere, between } from '../../geo/__tests__/arbitraries';
-import { areasWithin, COMPASS_POINTS, destination, mostPressingFirst, sideOf, wayOut } from '../../index';
+import { between } from '../../geo/__tests__/arbitraries';
+import { bearingOf, certainLevel, COMPASS_POINTS, destination, WAY_OUT_ROOM_M, wayOut } from '../../index';
+import { areaAt, HERE, layouts, levelAt } from './layouts';
 
-const HERE = { lat: 37.7665, lng: -122.4475 };
-const areaAt = (from, bearing, metres, radiusM = 340, level = 2) => {
-  const { lat, lng } = destination(from, bearing, metres);
-  return { centerLat: lat, centerLng: lng, radiusM, level };
-};
+/** Walks in steps of 5 m until there is room. False if a higher level comes within `slackM` first. */
+function leadsOut(from, areas, direction, slackM) {
+  const level = levelAt(from, areas);
+  for (let metres = 0; metres < 1990; metres += 5) {
+    const place = destination(from, bearingOf(direction), metres);
+    if (levelAt(place, areas, slackM) > level) return false;
+    if (levelAt(place, areas, WAY_OUT_ROOM_M + slackM) < level) return true;
+  }
+  return false;
+}
 
 test('the way out of one area is straight to its edge, and there is none outside it', () => {
-  expect(wayOut(HERE, [areaAt(HERE, 0, 220)])).toEqual({ metres: expect.closeTo(120, 3), direction: 's' });
+  expect(wayOut(HERE, [areaAt(HERE, 0, 220)])).toMatchObject({
+    metres: expect.closeTo(120, 3),
+    direction: 's',
+    leavesEveryArea: true,
+  });
   expect(wayOut(HERE, [areaAt(HERE, 0, 341)])).toBeNull();
 });
 
@@ -17,54 +27,79 @@ test('it does not lead into the next area', () => {
   expect(wayOut(HERE, [areaAt(HERE, 0, 220), areaAt(HERE, 180, 400)]).direction).toMatch(/^[ew]$/);
 });
 
-test('among any areas it ends just outside them all, and no other direction is out sooner', () => {
-  const circles = fc.array(fc.tuple(between(0, 360), between(0, 900), between(280, 400)), { maxLength: 12 });
+test('it does not end in a sliver between two circles', () => {
+  const next = areaAt(HERE, 180, 475);
+  const { direction, metres } = wayOut(HERE, [areaAt(HERE, 0, 220), next]);
+  expect(direction).not.toBe('s');
+  expect(levelAt(destination(HERE, bearingOf(direction), metres), [next], WAY_OUT_ROOM_M)).toBe(0);
+});
+
+test('it leads out of the worst first, and says that a lower level follows', () => {
+  const around = COMPASS_POINTS.map((direction) => areaAt(HERE, bearingOf(direction), 350));
+  expect(wayOut(HERE, [areaAt(HERE, 90, 200, 400, 3), ...around])).toMatchObject({
+    metres: expect.closeTo(200, 3),
+    direction: 'w',
+    level: 3,
+    leavesEveryArea: false,
+  });
+});
+
+test('it goes round a fight when that is not much further', () => {
+  const withSouth = (more) => [areaAt(HERE, 0, 200, 400, 3), areaAt(HERE, 180, 400, 340, 2, more)];
+  expect(wayOut(HERE, withSouth({})).direction).toBe('s');
+  expect(wayOut(HERE, withSouth({ otherCategories: ['fight'] })).direction).toMatch(/^[ew]$/);
+});
+
+test('there is none when a higher level lies all round', () => {
+  const ring = COMPASS_POINTS.map((direction) => areaAt(HERE, bearingOf(direction), 600, 400, 3));
+  expect(wayOut(HERE, [areaAt(HERE, 0, 0), ...ring])).toBeNull();
+});
+
+test('among any areas there is one whenever some direction leads out past no higher level', () => {
   fc.assert(
-    fc.property(
-      anywhere.filter(({ lat }) => Math.abs(lat) < 85),
-      between(0, 270),
-      circles,
-      (here, metres, others) => {
-        const areas = [areaAt(here, 10, metres, 280), ...others.map((circle) => areaAt(here, ...circle))];
-        const way = wayOut(here, areas);
-        const isHeld = (direction, distance, marginM) =>
-          areasWithin(destination(here, 45 * COMPASS_POINTS.indexOf(direction), distance), areas, marginM)
-            .length > 0;
-        expect(isHeld(way.direction, way.metres, -0.1)).toBe(false);
-        for (const direction of COMPASS_POINTS)
-          for (const share of [0.25, 0.5, 0.75, 1])
-            expect(isHeld(direction, share * way.metres, 0.1)).toBe(true);
-      },
-    ),
+    fc.property(layouts, ({ here, areas }) => {
+      if (COMPASS_POINTS.some((direction) => leadsOut(here, areas, direction, 1)))
+        expect(wayOut(here, areas)).toMatchObject({ level: levelAt(here, areas) });
+    }),
     { numRuns: 300 },
   );
 });
 
-test('sides turn with the course', () => {
+test('under 15 m of noise it keeps its direction, unless that no longer leads out from the fix', () => {
+  const noise = fc.array(fc.noBias(fc.tuple(between(0, 360), between(0, 15))), { minLength: 12 });
   fc.assert(
-    fc.property(between(0, 360), between(-44, 44), (course, off) => {
-      const sides = [0, 90, 180, 270].map((turn) => sideOf((course + turn + off + 360) % 360, course));
-      expect(sides).toEqual(['ahead', 'right', 'behind', 'left']);
+    fc.property(layouts, noise, ({ here, areas }, errors) => {
+      let previous = null;
+      for (const [bearing, metres] of errors) {
+        const fix = destination(here, bearing, metres);
+        const way = wayOut(fix, areas, previous);
+        if (previous && way?.direction !== previous.direction)
+          expect(leadsOut(fix, areas, previous.direction, 1)).toBe(false);
+        previous = way;
+      }
     }),
+    { numRuns: 100 },
   );
 });
 
-test('a moving walker hears of what holds them, then of what is not behind them', () => {
-  const [holding, redBehind, yellowAhead] = [
-    areaAt(HERE, 180, 100, 280, 1),
-    areaAt(HERE, 180, 500, 400, 3),
-    areaAt(HERE, 0, 450, 280, 1),
-  ];
-  const order = (course) =>
-    mostPressingFirst(areasWithin(HERE, [redBehind, yellowAhead, holding], 500), course).map(
-      ({ area }) => area,
-    );
-  expect(order(0)).toEqual([holding, yellowAhead, redBehind]);
-  expect(order(null)).toEqual([holding, redBehind, yellowAhead]);
+test('it turns at once for someone who stands still when a higher level appears on the way', () => {
+  const holding = areaAt(HERE, 0, 220);
+  const way = wayOut(HERE, [holding, areaAt(HERE, 180, 480, 400, 3)], wayOut(HERE, [holding]));
+  expect(way.direction).toMatch(/^[ew]$/);
 });
 
-test('an area near enough to alert comes before a worse one that is not', () => {
-  const [yellow, red] = [areaAt(HERE, 0, 430, 280, 1), areaAt(HERE, 90, 830, 400, 3)];
-  const order = mostPressingFirst(areasWithin(HERE, [red, yellow], 500), null);
-  expect(order.map(({ area }) => area)).toEqual([yellow, red]);
+test('it turns for someone who has walked across the area', () => {
+  const areas = [areaAt(HERE, 0, 220)];
+  expect(wayOut(destination(HERE, 0, 440), areas, wayOut(HERE, areas)).direction).toBe('n');
+});
+
+test('a poor fix is certain only of the level that holds its whole ring', () => {
+  const red = areaAt(HERE, 0, 0, 400, 3);
+  const around = COMPASS_POINTS.map((direction) => areaAt(HERE, bearingOf(direction), 400));
+  expect([250, 450, Infinity].map((accuracyM) => certainLevel(HERE, accuracyM, [red]))).toEqual([
+    3,
+    null,
+    null,
+  ]);
+  expect(certainLevel(HERE, 450, [red, ...around])).toBe(2);
 });
