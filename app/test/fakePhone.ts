@@ -1,5 +1,5 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
-import { createLocalPushGateway, PrecisePosition } from '@cwm/core';
+import { createLocalPushGateway, isWithinReach, PrecisePosition } from '@cwm/core';
 import type { FakeServer } from '@cwm/server/fake';
 import { createNetwork } from '../src/services/network';
 import type { AppState, LocalNotification, Services } from '../src/services/types';
@@ -127,6 +127,10 @@ export function fakePhone(
   };
 
   let loader = runtimeLoader(services);
+  async function deliver(fixes: PrecisePosition[]) {
+    if (os.inFront) fixes.forEach((each) => os.watchers.forEach((onFix) => onFix(each)));
+    else if (os.task) await runBackgroundCheck(phone.load, fixes);
+  }
   const phone = {
     os,
     services,
@@ -163,9 +167,14 @@ export function fakePhone(
     /** Delivers a fix as the system would: to the open app's watchers, or else to the location task. */
     async moveTo(position: { lat: number; lng: number }, accuracyM = 10) {
       Object.assign(os, { position, accuracyM });
-      if (os.inFront) os.watchers.forEach((onFix) => onFix(fix()));
-      else if (os.task) await runBackgroundCheck(phone.load, [fix()]);
+      if (os.inFront ? os.watchers.size === 0 : !os.task) return;
+      // A test may skip the way there. The phone really is there, so it has a second fix to show for it.
+      const isJump = phone.runtime?.getState().position.held.some((held) => !isWithinReach(held, fix()));
+      await deliver(isJump ? [fix().restamped(now() - 1000), fix()] : [fix()]);
     },
+    /** Delivers a single fix of a place where the phone is not. */
+    strayTo: ({ lat, lng }: { lat: number; lng: number }, accuracyM = 10): Promise<void> =>
+      deliver([new PrecisePosition(lat, lng, accuracyM, now())]),
   };
   return phone;
 }

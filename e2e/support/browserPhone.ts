@@ -1,4 +1,5 @@
-import type { LatLng } from '@cwm/core';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { distanceM, type LatLng } from '@cwm/core';
 import type { Browser, BrowserContextOptions, Locator, Page } from '@playwright/test';
 import { TRANSLATIONS, type Texts } from '../../app/src/locales/translations';
 import { START } from '../../demo/start';
@@ -55,6 +56,7 @@ export async function openPhone(
   const language = options.locale?.slice(0, 2) ?? 'en';
   const words = TRANSLATIONS[language as keyof typeof TRANSLATIONS];
   const page = await context.newPage();
+  let lastPlace = at;
   const phone: BrowserPhone = {
     page,
     words,
@@ -64,8 +66,15 @@ export async function openPhone(
     text: (text) => page.getByText(text).filter({ visible: true }),
     circles: (level) => page.locator(level ? `.warning-circle[data-level="${level}"]` : '.warning-circle'),
     notifications: () => page.evaluate('shownNotifications.map(({ title }) => title)'),
-    moveTo: ({ lat, lng }, accuracy = 10) =>
-      context.setGeolocation({ latitude: lat, longitude: lng, accuracy }),
+    async moveTo(place, accuracy = 10) {
+      const isJump = distanceM(lastPlace, place) > 250;
+      lastPlace = place;
+      await context.setGeolocation({ latitude: place.lat, longitude: place.lng, accuracy });
+      if (!isJump) return;
+      // The app believes a jump once a second reading bears it out.
+      await sleep(1500);
+      await context.setGeolocation({ latitude: place.lat + 1e-8, longitude: place.lng, accuracy });
+    },
     async subscribe() {
       await page.getByRole('checkbox').click();
       await phone.button(words.common.continue).click();

@@ -58,6 +58,8 @@ export interface LocalNotification {
   readonly channel: NotificationChannel;
   readonly title: string;
   readonly body: string;
+  /** Its banner then comes before any that names none. */
+  readonly namesFight?: boolean;
   /** What a tap opens. */
   readonly target?: NotificationTarget;
 }

@@ -1,4 +1,4 @@
-import { usableFix, type FixUse, type HeldFixes } from './heldFixes';
+import { FIX_LIMITS, usableFix, type FixUse, type HeldFixes } from './heldFixes';
 import { courseOf, reposeOf, type Motion, type Repose } from './motion';
 import type { PrecisePosition } from './precisePosition';
 
@@ -8,14 +8,25 @@ export type Judgement = Readonly<Record<FixUse, PrecisePosition | null>> & {
   readonly courseDeg: number | null;
 };
 
-export function judgeFixes(held: HeldFixes, motion: Motion | null, phoneNow: number): Judgement {
+/** `stray` is a fix that waits for a second one. */
+export function judgeFixes(
+  held: HeldFixes,
+  motion: Motion | null,
+  phoneNow: number,
+  stray: PrecisePosition | null = null,
+): Judgement {
   const fixFor = (use: FixUse): PrecisePosition | null => usableFix(held, use, phoneNow);
+  // Indoors, fixes turn poor for long spells. A rest goes on until one of them rules out the last good one.
+  const isPlaceKnown =
+    fixFor('alert') !== null ||
+    (fixFor('any') !== null && held.some(({ accuracyM }) => accuracyM <= FIX_LIMITS.alert.accuracyM));
   return {
-    report: fixFor('report'),
+    // Either of the two places may be the wrong one, and a report cannot be taken back.
+    report: stray ? null : fixFor('report'),
     screen: fixFor('screen'),
     alert: fixFor('alert'),
     any: fixFor('any'),
-    repose: fixFor('alert') ? reposeOf(motion) : 'moving',
+    repose: isPlaceKnown ? reposeOf(motion) : 'moving',
     courseDeg: courseOf(motion, phoneNow),
   };
 }

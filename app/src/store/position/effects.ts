@@ -16,7 +16,7 @@ export function judgePosition({ getState, dispatch, services }: Runtime): Effect
     const { position, device } = getState();
     if (position.held.length > 0 && device.access && !selectCanLocate(getState()))
       return void dispatch(locationLost());
-    const judged = judgeFixes(position.held, position.motion, services.system.now());
+    const judged = judgeFixes(position.held, position.motion, services.system.now(), position.stray);
     if (!isSameRecord(judged, position.judged)) dispatch(fixesAged(judged));
   };
 }

@@ -2,6 +2,7 @@ import {
   holdFixes,
   judgeFixes,
   nextMotion,
+  screenFix,
   type HeldFixes,
   type Judgement,
   type Motion,
@@ -13,6 +14,8 @@ import { clockStepped } from '../clock/clockSlice';
 /** Never stored. */
 interface PositionState {
   readonly held: HeldFixes;
+  /** A fix that nobody could have reached, until the next one bears it out or not. */
+  readonly stray: PrecisePosition | null;
   readonly motion: Motion | null;
   readonly judged: Judgement;
   readonly compassDeg: number | null;
@@ -20,6 +23,7 @@ interface PositionState {
 
 const initialState: PositionState = {
   held: [],
+  stray: null,
   motion: null,
   judged: judgeFixes([], null, 0),
   compassDeg: null,
@@ -33,10 +37,15 @@ export const positionSlice = createSlice({
       draft,
       { payload: { fixes, phoneNow } }: PayloadAction<{ fixes: PrecisePosition[]; phoneNow: number }>,
     ): PositionState {
-      const state = original(draft) ?? draft;
-      const held = holdFixes(state.held, fixes, phoneNow);
-      const motion = [...fixes].sort((a, b) => a.takenAt - b.takenAt).reduce(nextMotion, state.motion);
-      return { ...state, held, motion, judged: judgeFixes(held, motion, phoneNow) };
+      const state: PositionState = original(draft) ?? draft;
+      let { held, stray, motion } = state;
+      for (const fix of [...fixes].sort((a, b) => a.takenAt - b.takenAt)) {
+        const screened = screenFix(held, stray, fix);
+        stray = screened.stray;
+        held = holdFixes(held, screened.believed, phoneNow);
+        motion = screened.believed.reduce(nextMotion, motion);
+      }
+      return { ...state, held, stray, motion, judged: judgeFixes(held, motion, phoneNow, stray) };
     },
     fixesAged: (state, { payload: judged }: PayloadAction<Judgement>) => ({ ...state, judged }),
     compassTurned: (state, { payload: compassDeg }: PayloadAction<number | null>) => ({

@@ -4,7 +4,7 @@ import { selectAlertsActive } from '../../../store/account/selectors';
 import { settingsEvents } from '../../../store/account/settingsSlice';
 import { selectAlertProblem } from '../../../store/alerts/selectors';
 import { selectAreasOutage } from '../../../store/link/selectors';
-import { selectFix } from '../../../store/position/selectors';
+import { selectPositionQuality } from '../../../store/position/selectors';
 import type { State } from '../../../store/state';
 import { usePermissionFlow, type PermissionFlow } from '../../permissions/viewModel/usePermissionFlow';
 
@@ -23,9 +23,9 @@ export interface AlertsState {
 
 function selectStatus(state: State): AlertsState['status'] {
   if (!selectAlertsActive(state)) return 'off';
-  return selectAlertProblem(state) || selectAreasOutage(state) || !selectFix(state, 'alert')
-    ? 'hindered'
-    : 'on';
+  // The card and Settings judge the position the same way, so the three never disagree.
+  const isLocated = selectPositionQuality(state) === 'good';
+  return selectAlertProblem(state) || selectAreasOutage(state) || !isLocated ? 'hindered' : 'on';
 }
 
 export function useAlertsState(): AlertsState {
