@@ -4,6 +4,7 @@ import { startSharing } from '../src/store/contacts/commands';
 import { fakePhone } from '../test/fakePhone';
 import { freshApp, happen, openApp, subscribedApp, wait } from '../test/openApp';
 import { pairPhones } from '../test/pairPhones';
+import { closeFor, reopenAfter } from '../test/reopen';
 import { HOME, setUpWorld } from '../test/world';
 
 const world = setUpWorld();
@@ -15,19 +16,6 @@ async function atPaywall(os = {}) {
   await app.tap(/I am 16/, 'checkbox');
   await app.tap('Continue');
   return app;
-}
-
-/** Ends the app's process and lets this much time go by. */
-async function closeFor(app, ms) {
-  await happen(() => app.phone.runtime.save());
-  app.unmount();
-  app.phone.kill();
-  jest.setSystemTime(Date.now() + ms);
-}
-
-async function reopenAfter(app, ms) {
-  await closeFor(app, ms);
-  return openApp(app.phone);
 }
 
 test.each(['Monthly', 'Yearly'])(

@@ -1,4 +1,4 @@
-import { cellOf, cellsAround, destination, MINUTE_MS, SECOND_MS } from '@cwm/core';
+import { cellBounds, cellOf, cellsAround, destination, MINUTE_MS, SECOND_MS } from '@cwm/core';
 import { within } from '@testing-library/react-native';
 import { happen, subscribedApp, wait } from '../test/openApp';
 import { HOME, setUpWorld } from '../test/world';
@@ -42,6 +42,26 @@ describe('reporting after running', () => {
     const app = await openSheet();
     await happen(() => app.map().onCellPress(AROUND.s));
     await happen(() => app.phone.moveTo(destination(HOME, 0, 250)));
+    await app.tap(FIGHT);
+    expect(sentCells()).toEqual([AROUND.s]);
+  });
+
+  test('"Your own square" stays the square that it was when they chose it', async () => {
+    const nearEdge = destination({ lat: cellBounds(OWN).north, lng: HOME.lng }, 180, 20);
+    const app = await openSheet({ position: nearEdge });
+    await app.tap(/Choose where it happened/);
+    await app.tap('Your own square', 'radio');
+    await happen(() => app.phone.moveTo(destination(nearEdge, 0, 45)));
+    expect([app.map().outlinedCellId, app.shows(/^The square to the south/)]).toEqual([OWN, true]);
+    await app.tap(FIGHT);
+    expect(sentCells()).toEqual([OWN]);
+  });
+
+  test('a tap beyond the nine squares is answered, and leaves the choice alone', async () => {
+    const app = await openSheet();
+    await happen(() => app.map().onCellPress(AROUND.s));
+    await happen(() => app.map().onCellPress(cellsAround(AROUND.n).n));
+    expect(app.shows('Too far away. Tap one of the nine squares.')).toBe(true);
     await app.tap(FIGHT);
     expect(sentCells()).toEqual([AROUND.s]);
   });
@@ -100,6 +120,28 @@ describe('a report that fails', () => {
     expect([app.shows(/will not count twice/), app.shows(/may not have arrived/)]).toEqual([false, true]);
   });
 
+  test('ends the all-clear at once, until the server answers again', async () => {
+    const app = await reportIntoSilence();
+    await happen(() => world.reportAt(0, 0), 8 * SECOND_MS);
+    expect([app.shows('No warning areas nearby'), app.shows(/^Offline/)]).toEqual([false, true]);
+    // The phone has no word from its system that the network is back.
+    app.os.network = 'up';
+    await wait(15 * SECOND_MS);
+    expect([app.map().areas.length, app.shows(/^Offline/)]).toEqual([1, false]);
+  });
+
+  test.each(['unanswered', 'notSent', 'error'])('as %s makes a healthy link check itself', async (kind) => {
+    const app = await openSheet();
+    const before = world.sent('subscribe').length;
+    app.phone.services.network.report = async () => ({ kind });
+    await app.tap(FIGHT);
+    await app.tap('Close');
+    expect([world.sent('subscribe').length - before, app.shows('No warning areas nearby')]).toEqual([
+      1,
+      true,
+    ]);
+  });
+
   test('says so on another screen', async () => {
     const app = await reportIntoSilence();
     await app.tap('Contacts');
@@ -117,4 +159,11 @@ describe('a report that fails', () => {
     await app.tap(FIGHT);
     expect(sentCells()).toEqual([OWN]);
   });
+});
+
+test('a report that arrives sends nothing on the standing connection, which would tie the two together', async () => {
+  const app = await openSheet();
+  const before = world.sent('subscribe').length;
+  await app.tap(FIGHT);
+  expect([sentCells(), world.sent('subscribe').length]).toEqual([[OWN], before]);
 });

@@ -1,5 +1,6 @@
-import type { RelayMessage } from '@cwm/core';
+import type { RelayMessage, ReportMessage } from '@cwm/core';
 import type { Dispatch, Store } from '@reduxjs/toolkit';
+import type { ReportAnswer } from '../services/network';
 import type { AppConfig, Services } from '../services/types';
 import type { IdentityKeeper } from './account/identity';
 import type { State } from './state';
@@ -14,6 +15,8 @@ export interface Link {
    * the channels, and told the time unless it refused the tiles.
    */
   roundTrip(): Promise<boolean>;
+  /** Goes on a short connection of its own. If that fails, the standing one checks itself. */
+  report(message: ReportMessage): Promise<ReportAnswer>;
   onRelay(listener: (message: RelayMessage) => void): void;
   /** Drops the connection, which may be dead without showing it, and retries at once. */
   restart(): void;

@@ -113,6 +113,8 @@ function react(machine: Machine, event: LinkEvent, moment: Moment, emit: Emit): 
       return { ...close(machine, emit), isOffline: true };
     case 'hurried':
       return hurry(machine, emit);
+    case 'doubted':
+      return { ...hurry(machine, emit), isOffline: true };
     case 'roundTripAsked':
       return {
         ...hurry(machine, emit),

@@ -32,6 +32,8 @@ export type Ticket = object;
 
 export type LinkEvent =
   | { readonly type: 'ticked' | 'opened' | 'lost' | 'restarted' | 'networkLost' | 'hurried' | 'stopped' }
+  /** The server could not be reached, or did not answer, on another connection. */
+  | { readonly type: 'doubted' }
   | { readonly type: 'heard'; readonly message: ServerMessage }
   | { readonly type: 'relayAsked'; readonly message: RelayMessage; readonly ticket: Ticket }
   | { readonly type: 'roundTripAsked'; readonly ticket: Ticket };

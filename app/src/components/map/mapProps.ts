@@ -53,7 +53,7 @@ export interface WarningMapProps {
   /** The square that a report would name. */
   readonly outlinedCellId: CellId | null;
   /**
-   * Squares that the user may choose instead. While there are any, a tap chooses a square or does nothing.
+   * Squares that the user may choose instead. While there are any, every tap goes to `onCellPress`.
    * They are not offered to screen readers: the screen does that with controls of its own.
    */
   readonly offeredCellIds?: readonly CellId[];

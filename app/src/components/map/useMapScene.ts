@@ -44,12 +44,8 @@ export function useMapScene(props: WarningMapProps, jumpTo: JumpTo | null): MapS
   const pressAt = useCallback(
     (finger: LatLng) => {
       const now = current.current;
-      const { offeredCellIds = [], outlinedCellId, onCellPress, onContactPress } = now.props;
-      if (offeredCellIds.length > 0) {
-        const cellId = cellOf(finger);
-        if (cellId === outlinedCellId || offeredCellIds.includes(cellId)) onCellPress?.(cellId);
-        return;
-      }
+      const { offeredCellIds = [], onCellPress, onContactPress } = now.props;
+      if (offeredCellIds.length > 0) return onCellPress?.(cellOf(finger));
       const pressed = now.view && markerUnder(finger, now.places.pins, now.view.zoom, PIN_TARGET);
       if (pressed) onContactPress(pressed.pin.id);
       else pressAreasAt(finger);

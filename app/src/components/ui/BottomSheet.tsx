@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, themed, TOP_BAR_HEIGHT } from '../../theme/theme';
+import { BannerHeight } from './bannerHeight';
 import { Overlay } from './Overlay';
 import { SheetPanel, type SheetProps } from './SheetPanel';
 
@@ -16,11 +17,11 @@ const useStyles = themed((theme) =>
 /** A sheet that dims and blocks the screen behind it. */
 export function BottomSheet(sheet: SheetProps): ReactElement {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const paddingTop = useSafeAreaInsets().top + TOP_BAR_HEIGHT + use(BannerHeight);
   return (
     <Overlay label={sheet.title} onClose={sheet.onClose}>
       {/* On Android a modal is a window of its own, so gestures need their own root. */}
-      <GestureHandlerRootView style={[styles.root, { paddingTop: top + TOP_BAR_HEIGHT }]}>
+      <GestureHandlerRootView style={[styles.root, { paddingTop }]}>
         <Pressable accessible={false} tabIndex={-1} onPress={sheet.onClose} style={StyleSheet.absoluteFill} />
         <View style={styles.column}>
           <SheetPanel {...sheet} />

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { themed, TOP_BAR_HEIGHT, useTheme } from '../../theme/theme';
+import { BannerHeight } from './bannerHeight';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import type { NoticeAction } from './Notice';
@@ -10,7 +11,7 @@ import { Text } from './Text';
 
 const useStyles = themed((theme) =>
   StyleSheet.create({
-    scrim: { flex: 1, paddingTop: TOP_BAR_HEIGHT, backgroundColor: theme.scrim },
+    scrim: { flex: 1, backgroundColor: theme.scrim },
     centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 20 },
     card: {
       width: '100%',
@@ -41,10 +42,11 @@ interface Props {
 export function Dialog({ icon, title, message, danger = false, confirm, dismiss }: Props): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
+  const paddingTop = TOP_BAR_HEIGHT + use(BannerHeight);
   const color = danger ? theme.danger : theme.accent;
   return (
     <Overlay label={title} onClose={dismiss.onPress}>
-      <SafeAreaView style={styles.scrim}>
+      <SafeAreaView style={[styles.scrim, { paddingTop }]}>
         <ScrollView contentContainerStyle={styles.centre}>
           <View style={styles.card}>
             <View style={[styles.ring, { borderColor: color }]}>

@@ -1,10 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, themed, TOP_BAR_HEIGHT, useTheme } from '../../theme/theme';
 import { useIsCramped } from '../../theme/useIsCramped';
+import { BannerHeight } from './bannerHeight';
 import { Disc } from './Disc';
 import type { IconName } from './Icon';
 import { RoundButton } from './RoundButton';
@@ -56,11 +57,13 @@ export function Screen({ title, subtitle, icon, onBack, bar, floating, children 
   const isCramped = useIsCramped();
   const { top, bottom } = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
+  // A banner lies on the header and not on a control, and the page moves only if the header is too low for it.
+  const minHeight = TOP_BAR_HEIGHT + use(BannerHeight);
   const guardShift = useShiftGuard();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <View style={{ height: top, backgroundColor: theme.header[0] }} />
-      <View style={[styles.barPlace, isScrolled && styles.barOverContent, { top }]}>
+      <View style={[styles.barPlace, isScrolled && [styles.barOverContent, { minHeight }], { top }]}>
         <View style={[styles.column, styles.bar]}>
           {onBack && (
             <RoundButton icon="arrow-back" variant="header" label={t('common.back')} onPress={onBack} />
@@ -80,7 +83,7 @@ export function Screen({ title, subtitle, icon, onBack, bar, floating, children 
           colors={theme.header}
           start={{ x: 0.3, y: 0 }}
           end={{ x: 0.8, y: 1 }}
-          style={styles.header}
+          style={[styles.header, { minHeight }]}
         >
           <View style={styles.column}>
             <View style={styles.titleRow}>

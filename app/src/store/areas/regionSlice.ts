@@ -2,6 +2,7 @@ import { tileIdSchema, type Coverage, type TileId } from '@cwm/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { linkMoved } from '../link/linkSlice';
+import { fixesReceived } from '../position/positionSlice';
 import { areasExpired } from './areasSlice';
 
 /** When the areas were last known to be up to date, and around which tile. */
@@ -12,6 +13,8 @@ interface RegionState {
   centreTileId: TileId | null;
   /** The centre tile of a map that was moved beyond the walker's block. */
   viewedTileId: TileId | null;
+  /** Where the map opens on a phone that gives no position. It is stored, and the next fix erases it. */
+  lastViewedTileId: TileId | null;
   /** The tiles whose areas have arrived. They stay through an outage, under the offline banner. */
   loadedTileIds: readonly TileId[];
   coverage: Coverage;
@@ -25,6 +28,7 @@ const NO_COVERAGE: Coverage = { tileIds: [], at: 0, expiredBy: 0 };
 const initialState: RegionState = {
   centreTileId: null,
   viewedTileId: null,
+  lastViewedTileId: null,
   loadedTileIds: [],
   coverage: NO_COVERAGE,
   synced: null,
@@ -37,6 +41,9 @@ export const regionSlice = createSlice({
   reducers: {
     centreTileEntered: (state, { payload }: PayloadAction<TileId>) => void (state.centreTileId = payload),
     regionViewed: (state, { payload }: PayloadAction<TileId | null>) => void (state.viewedTileId = payload),
+    regionViewedWithoutLocation(state, { payload }: PayloadAction<TileId>) {
+      state.lastViewedTileId = payload;
+    },
     coverageLost: (state) => ({ ...state, coverage: NO_COVERAGE }),
     /** The server answered a `subscribe`: the areas of these tiles are up to date. */
     tilesSynced: (
@@ -58,9 +65,13 @@ export const regionSlice = createSlice({
       .addCase(areasExpired, ({ coverage }, { payload: now }) => {
         coverage.expiredBy = Math.max(coverage.expiredBy, now);
       })
+      .addCase(fixesReceived, (state) => {
+        state.lastViewedTileId = null;
+      })
       .addCase(linkMoved, (state, { payload: { status } }) => {
         if (status === 'idle' && state.loadedTileIds.length > 0) state.loadedTileIds = [];
       }),
 });
 
-export const { centreTileEntered, regionViewed, coverageLost, tilesSynced } = regionSlice.actions;
+export const { centreTileEntered, regionViewed, regionViewedWithoutLocation, coverageLost, tilesSynced } =
+  regionSlice.actions;

@@ -2,6 +2,7 @@ import { AREA_LIFETIME_MS, blockAround, onePerCell, type TileId } from '@cwm/cor
 import { createSelector } from '@reduxjs/toolkit';
 import { selectIsUnlocked } from '../account/selectors';
 import { selectIsSharing } from '../contacts/selectors';
+import { selectAreasOutage } from '../link/selectors';
 import type { State } from '../state';
 
 /** A running share goes on after a lapse, and still tells contacts about areas. */
@@ -17,6 +18,12 @@ export const selectWantedTileIds = createSelector(
   ],
   (...centres): TileId[] => [...new Set(centres.flatMap((tileId) => (tileId ? blockAround(tileId) : [])))],
 );
+
+/** What the map shows as loaded. While the server is away, that is what the phone has kept from before. */
+export function selectShownTileIds(state: State): readonly TileId[] {
+  const { loadedTileIds, coverage } = state.region;
+  return loadedTileIds.length === 0 && selectAreasOutage(state) ? coverage.tileIds : loadedTileIds;
+}
 
 /** The walker's whole block is loaded, and the server is answering for it. */
 export function selectIsUpToDate({ link, region: { centreTileId, loadedTileIds } }: State): boolean {

@@ -6,9 +6,10 @@ import {
   type LinkEvent,
   type LinkOutput,
   type RelayMessage,
+  type ReportMessage,
   type Ticket,
 } from '@cwm/core';
-import type { Connection } from '../../services/network';
+import type { Connection, ReportAnswer } from '../../services/network';
 import { areaRemoved, areasReceived } from '../areas/areasSlice';
 import { finishDownload } from '../areas/catchUp';
 import { coverageLost } from '../areas/regionSlice';
@@ -106,6 +107,14 @@ export function createLink(runtime: Omit<Runtime, 'link' | 'watchClock' | 'stop'
     return runtime.track(outcome.finally(runtime.tick));
   }
 
+  async function report(message: ReportMessage): Promise<ReportAnswer> {
+    const answer = await services.network.report(message);
+    // The standing connection may be just as dead, and would not show it before its next refresh.
+    if (answer.kind === 'notSent' || answer.kind === 'unanswered') feed({ type: 'doubted' });
+    if (answer.kind === 'error') feed({ type: 'hurried' });
+    return answer;
+  }
+
   const unsubscribes = [
     services.system.onNetworkChange((connected) => feed({ type: connected ? 'restarted' : 'networkLost' })),
     services.system.onAppStateChange((appState) => appState === 'active' && feed({ type: 'hurried' })),
@@ -114,6 +123,7 @@ export function createLink(runtime: Omit<Runtime, 'link' | 'watchClock' | 'stop'
   return {
     send: (message) => request((ticket) => ({ type: 'relayAsked', message, ticket })),
     roundTrip: () => request((ticket) => ({ type: 'roundTripAsked', ticket })),
+    report,
     onRelay: (listener) => void relayListeners.add(listener),
     restart: () => feed({ type: 'restarted' }),
     maintain: () => feed({ type: 'ticked' }),

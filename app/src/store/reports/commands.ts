@@ -45,7 +45,7 @@ async function sendCell(runtime: Runtime, cellId: CellId, category: Category): P
   const own = ownReportOf({ cellId, category, sentAt: now() }, selectAreas(getState()));
   dispatch(reportEvents.reportSent({ own, deviceHash }));
 
-  const answer = await services.network.report({ kind: 'report', cellId, category, deviceHash });
+  const answer = await runtime.link.report({ kind: 'report', cellId, category, deviceHash });
   if (answer.kind === 'unanswered') return 'unanswered';
   if (answer.kind === 'reported') {
     dispatch(reportEvents.reportAccepted({ at: now(), areaId: answer.areaId }));

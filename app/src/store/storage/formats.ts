@@ -33,6 +33,7 @@ const userSchema = z.union([
     ...inEveryFormat,
     clockOffsetMs: z.number(),
     centreTileId: tileIdSchema.nullable(),
+    lastViewedTileId: tileIdSchema.nullable().default(null),
     isOsmAccepted: z.boolean().default(false),
     reports: z.undefined().optional(),
   }),
@@ -41,6 +42,7 @@ const userSchema = z.union([
       version: z.literal(2),
       ...inEveryFormat,
       sync: z.object({ centreTileId: tileIdSchema.nullable(), clockOffsetMs: z.number() }),
+      lastViewedTileId: z.null().default(null),
       // From here they move to secure storage.
       reports: reportMemorySchema,
     })
@@ -76,6 +78,7 @@ export function userRecordOf(state: State): Record<string, unknown> {
     entitlement,
     settings,
     centreTileId: region.centreTileId,
+    lastViewedTileId: region.lastViewedTileId,
     isOsmAccepted: streets.isOsmAccepted,
   };
 }
@@ -100,13 +103,13 @@ export async function readStoredState(
     readRecord(storage, AREA_RECORD, areasSchema).catch(() => undefined),
   ]);
   if (!user) return { state: {}, isCurrent: true };
-  const { version, centreTileId, clockOffsetMs, isOsmAccepted, reports, ...slices } = user;
+  const { version, centreTileId, lastViewedTileId, clockOffsetMs, isOsmAccepted, reports, ...slices } = user;
   const { areas = [], ...known } = cached?.cache ?? {};
   const state = {
     ...slices,
     areas,
     clock: { ...clockSlice.getInitialState(), offsetMs: clockOffsetMs },
-    region: { ...regionSlice.getInitialState(), ...known, centreTileId },
+    region: { ...regionSlice.getInitialState(), ...known, centreTileId, lastViewedTileId },
     reports: { ...reportsSlice.getInitialState(), ...reports },
     streets: { ...streetsSlice.getInitialState(), isOsmAccepted },
   };

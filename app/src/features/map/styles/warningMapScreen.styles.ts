@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { CONTENT_WIDTH, themed, TOP_BAR_HEIGHT } from '../../../theme/theme';
+import { CONTENT_WIDTH, themed } from '../../../theme/theme';
 
 const passThrough = { pointerEvents: 'box-none' } as const;
 
@@ -7,17 +7,32 @@ export const useMapScreenStyles = themed((theme) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: theme.page },
     controls: { ...passThrough, flex: 1, width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
-    top: { ...passThrough, flexShrink: 1, minHeight: TOP_BAR_HEIGHT, paddingHorizontal: 12 },
+    // Where room is short, the notices give way long before a sheet does.
+    top: { ...passThrough, flexShrink: 100, paddingHorizontal: 12 },
     rigid: { flexShrink: 0 },
-    underBanner: { flexShrink: 1, marginBottom: 6, pointerEvents: 'none' },
+    underBanner: { pointerEvents: 'none' },
     // Notices scroll when large text leaves them no room.
     notices: { flexGrow: 0 },
     noticeList: { gap: 6 },
     offerPlace: { ...passThrough, marginBottom: 6 },
     offer: { ...passThrough, flexDirection: 'row', alignItems: 'center', gap: 8 },
     offerYes: { flex: 1, boxShadow: theme.shadow },
-    gap: { flexGrow: 1, minHeight: 48, pointerEvents: 'none' },
+    gap: { ...passThrough, flexGrow: 1, minHeight: 48, paddingHorizontal: 12 },
     noGap: { minHeight: 0 },
+    // Narrow enough to leave the middle of the map to the walker. More buttons scroll.
+    sharers: { flexGrow: 0, maxWidth: '45%', alignSelf: 'flex-end' },
+    sharerList: { gap: 6, paddingVertical: 4 },
+    sharer: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 2,
+      paddingLeft: 4,
+      paddingRight: 8,
+      borderRadius: 24,
+      borderWidth: 1.5,
+      borderColor: theme.border,
+      backgroundColor: theme.card,
+    },
     bottom: passThrough,
     yielding: { flexShrink: 1 },
     halfSheet: { maxHeight: '50%' },

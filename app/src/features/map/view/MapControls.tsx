@@ -1,25 +1,31 @@
+import { useIsFocused } from '@react-navigation/native';
 import { memo, use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BannerHeight } from '../../../components/ui/bannerHeight';
 import { Notices } from '../../../components/ui/Notices';
 import { RoundButton } from '../../../components/ui/RoundButton';
 import { useShiftGuard } from '../../../components/ui/secondTaps';
 import { MAX_SCALE_BESIDE_MAP, TextScaleLimit } from '../../../components/ui/Text';
+import { TOP_BAR_HEIGHT } from '../../../theme/theme';
 import { useIsCramped, useIsShort } from '../../../theme/useIsCramped';
 import { StatusCard } from '../../areas/view/StatusCard';
 import { PermissionDialog } from '../../permissions/view/PermissionDialog';
 import { ReportButton } from '../../report/view/ReportButton';
-import { BannerHeight } from '../../shell/view/bannerHeight';
+import { AppToast } from '../../shell/view/AppToast';
+import { useOwnToastPlace } from '../../shell/view/toastPlace';
 import { TopBar } from '../../shell/view/TopBar';
 import { useMapScreenStyles } from '../styles/warningMapScreen.styles';
 import { useAlertsState, type AlertsState } from '../viewModel/useAlertsState';
 import { useMapNotices } from '../viewModel/useMapNotices';
 import { isList } from '../viewModel/useMapSheet';
+import type { SharerOutOfSight } from '../viewModel/useSharersOutOfSight';
 import type { MapControlsModel } from '../viewModel/useWarningMap';
 import { AlertsButton, AlertsOffer } from './AlertsControls';
 import { MapCredit } from './MapCredit';
 import { MapSheets } from './MapSheets';
+import { SharerButtons } from './SharerButtons';
 
 interface PartProps {
   readonly model: MapControlsModel;
@@ -85,17 +91,21 @@ function MainControls({ model, alerts }: PartProps): ReactElement {
 
 interface Props {
   readonly model: MapControlsModel;
+  readonly sharersOutOfSight: readonly SharerOutOfSight[];
   /** How much of the map each end covers. */
   readonly onTop: (height: number) => void;
   readonly onBottom: (height: number) => void;
 }
 
 /** One column over the map, so that nothing in it can cover anything else, or the gap that shows the walker. */
-export const MapControls = memo(function MapControls({ model, onTop, onBottom }: Props): ReactElement {
+export const MapControls = memo(function MapControls(props: Props): ReactElement {
+  const { model, sharersOutOfSight, onTop, onBottom } = props;
   const styles = useMapScreenStyles();
   const { top } = useSafeAreaInsets();
   const alerts = useAlertsState();
   const bannerHeight = use(BannerHeight);
+  const isFocused = useIsFocused();
+  useOwnToastPlace(isFocused);
   const isShort = useIsShort();
   const { sheet } = model;
   const isCramped = useIsCramped();
@@ -105,20 +115,32 @@ export const MapControls = memo(function MapControls({ model, onTop, onBottom }:
   return (
     <View style={styles.controls}>
       <View
-        style={[styles.top, mayCoverMap && styles.rigid, { paddingTop: top }]}
+        style={[
+          styles.top,
+          mayCoverMap && styles.rigid,
+          { paddingTop: top, minHeight: top + TOP_BAR_HEIGHT + bannerHeight },
+        ]}
         onLayout={({ nativeEvent }) => onTop(nativeEvent.layout.height)}
       >
         <TopBar />
+        <View style={[styles.underBanner, { height: bannerHeight }]} />
         {!mayCoverMap && (
           <TextScaleLimit value={MAX_SCALE_BESIDE_MAP}>
-            {bannerHeight > 0 && <View style={[styles.underBanner, { height: bannerHeight }]} />}
             <MapNotices model={model} alerts={alerts} />
           </TextScaleLimit>
         )}
       </View>
-      <View style={[styles.gap, mayCoverMap && styles.noGap]} />
+      <View style={[styles.gap, mayCoverMap && styles.noGap]}>
+        {!mayCoverMap && (
+          <SharerButtons
+            sharers={sharersOutOfSight}
+            onPress={(pairingId) => model.sheets.open({ kind: 'contact', pairingId })}
+          />
+        )}
+        <TextScaleLimit value={MAX_SCALE_BESIDE_MAP}>{isFocused && <AppToast />}</TextScaleLimit>
+      </View>
       <View
-        style={[styles.bottom, sheet && (mayCoverMap ? styles.yielding : besideMap)]}
+        style={[styles.bottom, sheet && [styles.yielding, !mayCoverMap && besideMap]]}
         onLayout={({ nativeEvent }) => onBottom(nativeEvent.layout.height)}
       >
         <MainControls model={model} alerts={alerts} />

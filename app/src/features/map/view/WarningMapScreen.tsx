@@ -4,6 +4,7 @@ import { WarningMap } from '../../../components/map/WarningMap';
 import { TOP_BAR_HEIGHT } from '../../../theme/theme';
 import { MapCover } from '../../streets/view/MapCover';
 import { useMapScreenStyles } from '../styles/warningMapScreen.styles';
+import { useSharersOutOfSight } from '../viewModel/useSharersOutOfSight';
 import { useWarningMap } from '../viewModel/useWarningMap';
 import { MapControls } from './MapControls';
 
@@ -17,16 +18,23 @@ function useMeasured(guess: number): [number, (height: number) => void] {
 
 export function WarningMapScreen(): ReactElement {
   const styles = useMapScreenStyles();
-  const { map, controls, controlsKey } = useWarningMap();
+  const { map, view, controls, controlsKey } = useWarningMap();
   const [top, onTop] = useMeasured(TOP_BAR_HEIGHT);
   const [bottom, onBottom] = useMeasured(USUAL_BOTTOM_HEIGHT);
   const insets = useMemo(() => ({ top, bottom }), [top, bottom]);
+  const sharersOutOfSight = useSharersOutOfSight(map.contacts, view, insets);
   return (
     <View style={styles.screen}>
       <View style={StyleSheet.absoluteFill}>
         <WarningMap {...map} insets={insets} />
       </View>
-      <MapControls key={controlsKey} model={controls} onTop={onTop} onBottom={onBottom} />
+      <MapControls
+        key={controlsKey}
+        model={controls}
+        sharersOutOfSight={sharersOutOfSight}
+        onTop={onTop}
+        onBottom={onBottom}
+      />
       <MapCover />
     </View>
   );

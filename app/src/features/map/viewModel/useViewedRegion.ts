@@ -1,14 +1,20 @@
 import { blockAround, centreOf, tileOf, type Bounds, type MapView, type TileId } from '@cwm/core';
 import { useEffect, useState } from 'react';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
-import { regionViewed } from '../../../store/areas/regionSlice';
-import { selectWantedTileIds } from '../../../store/areas/selectors';
+import { regionViewed, regionViewedWithoutLocation } from '../../../store/areas/regionSlice';
+import { selectShownTileIds, selectWantedTileIds } from '../../../store/areas/selectors';
 import { selectLocationProblem } from '../../../store/device/selectors';
+import { selectAreasOutage } from '../../../store/link/selectors';
+
+/** Further out, the middle of the map is no place that the user has chosen. */
+const PLACE_ZOOM = 10;
 
 interface ViewedRegion {
   readonly view: MapView | null;
   readonly setView: (view: MapView) => void;
-  /** The view reaches past everything that is subscribed. */
+  /** The region tiles that the map does not grey out. */
+  readonly shownTileIds: readonly TileId[];
+  /** Part of the view is grey, and is not about to load. */
   readonly partlyUnloaded: boolean;
 }
 
@@ -22,16 +28,27 @@ export function useViewedRegion(following: boolean): ViewedRegion {
   const [view, setView] = useState<MapView | null>(null);
   const centreTileId = useAppSelector((state) => state.region.centreTileId);
   const wantedTileIds = useAppSelector(selectWantedTileIds);
-  const isBrowsing = useAppSelector(selectLocationProblem) !== null || !following;
+  const shownTileIds = useAppSelector(selectShownTileIds);
+  const expectedTileIds = useAppSelector(selectAreasOutage) ? shownTileIds : wantedTileIds;
+  const lacksLocation = useAppSelector(selectLocationProblem) !== null;
+  const isBrowsing = lacksLocation || !following;
 
   // Looking around inside the walker's block sends nothing, so it cannot narrow down where they are.
   const isElsewhere = view && isBrowsing && !isCovered(view, centreTileId ? blockAround(centreTileId) : []);
   const viewedTileId = isElsewhere ? tileOf(centreOf(view)) : null;
-  useEffect(() => void dispatch(regionViewed(viewedTileId)), [viewedTileId, dispatch]);
+  useEffect(() => {
+    dispatch(regionViewed(viewedTileId));
+  }, [viewedTileId, dispatch]);
+
+  const tileIdToKeep = lacksLocation && view && view.zoom >= PLACE_ZOOM ? tileOf(centreOf(view)) : null;
+  useEffect(() => {
+    if (tileIdToKeep) dispatch(regionViewedWithoutLocation(tileIdToKeep));
+  }, [tileIdToKeep, dispatch]);
 
   return {
     view,
     setView,
-    partlyUnloaded: view !== null && wantedTileIds.length > 0 && !isCovered(view, wantedTileIds),
+    shownTileIds,
+    partlyUnloaded: view !== null && wantedTileIds.length > 0 && !isCovered(view, expectedTileIds),
   };
 }

@@ -1,3 +1,4 @@
+import { areaCentre, type MapView } from '@cwm/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import type { WarningMapProps } from '../../../components/map/mapProps';
@@ -12,7 +13,7 @@ import { selectDrawnArea } from '../../areas/viewModel/useAreaDetail';
 import { useReportSquares, type ReportSquares } from '../../report/viewModel/useReportSquares';
 import { useStreets } from '../../streets/viewModel/useStreets';
 import { useContactPins } from './useContactPins';
-import { useMapFocus } from './useMapFocus';
+import { useMapFocus, type MapSubject } from './useMapFocus';
 import type { MapConditions } from './useMapNotices';
 import { useMapSheet, type MapSheet, type MapSheetActions } from './useMapSheet';
 import { useViewedRegion } from './useViewedRegion';
@@ -25,6 +26,7 @@ export interface MapControlsModel {
   readonly hasWalker: boolean;
   readonly canReport: boolean;
   readonly following: boolean;
+  readonly isMovedByUser: boolean;
   readonly recentre: () => void;
   readonly openReport: () => void;
   readonly openNearby: () => void;
@@ -32,6 +34,7 @@ export interface MapControlsModel {
 
 interface WarningMapModel {
   readonly map: Omit<WarningMapProps, 'insets'>;
+  readonly view: MapView | null;
   /** The same object while only the map changes, which it does with every fix, turn and area. */
   readonly controls: MapControlsModel;
   /** Changes when a tapped alert needs the map's dialogs out of the way. */
@@ -41,12 +44,9 @@ interface WarningMapModel {
 export function useWarningMap(): WarningMapModel {
   const { getState } = useRuntime();
   const navigation = useAppNavigation();
-  const { focus, following, follow, letGo, lookAt, showArea } = useMapFocus();
-  const { view, setView, partlyUnloaded } = useViewedRegion(following);
   const { sheet, actions: sheets, requests } = useMapSheet();
   const isFocused = useIsFocused();
   const onScreen = useAppSelector((state) => state.device.inFront) && isFocused;
-  const streets = useStreets(view, onScreen, sheet?.kind === 'report');
   const squares = useReportSquares(sheet?.kind === 'report');
   const markedCellId = useAppSelector(
     (state) => (sheet?.kind === 'detail' && selectDrawnArea(state, sheet.areaId)?.cellId) || null,
@@ -58,12 +58,16 @@ export function useWarningMap(): WarningMapModel {
   if (hasLostContact) sheets.close();
 
   // The map goes to what a sheet speaks of. After a cold start, an area arrives later than its sheet opens.
-  useEffect(() => {
+  const subject = useMemo((): MapSubject | null => {
+    if (sheet?.kind === 'contact') return sheet;
     const area = markedCellId && selectAreas(getState()).find(({ cellId }) => cellId === markedCellId);
-    if (area) showArea(area);
-    const fix = sheet?.kind === 'contact' && selectPairing(getState(), sheet.pairingId)?.theirFix;
-    if (fix) lookAt(fix);
-  }, [sheet, markedCellId, getState, showArea, lookAt]);
+    return area ? { kind: 'circle', centre: areaCentre(area), radiusM: area.radiusM } : null;
+  }, [sheet, markedCellId, getState]);
+  const { focus, following, isMovedByUser, follow, letGo } = useMapFocus(subject);
+  const { view, setView, shownTileIds, partlyUnloaded } = useViewedRegion(following);
+  const streets = useStreets(view, onScreen, sheet?.kind === 'report');
+  // Wherever the map was left before a tapped alert, it returns to the walker afterwards.
+  useEffect(follow, [requests, follow]);
 
   const latestView = useRef(view);
   useEffect(() => void (latestView.current = view), [view]);
@@ -79,6 +83,7 @@ export function useWarningMap(): WarningMapModel {
       hasWalker,
       canReport,
       following,
+      isMovedByUser,
       recentre: follow,
       openReport() {
         // The report is about where the walker is, wherever the map was.
@@ -97,6 +102,7 @@ export function useWarningMap(): WarningMapModel {
       hasWalker,
       canReport,
       following,
+      isMovedByUser,
       follow,
     ],
   );
@@ -108,7 +114,7 @@ export function useWarningMap(): WarningMapModel {
       onScreen,
       focus: squares.focus ?? focus,
       areas: useAppSelector(selectAreas),
-      loadedTileIds: useAppSelector((state) => state.region.loadedTileIds),
+      loadedTileIds: shownTileIds,
       walker,
       headingDeg: useAppSelector(selectHeading),
       usesFeet: useAppSelector((state) => state.device.locale.usesFeet),
@@ -123,6 +129,7 @@ export function useWarningMap(): WarningMapModel {
       onUserMove: letGo,
       onViewChange: setView,
     },
+    view,
     controls,
     controlsKey: requests,
   };

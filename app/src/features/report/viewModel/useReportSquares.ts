@@ -11,7 +11,9 @@ import {
 } from '@cwm/core';
 import { useMemo, useState } from 'react';
 import type { MapFocus, WarningMapProps } from '../../../components/map/mapProps';
-import { useAppSelector } from '../../../hooks/useRuntime';
+import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
+import { t } from '../../../locales/i18n';
+import { toastShown } from '../../../store/device/screenSlice';
 import { selectOwnCell } from '../../../store/reports/selectors';
 import { atStreetLevel } from '../../map/viewModel/useMapFocus';
 
@@ -25,7 +27,7 @@ export type SquarePlace = CompassPoint | 'own';
 export interface ReportSquares {
   /** Null until the position is good enough to name a square. */
   readonly cells: Readonly<Record<SquarePlace, CellId>> | null;
-  /** Set when the user chose another square than their own. */
+  /** Set once the user has chosen a square, their own too. Until then the report goes with the walker. */
   readonly chosenCellId: CellId | undefined;
   /** Where the square to be reported lies, seen from the walker's. */
   readonly place: SquarePlace;
@@ -44,6 +46,7 @@ interface Choice {
 
 /** The walker's square and the eight around it, for as long as the Report Sheet is open. */
 export function useReportSquares(isOpen: boolean): ReportSquares {
+  const { dispatch } = useRuntime();
   const ownCellId = useAppSelector((state) => (isOpen ? selectOwnCell(state) : null));
   const [choice, setChoice] = useState<Choice | null>(null);
   const isLeftBehind =
@@ -60,8 +63,12 @@ export function useReportSquares(isOpen: boolean): ReportSquares {
   return useMemo(() => {
     const cells = own && { own, ...cellsAround(own) };
     const outlinedCellId = chosenCellId ?? own;
-    const choose = (cellId: CellId): void => setChoice(own && cellId !== own ? { cellId, from: own } : null);
     const offeredCellIds = cells ? Object.values(cells).filter((id) => id !== outlinedCellId) : undefined;
+    const choose = (cellId: CellId): void => {
+      if (own && (cellId === outlinedCellId || offeredCellIds?.includes(cellId)))
+        setChoice({ cellId, from: own });
+      else dispatch(toastShown(t('report.tooFar')));
+    };
     const isElsewhere = own && chosenCellId && chosenCellId !== own;
     return {
       cells,
@@ -71,5 +78,5 @@ export function useReportSquares(isOpen: boolean): ReportSquares {
       focus,
       map: { outlinedCellId, offeredCellIds, onCellPress: choose },
     };
-  }, [own, chosenCellId, focus]);
+  }, [own, chosenCellId, focus, dispatch]);
 }

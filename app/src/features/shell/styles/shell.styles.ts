@@ -20,7 +20,7 @@ export const useShellStyles = themed((theme) =>
       pointerEvents: 'box-none',
     },
     barEnd: { justifyContent: 'flex-end' },
-    messages: { gap: 8, pointerEvents: 'box-none' },
+    banners: { gap: 6, paddingBottom: 6, pointerEvents: 'box-none' },
     banner: {
       flexDirection: 'row',
       borderRadius: 22,

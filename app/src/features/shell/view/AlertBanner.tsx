@@ -12,11 +12,7 @@ import type { AlertBannerModel } from '../viewModel/useAlertBanner';
 
 const MAX_SCALE = 1.3;
 
-interface Props extends AlertBannerModel {
-  readonly onHeight: (height: number) => void;
-}
-
-export function AlertBanner({ title, body, level, open, dismiss, onHeight }: Props): ReactElement {
+export function AlertBanner({ title, body, level, open, dismiss }: AlertBannerModel): ReactElement {
   const { t } = useTranslation();
   const styles = useShellStyles();
   const theme = useTheme();
@@ -26,12 +22,7 @@ export function AlertBanner({ title, body, level, open, dismiss, onHeight }: Pro
   // The advice comes first and the freshness second. The other areas in range are for the map to show.
   const lines = body.split('\n', isShort ? 1 : 2).join('\n');
   return (
-    <View
-      role="alert"
-      testID="alert-banner"
-      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
-      style={[styles.banner, { backgroundColor: fill }]}
-    >
+    <View role="alert" testID="alert-banner" style={[styles.banner, { backgroundColor: fill }]}>
       <Tappable onPress={open} style={styles.bannerBody}>
         {!isCramped && <Icon name={level ? 'notifications-active' : 'people'} color={onFill} />}
         <TextScaleLimit value={MAX_SCALE}>

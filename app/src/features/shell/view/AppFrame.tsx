@@ -1,24 +1,18 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Toast } from '../../../components/ui/Toast';
 import { useAlertBanner } from '../viewModel/useAlertBanner';
 import { useAppFrame } from '../viewModel/useAppFrame';
 import { AlertBanner } from './AlertBanner';
-import { BannerHeight } from './bannerHeight';
+import { AppToast } from './AppToast';
 import { Frame } from './Frame';
+import { ToastClaim } from './toastPlace';
 
 export function AppFrame({ children }: { readonly children: ReactNode }): ReactElement {
-  const { toast, ...frame } = useAppFrame();
+  const frame = useAppFrame();
   const banner = useAlertBanner();
-  const [bannerHeight, setBannerHeight] = useState(0);
-  const messages = (
-    <>
-      {banner && <AlertBanner {...banner} onHeight={setBannerHeight} />}
-      {toast !== null && <Toast text={toast} />}
-    </>
-  );
+  const [isToastClaimed, setIsToastClaimed] = useState(false);
   return (
-    <Frame {...frame} messages={messages}>
-      <BannerHeight value={banner ? bannerHeight : 0}>{children}</BannerHeight>
+    <Frame {...frame} banner={banner && <AlertBanner {...banner} />} toast={!isToastClaimed && <AppToast />}>
+      <ToastClaim value={setIsToastClaimed}>{children}</ToastClaim>
     </Frame>
   );
 }

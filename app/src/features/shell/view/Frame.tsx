@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BannerHeight } from '../../../components/ui/bannerHeight';
 import { Stage } from '../../../components/ui/Stage';
 import { MAX_SCALE_BESIDE_MAP, Text, TextScaleLimit } from '../../../components/ui/Text';
 import type { AppConfig } from '../../../services/types';
@@ -12,17 +13,21 @@ import { useShellStyles } from '../styles/shell.styles';
 interface Props {
   readonly emergency: EmergencyCall;
   readonly edition?: AppConfig['edition'];
-  /** They hang under the top bar. */
-  readonly messages?: ReactNode;
+  /** Hangs under the top bar, and the screens make room for it. */
+  readonly banner?: ReactNode;
+  /** Hangs under the banner. It lets taps through and soon goes, so nothing moves for it. */
+  readonly toast?: ReactNode;
   readonly children: ReactNode;
 }
 
 /** Keeps the emergency button in one place, and the app's messages in sight, above every screen, sheet and dialog. */
-export function Frame({ emergency, edition = 'phone', messages, children }: Props): ReactElement {
+export function Frame({ emergency, edition = 'phone', banner, toast, children }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useShellStyles();
   const { top } = useSafeAreaInsets();
   const [editionHeight, setEditionHeight] = useState(0);
+  const [bannerHeight, setBannerHeight] = useState(0);
+  const hasBanners = emergency.dialFailed || Boolean(banner);
   const topmost = (
     <View style={[styles.topmost, { top: top + editionHeight }]}>
       <View style={styles.column}>
@@ -30,10 +35,16 @@ export function Frame({ emergency, edition = 'phone', messages, children }: Prop
           <EmergencyButton {...emergency} />
         </View>
         <TextScaleLimit value={MAX_SCALE_BESIDE_MAP}>
-          <View style={styles.messages}>
-            {emergency.dialFailed && <DialFailure {...emergency} />}
-            {messages}
-          </View>
+          {hasBanners && (
+            <View
+              style={styles.banners}
+              onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}
+            >
+              {emergency.dialFailed && <DialFailure {...emergency} />}
+              {banner}
+            </View>
+          )}
+          {toast}
         </TextScaleLimit>
       </View>
     </View>
@@ -51,7 +62,7 @@ export function Frame({ emergency, edition = 'phone', messages, children }: Prop
             </Text>
           </View>
         )}
-        {children}
+        <BannerHeight value={hasBanners ? bannerHeight : 0}>{children}</BannerHeight>
       </View>
     </Stage>
   );
