@@ -5,10 +5,16 @@ const transformIgnorePatterns = [
   '/node_modules/@react-native/babel-preset/',
 ];
 
+// Inside Jest's sandbox, each use of a global is a slow lookup. These become local names instead.
+const sandboxInjectedGlobals = ['Array', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Set', 'Symbol'];
+
 // A `.node.test.ts` file in the app needs no React Native, so it runs once, with core and server.
 const node = {
   displayName: 'node',
   testMatch: ['<rootDir>/{core,server,bench,demo}/**/*.test.ts', '<rootDir>/app/**/*.node.test.ts'],
+  // It only strips types, many times faster than Babel.
+  transform: { '\\.[cm]?[jt]s$': '@sucrase/jest-plugin' },
+  sandboxInjectedGlobals,
   transformIgnorePatterns,
   setupFiles: ['<rootDir>/scripts/seedPropertyTests.ts'],
 };
