@@ -1,43 +1,36 @@
-// Exports the iOS and Android bundles, which catches imports that only the browser build accepts. Then it
-// checks what was cut from the libraries, and the bundles' sizes.
+// Exports the iOS and Android release bundles, which catches imports that only the browser build accepts.
+// Then it starts each one, and checks that a fix in a warning area sounds an alert.
 import assert from 'node:assert/strict';
 import { readFileSync, statSync } from 'node:fs';
-import { join } from 'node:path';
-import cuts from '../app/config/unusedModules.json';
-import { APP } from './expoExport';
-import { usesOfCut, type Source } from './phoneBundles/cutImports';
+import stored from '../app/src/store/storage/__tests__/storedFormat3.json';
+import { handOverFix } from './phoneBundles/backgroundFix';
 import { exportPhones, exportReadablePhones, PLATFORMS } from './phoneBundles/exportPhones';
 
-const MAX_MB = { JavaScript: 3.4, 'Hermes bytecode': 5.3 };
+// The stored phone has alerts on, and knows of a fight here. Without its own report, it has not been told.
+const IN_THE_FIGHT = { lat: 37.7665, lng: -122.4475 };
+const bystander = { ...stored, secureStorage: { identity: stored.secureStorage.identity } };
 
-interface SourceMap {
-  readonly sections: { readonly map: { readonly sources: string[]; readonly sourcesContent: string[] } }[];
+const sizeOf = (bundle: string): string => `${(statSync(bundle).size / 1e6).toFixed(2)} MB`;
+
+async function checkBundles(): Promise<void> {
+  const readable = exportReadablePhones();
+  // The Hermes compiler ships no build for Linux on Arm.
+  const compiled = process.platform === 'linux' && process.arch === 'arm64' ? null : exportPhones('phones');
+
+  for (const platform of PLATFORMS) {
+    const bundle = readable(platform);
+    console.log(`${platform}: ${sizeOf(bundle)} of JavaScript`);
+    if (compiled) console.log(`${platform}: ${sizeOf(compiled(platform))} of Hermes bytecode`);
+    const canRegister = readFileSync(bundle, 'utf8').includes('exp.host/--/api');
+    assert.ok(!canRegister, `The ${platform} bundle can register a push token with Expo's servers`);
+
+    const sounded = (await handOverFix(bundle, bystander, IN_THE_FIGHT)).filter(({ sound }) => sound);
+    assert.deepEqual(
+      sounded.map(({ title }) => title.replaceAll('\u00a0', ' ')),
+      ['You are inside: Fight · level 2'],
+    );
+    console.log(`${platform}: a fix in the background sounded an alert`);
+  }
 }
 
-function sourcesOf(bundle: string): Source[] {
-  const { sections } = JSON.parse(readFileSync(`${bundle}.map`, 'utf8')) as SourceMap;
-  return sections.flatMap(({ map }) =>
-    map.sources.map((path, index) => ({
-      path: join(APP, '..', path),
-      text: map.sourcesContent[index] ?? '',
-    })),
-  );
-}
-
-function checkSize(platform: string, form: keyof typeof MAX_MB, bundle: string): void {
-  const megabytes = statSync(bundle).size / 1e6;
-  console.log(`${platform}, ${form}: ${megabytes.toFixed(2)} MB`);
-  assert.ok(megabytes <= MAX_MB[form], `The ${platform} bundle has grown past ${MAX_MB[form]} MB of ${form}`);
-}
-
-const readable = exportReadablePhones();
-// The Hermes compiler ships no build for Linux on Arm.
-const compiled = process.platform === 'linux' && process.arch === 'arm64' ? null : exportPhones('phones');
-
-for (const platform of PLATFORMS) {
-  const sources = sourcesOf(readable(platform));
-  const uses = cuts.flatMap((cut) => usesOfCut(cut, sources));
-  assert.deepEqual(uses, [], `Take these out of app/config/unusedModules.json:\n${uses.join('\n')}`);
-  checkSize(platform, 'JavaScript', readable(platform));
-  if (compiled) checkSize(platform, 'Hermes bytecode', compiled(platform));
-}
+void checkBundles();

@@ -28,6 +28,6 @@ export function exportPhones(name: string, flags: readonly string[] = []): (plat
   };
 }
 
-/** The same bundles as JavaScript, each with a source map beside it. */
+/** The same bundles as JavaScript. */
 export const exportReadablePhones = (): ReturnType<typeof exportPhones> =>
-  exportPhones('phones-js', ['--no-bytecode', '--source-maps']);
+  exportPhones('phones-js', ['--no-bytecode']);

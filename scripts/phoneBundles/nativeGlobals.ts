@@ -1,10 +1,15 @@
 // The least of a phone's native side that lets a release bundle load in Node. Native calls cost nothing here.
 
-type Fields = Record<string | symbol, unknown>;
+export type Fields = Record<string | symbol, unknown>;
 
-/** Can be called, constructed and read to any depth. */
-function anything(known: Fields = {}): unknown {
-  const fields: Fields = { [Symbol.toPrimitive]: () => '', [Symbol.iterator]: () => [].values(), ...known };
+/** Can be called, constructed, awaited and read to any depth. */
+export function anything(known: Fields = {}): unknown {
+  const fields: Fields = {
+    [Symbol.toPrimitive]: () => '',
+    [Symbol.iterator]: () => [].values(),
+    then: (resolve?: () => unknown) => Promise.resolve().then(resolve),
+    ...known,
+  };
   return new Proxy(function () {}, {
     get(target, key) {
       if (key === 'prototype') return target.prototype;
@@ -17,24 +22,32 @@ function anything(known: Fields = {}): unknown {
 }
 
 // A release build has none of these, and the libraries ask.
-const ABSENT = { ExpoGo: null, ExpoUpdates: null, EXDevLauncher: null };
+const ABSENT = {
+  ExpoGo: null,
+  ExpoUpdates: null,
+  EXDevLauncher: null,
+  PlatformLocalStorage: null,
+  RNC_AsyncSQLiteDBStorage: null,
+};
 
 class FileSystemDirectory {
   readonly uri = 'file:///cache/';
   readonly validatePath = anything();
 }
 
-const constants = (values: Fields): unknown => anything({ getConstants: () => values });
+export const withConstants = (values: Fields): unknown => anything({ getConstants: () => values });
 
-export function nativeGlobals(): Fields {
+/** `standIns` replace native modules by name, React Native's and Expo's alike. */
+export function nativeGlobals(standIns: Fields = {}): Fields {
   const screen = { width: 400, height: 800, scale: 2, fontScale: 1 };
   const extra = { serverUrl: 'wss://127.0.0.1:1/v1', tileUrl: 'https://127.0.0.1:1/{z}/{x}/{y}.png' };
   const modules = anything({
-    DeviceInfo: constants({ Dimensions: { window: screen, screen } }),
-    PlatformConstants: constants({ Version: 36, reactNativeVersion: { major: 0, minor: 88, patch: 1 } }),
-    SourceCode: constants({ scriptURL: 'assets://index.android.bundle' }),
+    DeviceInfo: withConstants({ Dimensions: { window: screen, screen } }),
+    PlatformConstants: withConstants({ Version: 36, reactNativeVersion: { major: 0, minor: 88, patch: 1 } }),
+    SourceCode: withConstants({ scriptURL: 'assets://index.android.bundle' }),
     ...ABSENT,
     NativeReactNativeFeatureFlagsCxx: {},
+    ...standIns,
   }) as Fields;
   return {
     RN$Bridgeless: true,
@@ -55,6 +68,7 @@ export function nativeGlobals(): Fields {
         ...ABSENT,
         FileSystem: anything({ FileSystemDirectory }),
         ExponentConstants: { manifest: JSON.stringify({ extra }) },
+        ...standIns,
       }),
     }),
     atob,
