@@ -61,7 +61,7 @@ beforeEach(() => {
       setNotificationChannelAsync: jest.fn(),
       getNotificationChannelsAsync: jest.fn(async () => []),
       getPermissionsAsync: jest.fn(granted),
-      cancelScheduledNotificationAsync: jest.fn(),
+      cancelScheduledNotificationAsync: jest.fn(async () => undefined),
       requestPermissionsAsync: jest.fn(),
       SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
       scheduleNotificationAsync: (request) =>
@@ -136,7 +136,7 @@ test('acceptance 7: through the background task, walking towards an area brings 
         body: expect.stringMatching(/^Avoid if you can · Way out 1[01]0\sm south\n1 report · 22\smin ago$/),
         data: { areaId: area.id },
         sound: false,
-        interruptionLevel: 'passive',
+        interruptionLevel: 'timeSensitive',
       },
       trigger: isAndroid ? { channelId: 'level2' } : null,
     },
@@ -212,9 +212,9 @@ describe('adapters', () => {
   test('in the open app a silent rewrite raises no system banner', async () => {
     services();
     const [[{ handleNotification }]] = mockSystem.notifications.setNotificationHandler.mock.calls;
-    const handle = (interruptionLevel) => handleNotification({ request: { content: { interruptionLevel } } });
-    expect(await handle('passive')).toMatchObject({ shouldShowBanner: false, shouldShowList: true });
-    expect(await handle('timeSensitive')).toMatchObject({ shouldShowBanner: true, shouldPlaySound: true });
+    const handle = (sound) => handleNotification({ request: { content: { sound } } });
+    expect(await handle(null)).toMatchObject({ shouldShowBanner: false, shouldShowList: true });
+    expect(await handle('default')).toMatchObject({ shouldShowBanner: true, shouldPlaySound: true });
   });
 
   test('without network location, the task asks for satellites', async () => {

@@ -3,7 +3,8 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 import { t } from '../locales/i18n';
-import type { LocalNotification, NotificationChannel, NotificationService, WatchdogId } from './types';
+import type { LocalNotification, NotificationChannel, NotificationService } from './types';
+import { watchdogNoticeId } from './watchdogNoticeId';
 
 const { DEFAULT, HIGH, MAX, NONE } = Notifications.AndroidImportance;
 
@@ -19,16 +20,15 @@ const CHANNELS: Record<
   status: { importance: DEFAULT, vibrationPattern: [0, 150] },
 };
 
-const identifierOf = (id: WatchdogId): string => `watchdog-${id}`;
+// A look passes once through the library's queue, and a post three times. The rest is for a busy phone.
+const MAX_LOOKS = 50;
 
 const targetSchema = z.union([z.object({ areaId: z.string() }), z.object({ pairingId: z.string() })]);
 
 // Without a handler, a notification that arrives while the app is open is not shown.
 Notifications.setNotificationHandler({
   handleNotification: async ({ request }) => ({
-    shouldShowBanner: !(
-      'interruptionLevel' in request.content && request.content.interruptionLevel === 'passive'
-    ),
+    shouldShowBanner: Boolean(request.content.sound),
     shouldShowList: true,
     // This only allows the sound of a notification that has one.
     shouldPlaySound: true,
@@ -44,15 +44,27 @@ function contentOf({
   target,
 }: LocalNotification): Notifications.NotificationContentInput {
   const sound = delivery === 'sound';
-  // Only a warning is worth breaking through a Focus at night.
-  const ifSounding = channel === 'status' ? 'active' : 'timeSensitive';
+  const ifStatus = sound ? 'active' : 'passive';
+  // Only a warning is worth passing a Focus. Its silent rewrites must too, or they would take it out of sight.
+  const interruptionLevel = channel === 'status' ? ifStatus : 'timeSensitive';
   // With neither a sound nor a vibration of its own, Android posts it silently on any channel.
-  return { title, body, data: { ...target }, sound, interruptionLevel: sound ? ifSounding : 'passive' };
+  return { title, body, data: { ...target }, sound, interruptionLevel };
 }
 
-async function isOnShow(id: string | undefined): Promise<boolean> {
+async function onShow(id: string | undefined): Promise<Notifications.NotificationRequest | undefined> {
   const presented = await Notifications.getPresentedNotificationsAsync();
-  return presented.some(({ request }) => request.identifier === id);
+  return presented.find(({ request }) => request.identifier === id)?.request;
+}
+
+/**
+ * On Android the library answers before it has posted, so the next withdrawal or rewrite could overtake the post.
+ * There is no pause between the looks, because timers stop in the background.
+ */
+async function untilPosted({ id, title, body }: LocalNotification): Promise<void> {
+  for (let look = 0; look < MAX_LOOKS; look++) {
+    const content = (await onShow(id))?.content;
+    if (content?.title === title && content.body === body) return;
+  }
 }
 
 /** The answer has the importance that the user chose. Null on iOS, which has no channels. */
@@ -87,18 +99,22 @@ export const notifications: NotificationService = {
     ]);
     // Both systems would take it without complaint, and show nothing.
     if (status !== 'granted' || channel?.importance === NONE) throw new Error('Notifications are off');
-    if (notification.delivery === 'refresh' && !(await isOnShow(notification.id))) return;
+    if (notification.delivery === 'refresh' && !(await onShow(notification.id))) return;
     await Notifications.scheduleNotificationAsync({
       identifier: notification.id,
       content: contentOf(notification),
       trigger: Platform.OS === 'android' ? { channelId: notification.channel } : null,
     });
+    if (Platform.OS === 'android' && notification.id) await untilPosted(notification);
   },
   withdraw: (id) => Notifications.dismissNotificationAsync(id),
   async setWatchdog(id, notification, afterMs) {
+    const identifier = watchdogNoticeId(id);
+    // iOS may drop what is on show for a new request with its identifier, which a silent one is not worth.
+    if (Platform.OS === 'ios' && notification.delivery === 'silent' && (await onShow(identifier))) return;
     await ensureChannel(notification.channel);
     await Notifications.scheduleNotificationAsync({
-      identifier: identifierOf(id),
+      identifier,
       content: contentOf(notification),
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
@@ -106,13 +122,8 @@ export const notifications: NotificationService = {
         channelId: notification.channel,
       },
     });
-    // One that has already fired is no longer true.
-    await Notifications.dismissNotificationAsync(identifierOf(id));
   },
-  async cancelWatchdog(id) {
-    await Notifications.cancelScheduledNotificationAsync(identifierOf(id));
-    await Notifications.dismissNotificationAsync(identifierOf(id));
-  },
+  cancelWatchdog: (id) => Notifications.cancelScheduledNotificationAsync(watchdogNoticeId(id)),
   dismissAll: () => Notifications.dismissAllNotificationsAsync(),
   onTap(listener) {
     const open = (response: Notifications.NotificationResponse | null): void => {

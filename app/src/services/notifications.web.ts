@@ -1,4 +1,5 @@
 import type { LocalNotification, NotificationService, NotificationTarget, WatchdogId } from './types';
+import { watchdogNoticeId } from './watchdogNoticeId';
 
 // An iPhone's tab has no notifications. There the open page's banner is the alert.
 const hasNotifications = 'Notification' in window && 'serviceWorker' in navigator;
@@ -10,23 +11,35 @@ async function worker(): Promise<ServiceWorkerRegistration> {
   return navigator.serviceWorker.ready;
 }
 
+// Fetched now, since the server may be away by the first alert. If this fails, that alert tries again.
+if (hasNotifications) worker().catch(console.warn);
+
+/** Chromium forgets a notification that is being shown while the page lists any, so the two take turns. */
+const inTurn = (call: () => Promise<void>): Promise<void> => navigator.locks.request('notifications', call);
+
 async function onShow(tag?: string): Promise<Notification[]> {
-  const registration = hasNotifications ? await navigator.serviceWorker.getRegistration() : undefined;
+  const registration = await navigator.serviceWorker.getRegistration();
   return (await registration?.getNotifications({ tag })) ?? [];
 }
 
 async function closeAll(tag?: string): Promise<void> {
-  for (const notification of await onShow(tag)) notification.close();
+  if (!hasNotifications) return;
+  await inTurn(async () => {
+    for (const notification of await onShow(tag)) notification.close();
+  });
 }
 
 async function show({ id, delivery = 'sound', title, body, target }: LocalNotification): Promise<void> {
   if (!hasNotifications && document.hidden) throw new Error('The page is hidden');
   if (!hasNotifications) return;
   if (Notification.permission !== 'granted') throw new Error('Notifications are off');
-  if (delivery === 'refresh' && (await onShow(id)).length === 0) return;
   const sounds = delivery === 'sound';
   const options = { body, data: target, tag: id, silent: !sounds, renotify: sounds && id !== undefined };
-  await (await worker()).showNotification(title, options);
+  const registration = await worker();
+  await inTurn(async () => {
+    if (delivery !== 'refresh' || (await onShow(id)).length > 0)
+      await registration.showNotification(title, options);
+  });
 }
 
 export const notifications: NotificationService = {
@@ -41,16 +54,12 @@ export const notifications: NotificationService = {
   show,
   withdraw: closeAll,
   async setWatchdog(id, notification, afterMs) {
-    await notifications.cancelWatchdog(id);
-    watchdogs.set(
-      id,
-      setTimeout(() => void Promise.allSettled([show({ ...notification, id })]), afterMs),
-    );
-  },
-  cancelWatchdog(id) {
     clearTimeout(watchdogs.get(id));
-    return closeAll(id);
+    const fallDue = (): Promise<void> =>
+      show({ ...notification, id: watchdogNoticeId(id) }).catch(console.warn);
+    watchdogs.set(id, setTimeout(fallDue, afterMs));
   },
+  cancelWatchdog: async (id) => clearTimeout(watchdogs.get(id)),
   dismissAll: () => closeAll(),
   onTap(listener) {
     if (!hasNotifications) return () => undefined;

@@ -4,7 +4,8 @@ import { checkEntitlement } from './account/effects';
 import { createIdentityKeeper } from './account/identity';
 import { listenToStore } from './account/subscription';
 import { raiseApproachAlerts } from './alerts/approachAlerts';
-import { putOffWatchdog, watchOutage, watchRunning } from './alerts/health';
+import { watchOutage, watchRunning } from './alerts/health';
+import { keepStatusNotice } from './alerts/statusNotice';
 import { expireAreas, followWalker } from './areas/effects';
 import { findWayOut } from './areas/wayOut';
 import { createClock } from './clock/clock';
@@ -28,7 +29,7 @@ async function startRuntime(services: Services): Promise<Runtime> {
   await services.claimStorage();
   const stored = await readStoredState(services.storage);
   const store = createStore(stored.state);
-  const persistence = persistChanges(store, services, stored.isCurrent);
+  const persistence = persistChanges(store, services, stored);
   const loop = createEffectLoop(store);
   const clock = createClock(store, services.system);
   const pending = new Set<Promise<unknown>>();
@@ -74,7 +75,7 @@ async function startRuntime(services: Services): Promise<Runtime> {
     raiseApproachAlerts(runtime),
     watchRunning(runtime),
     watchOutage(runtime),
-    putOffWatchdog(runtime),
+    keepStatusNotice(runtime),
     watchAccess(runtime),
     checkEntitlement(runtime),
     watchPositionInFront(runtime),

@@ -2,6 +2,7 @@ import { combineSlices, configureStore, Tuple, type Store, type UnknownAction } 
 import { entitlementSlice } from './account/entitlementSlice';
 import { settingsSlice } from './account/settingsSlice';
 import { alertsSlice } from './alerts/alertsSlice';
+import { statusSlice } from './alerts/statusSlice';
 import { areasSlice } from './areas/areasSlice';
 import { regionSlice } from './areas/regionSlice';
 import { wayOutSlice } from './areas/wayOutSlice';
@@ -32,6 +33,7 @@ const slices = combineSlices(
   reportsSlice,
   screenSlice,
   settingsSlice,
+  statusSlice,
   streetsSlice,
   wayOutSlice,
 );

@@ -1,15 +1,15 @@
-import { hasElapsed, MINUTE_MS, SECOND_MS } from '@cwm/core';
+import { hasElapsed, MINUTE_MS } from '@cwm/core';
 import { wordsOf } from '../../locales/i18n';
 import { selectAlertsActive } from '../account/selectors';
 import { riseWatcher } from '../changes';
 import { selectIsTimeGuessed } from '../clock/clock';
-import { createWatchdog, notify, SILENCE_MS, withdraw } from '../device/notifications';
-import { selectLocationProblem } from '../device/selectors';
+import { notify, withdraw } from '../device/notifications';
 import { selectAreasOutage } from '../link/selectors';
 import { selectIsDozing } from '../needs';
-import { selectFix } from '../position/selectors';
 import type { Effect, Runtime } from '../runtime';
+import type { State } from '../state';
 import { alertEvents } from './alertsSlice';
+import { statusEvents } from './statusSlice';
 
 // Telling the user when alerts are on but are not protecting them.
 
@@ -17,10 +17,6 @@ const OUTDATED_AFTER_MS = 10 * MINUTE_MS;
 const LONGEST_GAP_MS = 5 * MINUTE_MS;
 // Each note is a write to storage.
 const NOTE_RUN_EVERY_MS = { awake: MINUTE_MS, dozing: 15 * MINUTE_MS };
-
-function announce(runtime: Runtime, id: 'lapsed' | 'outdated'): void {
-  void notify(runtime, { id, channel: 'status', ...wordsOf(`alerts.${id}`) });
-}
 
 /** Notes that alerts are running, and so finds the times when they were not. */
 export function watchRunning(runtime: Runtime): Effect {
@@ -32,7 +28,8 @@ export function watchRunning(runtime: Runtime): Effect {
       if (lastRunAt === null) return;
       dispatch(alertEvents.alertsStopped());
       // The switch is still on, so it was the subscription that stopped them.
-      if (state.settings.alertsOn) announce(runtime, 'lapsed');
+      if (state.settings.alertsOn)
+        void notify(runtime, { id: 'lapsed', channel: 'status', ...wordsOf('alerts.lapsed') });
       return;
     }
 
@@ -46,56 +43,27 @@ export function watchRunning(runtime: Runtime): Effect {
   };
 }
 
-/** Announces an outage once it has lasted, and takes that back when it ends. */
+function hasOutageLasted(state: State, now: number | null): boolean {
+  // A download may be too slow to end before the system ends the app, and then never counts as offline.
+  const isFailing = selectAreasOutage(state) !== null || state.link.status === 'connecting';
+  const starts = [state.region.synced?.at ?? null, state.alertStatus.watchedAt];
+  return isFailing && now !== null && starts.every((since) => hasElapsed(OUTDATED_AFTER_MS, since, now));
+}
+
+/** Notes an outage once it has lasted. The next update of the areas ends it. */
 export function watchOutage(runtime: Runtime): Effect {
   const { getState, dispatch } = runtime;
   const isOpened = riseWatcher();
-  let wasAnnounced = getState().alerts.outdatedNoticeSent;
   return () => {
     const state = getState();
-    const { alerts, device, link, region } = state;
-    if (wasAnnounced && !alerts.outdatedNoticeSent) withdraw(runtime, 'outdated');
-    wasAnnounced = alerts.outdatedNoticeSent;
-    const isActive = selectAlertsActive(state);
-    const isNewlyWatched = isOpened(isActive && device.inFront) || (isActive && alerts.watchedAt === null);
-    if (isNewlyWatched) return void dispatch(alertEvents.alertsWatched(runtime.now()));
-
-    const now = runtime.knownNow();
-    // A download may be too slow to end before the system ends the app, and then never counts as offline.
-    const isFailing = selectAreasOutage(state) !== null || link.status === 'connecting';
-    if (!isActive || !isFailing || now === null || alerts.outdatedNoticeSent) return;
-    const hasLasted = [region.synced?.at ?? null, alerts.watchedAt].every((since) =>
-      hasElapsed(OUTDATED_AFTER_MS, since, now),
-    );
-    if (!hasLasted) return;
-    dispatch(alertEvents.outageAnnounced());
-    announce(runtime, 'outdated');
-  };
-}
-
-/** Puts off "Approach alerts are not working" for as long as usable fixes keep coming. */
-export function putOffWatchdog(runtime: Runtime): Effect {
-  const watchdog = createWatchdog(runtime, 'alerts');
-  let setAt: number | null = null;
-  let hadProblem = false;
-
-  return () => {
-    const state = runtime.getState();
+    const { watchedAt, isOutdated } = state.alertStatus;
+    const isNewlyOpened = isOpened(state.device.inFront);
     if (!selectAlertsActive(state)) {
-      setAt = null;
-      return watchdog.cancel();
+      if (watchedAt !== null) dispatch(statusEvents.watchEnded());
+    } else if (isNewlyOpened || watchedAt === null) {
+      dispatch(statusEvents.watchBegan(runtime.now()));
+    } else if (!isOutdated && hasOutageLasted(state, runtime.knownNow())) {
+      dispatch(statusEvents.outageLasted());
     }
-    const hasProblem = selectLocationProblem(state) !== null;
-    // The open app has a notice of its own. In a pocket, a known cause need not wait for the silence.
-    const isCutOff = hasProblem && !hadProblem && !state.device.inFront && setAt !== null;
-    hadProblem = hasProblem;
-    if (isCutOff) return watchdog.set(SECOND_MS);
-
-    const now = runtime.services.system.now();
-    const isWorking = !hasProblem && !hasElapsed(MINUTE_MS, selectFix(state, 'alert')?.takenAt ?? null, now);
-    const isStarting = setAt === null && state.device.inFront;
-    if (!(isWorking || isStarting) || !hasElapsed(MINUTE_MS, setAt, now)) return;
-    setAt = now;
-    watchdog.set(SILENCE_MS);
   };
 }

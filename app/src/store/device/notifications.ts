@@ -1,6 +1,7 @@
-import { MINUTE_MS, type Level } from '@cwm/core';
+import { MINUTE_MS, type Delivery, type Level } from '@cwm/core';
 import { wordsOf } from '../../locales/i18n';
 import type { LocalNotification, NotificationChannel, WatchdogId } from '../../services/types';
+import { watchdogNoticeId } from '../../services/watchdogNoticeId';
 import type { Runtime } from '../runtime';
 import { succeeds } from '../timing';
 import { alertShownInFront, notificationWithdrawn } from './bannerSlice';
@@ -32,28 +33,40 @@ export function withdraw({ dispatch, services, inOrder, track }: Runtime, id: st
 }
 
 interface Watchdog {
+  /** Takes back the notice, if it has fallen due, and sets it anew. */
   set(afterMs: number): void;
+  /** Sets it anew, and leaves what is on show under its id until then. */
+  schedule(afterMs: number, delivery: Delivery): void;
   cancel(): void;
 }
 
 /** An app that the system has ended cannot say so. So the notice is handed to the system in advance. */
-export function createWatchdog(
-  { services: { notifications }, inOrder, track }: Runtime,
-  id: WatchdogId,
-): Watchdog {
-  const call = (request: () => Promise<void>): void =>
-    void track(succeeds(inOrder(`watchdog ${id}`, request)));
+export function createWatchdog(runtime: Runtime, id: WatchdogId): Watchdog {
+  const { notifications } = runtime.services;
+  const noticeId = watchdogNoticeId(id);
   // An earlier process may have left one.
   let mayBeSet = true;
+
+  function call(request: () => Promise<void>): void {
+    void runtime.track(succeeds(runtime.inOrder(noticeId, request)));
+  }
+  function schedule(afterMs: number, delivery: Delivery): void {
+    mayBeSet = true;
+    const words = wordsOf(`watchdog.${id}`);
+    call(() => notifications.setWatchdog(id, { channel: 'status', delivery, ...words }, afterMs));
+  }
+
   return {
+    schedule,
     set(afterMs) {
-      mayBeSet = true;
-      const words = wordsOf(`watchdog.${id}`);
-      call(() => notifications.setWatchdog(id, { channel: 'status', ...words }, afterMs));
+      withdraw(runtime, noticeId);
+      schedule(afterMs, 'sound');
     },
     cancel() {
-      if (mayBeSet) call(() => notifications.cancelWatchdog(id));
+      if (!mayBeSet) return;
       mayBeSet = false;
+      call(() => notifications.cancelWatchdog(id));
+      withdraw(runtime, noticeId);
     },
   };
 }

@@ -15,7 +15,7 @@ const CHECK_EVERY_MS = 10 * SECOND_MS;
 // Telling the task restarts it, which an app that is started anew for each fix must not do each time.
 const SETTLED_AFTER_MS = MINUTE_MS;
 
-/** The notice cannot be changed from a pocket, so the one for `both` stays true when the share ends there. */
+/** The notice cannot be changed from a pocket, so its words stay true when the share ends there. */
 function noticeOf(state: State): LocationTaskOptions['notice'] {
   if (!state.device.inFront) return null;
   if (!selectIsSharing(state) && !selectAlertsActive(state)) return wordsOf('contacts.stopWaiting');
@@ -75,6 +75,9 @@ export function runLocationTask({ getState, dispatch, services, inOrder, track }
       told = pace;
       return;
     }
+    // Android forgets the service of a task that is changed from a pocket, and after a restart of the app would
+    // leave its notice up for good. So a task that will end there, with its share, stays as it is.
+    if (!selectAlertsActive(state)) return;
     const isSettled = told !== null || hasElapsed(SETTLED_AFTER_MS, startedAt, services.system.now());
     // From a pocket only a running task is changed: one started there would lack its service.
     if (told === pace || !isSettled || taskStopped || access?.background !== 'granted') return;

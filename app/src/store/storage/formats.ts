@@ -1,4 +1,4 @@
-import { reportMemorySchema, storedContactsSchema, tileIdSchema } from '@cwm/core';
+import { reportMemorySchema, storedContactsSchema, tileIdSchema, type WarningArea } from '@cwm/core';
 import { getStoredState } from 'redux-persist';
 import { z } from 'zod';
 import type { KeyValueStorage } from '../../services/keyValueStorage';
@@ -6,7 +6,8 @@ import { entitlementSchema } from '../account/entitlementSlice';
 import { selectAlertsActive } from '../account/selectors';
 import { settingsSchema } from '../account/settingsSlice';
 import { NO_ALERTS, storedAlertsSchema } from '../alerts/alertsSlice';
-import { areaCacheSchema } from '../areas/cache';
+import { NO_STATUS, storedStatusSchema } from '../alerts/statusSlice';
+import { areaCacheSchema, type AreaCache } from '../areas/cache';
 import { regionSlice } from '../areas/regionSlice';
 import { clockSlice } from '../clock/clockSlice';
 import { reportsSlice } from '../reports/reportsSlice';
@@ -19,9 +20,14 @@ export const FORMAT_VERSION = 4;
 export const USER_RECORD = 'user';
 // A record of its own: it is large, changes often, and the server can replace it.
 export const AREA_RECORD = 'areas';
+/** The areas that have changed since `AREA_RECORD` was written, in the same shape and with its serial. */
+export const AREA_CHANGES_RECORD = 'area-changes';
+
+export const storageKeyOf = (record: string): string => `persist:${record}`;
 
 const inEveryFormat = {
   alerts: storedAlertsSchema,
+  alertStatus: storedStatusSchema.default(NO_STATUS),
   contacts: storedContactsSchema,
   entitlement: entitlementSchema,
   settings: settingsSchema,
@@ -55,10 +61,13 @@ const userSchema = z.union([
     }),
 ]);
 
+const counters = { serial: z.int().default(0), changesWritten: z.int().default(0) };
+
 const areasSchema = z.union([
-  z.object({ version: z.literal([3, FORMAT_VERSION]), cache: areaCacheSchema }),
+  z.object({ version: z.literal([3, FORMAT_VERSION]), ...counters, cache: areaCacheSchema }),
   z.object({
     version: z.literal(2),
+    ...counters,
     cache: areaCacheSchema.omit({ synced: true }).transform((cache) => ({
       ...cache,
       synced: cache.coverage.at > 0 ? { at: cache.coverage.at, centreTileId: null } : null,
@@ -68,11 +77,12 @@ const areasSchema = z.union([
 
 /** The position and everything else that is not named here stays in memory. */
 export function userRecordOf(state: State): Record<string, unknown> {
-  const { alerts, clock, contacts, entitlement, region, settings, streets } = state;
+  const { alerts, alertStatus, clock, contacts, entitlement, region, settings, streets } = state;
   return {
     version: FORMAT_VERSION,
     // With alerts off the app does not run in a pocket, so it could not erase the AlertLog on time.
     alerts: selectAlertsActive(state) ? alerts : NO_ALERTS,
+    alertStatus,
     clockOffsetMs: clock.offsetMs,
     contacts,
     entitlement,
@@ -91,20 +101,54 @@ async function readRecord<T>(
   return schema.optional().parse(await getStoredState({ key, storage }));
 }
 
+/** What `AREA_RECORD` holds, and how many areas have been written as changes to it. */
+export interface WholeCache {
+  readonly serial: number;
+  readonly areas: readonly WarningArea[];
+  readonly changesWritten: number;
+}
+
+const NO_WHOLE_CACHE: WholeCache = { serial: 0, areas: [], changesWritten: 0 };
+
+/** A record that is damaged, or holds changes to another cache, is passed over: the server makes up for it. */
+async function readAreas(storage: KeyValueStorage): Promise<{ cache?: AreaCache; wholeCache: WholeCache }> {
+  const [whole, later] = await Promise.all(
+    [AREA_RECORD, AREA_CHANGES_RECORD].map((key) =>
+      readRecord(storage, key, areasSchema).catch(() => undefined),
+    ),
+  );
+  if (!whole) return { wholeCache: NO_WHOLE_CACHE };
+  const changes = later?.serial === whole.serial ? later.cache : { ...whole.cache, areas: [] };
+  const byId = new Map([...whole.cache.areas, ...changes.areas].map((area) => [area.id, area]));
+  return {
+    cache: { ...changes, areas: [...byId.values()] },
+    wholeCache: {
+      serial: whole.serial,
+      areas: whole.cache.areas,
+      changesWritten: later?.changesWritten ?? 0,
+    },
+  };
+}
+
+export interface StoredState {
+  readonly state: Partial<State>;
+  /** The user's record is in today's format. */
+  readonly isCurrent: boolean;
+  readonly wholeCache: WholeCache;
+}
+
 /**
  * Rejects when the user's record cannot be read, is damaged or is from a newer version. `persistReducer`
  * would go on and overwrite it with the defaults, which is why reading and writing are separate steps.
  */
-export async function readStoredState(
-  storage: KeyValueStorage,
-): Promise<{ state: Partial<State>; isCurrent: boolean }> {
-  const [user, cached] = await Promise.all([
+export async function readStoredState(storage: KeyValueStorage): Promise<StoredState> {
+  const [user, { cache, wholeCache }] = await Promise.all([
     readRecord(storage, USER_RECORD, userSchema),
-    readRecord(storage, AREA_RECORD, areasSchema).catch(() => undefined),
+    readAreas(storage),
   ]);
-  if (!user) return { state: {}, isCurrent: true };
+  if (!user) return { state: {}, isCurrent: true, wholeCache };
   const { version, centreTileId, lastViewedTileId, clockOffsetMs, isOsmAccepted, reports, ...slices } = user;
-  const { areas = [], ...known } = cached?.cache ?? {};
+  const { areas = [], ...known } = cache ?? {};
   const state = {
     ...slices,
     areas,
@@ -113,9 +157,11 @@ export async function readStoredState(
     reports: { ...reportsSlice.getInitialState(), ...reports },
     streets: { ...streetsSlice.getInitialState(), isOsmAccepted },
   };
-  return { state, isCurrent: version === FORMAT_VERSION };
+  return { state, isCurrent: version === FORMAT_VERSION, wholeCache };
 }
 
 export async function eraseStoredState(storage: KeyValueStorage): Promise<void> {
-  await Promise.all([USER_RECORD, AREA_RECORD].map((key) => storage.removeItem(`persist:${key}`)));
+  await Promise.all(
+    [USER_RECORD, AREA_RECORD, AREA_CHANGES_RECORD].map((key) => storage.removeItem(storageKeyOf(key))),
+  );
 }

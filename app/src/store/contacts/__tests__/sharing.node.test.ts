@@ -312,7 +312,7 @@ describe('in a pocket', () => {
   test('the system’s notice does not say "You are sharing" after a share has ended there', async () => {
     const { a } = await pairedPhones(world);
     await share(a, 15 * MINUTE_MS);
-    expect(a.os.task.notice.title).toBe('You are sharing your location');
+    expect(a.os.task.notice.title).toBe('Location sharing');
     a.choose({ alertsOn: true });
     await pass();
     a.setInFront(false);

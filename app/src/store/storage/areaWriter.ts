@@ -1,0 +1,136 @@
+// Keeps the stored areas up to date without wearing the phone out. In a crowd the whole cache is hundreds of
+// kilobytes and changes every second, so it is written rarely, and the areas that have changed since go beside it.
+import { categoriesOf, hasElapsed, MINUTE_MS, SECOND_MS, type WarningArea } from '@cwm/core';
+import { createPersistoid } from 'redux-persist';
+import type { KeyValueStorage } from '../../services/keyValueStorage';
+import type { Services } from '../../services/types';
+import { areaCacheOf, type AreaCache } from '../areas/cache';
+import { changeWatcher } from '../changes';
+import { toServerTime } from '../clock/clock';
+import { selectIsDozing } from '../needs';
+import type { State } from '../state';
+import { succeeds } from '../timing';
+import { AREA_CHANGES_RECORD, AREA_RECORD, FORMAT_VERSION, storageKeyOf, type WholeCache } from './formats';
+
+// Writing thousands of areas takes long enough to hold up the circle that has just arrived.
+const WRITE_AFTER_MS = 2 * SECOND_MS;
+// The cache only has to outlive the process, and an older one catches up.
+const DOZING_WRITE_EVERY_MS = 20 * MINUTE_MS;
+// Each area that is written earns this pause. At about 260 bytes an area, that is 8 MB an hour.
+const PAUSE_PER_AREA_MS = 120;
+// The app may be ended after a save, so that may cut this much off the pause. The next pause is longer for it.
+const SAVE_EARLY_MS = MINUTE_MS;
+const ALWAYS_WHOLE_AREAS = 50;
+const RENEWAL_SLACK_MS = 5 * MINUTE_MS;
+
+export interface AreaWriter {
+  /** Writes the changes once that is due. */
+  readonly maintain: () => void;
+  /** The same, for an app that may be about to end. */
+  readonly save: () => Promise<void>;
+}
+
+/** From the stored copy, a restarted app would play this warning down, or withdraw it while it is live. */
+function isUnderstated(area: WarningArea, stored: WarningArea | undefined, now: number): boolean {
+  if (!stored || stored.level < area.level) return true;
+  if (categoriesOf(area).some((category) => !categoriesOf(stored).includes(category))) return true;
+  const renewedByMs = area.expiresAt - stored.expiresAt;
+  return renewedByMs > RENEWAL_SLACK_MS || (renewedByMs > 0 && stored.expiresAt - now < RENEWAL_SLACK_MS);
+}
+
+async function writeRecord(
+  storage: KeyValueStorage,
+  key: string,
+  { serial, changesWritten }: WholeCache,
+  cache: AreaCache,
+): Promise<boolean> {
+  let isWritten = false;
+  const setItem = async (name: string, value: string): Promise<void> => {
+    isWritten = await succeeds(storage.setItem(name, value));
+  };
+  const writer = createPersistoid({ key, storage: { ...storage, setItem } });
+  writer.update({ version: FORMAT_VERSION, serial, changesWritten, cache });
+  await writer.flush();
+  return isWritten;
+}
+
+export function createAreaWriter(
+  getState: () => State,
+  { storage, system }: Services,
+  atStart: WholeCache,
+): AreaWriter {
+  let whole = atStart;
+  let written = {
+    areas: getState().areas,
+    centreTileId: getState().region.centreTileId,
+    at: null as number | null,
+    pauseMs: 0,
+  };
+  let changedAt: number | null = null;
+  let writing: Promise<unknown> = Promise.resolve();
+  const hasChanged = changeWatcher();
+  hasChanged(getState().areas, getState().region.synced);
+
+  const pauseLeftMs = (): number => Math.max(0, written.pauseMs - Math.abs(system.now() - (written.at ?? 0)));
+  // The block that the walker has left must leave no trace.
+  const hasMoved = ({ region }: State): boolean => region.centreTileId !== written.centreTileId;
+
+  function isShownAreaUnderstated(state: State): boolean {
+    const { shownIds } = state.alerts;
+    if (shownIds.length === 0) return false;
+    const shown = new Set(shownIds);
+    const stored = new Map(written.areas.filter(({ id }) => shown.has(id)).map((area) => [area.id, area]));
+    const now = toServerTime(state, system.now());
+    return state.areas.some((area) => shown.has(area.id) && isUnderstated(area, stored.get(area.id), now));
+  }
+
+  async function writeWhole(cache: AreaCache): Promise<boolean> {
+    whole = { serial: whole.serial + 1, areas: cache.areas, changesWritten: 0 };
+    // Together, so that the removal cannot hit changes that are written later.
+    const [isWritten] = await Promise.all([
+      writeRecord(storage, AREA_RECORD, whole, cache),
+      succeeds(storage.removeItem(storageKeyOf(AREA_CHANGES_RECORD))),
+    ]);
+    return isWritten;
+  }
+
+  async function write(state: State): Promise<void> {
+    const cache = areaCacheOf(state);
+    const inWhole = new Set(whole.areas);
+    const changed = cache.areas.filter((area) => !inWhole.has(area));
+    const isSmall = cache.areas.length <= ALWAYS_WHOLE_AREAS;
+    whole = { ...whole, changesWritten: whole.changesWritten + changed.length };
+    // Once the changes have cost as much as the whole, that is written. So it at most doubles the bytes.
+    const isWholeDue = isSmall || hasMoved(state) || whole.changesWritten >= cache.areas.length;
+    const pauseMs = pauseLeftMs() + (isSmall ? cache.areas : changed).length * PAUSE_PER_AREA_MS;
+    written = { areas: state.areas, centreTileId: state.region.centreTileId, at: system.now(), pauseMs };
+    changedAt = null;
+    const isWritten = await (isWholeDue
+      ? writeWhole(cache)
+      : writeRecord(storage, AREA_CHANGES_RECORD, whole, { ...cache, areas: changed }));
+    if (isWritten) return;
+    // What storage holds is an older cache, which catches up. The next try writes everything.
+    whole = { ...whole, areas: [] };
+    changedAt ??= system.now();
+  }
+
+  function writeIfDue(afterMs: number, earlyMs: number): void {
+    const state = getState();
+    const now = system.now();
+    if (hasChanged(state.areas, state.region.synced)) changedAt ??= now;
+    if (changedAt === null || !hasElapsed(afterMs, changedAt, now)) return;
+    const isDue = selectIsDozing(state)
+      ? hasElapsed(DOZING_WRITE_EVERY_MS, written.at, now)
+      : pauseLeftMs() <= earlyMs;
+    if (isDue || hasMoved(state) || isShownAreaUnderstated(state))
+      writing = Promise.all([writing, write(state)]).then(() => undefined);
+  }
+
+  return {
+    maintain: () => writeIfDue(WRITE_AFTER_MS, 0),
+    async save() {
+      writeIfDue(0, SAVE_EARLY_MS);
+      await writing;
+    },
+  };
+}
