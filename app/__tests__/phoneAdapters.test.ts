@@ -272,7 +272,7 @@ describe('adapters', () => {
     const { configure, addEventListener } = mockSystem.netInfo;
     expect(configure.mock.calls[0][0].reachabilityShouldRun()).toBe(false);
     for (const type of ['wifi', 'wifi', 'cellular', 'none'])
-      addEventListener.mock.calls[0][0]({ type, isConnected: type !== 'none' });
+      addEventListener.mock.lastCall[0]({ type, isConnected: type !== 'none' });
     expect(listener.mock.calls).toEqual([[true], [false]]);
   });
 });

@@ -20,7 +20,7 @@ jest.mock('expo', () => ({
 jest.mock('expo-constants', () => ({
   expoConfig: { extra: { serverUrl: 'ws://127.0.0.1:1/v1', tileUrl: 'http://127.0.0.1:2/{z}/{x}/{y}.png' } },
 }));
-jest.mock('@react-native-community/netinfo', () => ({ configure: () => undefined }));
+jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), addEventListener: jest.fn() }));
 jest.mock('expo-notifications', () => ({ setNotificationHandler: () => undefined, AndroidImportance: {} }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 

@@ -114,6 +114,7 @@ export function fakePhone(
       appState,
       onAppStateChange: listen(os.listeners.appState),
       onNetworkChange: listen(os.listeners.network),
+      isMetered: () => os.streets.isMetered,
       locale: () => ({
         languages: os.languages,
         region: os.region,

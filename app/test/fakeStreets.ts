@@ -1,6 +1,6 @@
-import { streetTileName, type KeptTile, type StreetTile } from '@cwm/core';
+import { streetTileName, type KeptTile, type StreetTile, type TileAnswer } from '@cwm/core';
 
-type Answer = KeptTile['kind'] | 'fails' | 'hangs';
+type Answer = 'picture' | 'refused' | 'fails' | 'hangs';
 
 /** A tile host and the phone's copy of its tiles. Tests set its fields, and read what the app did to it. */
 export function fakeStreets() {
@@ -10,7 +10,12 @@ export function fakeStreets() {
     asked: [] as string[],
     answer: (_: StreetTile): Answer => 'picture',
     tileBytes: 20_000,
+    hasNightTwins: false,
+    sentBytes: 0,
     delayMs: 0,
+    /** A tile that is being written can no longer be cancelled. */
+    writeMs: 0,
+    isMetered: false,
     underWay: 0,
     mostUnderWay: 0,
     failReads: false,
@@ -23,21 +28,30 @@ export function fakeStreets() {
       if (streets.failReads) throw new Error('read failed');
       return new Map(streets.kept);
     },
-    async fetch(tile: StreetTile, signal: AbortSignal) {
+    async fetch(tile: StreetTile, signal: AbortSignal): Promise<TileAnswer> {
       streets.asked.push(streetTileName(tile));
       streets.mostUnderWay = Math.max(streets.mostUnderWay, ++streets.underWay);
-      const kind = streets.answer(tile);
+      const answer = streets.answer(tile);
       await new Promise<void>((resolve) => {
         signal.addEventListener('abort', () => resolve());
-        if (kind === 'hangs') return;
+        if (answer === 'hangs') return;
         if (streets.delayMs > 0) setTimeout(resolve, streets.delayMs);
         else resolve();
       });
       streets.underWay--;
-      if (kind === 'fails' || kind === 'hangs' || signal.aborted) throw new Error('no answer');
-      const kept = { kind, bytes: kind === 'picture' ? streets.tileBytes : 0, savedAt: Date.now() };
+      if (answer === 'fails' || answer === 'hangs' || signal.aborted) throw new Error('no answer');
+      if (answer === 'refused') return { is: 'refused', receivedBytes: 0 };
+      const { tileBytes, hasNightTwins: hasNightTwin } = streets;
+      streets.sentBytes += tileBytes;
+      if (streets.writeMs > 0) await new Promise((resolve) => setTimeout(resolve, streets.writeMs));
+      const kept = {
+        bytes: tileBytes * (hasNightTwin ? 2 : 1),
+        width: 256,
+        hasNightTwin,
+        savedAt: Date.now(),
+      };
       streets.kept.set(streetTileName(tile), kept);
-      return kept;
+      return { is: 'kept', tile: kept, receivedBytes: tileBytes };
     },
     forget: async (names: readonly string[]) => names.forEach((name) => streets.kept.delete(name)),
     erase: async () => streets.kept.clear(),

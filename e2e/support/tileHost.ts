@@ -4,10 +4,9 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { plainTilePng } from '../../core/src/streets/__tests__/plainTilePng';
 
-const PLAIN_TILE = Buffer.from(
-  '<svg xmlns="http://www.w3.org/2000/svg" width="256" height="256"><path d="M0 0h256v256H0z" fill="#eee" stroke="#ccc"/></svg>',
-);
+const PLAIN_TILE = plainTilePng();
 
 export interface TileHost {
   readonly url: string;
@@ -40,8 +39,7 @@ export async function startTileHost(): Promise<TileHost> {
     busyUntil = Math.max(busyUntil, performance.now()) + (1000 * picture.length) / host.bytesPerSecond;
     if (host.bytesPerSecond < Infinity) await sleep(busyUntil - performance.now());
     host.sentBytes += picture.length;
-    const type = picture.toString('latin1', 0, 4) === '<svg' ? 'image/svg+xml' : 'image/png';
-    response.writeHead(200, { 'content-type': type }).end(picture);
+    response.writeHead(200, { 'content-type': 'image/png' }).end(picture);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const host: TileHost = {

@@ -1,15 +1,25 @@
-import { forbidsWholeRegions, streetTileName, streetTileUrl, type KeptTile } from '@cwm/core';
-import { readAnswer } from './streetsAnswer';
+import {
+  forbidsWholeRegions,
+  nightTwinOf,
+  streetTileName,
+  streetTileUrl,
+  type KeptTile,
+  type TileAnswer,
+} from '@cwm/core';
+import { fetchPicture } from './streetsAnswer';
 import { inTileStore, type StoredTile } from './streetsDatabase.web';
 import type { StreetsService } from './streetsTypes';
 
 // A page cannot learn the size of a picture that came without CORS.
 const GUESSED_BYTES = 30_000;
+const USUAL_WIDTH = 256;
 
 function loadImage(url: string, signal?: AbortSignal): Promise<HTMLImageElement | null> {
   return new Promise((resolve) => {
     const image = new Image();
-    const cancel = (): void => void (image.src = '');
+    const cancel = (): void => {
+      image.src = '';
+    };
     image.onload = image.onerror = (event) => {
       signal?.removeEventListener('abort', cancel);
       resolve(typeof event !== 'string' && event.type === 'load' ? image : null);
@@ -29,87 +39,73 @@ async function imageOf(picture: Blob): Promise<HTMLImageElement | null> {
  * are loaded as images, in the same order, and held for as long as the page is open.
  */
 export function createStreets(tileUrl: string): StreetsService {
-  const inPage = new Map<string, KeptTile & { readonly image: HTMLImageElement | null }>();
+  const inPage = new Map<string, KeptTile & { readonly image: HTMLImageElement }>();
   // Tiles that were fetched as they were viewed are never stored, so nothing needs to read them.
   let loadsBy: 'fetch' | 'image' | 'either' = forbidsWholeRegions(tileUrl) ? 'image' : 'either';
 
-  async function store(
-    name: string,
-    kind: KeptTile['kind'],
-    picture: Blob,
-    isToKeep: boolean,
-  ): Promise<KeptTile> {
-    const tile = { kind, bytes: picture.size, savedAt: Date.now() };
-    if (isToKeep) await inTileStore('readwrite', (tiles) => tiles.put({ ...tile, name, tileUrl, picture }));
-    else inPage.set(name, { ...tile, image: kind === 'picture' ? await imageOf(picture) : null });
+  async function save(name: string, bytes: Uint8Array<ArrayBuffer>, width: number): Promise<KeptTile> {
+    const tile = { bytes: bytes.length, width, savedAt: Date.now() };
+    await inTileStore('readwrite', (tiles) =>
+      tiles.put({ ...tile, name, tileUrl, picture: new Blob([bytes]) }),
+    );
+    loadsBy = 'fetch';
     return tile;
   }
 
-  async function fetchTile(
-    name: string,
-    url: string,
-    signal: AbortSignal,
-    isToKeep: boolean,
-  ): Promise<KeptTile> {
-    const response =
-      loadsBy === 'image'
-        ? null
-        : await fetch(url, { signal, credentials: 'omit', cache: 'no-store' }).catch(() => null);
-    if (response) {
-      const { kind, body } = await readAnswer(response);
-      if (kind === 'picture') loadsBy = 'fetch';
-      return store(
-        name,
-        kind,
-        new Blob([body], { type: response.headers.get('Content-Type') ?? '' }),
-        isToKeep,
-      );
-    }
+  async function loadAsImage(name: string, url: string, signal: AbortSignal): Promise<TileAnswer> {
     const image = loadsBy === 'fetch' || signal.aborted ? null : await loadImage(url, signal);
     signal.throwIfAborted();
-    if (!image && !navigator.onLine) throw new Error('There is no network');
     // Error pages seldom allow CORS, so a missing tile and a failing host look alike.
-    if (!image && loadsBy === 'fetch') return store(name, 'unclear', new Blob(), isToKeep);
-    if (image) loadsBy = 'image';
-    const tile = {
-      kind: image ? 'picture' : 'unclear',
-      bytes: image ? GUESSED_BYTES : 0,
-      savedAt: Date.now(),
-    } as const;
+    if (!image) return { is: navigator.onLine ? 'refused' : 'failed', receivedBytes: 0 };
+    loadsBy = 'image';
+    const tile = { bytes: GUESSED_BYTES, width: image.naturalWidth, savedAt: Date.now() };
     inPage.set(name, { ...tile, image });
-    return tile;
+    return { is: 'kept', tile, receivedBytes: GUESSED_BYTES };
   }
 
-  async function erase(): Promise<void> {
-    inPage.clear();
-    await inTileStore('readwrite', (tiles) => tiles.clear());
+  async function forget(names: readonly string[]): Promise<void> {
+    names.forEach((name) => inPage.delete(name));
+    await inTileStore('readwrite', (tiles) => names.map((name) => tiles.delete(name)).at(-1));
   }
 
   return {
     source: {
-      async pictureOf(tile) {
+      async pictureOf(tile, isNight) {
         const name = streetTileName(tile);
         const stored = await inTileStore<StoredTile | undefined>('readonly', (tiles) => tiles.get(name));
-        return stored?.kind === 'picture' ? imageOf(stored.picture) : (inPage.get(name)?.image ?? null);
+        const twin =
+          stored && isNight ? nightTwinOf(new Uint8Array(await stored.picture.arrayBuffer())) : null;
+        const picture = twin ? new Blob([new Uint8Array(twin)]) : stored?.picture;
+        const image = picture ? await imageOf(picture) : inPage.get(name)?.image;
+        return image ? { image, isNightTwin: twin !== null } : null;
       },
     },
 
     async list() {
       const stored = await inTileStore<StoredTile[]>('readonly', (tiles) => tiles.getAll());
-      if (stored.every((tile) => tile.tileUrl === tileUrl))
-        return new Map<string, KeptTile>([...inPage, ...stored.map((tile) => [tile.name, tile] as const)]);
-      await erase();
-      return new Map();
+      // Version 2 stored a refusal as an empty picture.
+      const isUsable = (tile: StoredTile): boolean => tile.tileUrl === tileUrl && tile.bytes > 0;
+      const unusable = stored.filter((tile) => !isUsable(tile)).map(({ name }) => name);
+      if (unusable.length > 0) await forget(unusable);
+      const kept = new Map<string, KeptTile>(inPage);
+      for (const { name, bytes, savedAt, width = USUAL_WIDTH } of stored.filter(isUsable))
+        kept.set(name, { bytes, savedAt, width });
+      return kept;
     },
 
-    fetch: (tile, signal, isToKeep) =>
-      fetchTile(streetTileName(tile), streetTileUrl(tileUrl, tile), signal, isToKeep),
-
-    async forget(names) {
-      names.forEach((name) => inPage.delete(name));
-      await inTileStore('readwrite', (tiles) => void names.forEach((name) => tiles.delete(name)));
+    fetch(tile, signal) {
+      const [name, url] = [streetTileName(tile), streetTileUrl(tileUrl, tile)];
+      if (loadsBy === 'image') return loadAsImage(name, url, signal);
+      return fetchPicture(url, { signal, cache: 'no-store' }, (bytes, width) =>
+        save(name, bytes, width),
+      ).catch(() => loadAsImage(name, url, signal));
     },
 
-    erase,
+    forget,
+
+    async erase() {
+      inPage.clear();
+      await inTileStore('readwrite', (tiles) => tiles.clear());
+    },
   };
 }

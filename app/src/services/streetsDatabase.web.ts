@@ -1,6 +1,8 @@
 import type { KeptTile } from '@cwm/core';
 
-export interface StoredTile extends KeptTile {
+export interface StoredTile extends Omit<KeptTile, 'width'> {
+  /** Missing from what version 2 stored. */
+  readonly width?: number;
   readonly name: string;
   readonly tileUrl: string;
   readonly picture: Blob;

@@ -1,20 +1,24 @@
-import type { KeptTile, StreetTile } from '@cwm/core';
+import type { KeptTile, StreetTile, TileAnswer } from '@cwm/core';
+
+export interface StreetPicture {
+  readonly image: HTMLImageElement;
+  readonly isNightTwin: boolean;
+}
+
+/** At night it gives the night twin, if the picture can have one. */
+export type PictureOf = (tile: StreetTile, isNight: boolean) => Promise<StreetPicture | null>;
 
 /** How a map reads the copy: a phone's library from files, the browser's through a function. */
 export type StreetSource =
-  | { readonly fileTemplate: string; readonly nightTemplate: string }
-  | { readonly pictureOf: (tile: StreetTile) => Promise<HTMLImageElement | null> };
+  { readonly fileTemplate: string; readonly nightTemplate: string } | { readonly pictureOf: PictureOf };
 
 /** The tile host, and the copy of its tiles on this device. Tiles are named by `streetTileName`. */
 export interface StreetsService {
   readonly source: StreetSource;
   /** What the copy holds. One that came from another tile host is erased first. */
   list(): Promise<Map<string, KeptTile>>;
-  /**
-   * Asks the host and holds its answer. Rejects, and holds nothing, when it should be asked again later.
-   * A tile that is not to be kept stays out of a browser's storage, since a tab can close without warning.
-   */
-  fetch(tile: StreetTile, signal: AbortSignal, isToKeep: boolean): Promise<KeptTile>;
+  /** Asks the host, and keeps a picture in place of any older one. Rejects when there is no answer. */
+  fetch(tile: StreetTile, signal: AbortSignal): Promise<TileAnswer>;
   forget(names: readonly string[]): Promise<void>;
   erase(): Promise<void>;
 }

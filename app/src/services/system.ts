@@ -8,6 +8,12 @@ import type { AppState as AppStateName, SystemService } from './types';
 // Left on, this polls Google. Our own socket tells whether the server can be reached.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
+let isMetered = false;
+// A browser calls a connection expensive only when its user saves data.
+NetInfo.addEventListener(({ type, details }) => {
+  isMetered = type === 'cellular' || details?.isConnectionExpensive === true;
+});
+
 function appState(): AppStateName {
   const state = AppState.currentState;
   return state === 'active' || state === 'inactive' ? state : 'background';
@@ -30,6 +36,7 @@ export const system: SystemService = {
       previous = current;
     });
   },
+  isMetered: () => isMetered,
   locale() {
     const locales = getLocales();
     const { regionCode, measurementSystem } = locales[0];

@@ -108,6 +108,8 @@ export interface SystemService {
   onAppStateChange(listener: (appState: AppState) => void): Unsubscribe;
   /** Fires when the phone gains, loses or changes its network. */
   onNetworkChange(listener: (connected: boolean) => void): Unsubscribe;
+  /** The network is paid for by the byte, as mobile data is. */
+  isMetered(): boolean;
   locale(): Locale;
   openSettings(): Promise<void>;
   dial(number: string): Promise<void>;

@@ -1,19 +1,40 @@
-import type { TileId } from '../geo/grid';
-import { DAY_MS } from '../time';
-import { FINEST_STREET_ZOOM, lastZoomOf, levelOf } from './levels';
-import { rangeOver, streetTileName, tilesIn, type TileRange } from './streetTile';
+import { blockAround, centreOf, tileBounds, tileOf, type TileId } from '../geo/grid';
+import { DAY_MS, hasElapsed } from '../time';
+import {
+  FINEST_BLOCK_ZOOM,
+  FINEST_STREET_ZOOM,
+  firstZoomOf,
+  lastBlockZoomOf,
+  lastZoomOf,
+  levelOf,
+  zoomsBetween,
+} from './levels';
+import {
+  isInRange,
+  middleOfStreetTile,
+  rangeOver,
+  streetTileName,
+  streetTileNamed,
+  streetTileNamesIn,
+  tilesIn,
+  type StreetTile,
+  type TileRange,
+} from './streetTile';
 import type { MapView } from './wanted';
 
-export const KEEP_STREETS_MS = 30 * DAY_MS;
+export const KEEP_STREETS_MS = 182 * DAY_MS;
+export const MAX_OTHER_REGIONS = 12;
 export const MAX_STREET_BYTES = 100_000_000;
 export const MAX_TILE_BYTES = 1_000_000;
+// A phone's map that is zoomed out on a region reaches this many tiles beyond it.
+const OVERVIEW_MARGIN = 4;
 // Scaled further than this, a tile is a blur of a few pixels.
 const MAX_SCALED_ZOOMS = 5;
 
 export interface KeptTile {
-  /** A blank is a tile that the host does not have. An unclear one it may have: it is asked for again. */
-  readonly kind: 'picture' | 'blank' | 'unclear';
   readonly bytes: number;
+  /** Of the picture, in pixels. */
+  readonly width: number;
   /** It is also there in night colours, which `bytes` includes. */
   readonly hasNightTwin?: boolean;
   /** By the phone's clock. */
@@ -23,33 +44,107 @@ export interface KeptTile {
 /** By `streetTileName`. */
 export type KeptTiles = ReadonlyMap<string, KeptTile>;
 
+interface NamedTile extends StreetTile {
+  readonly name: string;
+  readonly isOld: boolean;
+}
+
+type TilesByZoom = readonly (readonly NamedTile[])[];
+
+export interface Keeping {
+  /** What the map needs now. It always stays, since it would only be fetched again. */
+  readonly wanted: readonly TileRange[];
+  /** The walker's region. */
+  readonly home: TileId | null;
+  /** Other tiles stay while the copy is within this size. */
+  readonly roomBytes: number;
+}
+
+export function isOldTile({ savedAt }: KeptTile, now: number): boolean {
+  return hasElapsed(KEEP_STREETS_MS, savedAt, now);
+}
+
 /** Every level of these regions, in the order in which they deserve room. */
 export function levelsOfBlock(block: readonly TileId[]): TileRange[] {
-  return Array.from({ length: FINEST_STREET_ZOOM + 1 }, (_, z) =>
-    block.filter((region) => z <= lastZoomOf(region)).map((region) => levelOf(region, z)),
-  ).flat();
+  const byRegion = block.map((region) => zoomsBetween(0, lastZoomOf(region)).map((z) => levelOf(region, z)));
+  return zoomsBetween(0, FINEST_STREET_ZOOM).flatMap((z) => byRegion.flatMap((levels) => levels[z] ?? []));
+}
+
+/** When the region's streets last came, from this zoom on, or 0. No other region shares its middle tiles. */
+function fetchedAt(kept: KeptTiles, region: TileId, fromZoom: number): number {
+  const { lat, lng } = centreOf(tileBounds(region));
+  const middles = zoomsBetween(fromZoom, FINEST_STREET_ZOOM).map((z) =>
+    rangeOver({ south: lat, north: lat, west: lng, east: lng }, z),
+  );
+  return Math.max(0, ...streetTileNamesIn(middles).map((name) => kept.get(name)?.savedAt ?? 0));
 }
 
 /**
- * The names of the tiles to delete. Of each level, earlier ones first and while there is room, only an
- * unbroken run from its start is kept, so what is left looks the same whichever part was viewed.
+ * The regions to keep beside the block, latest first. They are read from the tiles, so that no list of visits is
+ * stored. Sharp streets cost the most to fetch again, so a region that has them outlasts the eight around it.
  */
-export function tilesToForget(
-  kept: KeptTiles,
-  levels: readonly TileRange[],
-  now: number,
-  roomBytes: number,
-): string[] {
-  const staying = new Set<string>();
-  let room = roomBytes;
-  for (const level of levels) {
-    for (const name of tilesIn(level).map(streetTileName)) {
-      if (staying.has(name)) continue;
-      const tile = kept.get(name);
-      if (!tile || Math.abs(now - tile.savedAt) >= KEEP_STREETS_MS || tile.bytes > room) break;
-      staying.add(name);
-      room -= tile.bytes;
-    }
+function otherRegions(kept: KeptTiles, tiles: TilesByZoom, block: readonly TileId[]): TileId[] {
+  const timeOf = (region: TileId): number => fetchedAt(kept, region, firstZoomOf(region) + 1);
+  const isSharp = (region: TileId): boolean => fetchedAt(kept, region, lastBlockZoomOf(region) + 1) > 0;
+  const hasFirstLevel = (region: TileId): boolean =>
+    streetTileNamesIn([levelOf(region, firstZoomOf(region))]).every((name) => kept.has(name));
+  const coarse = tiles.slice(0, FINEST_BLOCK_ZOOM + 1).flat();
+  return [...new Set(coarse.map((tile) => tileOf(middleOfStreetTile(tile))))]
+    .filter((region) => !block.includes(region))
+    .map((region) => ({
+      region,
+      rank: isSharp(region) ? Math.max(...blockAround(region).map(timeOf)) + 1 : timeOf(region),
+    }))
+    .filter(({ region, rank }) => rank > 0 || hasFirstLevel(region))
+    .sort((one, other) => other.rank - one.rank)
+    .slice(0, MAX_OTHER_REGIONS)
+    .map(({ region }) => region);
+}
+
+/**
+ * The tiles that were fetched for this level. If there are some only along its border, they came with the
+ * region next door and would tell of it, unless they are the first in the level's own order.
+ */
+function fetchedFor(level: TileRange, tiles: TilesByZoom): string[] {
+  const there = tiles[level.z]?.filter((tile) => isInRange(tile, level, 0)) ?? [];
+  const names = there.map(({ name }) => name);
+  if (there.length === 0 || there.some((tile) => isInRange(tile, level, -1))) return names;
+  const inOrder = streetTileNamesIn([level]);
+  const firstGap = inOrder.findIndex((name) => !names.includes(name));
+  return firstGap < 0 ? inOrder : inOrder.slice(0, firstGap);
+}
+
+/** The tiles of these regions, after those around them that are wider than a region. */
+function tilesOf(regions: readonly TileId[], tiles: TilesByZoom): string[] {
+  const levels = levelsOfBlock(regions);
+  const firstZoom = Math.min(...regions.map(firstZoomOf));
+  return levels.flatMap((level) =>
+    level.z < firstZoom
+      ? (tiles[level.z] ?? [])
+          .filter((tile) => isInRange(tile, level, OVERVIEW_MARGIN))
+          .map(({ name }) => name)
+      : fetchedFor(level, tiles),
+  );
+}
+
+/** The names of the tiles to delete. The walker's block stays at any age, to show until it is replaced. */
+export function tilesToForget(kept: KeptTiles, { wanted, home, roomBytes }: Keeping, now: number): string[] {
+  const tiles = zoomsBetween(0, FINEST_STREET_ZOOM).map((): NamedTile[] => []);
+  kept.forEach((tile, name) => {
+    const { z, x, y } = streetTileNamed(name);
+    tiles[z]?.push({ z, x, y, name, isOld: isOldTile(tile, now) });
+  });
+  const recent = tiles.map((ofZoom) => ofZoom.filter(({ isOld }) => !isOld));
+  const block = home ? blockAround(home) : [];
+  const bytesOf = (name: string): number => kept.get(name)?.bytes ?? 0;
+
+  const staying = new Set(streetTileNamesIn(wanted));
+  let bytes = [...staying].reduce((sum, name) => sum + bytesOf(name), 0);
+  for (const name of [...tilesOf(block, tiles), ...tilesOf(otherRegions(kept, recent, block), recent)]) {
+    if (staying.has(name)) continue;
+    bytes += bytesOf(name);
+    if (bytes > roomBytes) break;
+    staying.add(name);
   }
   return [...kept.keys()].filter((name) => !staying.has(name));
 }
@@ -59,9 +154,7 @@ export function zoomsToDraw(kept: KeptTiles, view: MapView): number[] {
   const sharpest = Math.min(FINEST_STREET_ZOOM, Math.round(view.zoom));
   const zooms: number[] = [];
   for (let z = sharpest; z >= Math.max(0, sharpest - MAX_SCALED_ZOOMS); z--) {
-    const isThere = tilesIn(rangeOver(view, z)).map(
-      (tile) => kept.get(streetTileName(tile))?.kind === 'picture',
-    );
+    const isThere = tilesIn(rangeOver(view, z)).map((tile) => kept.has(streetTileName(tile)));
     if (isThere.includes(true)) zooms.unshift(z);
     if (!isThere.includes(false)) break;
   }

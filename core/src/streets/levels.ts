@@ -3,6 +3,8 @@ import { rangeOver, type TileRange } from './streetTile';
 
 /** About 500 m a tile. Beyond it the picture is scaled. */
 export const FINEST_STREET_ZOOM = 16;
+/** Beyond this zoom, the regions around are too large to fetch just in case. */
+export const FINEST_BLOCK_ZOOM = 14;
 export const MAX_LEVEL_TILES = 1024;
 
 /** Every tile of this zoom that touches the region. */
@@ -22,4 +24,14 @@ export function lastZoomOf(region: TileId): number {
     const { left, right, top, bottom } = levelOf(region, z);
     if ((right - left + 1) * (bottom - top + 1) <= MAX_LEVEL_TILES) return z;
   }
+}
+
+/** The finest zoom that the regions around this one are fetched at. */
+export function lastBlockZoomOf(region: TileId): number {
+  return Math.min(FINEST_BLOCK_ZOOM, lastZoomOf(region) - 1);
+}
+
+/** With both ends included. */
+export function zoomsBetween(first: number, last: number): number[] {
+  return Array.from({ length: Math.max(0, last - first + 1) }, (_, step) => first + step);
 }

@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from '../geo/distance';
+import { RADIANS_PER_DEGREE, type LatLng } from '../geo/distance';
 import type { Bounds } from '../geo/grid';
 
 /** Where the square Web Mercator world ends. */
@@ -24,6 +24,11 @@ export function streetTileName({ z, x, y }: StreetTile): string {
   return `${z}-${x}-${y}`;
 }
 
+export function streetTileNamed(name: string): StreetTile {
+  const [z = 0, x = 0, y = 0] = name.split('-').map(Number);
+  return { z, x, y };
+}
+
 export function streetTileUrl(template: string, tile: StreetTile): string {
   return template.replace(/\{([zxy])\}/g, (_, axis: keyof StreetTile) => String(tile[axis]));
 }
@@ -35,6 +40,13 @@ export function mercator(lat: number): number {
 
 export function latOfMercator(northing: number): number {
   return Math.atan(Math.sinh(Math.max(-Math.PI, Math.min(Math.PI, northing)))) / RADIANS_PER_DEGREE;
+}
+
+export function middleOfStreetTile({ z, x, y }: StreetTile): LatLng {
+  return {
+    lat: latOfMercator((0.5 - (y + 0.5) / 2 ** z) * 2 * Math.PI),
+    lng: ((x + 0.5) / 2 ** z - 0.5) * 360,
+  };
 }
 
 export function rangeOver({ south, west, north, east }: Bounds, z: number): TileRange {
@@ -52,4 +64,17 @@ export function tilesIn({ z, left, right, top, bottom }: TileRange): StreetTile[
       tiles.push({ z, x: ((x % across) + across) % across, y });
   }
   return tiles;
+}
+
+/** In the order of `tilesIn`, and each name once. */
+export function streetTileNamesIn(ranges: readonly TileRange[]): string[] {
+  return [...new Set(ranges.flatMap(tilesIn).map(streetTileName))];
+}
+
+/** Whether the tile lies in the range once that has grown by `margin` tiles on each side. */
+export function isInRange({ z, x, y }: StreetTile, range: TileRange, margin: number): boolean {
+  if (z !== range.z || y < range.top - margin || y > range.bottom + margin) return false;
+  const across = 2 ** z;
+  const fromLeft = (((x - range.left + margin) % across) + across) % across;
+  return fromLeft <= range.right - range.left + 2 * margin;
 }

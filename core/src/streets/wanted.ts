@@ -1,5 +1,13 @@
-import { centreOf, tileBounds, tileOf, type Bounds, type TileId } from '../geo/grid';
-import { FINEST_STREET_ZOOM, firstZoomOf, lastZoomOf, levelOf } from './levels';
+import { wrapLng, type LatLng } from '../geo/distance';
+import { blockAround, centreOf, tileBounds, tileOf, type Bounds, type TileId } from '../geo/grid';
+import {
+  FINEST_STREET_ZOOM,
+  firstZoomOf,
+  lastBlockZoomOf,
+  lastZoomOf,
+  levelOf,
+  zoomsBetween,
+} from './levels';
 import { latOfMercator, mercator, rangeOver, type TileRange } from './streetTile';
 
 /** What a map shows. `east` is greater than `west`, so either may lie past ±180. */
@@ -8,10 +16,11 @@ export interface MapView extends Bounds {
   readonly zoom: number;
 }
 
-// Steps over the border between two regions.
-const NUDGE_DEGREES = 1e-7;
-/** From this level of a region on, counted from 0, its neighbours are too large to fetch just in case. */
-const STREET_LEVEL = 3;
+export interface StreetView extends MapView {
+  /** The map is on the walker or an area near them. False once the user has moved it. */
+  readonly isFollowing: boolean;
+}
+
 /** In screens: half of one, and as far as a sheet pushes the walker off the middle. */
 const REACH = 0.9;
 /** In regions: the walker keeps theirs until they are 1 km outside it. */
@@ -21,20 +30,6 @@ const OSM_HOST = /^https?:\/\/([^/?#]*[.@])?(openstreetmap\.(org|de|fr)|osm\.org
 /** OpenStreetMap's own servers forbid fetching tiles ahead of their being shown. */
 export function forbidsWholeRegions(tileUrl: string): boolean {
   return OSM_HOST.test(tileUrl);
-}
-
-/** In an order that does not tell where in them the view is. */
-function regionsIn({ south, west, north, east }: Bounds): TileId[] {
-  const regions = new Set<TileId>();
-  for (let lat = south; lat <= north; lat = tileBounds(tileOf({ lat, lng: 0 })).north + NUDGE_DEGREES) {
-    for (let lng = west; lng <= east;) {
-      const region = tileOf({ lat, lng });
-      const bounds = tileBounds(region);
-      regions.add(region);
-      lng = bounds.east + 360 * Math.round((lng - centreOf(bounds).lng) / 360) + NUDGE_DEGREES;
-    }
-  }
-  return [...regions].sort();
 }
 
 /** The ground that a view of this size can show while it follows someone anywhere in the region. */
@@ -51,9 +46,9 @@ function reachAround(region: TileId, view: MapView): Bounds {
   };
 }
 
-function isWithin(view: Bounds, { south, west, north, east }: Bounds): boolean {
-  const turns = 360 * Math.round((west + east - view.west - view.east) / 720);
-  return view.south >= south && view.north <= north && view.west + turns >= west && view.east + turns <= east;
+function isInView({ lat, lng }: LatLng, view: MapView): boolean {
+  const eastOfMiddle = wrapLng(lng - centreOf(view).lng);
+  return lat >= view.south && lat <= view.north && 2 * Math.abs(eastOfMiddle) <= view.east - view.west;
 }
 
 /** The place in the middle of the screen, which is north or south of the mean latitude. */
@@ -63,21 +58,38 @@ function middleRegionOf(view: MapView): TileId {
 }
 
 /**
- * What to fetch for a view, coarse to fine. At street zoom that is the regions that it touches. Further out,
- * which ones it touches would tell where in `home`, the walker's region, it is, so it is all that it could touch.
+ * The region whose streets a view needs. It is `home`, the walker's region, until the user has moved the map
+ * off the walker: a neighbour that merely comes into view would tell that they are near its edge.
  */
-export function levelsFor(view: MapView, home: TileId | null): TileRange[] {
-  const anchor = home && isWithin(view, reachAround(home, view)) ? home : middleRegionOf(view);
-  const [first, last] = [firstZoomOf(anchor), Math.round(view.zoom)];
-  if (view.zoom < first) return [rangeOver(reachAround(anchor, view), Math.floor(view.zoom))];
-  const regions =
-    last < first + STREET_LEVEL
-      ? [...new Set([anchor, ...regionsIn(reachAround(anchor, view))])]
-      : regionsIn(view);
-  const levels: TileRange[] = [];
-  for (let z = first; z <= last; z++)
-    levels.push(...regions.filter((region) => z <= lastZoomOf(region)).map((region) => levelOf(region, z)));
-  return levels;
+export function regionToFetch(view: StreetView, home: TileId | null, walker: LatLng | null): TileId {
+  if (home && walker && (view.isFollowing || isInView(walker, view))) return home;
+  const middle = middleRegionOf(view);
+  // A map that has lost the walker stays where they last were.
+  return home && view.isFollowing && blockAround(home).includes(middle) ? home : middle;
+}
+
+/** What to fetch, in order. It depends on the view's size and zoom, and not on where the view is. */
+export function levelsFor(view: MapView, region: TileId): TileRange[] {
+  const first = firstZoomOf(region);
+  const overviewAt = (z: number): TileRange => rangeOver(reachAround(region, view), z);
+  // Apple's map may draw pictures of 512 pixels one zoom further out.
+  if (view.zoom < first)
+    return zoomsBetween(Math.max(0, Math.floor(view.zoom) - 1), Math.floor(view.zoom)).map(overviewAt);
+
+  const last = Math.min(Math.round(view.zoom), lastZoomOf(region));
+  const lastAround = lastBlockZoomOf(region);
+  const around = blockAround(region).slice(1);
+  const levels = (regions: readonly TileId[], from: number, to: number): TileRange[] =>
+    zoomsBetween(from, Math.min(to, last)).flatMap((z) => regions.map((each) => levelOf(each, z)));
+  return [
+    // A few tiles that put some streets on the whole screen, which this far out can be larger than the block.
+    ...levels([region, ...around], first, first),
+    ...(view.zoom < first + 2 ? [overviewAt(first - 1)] : []),
+    // Most views lie inside the region, so it is sharp before the others go on.
+    ...levels([region], first + 1, lastAround + 1),
+    ...levels(around, first + 1, lastAround),
+    ...levels([region], lastAround + 2, last),
+  ];
 }
 
 /** For a host that forbids whole regions. */

@@ -1,4 +1,10 @@
-import { reportMemorySchema, storedContactsSchema, tileIdSchema, type WarningArea } from '@cwm/core';
+import {
+  meteredDaySchema,
+  reportMemorySchema,
+  storedContactsSchema,
+  tileIdSchema,
+  type WarningArea,
+} from '@cwm/core';
 import { getStoredState } from 'redux-persist';
 import { z } from 'zod';
 import type { KeyValueStorage } from '../../services/keyValueStorage';
@@ -41,6 +47,7 @@ const userSchema = z.union([
     centreTileId: tileIdSchema.nullable(),
     lastViewedTileId: tileIdSchema.nullable().default(null),
     isOsmAccepted: z.boolean().default(false),
+    meteredStreets: meteredDaySchema.nullable().catch(null),
     reports: z.undefined().optional(),
   }),
   z
@@ -57,7 +64,13 @@ const userSchema = z.union([
       const [lastRunAt = null, pausedAt = null] = [alerts.lastRunAt, alerts.pausedAt].map(
         (at) => at && at + sync.clockOffsetMs,
       );
-      return { ...rest, ...sync, alerts: { ...alerts, lastRunAt, pausedAt }, isOsmAccepted: false };
+      return {
+        ...rest,
+        ...sync,
+        alerts: { ...alerts, lastRunAt, pausedAt },
+        isOsmAccepted: false,
+        meteredStreets: null,
+      };
     }),
 ]);
 
@@ -90,6 +103,7 @@ export function userRecordOf(state: State): Record<string, unknown> {
     centreTileId: region.centreTileId,
     lastViewedTileId: region.lastViewedTileId,
     isOsmAccepted: streets.isOsmAccepted,
+    meteredStreets: streets.metered,
   };
 }
 
@@ -147,7 +161,16 @@ export async function readStoredState(storage: KeyValueStorage): Promise<StoredS
     readAreas(storage),
   ]);
   if (!user) return { state: {}, isCurrent: true, wholeCache };
-  const { version, centreTileId, lastViewedTileId, clockOffsetMs, isOsmAccepted, reports, ...slices } = user;
+  const {
+    version,
+    centreTileId,
+    lastViewedTileId,
+    clockOffsetMs,
+    isOsmAccepted,
+    meteredStreets,
+    reports,
+    ...slices
+  } = user;
   const { areas = [], ...known } = cache ?? {};
   const state = {
     ...slices,
@@ -155,7 +178,7 @@ export async function readStoredState(storage: KeyValueStorage): Promise<StoredS
     clock: { ...clockSlice.getInitialState(), offsetMs: clockOffsetMs },
     region: { ...regionSlice.getInitialState(), ...known, centreTileId, lastViewedTileId },
     reports: { ...reportsSlice.getInitialState(), ...reports },
-    streets: { ...streetsSlice.getInitialState(), isOsmAccepted },
+    streets: { ...streetsSlice.getInitialState(), isOsmAccepted, metered: meteredStreets },
   };
   return { state, isCurrent: version === FORMAT_VERSION, wholeCache };
 }

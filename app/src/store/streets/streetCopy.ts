@@ -1,19 +1,16 @@
 import {
-  MAX_STREET_BYTES,
   rangeOver,
-  streetTileName,
-  tilesIn,
+  streetTileNamed,
+  streetTileNamesIn,
   tilesToForget,
   zoomsToDraw,
+  type Keeping,
   type KeptTile,
+  type KeptTiles,
   type MapView,
-  type StreetTile,
-  type TileRange,
+  type TileAnswer,
 } from '@cwm/core';
 import type { StreetsService } from '../../services/streetsTypes';
-
-// Tidying leaves this much, so that it is not due again after the next tile.
-const TIDY_BYTES = 0.8 * MAX_STREET_BYTES;
 
 export interface StreetLayer {
   readonly zoom: number;
@@ -21,24 +18,23 @@ export interface StreetLayer {
   readonly revision: number;
   /** Each of its pictures in view is also there in night colours. */
   readonly hasNightTwins: boolean;
+  /** In pixels. A wider picture shows the same ground more sharply. */
+  readonly pictureWidth: number;
 }
 
 /** What the device holds, and how much of it the map has been told of. */
 export interface StreetCopy {
-  kindOf(tile: StreetTile): KeptTile['kind'] | undefined;
+  kept(): KeptTiles;
   bytes(): number;
-  fetch(tile: StreetTile, signal: AbortSignal): Promise<void>;
-  read(): Promise<void>;
-  /** Deletes whatever is too old or in none of these levels. The spare ones go too when room is short. */
-  tidy(wanted: readonly TileRange[], spare: readonly TileRange[], now: number): Promise<void>;
-  /** A zoom's new tiles are shown together, once the view awaits no more of them. */
-  layersFor(view: MapView, isAwaited: (tile: StreetTile) => boolean): StreetLayer[];
+  fetch(name: string, signal: AbortSignal): Promise<TileAnswer>;
+  /** Lists the files anew, since the system may have cleared some, and deletes those that are not to be kept. */
+  tidy(keeping: Keeping, now: number): Promise<void>;
+  erase(): Promise<void>;
+  /** A zoom's new tiles are shown together, once no more are coming for the view. */
+  layersFor(view: MapView, isComing: (name: string) => boolean): StreetLayer[];
 }
 
-export function createStreetCopy(
-  service: StreetsService,
-  isToKeep: (tile: StreetTile) => boolean,
-): StreetCopy {
+export function createStreetCopy(service: StreetsService): StreetCopy {
   let kept = new Map<string, KeptTile>();
   let shown = new Map<string, KeptTile>();
   let bytes = 0;
@@ -46,58 +42,63 @@ export function createStreetCopy(
   const unshown = new Map<number, Map<string, KeptTile>>();
   const revisions = new Map<number, number>();
 
-  const bytesOf = (names: readonly string[]): number =>
-    names.reduce((sum, name) => sum + (kept.get(name)?.bytes ?? 0), 0);
-
   function revise(zoom: number): void {
     unshown.delete(zoom);
     revisions.set(zoom, (revisions.get(zoom) ?? 0) + 1);
   }
 
+  function hold(tiles: Map<string, KeptTile>): void {
+    kept = tiles;
+    shown = new Map(tiles);
+    bytes = [...tiles.values()].reduce((sum, tile) => sum + tile.bytes, 0);
+    [...unshown.keys()].forEach(revise);
+  }
+
   return {
-    kindOf: (tile) => kept.get(streetTileName(tile))?.kind,
+    kept: () => kept,
     bytes: () => bytes,
 
-    async fetch(tile, signal) {
-      const name = streetTileName(tile);
-      const answer = await service.fetch(tile, signal, isToKeep(tile));
-      kept.set(name, answer);
-      bytes += answer.bytes;
-      if (answer.kind === 'picture')
-        unshown.set(tile.z, (unshown.get(tile.z) ?? new Map()).set(name, answer));
+    async fetch(name, signal) {
+      const tile = streetTileNamed(name);
+      const answer = await service.fetch(tile, signal);
+      if (answer.is !== 'kept') return answer;
+      bytes += answer.tile.bytes - (kept.get(name)?.bytes ?? 0);
+      kept.set(name, answer.tile);
+      unshown.set(tile.z, (unshown.get(tile.z) ?? new Map()).set(name, answer.tile));
+      return answer;
     },
 
-    async read() {
-      kept = await service.list();
-      shown = new Map(kept);
-      [...unshown.keys()].forEach(revise);
+    async tidy(keeping, now) {
+      const listed = await service.list();
+      const unwanted = tilesToForget(listed, keeping, now);
+      unwanted.forEach((name) => listed.delete(name));
+      hold(listed);
+      if (unwanted.length > 0) await service.forget(unwanted);
     },
 
-    async tidy(wanted, spare, now) {
-      const wantedNames = new Set(wanted.flatMap(tilesIn).map(streetTileName));
-      // Deleting a wanted tile would only have it fetched again, without end.
-      const room = Math.max(TIDY_BYTES, bytesOf([...wantedNames]));
-      const unwanted = tilesToForget(kept, [...wanted, ...spare], now, room);
-      for (const tiles of [kept, shown, ...unshown.values()]) unwanted.forEach((name) => tiles.delete(name));
-      bytes = bytesOf([...kept.keys()]);
-      await service.forget(unwanted);
+    async erase() {
+      await service.erase();
+      hold(await service.list());
     },
 
-    layersFor(view, isAwaited) {
+    layersFor(view, isComing) {
+      const namesInView = (zoom: number): string[] => streetTileNamesIn([rangeOver(view, zoom)]);
       for (const [zoom, pictures] of unshown) {
         if (zoom > Math.round(view.zoom)) continue;
-        const inView = tilesIn(rangeOver(view, zoom));
-        if (inView.some(isAwaited) || !inView.some((tile) => pictures.has(streetTileName(tile)))) continue;
+        const names = namesInView(zoom);
+        if (!names.some((name) => pictures.has(name)) || names.some(isComing)) continue;
         pictures.forEach((picture, name) => shown.set(name, picture));
         revise(zoom);
       }
-      return zoomsToDraw(shown, view).map((zoom) => ({
-        zoom,
-        revision: revisions.get(zoom) ?? 0,
-        hasNightTwins: tilesIn(rangeOver(view, zoom))
-          .map((tile) => shown.get(streetTileName(tile)))
-          .every((tile) => tile?.kind !== 'picture' || tile.hasNightTwin),
-      }));
+      return zoomsToDraw(shown, view).map((zoom) => {
+        const pictures = namesInView(zoom).flatMap((name) => shown.get(name) ?? []);
+        return {
+          zoom,
+          revision: revisions.get(zoom) ?? 0,
+          hasNightTwins: pictures.every(({ hasNightTwin }) => hasNightTwin),
+          pictureWidth: Math.max(...pictures.map(({ width }) => width)),
+        };
+      });
     },
   };
 }

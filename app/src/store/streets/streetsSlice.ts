@@ -1,4 +1,4 @@
-import type { MapView } from '@cwm/core';
+import { METERED_STREET_BYTES, meteredOn, type MeteredDay, type StreetView } from '@cwm/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { appReset } from '../events';
 import type { StreetLayer } from './streetCopy';
@@ -9,33 +9,40 @@ export interface StreetsReport {
   readonly progress: number | null;
   /** The view has no streets, and none are on their way. */
   readonly isUnavailable: boolean;
+  /** Streets are missing because the day's allowance for a metered network is used up. */
+  readonly isOverAllowance: boolean;
+  /** The size of the copy, for Settings. It is not kept up while the map is on screen. */
+  readonly keptBytes: number;
 }
 
 interface StreetsState {
   /** Null while no map is on screen. Never stored. */
-  readonly view: MapView | null;
+  readonly view: StreetView | null;
   /** The Report Sheet holds the map. */
   readonly isReporting: boolean;
-  /** How often Reset App has run in this process. */
+  /** How often Reset App or Settings has cleared the streets in this process. */
   readonly resets: number;
   readonly report: StreetsReport;
   /** The user has accepted that OpenStreetMap's servers see which streets are shown. */
   readonly isOsmAccepted: boolean;
+  /** The latest day on which streets came over a metered network. */
+  readonly metered: MeteredDay | null;
 }
 
 const initialState: StreetsState = {
   view: null,
   isReporting: false,
   resets: 0,
-  report: { layers: [], progress: null, isUnavailable: false },
+  report: { layers: [], progress: null, isUnavailable: false, isOverAllowance: false, keptBytes: 0 },
   isOsmAccepted: false,
+  metered: null,
 };
 
 export const streetsSlice = createSlice({
   name: 'streets',
   initialState,
   reducers: {
-    streetsViewed: (state, { payload: view }: PayloadAction<MapView | null>): StreetsState => ({
+    streetsViewed: (state, { payload: view }: PayloadAction<StreetView | null>): StreetsState => ({
       ...state,
       view,
     }),
@@ -48,9 +55,25 @@ export const streetsSlice = createSlice({
       isReporting,
     }),
     osmAccepted: (state): StreetsState => ({ ...state, isOsmAccepted: true }),
+    streetsCleared: (state): StreetsState => ({ ...state, resets: state.resets + 1 }),
+    meteredStreetsReceived(state, { payload }: PayloadAction<{ day: number; bytes: number }>) {
+      const before = meteredOn(payload.day, state.metered);
+      state.metered = { ...before, usedBytes: before.usedBytes + payload.bytes };
+    },
+    moreStreetsAllowed({ metered }) {
+      if (metered) metered.allowedBytes = metered.usedBytes + METERED_STREET_BYTES;
+    },
   },
   extraReducers: (builder) =>
     builder.addCase(appReset, ({ resets }): StreetsState => ({ ...initialState, resets: resets + 1 })),
 });
 
-export const { streetsViewed, streetsReported, reportSheetShown, osmAccepted } = streetsSlice.actions;
+export const {
+  streetsViewed,
+  streetsReported,
+  reportSheetShown,
+  osmAccepted,
+  streetsCleared,
+  meteredStreetsReceived,
+  moreStreetsAllowed,
+} = streetsSlice.actions;

@@ -1,17 +1,16 @@
 import fc from 'fast-check';
-import { blockAround, centreOf, tileBounds, tileOf } from '../../geo';
+import { blockAround, centreOf, destination, tileBounds, tileOf } from '../../geo';
 import {
-  firstZoomOf,
   forbidsWholeRegions,
   KEEP_STREETS_MS,
   lastZoomOf,
   latOfMercator,
   levelOf,
   levelsFor as levelsForView,
-  levelsOfBlock,
   mercator,
   onlyInView,
   rangeOver,
+  regionToFetch,
   streetTileName,
   streetTileUrl,
   tilesIn,
@@ -35,10 +34,11 @@ function viewOn({ lat, lng }, zoom) {
     zoom,
   };
 }
-const levelsFor = (view, home = null) => levelsForView(view, home);
-const namesIn = (...levels) => levels.flatMap(tilesIn).map(streetTileName);
+const levelsFor = (view, home = null, walker = null) =>
+  levelsForView(view, regionToFetch(view, home, walker));
+const namesIn = (...levels) => [...new Set(levels.flatMap(tilesIn).map(streetTileName))];
 const holding = (names, tile = {}) =>
-  new Map(names.map((name) => [name, { kind: 'picture', bytes: 10, savedAt: 0, ...tile }]));
+  new Map(names.map((name) => [name, { bytes: 10, width: 256, savedAt: 1, ...tile }]));
 
 test('tiles are numbered as in a tile URL', () => {
   const [tile] = tilesIn(rangeOver({ south: HOME.lat, north: HOME.lat, west: HOME.lng, east: HOME.lng }, 15));
@@ -57,55 +57,60 @@ test('no level has more than 1,024 tiles, at any latitude', () => {
   ]);
 });
 
-test('a view at street zoom wants its whole region, coarse to fine', () => {
-  expect(levelsFor(viewOn(HOME, 15))).toEqual([12, 13, 14, 15].map((z) => levelOf(REGION, z)));
-  expect(levelsFor(viewOn(HOME, 18)).at(-1)).toEqual(levelOf(REGION, 16));
+test('a view at street zoom wants the block up to zoom 14, and its own region beyond that', () => {
+  const around = (z) =>
+    blockAround(REGION)
+      .slice(1)
+      .map((region) => levelOf(region, z));
+  const own = (...zooms) => zooms.map((z) => levelOf(REGION, z));
+  const atStreetZoom = [...own(12), ...around(12), ...own(13, 14, 15), ...around(13), ...around(14)];
+  expect(levelsFor(viewOn(HOME, 15))).toEqual(atStreetZoom);
+  expect(levelsFor(viewOn(HOME, 18))).toEqual([...atStreetZoom, ...own(16)]);
 });
 
-test('A18: two views that touch only one region want the same tiles in the same order', () => {
-  const part = fc.tuple(between(0.25, 0.75), between(0.25, 0.75));
+test('A18: the requests are the same from anywhere in a region, corners included, also with a sheet open', () => {
+  // The walker keeps their region until they are a tenth of it outside.
+  const share = fc.oneof(fc.constantFrom(-0.1, 0, 1, 1.1), between(-0.1, 1.1));
+  const anyZoom = fc.oneof(fc.integer({ min: 3, max: 18 }), between(3, 18));
   fc.assert(
     fc.property(
       anywhere,
-      part,
-      part,
-      fc.oneof(between(15, 18), between(6, 8)),
-      (place, first, second, zoom) => {
-        const { south, west, north, east } = tileBounds(tileOf(place));
-        const [one, other] = [first, second].map(([up, across]) =>
-          levelsFor(viewOn({ lat: south + up * (north - south), lng: west + across * (east - west) }, zoom)),
+      share,
+      share,
+      between(0, 0.3),
+      anyZoom,
+      fc.boolean(),
+      (place, up, across, pushed, zoom, isFollowing) => {
+        const home = tileOf(place);
+        const { south, west, north, east } = tileBounds(home);
+        const middle = centreOf(tileBounds(home));
+        const walker = { lat: south + up * (north - south), lng: west + across * (east - west) };
+        const northing = mercator(walker.lat) - (pushed * 844 * 2 * Math.PI) / (256 * 2 ** zoom);
+        const view = { ...viewOn({ ...walker, lat: latOfMercator(northing) }, zoom), isFollowing };
+        expect(namesIn(...levelsFor(view, home, walker)).join()).toBe(
+          namesIn(...levelsFor(viewOn(middle, zoom), home, middle)).join(),
         );
-        expect(one).toEqual(other);
       },
     ),
+    { numRuns: 300 },
   );
 });
 
-test('zoomed out, the requests are the same from anywhere in the region, also with a sheet open', () => {
-  const share = between(0, 1);
-  const spot = fc.tuple(share, share, between(0, 0.3));
-  fc.assert(
-    fc.property(
-      between(-55, 55),
-      between(-180, 180),
-      spot,
-      spot,
-      fc.constantFrom(5, 9, 11, 12, 13, 14, 14.25),
-      (lat, lng, first, second, zoom) => {
-        const home = tileOf({ lat, lng });
-        const { south, west, north, east } = tileBounds(home);
-        const [one, other] = [first, second].map(([up, across, pushed]) => {
-          const northing =
-            mercator(south + up * (north - south)) - (pushed * 844 * 2 * Math.PI) / (256 * 2 ** zoom);
-          return levelsFor(
-            viewOn({ lat: latOfMercator(northing), lng: west + across * (east - west) }, zoom),
-            home,
-          );
-        });
-        expect(one).toEqual(other);
-      },
-    ),
-  );
+describe('at a border, the next region is fetched', () => {
+  const walker = { ...HOME, lng: tileBounds(REGION).east - 0.001 };
+  const eastward = (metres, isFollowing) => ({ ...viewOn(destination(walker, 90, metres), 15), isFollowing });
+
+  test('once the user has moved the map there', () => {
+    expect(regionToFetch(eastward(1000, false), REGION, walker)).toBe(tileOf(destination(walker, 90, 1000)));
+  });
+
+  test.each([
+    ['for a nudge that leaves the walker in view', eastward(300, false), walker],
+    ['for a view that has yet to catch up with the walker', eastward(5000, true), walker],
+    ['when the fix is lost', eastward(300, true), null],
+  ])('but not %s', (_, view, fix) => {
+    expect(regionToFetch(view, REGION, fix)).toBe(REGION);
+  });
 });
 
 test('what is wanted fills the view, and only tiles wider than a region come outside a whole level', () => {
@@ -113,12 +118,11 @@ test('what is wanted fills the view, and only tiles wider than a region come out
     fc.property(anywhere, between(5, 18), (place, zoom) => {
       const view = viewOn(place, zoom);
       const levels = levelsFor(view);
-      const { z } = levels[0];
+      const z = Math.min(...levels.map((level) => level.z));
       const names = new Set(namesIn(...levels));
       expect(namesIn(rangeOver(view, z)).filter((name) => !names.has(name))).toEqual([]);
       const { west, east } = tileBounds(tileOf(place));
-      if (360 / 2 ** z > (east - west) * 1.02) return;
-      for (const level of levels.filter((each) => each.z >= z + 3)) {
+      for (const level of levels.filter((each) => 360 / 2 ** each.z < (east - west) * 0.98)) {
         const x = (level.left + level.right + 1) / 2 / 2 ** level.z;
         const y = (level.top + level.bottom + 1) / 2 / 2 ** level.z;
         const region = tileOf({ lng: x * 360 - 180, lat: latOfMercator((0.5 - y) * 2 * Math.PI) });
@@ -126,16 +130,6 @@ test('what is wanted fills the view, and only tiles wider than a region come out
       }
     }),
   );
-});
-
-test('on a border both regions are wanted, in the same order from either side', () => {
-  const { east } = tileBounds(REGION);
-  const [inside, outside] = [-0.002, 0.002].map((step) =>
-    levelsFor(viewOn({ ...HOME, lng: east + step }, 15)),
-  );
-  expect(inside).toEqual(outside);
-  expect(inside.map(({ z }) => z)).toEqual([12, 12, 13, 13, 14, 14, 15, 15]);
-  expect(firstZoomOf(REGION)).toBe(12);
 });
 
 test.each([
@@ -154,28 +148,55 @@ test('such a host is asked only for what is on screen', () => {
 });
 
 describe('keeping', () => {
-  const block = levelsOfBlock(blockAround(REGION));
-  const home = namesIn(...levelsFor(viewOn(HOME, 15)));
+  const streetsAt = (km, zoom = 15) => namesIn(...levelsFor(viewOn(destination(HOME, 0, 1000 * km), zoom)));
+  const [home, work] = [streetsAt(0), streetsAt(50)];
+  const forgotten = (kept, { now = 1, ...keeping } = {}) =>
+    tilesToForget(kept, { wanted: [], home: REGION, roomBytes: Infinity, ...keeping }, now);
+  const visited = (...kms) =>
+    new Map(kms.flatMap((km, turn) => [...holding(streetsAt(km), { savedAt: 10 * (turn + 1) })]));
 
-  test("the walker's block stays and other regions go, with their tiles along its border", () => {
+  test('home and work both stay, and so does what the map needed when zoomed out on them', () => {
+    const zoomedOut = [0, 50].flatMap((km) => [5, 9, 11, 12, 13].flatMap((zoom) => streetsAt(km, zoom)));
+    expect(forgotten(holding([...home, ...work, ...zoomedOut]))).toEqual([]);
+    expect(forgotten(holding(streetsAt(50, 12)))).toEqual([]);
+  });
+
+  test('of more regions the latest 12 stay, and one with sharp streets outlasts those around it', () => {
+    const kept = visited(0, 50, 100, 150);
+    forgotten(kept).forEach((name) => kept.delete(name));
+    const wholeRegionsAt = (km, z) =>
+      blockAround(tileOf(destination(HOME, 0, 1000 * km))).filter((region) =>
+        namesIn(levelOf(region, z)).every((name) => kept.has(name)),
+      ).length;
+    expect([0, 50, 100, 150].map((km) => wholeRegionsAt(km, 14))).toEqual([9, 0, 3, 9]);
+    expect([0, 50, 100, 150].map((km) => wholeRegionsAt(km, 15))).toEqual([1, 0, 1, 1]);
+    expect(work.filter((name) => kept.has(name))).toEqual([]);
+    expect(forgotten(kept)).toEqual([]);
+  });
+
+  test('an unfinished level stays, also with gaps', () => {
+    const level = namesIn(levelOf(REGION, 15));
+    expect(forgotten(holding(level.slice(0, 5)))).toEqual([]);
+    expect(forgotten(holding([...level.slice(2, 30), ...level.slice(50, 53)]))).toEqual([]);
+  });
+
+  test("a region that goes takes its sharp tiles along the block's border with it", () => {
     const beyond = { ...HOME, lat: centreOf(tileBounds(REGION)).lat - 0.18 };
     const other = namesIn(levelOf(tileOf(beyond), 15));
-    expect(tilesToForget(holding([...home, ...other]), block, 0, Infinity)).toEqual(other);
+    expect(forgotten(holding([...home, ...other]), { now: 2 * KEEP_STREETS_MS })).toEqual(other);
   });
 
-  test('an unfinished level stays, and tiles from its middle do not', () => {
-    const level = namesIn(levelOf(REGION, 15));
-    const kept = holding([...level.slice(0, 30), ...level.slice(50, 53)]);
-    expect(tilesToForget(kept, [levelOf(REGION, 15)], 0, Infinity)).toEqual(level.slice(50, 53));
+  test("after half a year other regions go, and the walker's block stays", () => {
+    const kept = holding([...home, ...work]);
+    expect(forgotten(kept, { now: KEEP_STREETS_MS })).toEqual([]);
+    expect(forgotten(kept, { now: KEEP_STREETS_MS + 1 })).toEqual(work);
   });
 
-  test('after 30 days everything goes', () => {
-    expect(tilesToForget(holding(home), block, KEEP_STREETS_MS - 1, Infinity)).toEqual([]);
-    expect(tilesToForget(holding(home), block, KEEP_STREETS_MS, Infinity)).toEqual(home);
-  });
-
-  test('without room the finest go first', () => {
-    expect(tilesToForget(holding(home), block, 0, 10 * (home.length - 40))).toEqual(home.slice(-40));
+  test('without room other regions go first, then the finest levels, and never what is wanted', () => {
+    const kept = holding([...home, ...work]);
+    const sharp = namesIn(levelOf(REGION, 15));
+    expect(forgotten(kept, { roomBytes: 10 * (home.length - 40) })).toEqual([...sharp.slice(-40), ...work]);
+    expect(forgotten(kept, { roomBytes: 0, wanted: levelsFor(viewOn(HOME, 15)) })).toEqual(work);
   });
 });
 
@@ -184,7 +205,7 @@ test('the sharpest level is drawn alone, and over a coarser one where it has gap
   const kept = holding(namesIn(...levelsFor(view)));
   expect(zoomsToDraw(kept, view)).toEqual([15]);
   expect(zoomsToDraw(kept, viewOn(HOME, 18))).toEqual([15]);
-  kept.set('15-5238-12666', { kind: 'blank', bytes: 0, savedAt: 0 });
+  kept.delete('15-5238-12666');
   expect(zoomsToDraw(kept, view)).toEqual([14, 15]);
   expect(zoomsToDraw(new Map(), view)).toEqual([]);
 });

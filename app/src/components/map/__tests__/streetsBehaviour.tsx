@@ -1,8 +1,10 @@
 import { centreOf, destination, rangeOver, streetTileUrl, tileBounds, tileOf, tilesIn } from '@cwm/core';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
-import { palettePng } from '../../../../../core/src/streets/__tests__/palettePng';
+import { Platform } from 'react-native';
+import { plainTilePng } from '../../../../../core/src/streets/__tests__/plainTilePng';
 import { App } from '../../../../App';
+import { fakeTileHost } from '../../../../test/fakeTileHost';
 import { setUpWorld } from '../../../../test/world';
 import { createStreets } from '../../../services/streets';
 import { resetApp } from '../../../store/account/resetApp';
@@ -12,7 +14,6 @@ import { wait } from './phoneMap';
 
 const TILE_URL = 'http://127.0.0.1:2/{z}/{x}/{y}.png';
 const MIDDLE = centreOf(tileBounds(tileOf(HOME)));
-const PICTURE = palettePng([[255, 255, 255]]);
 const folder = () => new Directory(Paths.cache, 'streets');
 const askedUrls = () => fetch.mock.calls.splice(0).map(([url]) => url);
 
@@ -20,16 +21,10 @@ const askedUrls = () => fetch.mock.calls.splice(0).map(([url]) => url);
 export function fetchesItsOwnStreets(library) {
   describe('in the whole app', () => {
     const world = setUpWorld();
+    let host;
     beforeEach(() => {
       if (folder().exists) folder().delete();
-      // The stand-in's files are all from 1970.
-      jest.spyOn(File.prototype, 'lastModified', 'get').mockImplementation(Date.now);
-      globalThis.fetch = jest.fn(async () => ({
-        ok: true,
-        status: 200,
-        headers: new Map([['Content-Type', 'image/png']]),
-        arrayBuffer: async () => Uint8Array.from(PICTURE).buffer,
-      }));
+      host = fakeTileHost();
     });
 
     async function show(phone) {
@@ -54,7 +49,7 @@ export function fetchesItsOwnStreets(library) {
       const [[template, zoom], ...others] = library.streets();
       expect([template.split(':')[0], zoom, others]).toEqual(['file', 15, []]);
       for (const tile of tilesIn(rangeOver(boundsOf({ ...library.camera(), ...SIZE }), zoom)))
-        expect(Buffer.from(new File(streetTileUrl(template, tile)).bytesSync())).toEqual(PICTURE);
+        expect(Buffer.from(new File(streetTileUrl(template, tile)).bytesSync())).toEqual(host.body);
     }
 
     test('A18: two people who walk 4 km apart in one region make the same requests', async () => {
@@ -75,6 +70,21 @@ export function fetchesItsOwnStreets(library) {
       expect(asked[0].length).toBeGreaterThan(150);
       expect(asked[1]).toEqual(asked[0]);
     });
+
+    test.each([256, 512])(
+      'A27: pictures of %i pixels are drawn with all their pixels, on the same ground',
+      async (width) => {
+        host.body = plainTilePng(width);
+        await openAt(MIDDLE);
+        expectSharpStreets();
+        const tileSizes = (type) =>
+          screen.UNSAFE_queryAllByType(type).flatMap(({ props }) => props.tileSize ?? []);
+        // Apple's map takes the size in pixels, and MapLibre in points.
+        expect([tileSizes('UrlTile'), tileSizes('RasterSource')]).toEqual(
+          Platform.OS === 'ios' ? [[width], []] : [[], [256]],
+        );
+      },
+    );
 
     test('a second opening, elsewhere in the region and with no network, has streets and asks for none', async () => {
       const phone = await openAt(MIDDLE);

@@ -1,6 +1,7 @@
-import { streetTileName, type StreetTile } from '@cwm/core';
+import { streetTileName } from '@cwm/core';
 import { GridLayer, type Coords } from 'leaflet';
 import { use, useEffect, useMemo, type ReactElement } from 'react';
+import type { PictureOf, StreetPicture } from '../../../services/streetsTypes';
 import { useTheme } from '../../../theme/theme';
 import { TILE_SIZE, ZOOM } from '../geometry/viewport';
 import type { StreetsProps } from '../streetFiles';
@@ -9,16 +10,15 @@ import { LeafletMapContext, useLayer } from './leafletContext';
 
 const RECENT_PICTURES = 64;
 
-type PictureOf = (tile: StreetTile) => Promise<HTMLImageElement | null>;
-
 /** One zoom of the copy. Its tiles are canvases, which can also show a picture that came without CORS. */
 class CopyLayer extends GridLayer {
   private readonly gaps = new Map<HTMLCanvasElement, Coords>();
   /** Leaflet makes every tile anew when the map jumps, and these are painted again before the next frame. */
-  private readonly recent = new Map<string, HTMLImageElement>();
+  private readonly recent = new Map<string, StreetPicture>();
 
   constructor(
     private readonly pictureOf: PictureOf,
+    private readonly isNight: boolean,
     zoom: number,
   ) {
     super({
@@ -45,12 +45,13 @@ class CopyLayer extends GridLayer {
 
   private async paint(canvas: HTMLCanvasElement, tile: Coords): Promise<void> {
     const name = streetTileName(tile);
-    const picture = this.recent.get(name) ?? (await this.pictureOf(tile));
+    const picture = this.recent.get(name) ?? (await this.pictureOf(tile, this.isNight));
     if (!picture || !this.gaps.delete(canvas)) return;
     this.recent.set(name, picture);
     [...this.recent.keys()].slice(0, -RECENT_PICTURES).forEach((old) => this.recent.delete(old));
-    canvas.width = canvas.height = Math.max(TILE_SIZE, picture.naturalWidth);
-    canvas.getContext('2d')?.drawImage(picture, 0, 0, canvas.width, canvas.height);
+    canvas.width = canvas.height = Math.max(TILE_SIZE, picture.image.naturalWidth);
+    canvas.getContext('2d')?.drawImage(picture.image, 0, 0, canvas.width, canvas.height);
+    if (picture.isNightTwin) canvas.style.filter = 'none';
     canvas.dataset.zoom = String(tile.z);
   }
 }
@@ -60,7 +61,8 @@ function Level({
   zoom,
   revision,
 }: StreetsProps['layers'][number] & { pictureOf: PictureOf }): null {
-  const layer = useMemo(() => new CopyLayer(pictureOf, zoom), [pictureOf, zoom]);
+  const { dark } = useTheme();
+  const layer = useMemo(() => new CopyLayer(pictureOf, dark, zoom), [pictureOf, dark, zoom]);
   useEffect(() => layer.fillGaps(), [layer, revision]);
   useLayer(layer);
   return null;

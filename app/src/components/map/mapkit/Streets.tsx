@@ -18,8 +18,14 @@ export const NoAppleMap = memo(function NoAppleMap(): ReactElement {
 /** Without `tileCachePath`, which would log every tile that is viewed and stamp its file with the time. */
 export const Streets = memo(function Streets(props: StreetsProps): ReactElement[] {
   const { template } = useStreetFiles(props);
-  return props.layers.map(({ zoom }) => (
-    <UrlTile key={`${zoom} ${template}`} urlTemplate={template} maximumNativeZ={zoom} />
+  // The library crops a coarser picture by `tileSize`, so that has to be its real width.
+  return props.layers.map(({ zoom, pictureWidth }) => (
+    <UrlTile
+      key={`${zoom} ${template}`}
+      urlTemplate={template}
+      maximumNativeZ={zoom}
+      tileSize={pictureWidth}
+    />
   ));
 });
 

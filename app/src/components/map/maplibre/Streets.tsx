@@ -25,7 +25,10 @@ export const Ground = memo(function Ground(): ReactElement {
   return <Layer id="ground" type="background" paint={{ 'background-color': useTheme().page }} />;
 });
 
-/** MapLibre reads a `file://` tile itself, past its HTTP client and its cache. */
+/**
+ * MapLibre reads a `file://` tile itself, past its HTTP client and its cache. Its `tileSize` is in points,
+ * so a picture of 512 pixels is drawn twice as sharp.
+ */
 const Sources = memo(function Sources({
   setId,
   ...streets

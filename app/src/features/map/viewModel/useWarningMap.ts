@@ -65,7 +65,8 @@ export function useWarningMap(): WarningMapModel {
   }, [sheet, markedCellId, getState]);
   const { focus, following, isMovedByUser, follow, letGo } = useMapFocus(subject);
   const { view, setView, shownTileIds, partlyUnloaded } = useViewedRegion(following);
-  const streets = useStreets(view, onScreen, sheet?.kind === 'report');
+  const isWithWalker = !isMovedByUser && sheet?.kind !== 'contact';
+  const streets = useStreets(onScreen ? view : null, isWithWalker, sheet?.kind === 'report');
   // Wherever the map was left before a tapped alert, it returns to the walker afterwards.
   useEffect(follow, [requests, follow]);
 

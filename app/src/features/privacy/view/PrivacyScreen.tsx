@@ -1,4 +1,4 @@
-import { MAX_OFFSET_M } from '@cwm/core';
+import { MAX_OFFSET_M, MAX_OTHER_REGIONS } from '@cwm/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Badges } from '../../../components/ui/Badge';
@@ -107,7 +107,7 @@ export function PrivacyScreen(): ReactElement {
         facts={
           facts.streetsShowView
             ? [t('privacy.streets.viewed')]
-            : [t('privacy.streets.regions', { region }), t('privacy.streets.edge')]
+            : [t('privacy.streets.regions', { region }), t('privacy.streets.moved')]
         }
       />
       <FactCard
@@ -123,6 +123,9 @@ export function PrivacyScreen(): ReactElement {
         facts={[
           t('privacy.kept.settings'),
           t('privacy.kept.map'),
+          t(facts.streetsShowView ? 'privacy.kept.viewedStreets' : 'privacy.kept.streets', {
+            others: MAX_OTHER_REGIONS,
+          }),
           t('privacy.kept.alerts'),
           t('privacy.kept.reports'),
           t('privacy.kept.contacts'),

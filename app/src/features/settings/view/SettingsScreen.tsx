@@ -9,6 +9,7 @@ import { useAppNavigation } from '../../../navigation/routes';
 import { Disclaimer } from '../../onboarding/view/Disclaimer';
 import { LegalLinks } from '../../paywall/view/LegalLinks';
 import { useSaveNotice } from '../../shell/viewModel/useSaveNotice';
+import { KeptStreetsRow } from '../../streets/view/KeptStreetsRow';
 import { useAccountSettings } from '../viewModel/useAccountSettings';
 import { useResetNotice } from '../viewModel/useResetNotice';
 import { AlertSettings } from './AlertSettings';
@@ -33,6 +34,7 @@ export function SettingsScreen(): ReactElement {
           title={t('privacy.title')}
           onPress={() => navigation.navigate('Privacy')}
         />
+        <KeptStreetsRow />
         <LinkRow lead="workspace-premium" title={t('settings.manage')} detail={plan} onPress={manage} />
         <LinkRow
           lead="delete-forever"

@@ -36,7 +36,7 @@ test('nothing is fetched behind another screen, and progress shows only while st
   await wait(60_000);
   expect(streets.asked).toEqual([]);
   await app.tap('Back');
-  await wait(60_000);
+  await wait(150_000);
   expect(app.queryByRole('progressbar')).toBeNull();
   expect(app.map().streetLayers).toMatchObject([{ zoom: 15 }]);
 });
@@ -47,15 +47,42 @@ test('the Report Sheet’s view fetches nothing, while it is open or as it close
   const { asked } = app.os.streets;
   asked.length = 0;
   await app.tap('Report');
-  const wider = { ...boundsOf({ centre: HOME, zoom: 14, width: 390, height: 844 }), zoom: 14 };
-  await happen(() => app.map().onViewChange(wider));
+  const closer = { ...boundsOf({ centre: HOME, zoom: 16, width: 390, height: 844 }), zoom: 16 };
+  await happen(() => app.map().onViewChange(closer));
   await wait(60_000);
-  expect(app.map().streetLayers).toMatchObject([{ zoom: 14 }]);
+  expect(app.map().streetLayers).toMatchObject([{ zoom: 15 }]);
   await app.tap('Fight or altercation');
   await wait(4000);
   expect(asked).toEqual([]);
   await wait(30_000);
   expect(asked).not.toEqual([]);
+});
+
+test('A25: on mobile data the map says where the streets stopped, and one tap lets them go on', async () => {
+  const app = await subscribedApp(world);
+  const streets = Object.assign(app.os.streets, { isMetered: true, tileBytes: 100_000 });
+  await look(app);
+  expect(app.shows(/^Streets stopped loading at 30 MB of mobile data today/)).toBe(true);
+  expect(app.queryByRole('progressbar')).toBeNull();
+  await app.tap('Allow 30 MB more');
+  expect(app.shows(/^Streets stopped/)).toBe(false);
+  expect(streets.sentBytes).toBeGreaterThan(45e6);
+});
+
+test('Settings shows the space that the streets take, and clears it after asking', async () => {
+  const app = await subscribedApp(world);
+  const streets = Object.assign(app.os.streets, { tileBytes: 50_000 });
+  await look(app);
+  await app.tap('Settings');
+  expect(app.shows(`${Math.round(streets.sentBytes / 1e6)} MB on this phone`)).toBe(true);
+  await app.tap(/^Saved streets/);
+  await app.tap('Cancel');
+  expect(streets.kept.size).toBeGreaterThan(0);
+  await app.tap(/^Saved streets/);
+  await app.tap('Clear streets');
+  expect([streets.kept.size, app.shows('None on this phone')]).toEqual([0, true]);
+  await app.tap('Back');
+  expect(streets.kept.size).toBeGreaterThan(0);
 });
 
 test('with location denied, a restart opens on the locale’s region and not on the last one', async () => {

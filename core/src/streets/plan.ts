@@ -1,0 +1,50 @@
+import type { TileId } from '../geo/grid';
+import { SECOND_MS } from '../time';
+import type { StreetMoment } from './signals';
+import type { TileRange } from './streetTile';
+import { levelsFor, onlyInView, regionToFetch, type StreetView } from './wanted';
+
+const FIRST_FIX_MS = 5 * SECOND_MS;
+const AFTER_REPORT_MS = { least: 5 * SECOND_MS, spread: 25 * SECOND_MS };
+
+/** Why the plan does not follow the view just now. */
+type Hold =
+  /** Before the first fix the map shows a guess, whose streets are fetched only if the fix is long in coming. */
+  | { readonly is: 'guessing'; readonly view: StreetView; readonly until: number }
+  /** The Report Sheet moves the map. A request or a file from that moment would match the time of the area. */
+  | { readonly is: 'reporting' }
+  | { readonly is: 'afterReport'; readonly until: number };
+
+/** The streets to fetch. */
+export interface Plan {
+  /** The same array for as long as the levels are the same. */
+  readonly levels: readonly TileRange[];
+  readonly madeFor: { readonly view: StreetView; readonly region: TileId } | null;
+  readonly hold: Hold | null;
+}
+
+export const NO_PLAN: Plan = { levels: [], madeFor: null, hold: null };
+
+function nextHold({ hold, madeFor }: Plan, { needs, uptimeMs, random }: StreetMoment): Hold | null {
+  const { view, walker } = needs;
+  if (needs.isReporting) return { is: 'reporting' };
+  if (hold?.is === 'reporting')
+    return { is: 'afterReport', until: uptimeMs + AFTER_REPORT_MS.least + AFTER_REPORT_MS.spread * random() };
+  if (hold?.is === 'afterReport' && uptimeMs < hold.until) return hold;
+  if (!view || !needs.canLocate) return null;
+  // The fix comes a moment before the map has moved to it, so only a new view ends a guess.
+  if (hold?.is === 'guessing') return view === hold.view || !walker ? { ...hold, view } : null;
+  return walker || view === madeFor?.view ? null : { is: 'guessing', view, until: uptimeMs + FIRST_FIX_MS };
+}
+
+export function nextPlan(plan: Plan, moment: StreetMoment): Plan {
+  const { view, home, walker, mayFetch } = moment.needs;
+  const hold = nextHold(plan, moment);
+  if (!view || mayFetch === 'nothing') return { ...NO_PLAN, hold };
+  if (hold && (hold.is === 'reporting' || moment.uptimeMs < hold.until)) return { ...plan, hold };
+  const region = regionToFetch(view, home, walker);
+  if (view === plan.madeFor?.view && region === plan.madeFor.region) return { ...plan, hold };
+  const levels = mayFetch === 'regions' ? levelsFor(view, region) : onlyInView(view);
+  const isSame = JSON.stringify(levels) === JSON.stringify(plan.levels);
+  return { levels: isSame ? plan.levels : levels, madeFor: { view, region }, hold };
+}
