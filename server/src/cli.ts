@@ -21,7 +21,9 @@ Options:
 Environment:
   PORT             Port to listen on; 0 takes a free one (${DEFAULT_SETTINGS.port})
   HOST             Address to listen on (${DEFAULT_SETTINGS.host})
-  TILE_URL         Map tiles of the browser build (${DEFAULT_SETTINGS.tileUrl})
+  STREETS_DIR      A town drawn by "npm run streets", to serve under /streets (none)
+  TILE_URL         Streets of the browser build (that town, or else ${DEFAULT_SETTINGS.tileUrl})
+  TILE_CREDIT      Whom its map credits beside OpenStreetMap (OpenMapTiles, for that town)
   TRUST_PROXY      true behind your own proxy, to read X-Forwarded-For (${DEFAULT_SETTINGS.trustProxy})
   MAX_CONNECTIONS  How many phones this process serves at once (${DEFAULT_SETTINGS.maxConnections})
   VALKEY_URL       A Valkey that makes several processes one service (none)

@@ -6,7 +6,15 @@ export interface Settings {
   readonly host: string;
   /** 0 takes any free port. */
   readonly port: number;
+  /** With no host, it is a path on this server. */
   readonly tileUrl: string;
+  /** Whom the browser build's map credits beside OpenStreetMap. */
+  readonly tileCredit?: string;
+  /** The folder of street tiles to serve. */
+  readonly streetsDir?: string;
+  /** Whom the privacy policy and the terms name. */
+  readonly operatorName?: string;
+  readonly operatorContact?: string;
   readonly trustProxy: boolean;
   readonly maxConnections: number;
   /** Makes this process one of several. */
@@ -21,6 +29,9 @@ export const DEFAULT_SETTINGS: Settings = {
   trustProxy: false,
   maxConnections: DEFAULT_CAPS.connections,
 };
+
+/** Streets are drawn from data in the OpenMapTiles schema, whose licence asks for this credit. */
+const OWN_STREETS = { tileUrl: '/streets/{z}/{x}/{y}.png', tileCredit: '© OpenMapTiles' };
 
 const VALKEY_URL_RULE = 'must look like redis://:password@host:6379/0, with rediss:// for TLS';
 const TILE_URL_RULE = 'must be an http:// or https:// address with {z}, {x}, {y} and no other placeholder';
@@ -57,7 +68,11 @@ const environmentSchema = z.object({
           .join('') === '{x}{y}{z}',
       TILE_URL_RULE,
     )
-    .default(DEFAULT_SETTINGS.tileUrl),
+    .optional(),
+  TILE_CREDIT: z.string().optional(),
+  STREETS_DIR: z.string().optional(),
+  OPERATOR_NAME: z.string().optional(),
+  OPERATOR_CONTACT: z.string().optional(),
   TRUST_PROXY: z.stringbool('must be true or false').default(DEFAULT_SETTINGS.trustProxy),
   MAX_CONNECTIONS: wholeNumberSchema(1, 1_000_000).default(DEFAULT_SETTINGS.maxConnections),
   VALKEY_URL: z
@@ -85,10 +100,16 @@ export function readSettings(environment: Readonly<Record<string, string | undef
   }
   const { HOST, PORT, TILE_URL, TRUST_PROXY, MAX_CONNECTIONS, VALKEY_URL, METRICS_HOST, METRICS_PORT } =
     result.data;
+  const { TILE_CREDIT, STREETS_DIR, OPERATOR_NAME, OPERATOR_CONTACT } = result.data;
+  const ownStreets = STREETS_DIR && !TILE_URL ? OWN_STREETS : undefined;
   return {
     host: HOST,
     port: PORT,
-    tileUrl: TILE_URL,
+    tileUrl: TILE_URL ?? ownStreets?.tileUrl ?? DEFAULT_SETTINGS.tileUrl,
+    tileCredit: TILE_CREDIT ?? ownStreets?.tileCredit,
+    streetsDir: STREETS_DIR,
+    operatorName: OPERATOR_NAME,
+    operatorContact: OPERATOR_CONTACT,
     trustProxy: TRUST_PROXY,
     maxConnections: MAX_CONNECTIONS,
     valkeyUrl: VALKEY_URL,

@@ -128,6 +128,8 @@ export interface LegalPages {
 export interface AppConfig {
   readonly serverUrl: string;
   readonly tileUrl: string;
+  /** Whom the map credits beside OpenStreetMap. */
+  readonly tileCredit?: string;
   readonly edition: 'phone' | 'trial' | 'demo';
 }
 

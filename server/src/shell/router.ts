@@ -1,12 +1,16 @@
 import type { IncomingMessage, RequestListener } from 'node:http';
 import { SOCKET_PATH } from '@cwm/core';
+import { streetTileAt, type StreetsHost } from '../streets/streetsHost';
 
 /** Browsers and proxies wait for each answer, but their next request can come just before it has ended. */
 const MAX_OPEN_REQUESTS = 2;
 
 export interface RouterOptions {
   readonly isReady: () => boolean;
-  readonly admit: (request: IncomingMessage) => boolean;
+  /** Counts the request's socket against its client, and gives that client's address. */
+  readonly identify: (request: IncomingMessage) => string;
+  readonly admit: (address: string) => boolean;
+  readonly streets: StreetsHost | undefined;
   readonly webSite: RequestListener | undefined;
 }
 
@@ -19,18 +23,24 @@ function oneAtATime(listener: RequestListener): RequestListener {
       open.set(socket, (open.get(socket) ?? 0) + change).get(socket) ?? 0;
     if (count(1) > MAX_OPEN_REQUESTS) socket.destroy();
     response.once('close', () => count(-1));
-    const serve = (): void => void (socket.destroyed || listener(request, response));
+    const serve = (): void => {
+      if (!socket.destroyed) listener(request, response);
+    };
     if (response.socket) serve();
     else response.once('socket', () => process.nextTick(serve));
   };
 }
 
 /** Answers plain HTTP. */
-export function createRouter({ isReady, admit, webSite }: RouterOptions): RequestListener {
+export function createRouter({ isReady, identify, admit, streets, webSite }: RouterOptions): RequestListener {
   return oneAtATime((request, response) => {
     const isRead = request.method === 'GET' || request.method === 'HEAD';
-    const path = request.url?.split('?')[0];
-    if (!admit(request)) response.writeHead(429, { Connection: 'close' }).end();
+    const path = request.url?.split('?')[0] ?? '';
+    const address = identify(request);
+    const streetTile = streetTileAt(path);
+    // Streets wait in a queue of their own, so that they never use up a network's allowance for warnings.
+    if (isRead && streets && streetTile) streets(streetTile, address, response);
+    else if (!admit(address)) response.writeHead(429, { Connection: 'close' }).end();
     else if (!isRead) response.writeHead(405, { Allow: 'GET, HEAD', Connection: 'close' }).end();
     else if (path === '/healthz' && isReady()) response.end('ok\n');
     else if (path === '/healthz') response.writeHead(503).end('not ready\n');

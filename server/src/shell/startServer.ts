@@ -8,6 +8,7 @@ import { secureRandomness } from '../secureRandomness';
 import type { Settings } from '../settings';
 import { MemoryStore } from '../store/memoryStore';
 import { ValkeyStore } from '../store/valkey/valkeyStore';
+import { createStreetsHost } from '../streets/streetsHost';
 import { NO_TOTALS } from '../totals';
 import { createAddressReader } from './clientAddress';
 import { drain } from './drain';
@@ -51,8 +52,9 @@ function closeServer(server: Server): Promise<void> {
 }
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { host, port, tileUrl, trustProxy, valkeyUrl, web, pushGateway = createLocalPushGateway() } = options;
-  const webSite = web && createWebSite(web, tileUrl);
+  const { host, port, trustProxy, valkeyUrl, web, pushGateway = createLocalPushGateway() } = options;
+  const webSite = web && createWebSite(web, options);
+  const streets = options.streetsDir ? createStreetsHost(options.streetsDir) : undefined;
   const caps = { ...DEFAULT_CAPS, ...capsForConnections(options.maxConnections), ...options.caps };
   const store = valkeyUrl
     ? await ValkeyStore.open({ url: valkeyUrl, now, warn, caps: options.caps })
@@ -70,11 +72,12 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const sockets: Sockets = new Sockets(hub, caps, totals);
 
   const addressOf = createAddressReader(trustProxy, warn);
-  const admit = (request: IncomingMessage): boolean => {
+  const identify = (request: IncomingMessage): string => {
     const address = addressOf(request);
     sockets.reassign(request.socket, address);
-    return hub.admitRequest(address, 'httpRequest');
+    return address;
   };
+  const admit = (address: string): boolean => hub.admitRequest(address, 'httpRequest');
   const webSockets = new WebSocketServer({
     noServer: true,
     path: SOCKET_PATH,
@@ -85,7 +88,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   });
   const server = createServer(
     { requestTimeout: REQUEST_TIMEOUT_MS, connectionsCheckingInterval: REQUEST_TIMEOUT_MS },
-    createRouter({ isReady, admit, webSite }),
+    createRouter({ isReady, identify, admit, streets, webSite }),
   );
   server.maxHeadersCount = MAX_HEADERS;
   server.timeout = IDLE_TIMEOUT_MS;

@@ -3,6 +3,7 @@ import type { RequestListener, ServerResponse } from 'node:http';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import sirv from 'sirv';
+import type { Settings } from '../settings';
 import { StartError } from '../startError';
 
 export interface WebOptions {
@@ -21,14 +22,15 @@ const escapeAttribute = (text: string): string =>
   text.replace(/["&<>]/g, (char) => `&#${char.charCodeAt(0)};`);
 
 function securityHeaders(tileUrl: string): Map<string, string> {
+  const tileHosts = URL.canParse(tileUrl) ? [new URL(tileUrl).origin] : [];
   const policy = [
     "default-src 'self'",
     // The QR reader is WebAssembly.
     "script-src 'self' 'wasm-unsafe-eval'",
     // react-native-web writes its styles into the page.
     "style-src 'self' 'unsafe-inline'",
-    `img-src 'self' data: blob: ${new URL(tileUrl).origin}`,
-    `connect-src 'self' ${new URL(tileUrl).origin}`,
+    ["img-src 'self' data: blob:", ...tileHosts].join(' '),
+    ["connect-src 'self'", ...tileHosts].join(' '),
     "object-src 'none'",
     "base-uri 'none'",
     "form-action 'none'",
@@ -42,11 +44,12 @@ function securityHeaders(tileUrl: string): Map<string, string> {
   ]);
 }
 
-function indexPage({ root, edition, script }: WebOptions, tileUrl: string): string {
+function indexPage({ root, edition, script }: WebOptions, { tileUrl, tileCredit }: Settings): string {
   const path = join(root, 'index.html');
   if (!existsSync(path)) throw new StartError(`The browser build is missing: there is no ${path}.`);
   const tags = [
     `<meta name="tile-url" content="${escapeAttribute(tileUrl)}">`,
+    tileCredit === undefined ? '' : `<meta name="tile-credit" content="${escapeAttribute(tileCredit)}">`,
     `<meta name="edition" content="${edition}">`,
     script === undefined ? '' : `<script src="${SCRIPT_PATH}"></script>`,
   ];
@@ -62,9 +65,9 @@ function superviseFileStream(response: ServerResponse): void {
 }
 
 /** Serves the browser build, with this server's settings written into its page. */
-export function createWebSite(web: WebOptions, tileUrl: string): RequestListener {
-  const headers = securityHeaders(tileUrl);
-  const page = { type: 'text/html', body: indexPage(web, tileUrl) };
+export function createWebSite(web: WebOptions, settings: Settings): RequestListener {
+  const headers = securityHeaders(settings.tileUrl);
+  const page = { type: 'text/html', body: indexPage(web, settings) };
   const generated = new Map([
     ['/', page],
     ['/index.html', page],

@@ -1,0 +1,60 @@
+import { fileURLToPath } from 'node:url';
+import { chromium, type Browser } from '@playwright/test';
+import { buildSync } from 'esbuild';
+import { tilesIn, type StreetTile, type TileRange } from '@cwm/core';
+import { streetPicture, TILE_PIXELS } from '@cwm/server/streets/picture';
+import { launchOptions } from '../../e2e/support/chromium';
+import { DrawError } from './drawError';
+import type { TownFile } from './townFile';
+
+export interface Renderer {
+  /** Gives each tile of the sheet with its PNG. */
+  draw(sheet: TileRange): AsyncGenerator<[StreetTile, Buffer]>;
+  close(): Promise<void>;
+}
+
+async function launch(): Promise<Browser> {
+  try {
+    // WebGL in software, so that no graphics card is needed.
+    return await chromium.launch(launchOptions('--enable-unsafe-swiftshader'));
+  } catch (error) {
+    throw new DrawError(`Streets are drawn in a browser, which did not start. ${(error as Error).message}`);
+  }
+}
+
+/** MapLibre in a headless Chromium that is offline, and gets its map data from the file. */
+export async function startRenderer(file: TownFile): Promise<Renderer> {
+  const entryPoints = [fileURLToPath(new URL('page.ts', import.meta.url))];
+  const [script] = buildSync({ entryPoints, bundle: true, write: false }).outputFiles;
+  const browser = await launch();
+  const page = await browser.newPage({ offline: true });
+  await page.exposeFunction('readVectorTile', async (tile: StreetTile) =>
+    Buffer.from((await file.vectorTile(tile)) ?? new ArrayBuffer()).toString('base64'),
+  );
+  await page.addScriptTag({ content: script?.text });
+  const painter = await page.evaluateHandle(({ town, pixels }) => window.createSheetPainter(town, pixels), {
+    town: file.bounds,
+    pixels: TILE_PIXELS,
+  });
+
+  return {
+    async *draw(sheet) {
+      await painter
+        .evaluate((inPage, range) => inPage.draw(range), sheet)
+        .catch(({ message }: Error) => {
+          const cause = message.split('\n')[0]?.replace(/^.*?Error: /, '');
+          throw new DrawError(
+            `Zoom ${sheet.z} could not be drawn, perhaps because the file is damaged: ${cause}`,
+          );
+        });
+      for (const tile of tilesIn(sheet)) {
+        const digits = await painter.evaluate((inPage, { column, row }) => inPage.cut(column, row), {
+          column: tile.x - sheet.left,
+          row: tile.y - sheet.top,
+        });
+        yield [tile, streetPicture((x, y) => parseInt(digits.charAt(y * TILE_PIXELS + x), 16))];
+      }
+    },
+    close: () => browser.close(),
+  };
+}
