@@ -117,6 +117,13 @@ describe('a contact who shares', () => {
     expect(isOn(app, further)).toBe(true);
   });
 
+  test('is one tap away from their row', async () => {
+    const { app } = await watchAna();
+    await app.tap('Contacts');
+    await app.tap('Show on map, Ana');
+    expect([isOn(app, FAR), app.map().onScreen]).toEqual([true, true]);
+  });
+
   test.each([
     ['in the open', 200, false],
     ['under the status card', 1400, true],

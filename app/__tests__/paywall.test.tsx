@@ -89,6 +89,101 @@ test.each(['up', 'down'])(
   },
 );
 
+describe('with the store away, a date that was set ahead and back again', () => {
+  async function reopenWithDate(app, daysAhead) {
+    await closeFor(app, MINUTE_MS);
+    app.os.clockErrorMs = daysAhead * DAY_MS;
+    return openApp(app.phone);
+  }
+
+  test.each([
+    [4, 'up'],
+    [4, 'down'],
+    [2, 'up'],
+  ])('by %i days costs none of the 72 hours (network %s)', async (days, network) => {
+    let app = await subscribedApp(world);
+    Object.assign(app.os, { storeReachable: false, network });
+    app = await reopenWithDate(app, days);
+    // Only our server can say that the date is wrong.
+    expect(isUnlocked(app)).toBe(network === 'up');
+    app = await reopenWithDate(app, 0);
+    expect(isUnlocked(app)).toBe(true);
+    app = await reopenAfter(app, 71 * HOUR_MS);
+    expect(isUnlocked(app)).toBe(true);
+    expect(isUnlocked(await reopenAfter(app, HOUR_MS))).toBe(false);
+  });
+
+  test('does not undo 72 hours that our server has seen pass', async () => {
+    let app = await subscribedApp(world);
+    app.os.storeReachable = false;
+    app = await reopenAfter(app, 4 * DAY_MS);
+    app.os.network = 'down';
+    expect(isUnlocked(await reopenWithDate(app, -4))).toBe(false);
+  });
+});
+
+describe('a pending purchase', () => {
+  const PENDING = /waiting for approval/;
+  async function pendingFor(ms) {
+    const app = await atPaywall();
+    app.phone.services.billing.purchase = async () => 'pending';
+    await app.tap(/Monthly/);
+    expect(app.button(/Yearly/)).toBeDisabled();
+    return reopenAfter(app, ms);
+  }
+
+  test('outlasts a restart, and no plan is sold until the user says that it was declined', async () => {
+    const app = await pendingFor(DAY_MS);
+    expect(app.shows(PENDING)).toBe(true);
+    expect(app.button(/Monthly/)).toBeDisabled();
+    await app.tap('It was declined');
+    expect(app.shows(PENDING)).toBe(false);
+    expect(app.button(/Monthly/)).toBeEnabled();
+  });
+
+  test('is given up after three days', async () => {
+    expect((await pendingFor(3 * DAY_MS)).button(/Monthly/)).toBeEnabled();
+  });
+
+  test('is over once approved, also when that subscription ends', async () => {
+    const app = await pendingFor(HOUR_MS);
+    await happen(() => app.phone.services.billing.approve('monthly'));
+    await happen(() => manageSubscription(app.phone.runtime));
+    expect([app.shows(/has ended/), app.shows(PENDING)]).toEqual([true, false]);
+  });
+});
+
+test('with storage full, a test purchase blames the phone and not the store', async () => {
+  const app = await atPaywall();
+  app.os.storage.failWrites = true;
+  await app.tap(/Monthly/);
+  expect([app.shows(/Free some storage/), app.shows(UNAVAILABLE)]).toEqual([true, false]);
+  app.os.storage.failWrites = false;
+  await app.tap(/Monthly/);
+  expect(isUnlocked(app)).toBe(true);
+});
+
+test('neither a sheet that a lapse closed nor an alert tapped meanwhile opens after the renewal', async () => {
+  const [ana, ben] = [await world.phone(), await world.phone()];
+  await pairPhones(ana, ben);
+  const app = await openApp(ana);
+  const [lapse, renew] = [
+    () => manageSubscription(ana.runtime),
+    () => app.phone.services.billing.approve('yearly'),
+  ];
+  await app.tap('Contacts');
+  await app.tap('Share with Ben');
+  expect(app.getByTestId('sheet')).toBeOnTheScreen();
+  await happen(lapse);
+  await happen(renew);
+  expect(app.queryByTestId('sheet')).toBeNull();
+
+  await happen(lapse);
+  await happen(() => app.phone.tapNotification({ target: { areaId: 'any' } }));
+  await happen(renew);
+  expect([isUnlocked(app), app.queryByTestId('sheet')]).toEqual([true, null]);
+});
+
 test('the location task rechecks daily, so alerts go on for someone who never opens the app', async () => {
   const app = await subscribedApp(world, { alertsOn: true });
   const { phone } = app;
@@ -175,6 +270,23 @@ describe('a store that misbehaves', () => {
     await answer(yearly());
     expect(isUnlocked(app)).toBe(true);
   });
+
+  test.each(['on a new phone', 'after a restart'])(
+    'no plan is sold before the store has said that there is none, %s',
+    async (when) => {
+      let app = when === 'on a new phone' ? await freshApp(world) : await atPaywall();
+      const { getEntitlement } = app.phone.services.billing;
+      hang(app, 'getEntitlement');
+      await happen(() => app.phone.choose({ ageConfirmed: true }));
+      if (when === 'after a restart') app = await reopenAfter(app, DAY_MS);
+      expect(app.button(/Monthly/)).toBeDisabled();
+      await wait(7 * SECOND_MS);
+      expect(app.button(/Monthly/)).toBeDisabled();
+      Object.assign(app.phone.services.billing, { getEntitlement });
+      await app.tap('Retry');
+      expect(app.button(/Monthly/)).toBeEnabled();
+    },
+  );
 
   test('time spent in the store’s own sheet is no hang', async () => {
     const app = await atPaywall();

@@ -42,8 +42,8 @@ export function RootNavigator(): ReactElement {
     if (!ready || !tapped) return;
     dispatch(tapAnswered());
     if (!ageConfirmed) return;
-    if ('areaId' in tapped || isUnlocked) navigator.navigate('Home', { show: tapped }, { pop: true });
-    else navigator.navigate('Contacts', undefined, { pop: true });
+    if (isUnlocked) navigator.navigate('Home', { show: tapped }, { pop: true });
+    else navigator.navigate('areaId' in tapped ? 'Home' : 'Contacts', undefined, { pop: true });
   }, [ready, tapped, ageConfirmed, isUnlocked, navigator, dispatch]);
 
   const base = dark ? DarkTheme : DefaultTheme;

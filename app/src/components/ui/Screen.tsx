@@ -10,7 +10,7 @@ import { Disc } from './Disc';
 import type { IconName } from './Icon';
 import { RoundButton } from './RoundButton';
 import { useShiftGuard } from './secondTaps';
-import { Text } from './Text';
+import { MAX_SCALE_BESIDE_MAP, Text, TextScaleLimit } from './Text';
 
 const useStyles = themed((theme) =>
   StyleSheet.create({
@@ -33,6 +33,7 @@ const useStyles = themed((theme) =>
     },
     titles: { flex: 1, gap: 2 },
     content: { paddingTop: 18 },
+    footer: { paddingTop: 10, borderTopWidth: 1, borderColor: theme.border, backgroundColor: theme.card },
     floating: { position: 'absolute', right: 16 },
   }),
 );
@@ -46,11 +47,14 @@ interface Props {
   readonly bar?: ReactNode;
   /** Stays at the lower right while the rest scrolls. */
   readonly floating?: ReactNode;
+  /** The answer to a tap. It stays in sight under the page, and moves nothing on it. */
+  readonly footer?: ReactNode;
   readonly children: ReactNode;
 }
 
 /** A page with the gradient header. The header scrolls under the top bar, so that large text leaves room to read. */
-export function Screen({ title, subtitle, icon, onBack, bar, floating, children }: Props): ReactElement {
+export function Screen(props: Props): ReactElement {
+  const { title, subtitle, icon, onBack, bar, floating, footer, children } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const theme = useTheme();
@@ -101,6 +105,13 @@ export function Screen({ title, subtitle, icon, onBack, bar, floating, children 
         </LinearGradient>
         <View style={[styles.column, styles.content]}>{children}</View>
       </ScrollView>
+      {footer && (
+        <View style={[styles.footer, { paddingBottom: bottom + 10 }]}>
+          <View style={styles.column}>
+            <TextScaleLimit value={MAX_SCALE_BESIDE_MAP}>{footer}</TextScaleLimit>
+          </View>
+        </View>
+      )}
       {floating && <View style={[styles.floating, { bottom: bottom + 20 }]}>{floating}</View>}
     </KeyboardAvoidingView>
   );

@@ -1,7 +1,9 @@
 import { DAY_MS, hasElapsed, HOUR_MS, MINUTE_MS } from '@cwm/core';
 import { riseWatcher } from '../changes';
+import { selectIsTimeGuessed } from '../clock/clock';
 import type { Effect, Runtime } from '../runtime';
-import { TRUST_OFFLINE_MS, uncheckedMsOf, uncheckedTimeCounted } from './entitlementSlice';
+import { uncheckedTimeCounted } from './entitlementSlice';
+import { selectIsCacheTrusted, selectUncheckedMs } from './offlineTrust';
 import { refreshEntitlement } from './subscription';
 
 const RETRY_MS = 5 * MINUTE_MS;
@@ -12,21 +14,25 @@ const COUNT_EVERY_MS = HOUR_MS;
 export function checkEntitlement(runtime: Runtime): Effect {
   const { getState, dispatch } = runtime;
   let askedAt: number | null = null;
-  const [isOpened, isNewlyDoubted] = [riseWatcher(), riseWatcher()];
+  const [isOpened, isNewlyAtOdds] = [riseWatcher(), riseWatcher()];
 
   return () => {
-    const { settings, device, entitlement } = getState();
-    const { status, cached, countedAt } = entitlement;
-    const now = runtime.now();
-    const cameToFront = isOpened(device.inFront && settings.ageConfirmed);
-    const uncheckedMs = uncheckedMsOf(entitlement, now);
-    const trustRanOut = isNewlyDoubted(uncheckedMs >= TRUST_OFFLINE_MS) && status === 'active';
-    if (status === 'active' && (trustRanOut || hasElapsed(COUNT_EVERY_MS, countedAt, now)))
-      dispatch(uncheckedTimeCounted(now));
+    const now = runtime.knownNow();
+    if (now === null) return;
+    const state = getState();
+    const { status, cached, countedAt } = state.entitlement;
+    const cameToFront = isOpened(state.device.inFront && state.settings.ageConfirmed);
+    const uncheckedMs = selectUncheckedMs(state, now);
+    const isTrusted = selectIsCacheTrusted(state, now);
+    const hasTrustChanged = isNewlyAtOdds(isTrusted !== (status === 'active'));
+    // A date that may be wrong can lock the app, but only for as long as it stands.
+    const mayCount = status === 'active' && (isTrusted || !selectIsTimeGuessed(state));
+    if (mayCount && (hasTrustChanged || hasElapsed(COUNT_EVERY_MS, countedAt, now)))
+      dispatch(uncheckedTimeCounted({ uncheckedMs, now }));
 
     const isStale = uncheckedMs >= DAY_MS || (cached?.expiresAt ?? 0) <= now;
     const isDue = status === 'unverified' || (status === 'active' && isStale);
-    if (cameToFront || trustRanOut || (isDue && hasElapsed(RETRY_MS, askedAt, now))) {
+    if (cameToFront || hasTrustChanged || (isDue && hasElapsed(RETRY_MS, askedAt, now))) {
       askedAt = now;
       void runtime.track(refreshEntitlement(runtime));
     }

@@ -3,7 +3,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { purchaseSchema, type Entitlement } from '../../services/billing';
 import { z } from 'zod';
 
-export const TRUST_OFFLINE_MS = 72 * HOUR_MS;
+/** The stores say nothing when a purchase is declined. By this time they have dropped it. */
+const PENDING_MS = 72 * HOUR_MS;
 
 export const entitlementSchema = z.object({
   /** `unverified`: the store is out of reach, and there is no recent "active" to go by. */
@@ -12,36 +13,51 @@ export const entitlementSchema = z.object({
   /** Time since the store last answered, up to `countedAt`. */
   uncheckedMs: z.number(),
   countedAt: z.number(),
+  /** Since when a purchase has been waiting for a parent or a bank. */
+  pendingSince: z.number().nullable().default(null),
 });
 type EntitlementState = z.infer<typeof entitlementSchema>;
 
-/** Only forward steps of the clock add to it. */
-export const uncheckedMsOf = ({ uncheckedMs, countedAt }: EntitlementState, now: number): number =>
-  uncheckedMs + Math.max(0, now - countedAt);
-
-const initialState: EntitlementState = { status: 'unasked', cached: null, uncheckedMs: 0, countedAt: 0 };
+const initialState: EntitlementState = {
+  status: 'unasked',
+  cached: null,
+  uncheckedMs: 0,
+  countedAt: 0,
+  pendingSince: null,
+};
 
 export const entitlementSlice = createSlice({
   name: 'entitlement',
   initialState,
   reducers: {
-    storeAnswered: (
-      _,
+    storeAnswered(
+      { pendingSince },
       { payload: { entitlement, now } }: PayloadAction<{ entitlement: Entitlement | null; now: number }>,
-    ): EntitlementState => ({
-      status: entitlement?.active ? 'active' : 'inactive',
-      cached: entitlement && { ...entitlement, checkedAt: now },
-      uncheckedMs: 0,
-      countedAt: now,
-    }),
-    storeFailed(state) {
-      if (state.status !== 'active' || state.uncheckedMs >= TRUST_OFFLINE_MS) state.status = 'unverified';
+    ): EntitlementState {
+      const isStillPending = !entitlement?.active && pendingSince !== null && now - pendingSince < PENDING_MS;
+      return {
+        status: entitlement?.active ? 'active' : 'inactive',
+        cached: entitlement && { ...entitlement, checkedAt: now },
+        uncheckedMs: 0,
+        countedAt: now,
+        pendingSince: isStillPending ? pendingSince : null,
+      };
     },
-    uncheckedTimeCounted(state, { payload: now }: PayloadAction<number>) {
-      state.uncheckedMs = uncheckedMsOf(state, now);
-      state.countedAt = now;
+    storeFailed(state, { payload }: PayloadAction<{ isCacheTrusted: boolean }>) {
+      state.status = payload.isCacheTrusted ? 'active' : 'unverified';
+    },
+    uncheckedTimeCounted(state, { payload }: PayloadAction<{ uncheckedMs: number; now: number }>) {
+      state.uncheckedMs = payload.uncheckedMs;
+      state.countedAt = payload.now;
+    },
+    purchaseDeferred(state, { payload: now }: PayloadAction<number>) {
+      state.pendingSince = now;
+    },
+    purchaseDeclined(state) {
+      state.pendingSince = null;
     },
   },
 });
 
-export const { storeAnswered, storeFailed, uncheckedTimeCounted } = entitlementSlice.actions;
+export const { storeAnswered, storeFailed, uncheckedTimeCounted, purchaseDeferred, purchaseDeclined } =
+  entitlementSlice.actions;

@@ -1,15 +1,16 @@
 import { SECOND_MS } from '@cwm/core';
-import type { Entitlement, Plan, PlanId } from '../../services/billing';
+import { PurchaseNotSaved, type Entitlement, type Plan, type PlanId } from '../../services/billing';
 import type { Unsubscribe } from '../../services/types';
 import type { Runtime } from '../runtime';
 import { succeeds, within } from '../timing';
-import { storeAnswered, storeFailed } from './entitlementSlice';
+import { purchaseDeferred, storeAnswered, storeFailed } from './entitlementSlice';
+import { selectIsCacheTrusted } from './offlineTrust';
 
 const STORE_ANSWER_MS = 7 * SECOND_MS;
 /** How long a user who has tapped is left looking at a spinner. */
 const PATIENCE_MS = 15 * SECOND_MS;
 
-export type StoreOutcome = 'active' | 'inactive' | 'cancelled' | 'pending' | 'unavailable';
+export type StoreOutcome = 'active' | 'inactive' | 'cancelled' | 'pending' | 'unavailable' | 'notSaved';
 
 async function record(
   { getState, dispatch, now }: Runtime,
@@ -19,9 +20,11 @@ async function record(
   const wasActive = isActive();
   const [answer] = await Promise.allSettled([request]);
   if (answer.status === 'rejected') {
-    dispatch(storeFailed());
+    if (answer.reason instanceof PurchaseNotSaved) return 'notSaved';
+    dispatch(storeFailed({ isCacheTrusted: selectIsCacheTrusted(getState(), now()) }));
     return 'unavailable';
   }
+  if (answer.value === 'pending') dispatch(purchaseDeferred(now()));
   if (typeof answer.value === 'string') return answer.value;
   // A slow answer from before a purchase must not lock the app again.
   const isOvertaken = !wasActive && isActive();

@@ -5,6 +5,7 @@ import type { Effect, Runtime } from '../runtime';
 import type { State } from '../state';
 import { areasExpired } from './areasSlice';
 import { centreTileEntered } from './regionSlice';
+import { selectNeedsAreas } from './selectors';
 
 const selectNextExpiry = createSelector([(state: State) => state.areas], (areas) =>
   areas.reduce((earliest, area) => Math.min(earliest, area.expiresAt), Infinity),
@@ -18,9 +19,10 @@ export function expireAreas({ getState, dispatch, now: clock }: Runtime): Effect
   };
 }
 
-/** Moves the subscribed block with the walker. */
+/** Moves the subscribed block with the walker. Its tile is stored, so not while no areas are needed, as after Reset App. */
 export function followWalker({ getState, dispatch }: Runtime): Effect {
   return () => {
+    if (!selectNeedsAreas(getState())) return;
     const { centreTileId } = getState().region;
     const walker = selectWalker(getState());
     const next = walker && nextCentreTile(centreTileId, walker);

@@ -8,6 +8,7 @@ import { Disc } from '../../../components/ui/Disc';
 import { LinkRow } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import type { Contact } from '../../../store/contacts/selectors';
+import { useShowOnMap } from '../../map/viewModel/useShowOnMap';
 import { useSharingWords } from '../viewModel/useSharingWords';
 
 interface Props {
@@ -22,6 +23,7 @@ export function ContactCard({ contact, canShare, onOpen, onShare, onStop }: Prop
   const { t } = useTranslation();
   const { nickname: name, myShare } = contact;
   const words = useSharingWords(contact);
+  const showOnMap = useShowOnMap(contact);
   const isPending = contact.state === 'pending';
   return (
     <Card>
@@ -38,6 +40,15 @@ export function ContactCard({ contact, canShare, onOpen, onShare, onStop }: Prop
             <Badge icon="south-west" active={words.isTheirsOn} text={words.theirs} />
           </Badges>
           {myShare && <Text variant="detail">{words.lastSent}</Text>}
+          {showOnMap && (
+            <Button
+              compact
+              icon="map"
+              label={t('contact.showOnMap')}
+              aria-label={`${t('contact.showOnMap')}, ${name}`}
+              onPress={showOnMap}
+            />
+          )}
           {myShare ? (
             <Button
               compact

@@ -1,10 +1,10 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
+import { useRuntime } from '../../../hooks/useRuntime';
 import { useAppNavigation, type Routes } from '../../../navigation/routes';
-import { selectIsUnlocked } from '../../../store/account/selectors';
 import { endPairing, renameContact, setContactAlerts } from '../../../store/contacts/commands';
 import type { Contact } from '../../../store/contacts/selectors';
+import { useShowOnMap } from '../../map/viewModel/useShowOnMap';
 import { useContact } from './useContacts';
 
 interface ContactDetail {
@@ -23,7 +23,6 @@ export function useContactDetail(): ContactDetail {
   const navigation = useAppNavigation();
   const { pairingId } = useRoute<RouteProp<Routes, 'ContactDetail'>>().params;
   const contact = useContact(pairingId);
-  const isUnlocked = useAppSelector(selectIsUnlocked);
   const [confirmingEnd, setConfirmingEnd] = useState(false);
 
   const hasEnded = !contact;
@@ -37,8 +36,7 @@ export function useContactDetail(): ContactDetail {
     setConfirmingEnd,
     rename: (nickname) => renameContact(runtime, pairingId, nickname),
     setAlerts: (enabled) => setContactAlerts(runtime, pairingId, enabled),
-    showOnMap:
-      isUnlocked && contact?.theirFix ? () => navigation.popTo('Home', { show: { pairingId } }) : null,
+    showOnMap: useShowOnMap(contact),
     end: () => void endPairing(runtime, pairingId),
   };
 }

@@ -30,10 +30,11 @@ export function useContacts(onShareStarted: () => void): Contacts {
   const contacts = useAppSelector(selectContacts);
   const isUnlocked = useAppSelector(selectIsUnlocked);
   const [choosingId, chooseDuration] = useState<string | null>(null);
+  if (choosingId && !isUnlocked) chooseDuration(null);
   return {
     contacts,
     isUnlocked,
-    choosingFor: contacts.find(({ pairingId }) => isUnlocked && pairingId === choosingId) ?? null,
+    choosingFor: contacts.find(({ pairingId }) => pairingId === choosingId) ?? null,
     chooseDuration,
     share(pairingId, durationMs) {
       chooseDuration(null);

@@ -9,6 +9,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { Tappable } from '../../../components/ui/Tappable';
 import { Text } from '../../../components/ui/Text';
 import { useTheme } from '../../../theme/theme';
+import { useUnsentStopNotice } from '../../contacts/viewModel/useContactNotices';
 import { useResetNotice } from '../../settings/viewModel/useResetNotice';
 import { useOnboardingStyles } from '../styles/onboarding.styles';
 import { useOnboarding } from '../viewModel/useOnboarding';
@@ -19,9 +20,15 @@ export function OnboardingScreen(): ReactElement {
   const styles = useOnboardingStyles();
   const theme = useTheme();
   const { ticked, toggle, proceed, finishReset } = useOnboarding();
+  // After Reset App, a contact may still see the position that was shared before it.
+  const notices = [useResetNotice(finishReset), useUnsentStopNotice()];
   return (
-    <Screen icon="radar" title={t('app.name')} subtitle={t('onboarding.subtitle')}>
-      <Notices notices={[useResetNotice(finishReset)]} />
+    <Screen
+      icon="radar"
+      title={t('app.name')}
+      subtitle={t('onboarding.subtitle')}
+      footer={notices.some(Boolean) && <Notices notices={notices} />}
+    >
       <Card>
         <Disclaimer />
         <Row lead="person" title={t('onboarding.ageTitle')} detail={t('onboarding.age')} />

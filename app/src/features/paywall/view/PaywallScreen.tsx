@@ -10,20 +10,34 @@ import { Spinner } from '../../../components/ui/Spinner';
 import { Text } from '../../../components/ui/Text';
 import { useSharingNotice } from '../../contacts/viewModel/useContactNotices';
 import { TopBar } from '../../shell/view/TopBar';
-import { usePaywall } from '../viewModel/usePaywall';
+import { usePaywall, type Paywall } from '../viewModel/usePaywall';
 import { LegalLinks } from './LegalLinks';
+
+function StoreAnswer({ message, retry, giveUpPending }: Paywall): ReactElement | null {
+  const { t } = useTranslation();
+  if (!message) return null;
+  const actions = {
+    unavailable: [{ label: t('common.retry'), onPress: retry }],
+    pending: [{ label: t('paywall.declined'), onPress: giveUpPending }],
+    notSaved: [],
+    inactive: [],
+  }[message];
+  const isFailure = message === 'unavailable' || message === 'notSaved';
+  return <Notice icon="info" danger={isFailure} text={t(`paywall.${message}`)} actions={actions} />;
+}
 
 export function PaywallScreen(): ReactElement {
   const { t } = useTranslation();
-  const { plans, busy, isTest, lapse, message, buy, restore, retry } = usePaywall();
+  const paywall = usePaywall();
+  const { plans, busy, canBuy, isTest, lapse, message, buy, restore } = paywall;
   const sharing = useSharingNotice();
-  const isUnavailable = message === 'unavailable';
   return (
     <Screen
       icon="workspace-premium"
       title={t('paywall.title')}
       subtitle={t('paywall.subtitle')}
       bar={<TopBar />}
+      footer={busy ? <Spinner /> : message && <StoreAnswer {...paywall} />}
     >
       <Notices notices={[sharing]} />
       {lapse && <Notice icon="info" text={t(`paywall.${lapse}`)} />}
@@ -34,22 +48,12 @@ export function PaywallScreen(): ReactElement {
             lead={id === 'monthly' ? 'calendar-month' : 'event-repeat'}
             title={t(`paywall.${id}`)}
             detail={t(`paywall.price.${id}`, { price })}
-            disabled={busy}
+            disabled={!canBuy}
             onPress={() => buy(id)}
           />
         </Card>
       ))}
       <Button label={t('paywall.restore')} variant="outline" disabled={busy} onPress={restore} />
-      {/* Below the controls, so that nothing moves under a second tap. */}
-      {busy && <Spinner />}
-      {message && (
-        <Notice
-          icon="info"
-          danger={isUnavailable}
-          text={t(`paywall.${message}`)}
-          actions={isUnavailable ? [{ label: t('common.retry'), onPress: retry }] : []}
-        />
-      )}
       {!isTest && (
         <Text variant="detail" centred>
           {t('paywall.terms')}

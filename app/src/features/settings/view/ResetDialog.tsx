@@ -19,7 +19,7 @@ export function ResetDialog({ warning, onReset, onClose }: Props): ReactElement 
       danger
       icon="delete-forever"
       title={t('settings.resetTitle')}
-      message={warning}
+      message={`${warning}\n\n${t('settings.resetKeepsSubscription')}`}
       confirm={{ label: t('settings.resetConfirm'), onPress: confirm }}
       dismiss={{ label: t('common.cancel'), onPress: onClose }}
     />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/ui/Card';
 import { Dialog } from '../../../components/ui/Dialog';
+import { Notice } from '../../../components/ui/Notice';
 import { Notices } from '../../../components/ui/Notices';
 import { LinkRow } from '../../../components/ui/Row';
 import { Screen } from '../../../components/ui/Screen';
@@ -19,14 +20,16 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { plan, dialog, manage, endTestSubscription, askToReset, reset, closeDialog } = useAccountSettings();
+  const resetNotice = useResetNotice(askToReset);
   return (
     <Screen
       icon="settings"
       title={t('settings.title')}
       subtitle={t('settings.subtitle')}
       onBack={navigation.goBack}
+      footer={resetNotice && <Notice {...resetNotice} />}
     >
-      <Notices notices={[useResetNotice(askToReset), useSaveNotice()]} />
+      <Notices notices={[useSaveNotice()]} />
       <AlertSettings />
       <Card>
         <LinkRow

@@ -26,9 +26,10 @@ export function useAccountSettings(): AccountSettings {
 
   const goToStore = (): void => {
     setDialog(null);
-    void manageSubscription(runtime).then(
-      (outcome) => outcome === 'unavailable' && runtime.dispatch(toastShown(t('paywall.unavailable'))),
-    );
+    void manageSubscription(runtime).then((outcome) => {
+      if (outcome === 'unavailable' || outcome === 'notSaved')
+        runtime.dispatch(toastShown(t(`paywall.${outcome}`)));
+    });
   };
   const describePlan = (): string => {
     if (status === 'unasked') return t('settings.asking');

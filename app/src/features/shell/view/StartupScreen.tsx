@@ -30,8 +30,12 @@ function StartupPage({ failure, retry, erase }: Startup): ReactElement {
     );
   }
   return (
-    <Screen icon="sd-card-alert" title={t('storage.unreadableTitle')} subtitle={t('storage.unreadable')}>
-      {failure === 'resetFailed' && <Notice danger icon="error" text={t('settings.resetFailed')} />}
+    <Screen
+      icon="sd-card-alert"
+      title={t('storage.unreadableTitle')}
+      subtitle={t('storage.unreadable')}
+      footer={failure === 'resetFailed' && <Notice danger icon="error" text={t('settings.resetFailed')} />}
+    >
       <Button label={t('common.retry')} onPress={retry} />
       <Button label={t('settings.reset')} variant="outline" onPress={() => setConfirming(true)} />
       {confirming && (
