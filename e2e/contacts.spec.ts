@@ -15,9 +15,6 @@ test('two browsers pair through the camera, share, alert and unpair, with nothin
   const camera = await launchWithCamera();
   const ana = await town.phone({ colorScheme: 'dark' });
   const ben = await town.phone({ ...WITH_CAMERA, at: destination(HOME, 180, 200) }, camera.browser);
-  await ben.button('Settings').click();
-  await ben.page.getByRole('switch', { name: 'Contact-in-area alerts' }).click();
-  await ben.button('Back').click();
 
   await openPairScreen(ana);
   await camera.pointAt(ana);
@@ -27,7 +24,7 @@ test('two browsers pair through the camera, share, alert and unpair, with nothin
   expect(code).toMatch(/^\d{3} \d{3}$/);
   await expect(ana.page.getByTestId('safety-code')).toHaveText(code);
   await confirmPairing(ana, 'Benedikt'.padEnd(30, 'W'));
-  await confirmPairing(ben, '<b>Anaïs</b>');
+  await confirmPairing(ben, '<b>Anaïs</b>', 'Turn on alerts');
 
   await ana.button(/^Share with Benedikt/).click();
   await expect(ana.button('Close')).toBeInViewport({ ratio: 1 });

@@ -61,6 +61,7 @@ test('acceptance 8: after a scan and two confirmations, both list the pairing wi
     [ana, 'ベン 🌙'],
     [ben, 'Ana'],
   ]) {
+    await app.tap('Not now');
     expect(app.button(`Share with ${name}`)).toBeEnabled();
     await app.tap(new RegExp(`^${name}`));
     expect(app.shows(code)).toBe(true);

@@ -7,7 +7,7 @@ import { setUpWorld } from '../test/world';
 const world = setUpWorld();
 const SHARING = /Sharing your location with Ben/;
 const NOT_GOING_OUT = /Your location is not going out to Ben/;
-const STOP_UNSENT = /has not been told yet that you stopped/;
+const STOP_UNSENT = /^Not told yet that you stopped: Ben\./;
 
 /** Ana is paired with Ben, and stands on her Contacts screen. */
 async function onContacts() {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { categorySchema, levelSchema, type WarningArea } from '../areas/warningArea';
+import { categorySchema, LEVELS, levelSchema, type WarningArea } from '../areas/warningArea';
 import { DAY_MS } from '../time';
 
 /** As many as a letter has room for. */
@@ -19,9 +19,9 @@ export const entrySchema = z.object({
 });
 export type AreaEntry = z.infer<typeof entrySchema>;
 
-/** The level decides. Within a level, a fight is worse than anything else. */
+/** A fight is worse than anything else, and then the level decides. */
 export function severityOf({ level, category }: Pick<WarningArea, 'level' | 'category'>): number {
-  return 2 * level + (category === 'fight' ? 1 : 0);
+  return level + (category === 'fight' ? LEVELS.length : 0);
 }
 
 export function recentEntries(entries: readonly AreaEntry[], now: number): AreaEntry[] {

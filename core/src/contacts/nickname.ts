@@ -29,3 +29,13 @@ export function initialsOf(nickname: string): string {
     .join('')
     .toUpperCase();
 }
+
+/** Whether a reader would take the two for one name: letter case, spacing and unseen characters aside. */
+export function isSameNickname(a: string, b: string): boolean {
+  const plain = (name: string): string =>
+    name
+      .normalize('NFKC')
+      .replace(/[\s\p{Default_Ignorable_Code_Point}]/gu, '')
+      .toUpperCase();
+  return plain(a) === plain(b);
+}

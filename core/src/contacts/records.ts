@@ -1,41 +1,14 @@
 import { z } from 'zod';
 import { channelSchema, relaySchema } from '../protocol/messages';
 import { MINUTE_MS } from '../time';
-import { entrySchema, severityOf, type AreaEntry } from './entries';
+import { entrySchema, type AreaEntry } from './entries';
+import { shareSchema } from './shares';
 
 /** Half of a connection's channels. The rest is for farewells and QR codes. */
 export const MAX_PAIRINGS = 32;
 export const CONFIRM_WITHIN_MS = 10 * MINUTE_MS;
 export const SHOWER_SIDE = 0;
 export const SCANNER_SIDE = 1;
-
-const shareTimesSchema = z.object({
-  /** Differs for each start, so that work begun for an earlier share can tell. */
-  id: z.number(),
-  startedAt: z.number(),
-  endsAt: z.number().nullable(),
-  /** Those two times come from a clock that the server has yet to confirm. `beforeJump`: it may have moved since. */
-  isTimeGuessed: z.literal([false, true, 'beforeJump']).default(false),
-  /** When a fix last reached the server. */
-  lastSentAt: z.number().nullable(),
-});
-
-const shareSchema = z.union([
-  shareTimesSchema.extend({
-    /** The areas that the user is in, under tags that name no place. */
-    stay: z.record(z.string(), z.number()),
-    entries: z.array(entrySchema),
-  }),
-  // Format 2.
-  shareTimesSchema
-    .extend({ insideTags: z.array(z.string()), lastEntry: entrySchema.nullable() })
-    .transform(({ insideTags, lastEntry, ...times }) => ({
-      ...times,
-      stay: Object.fromEntries(lastEntry ? insideTags.map((tag) => [tag, severityOf(lastEntry)]) : []),
-      entries: lastEntry ? [lastEntry] : [],
-    })),
-]);
-export type Share = z.infer<typeof shareSchema>;
 
 const peerFixSchema = z.object({
   lat: z.number(),
@@ -67,12 +40,14 @@ const pairingSchema = newPairingSchema.extend({
   counter: z.number(),
   /** The highest counters received. Apart, so that a confirmation cannot outdate a late `shareStop`. */
   heard: z.object({ confirm: z.number(), share: z.number() }),
-  /** Serials of the last area entry: made here, known to have reached the server, and received. */
+  /** Serials of the last area entry: made here, known to have reached the server, and told to this user. */
   entries: z.object({ made: z.number(), sent: z.number(), heard: z.number() }),
   /** How often Stop was pressed, so that a start still waiting for the key can tell it was overtaken. */
   stops: z.number(),
   myShare: shareSchema.nullable(),
   theirFix: peerFixSchema.nullable(),
+  /** Those of the contact's newest letter, until the user has been told of them. */
+  theirEntries: z.array(entrySchema).default([]),
 });
 export type Pairing = z.infer<typeof pairingSchema>;
 
@@ -99,25 +74,53 @@ const farewellSchema = channelSchema.extend({
   sealed: relaySchema.nullable(),
   /** Until when the contact may go on seeing the user's marker. Null once the server has this letter. */
   markerUntil: z.number().nullable().default(null),
+  /** Whose map that marker is on. It goes with `markerUntil`, and at Reset App. */
+  nickname: z.string().nullable().default(null),
   /** Until when the app stays awake in a pocket to get it there. */
   awakeUntil: z.number().nullable().default(null),
 });
 export type Farewell = z.infer<typeof farewellSchema>;
 
-/** A former contact's nickname, with a tag that tells when the same phone has paired again. */
-const formerNicknameSchema = z.union([
-  z.object({ nickname: z.string(), phoneTag: z.string().nullable() }),
-  // Format 2.
-  z.string().transform((nickname) => ({ nickname, phoneTag: null })),
-]);
-export type FormerNickname = z.infer<typeof formerNicknameSchema>;
+/**
+ * `ended`: by the other side. `unconfirmed`: the other side never confirmed it. `notRenewed`: the same, but an
+ * earlier pairing with that phone goes on. `shareEnded`: the user's own share went with the pairing.
+ */
+export const PAIRING_NOTICE_KINDS = ['ended', 'unconfirmed', 'notRenewed', 'shareEnded'] as const;
+export type PairingNoticeKind = (typeof PAIRING_NOTICE_KINDS)[number];
 
-export const storedContactsSchema = z.object({
+/** The tag tells when the same phone has paired again. */
+const namedPhoneSchema = z.object({ nickname: z.string(), phoneTag: z.string().nullable() });
+
+/** Formats 2 and 3 kept a list for each kind, format 2 of bare nicknames. */
+const noticeListSchema = (kind: PairingNoticeKind): z.ZodType<ContactsState['notices']> =>
+  z.array(
+    z
+      .union([namedPhoneSchema, z.string().transform((nickname) => ({ nickname, phoneTag: null }))])
+      .transform((phone) => ({ kind, ...phone })),
+  );
+
+const inEveryFormatSchema = z.object({
+  /** Oldest first. */
   pairings: z.array(pairingSchema),
   /** Newest first. */
   farewells: z.array(farewellSchema),
-  /** Of pairings that the user has yet to hear of: ended by the other side, and never confirmed by it. */
-  endedNicknames: z.array(formerNicknameSchema),
-  unconfirmedNicknames: z.array(formerNicknameSchema),
 });
-export type ContactsState = z.infer<typeof storedContactsSchema>;
+
+const contactsSchema = inEveryFormatSchema.extend({
+  /** What the user has yet to acknowledge. */
+  notices: z.array(namedPhoneSchema.extend({ kind: z.enum(PAIRING_NOTICE_KINDS) })),
+});
+export type ContactsState = z.infer<typeof contactsSchema>;
+
+export const storedContactsSchema = z.union([
+  contactsSchema,
+  inEveryFormatSchema
+    .extend({
+      endedNicknames: noticeListSchema('ended'),
+      unconfirmedNicknames: noticeListSchema('unconfirmed'),
+    })
+    .transform(({ endedNicknames, unconfirmedNicknames, ...rest }): ContactsState => ({
+      ...rest,
+      notices: [...endedNicknames, ...unconfirmedNicknames],
+    })),
+]);

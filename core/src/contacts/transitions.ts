@@ -1,15 +1,13 @@
-import { CLOCK_SLACK_MS, DAY_MS, HOUR_MS } from '../time';
-import { phoneTagOf } from './keys';
+import { DAY_MS, HOUR_MS } from '../time';
+import { addNotice, dropNotices } from './pairingNotices';
 import {
   CONFIRM_WITHIN_MS,
   isConfirmedHere,
   unsentEntriesOf,
   type ContactsState,
   type Farewell,
-  type FormerNickname,
   type NewPairing,
   type Pairing,
-  type Share,
 } from './records';
 
 // How pairings begin, replace one another and end. Each step changes the record that it is given, which is a draft.
@@ -33,11 +31,13 @@ export function addPairing(
     stops: 0,
     myShare: null,
     theirFix: null,
+    theirEntries: [],
   });
 }
 
-export function removePairing(state: ContactsState, { pairingId }: Pairing): void {
-  state.pairings = state.pairings.filter((pairing) => pairing.pairingId !== pairingId);
+function removePairing(state: ContactsState, pairing: Pairing): void {
+  state.pairings = state.pairings.filter(({ pairingId }) => pairingId !== pairing.pairingId);
+  if (pairing.state === 'active') dropNotices(state, pairing, ['notRenewed']);
 }
 
 export function dropFarewell(state: ContactsState, { channelId }: Pairing): void {
@@ -47,15 +47,15 @@ export function dropFarewell(state: ContactsState, { channelId }: Pairing): void
 /** The contact drops the marker at the share's planned end, told or not. */
 function urgencyOf(
   state: ContactsState,
-  { channelId, myShare }: Pairing,
+  { channelId, myShare, nickname }: Pairing,
   now: number,
-): Pick<Farewell, 'markerUntil' | 'awakeUntil'> {
+): Pick<Farewell, 'markerUntil' | 'nickname' | 'awakeUntil'> {
   const markerUntil = myShare
     ? (myShare.endsAt ?? now + KEEP_FAREWELL_MS)
     : (state.farewells.find((farewell) => farewell.channelId === channelId)?.markerUntil ?? now);
   return markerUntil > now
-    ? { markerUntil, awakeUntil: Math.min(markerUntil, now + AWAKE_FOR_FAREWELL_MS) }
-    : { markerUntil: null, awakeUntil: null };
+    ? { markerUntil, nickname, awakeUntil: Math.min(markerUntil, now + AWAKE_FOR_FAREWELL_MS) }
+    : { markerUntil: null, nickname: null, awakeUntil: null };
 }
 
 export function draftFarewell(
@@ -79,60 +79,58 @@ export function draftFarewell(
   });
 }
 
-export function formerNicknameOf({ nickname, peerPublicKey }: Pairing): FormerNickname {
-  return { nickname, phoneTag: phoneTagOf(peerPublicKey) };
-}
-
-/** After Reset App the same person has a new key, so the nickname counts too. */
-function forgetEndingsOf(state: ContactsState, pairing: Pairing): void {
-  const { nickname, phoneTag } = formerNicknameOf(pairing);
-  const isOther = (former: FormerNickname): boolean =>
-    former.phoneTag !== phoneTag && former.nickname !== nickname;
-  state.endedNicknames = state.endedNicknames.filter(isOther);
-  state.unconfirmedNicknames = state.unconfirmedNicknames.filter(isOther);
-}
-
-export function findWithSamePhone(
-  state: ContactsState,
-  pairing: Pairing,
-  step: Pairing['state'],
-): Pairing | undefined {
-  return state.pairings.find(
-    (other) => other.state === step && other.peerPublicKey === pairing.peerPublicKey,
-  );
+/** The pairings with the same phone that this user has confirmed: those begun before this one, and after. */
+export function withSamePhone(
+  pairings: readonly Pairing[],
+  { pairingId, peerPublicKey }: Pairing,
+): { earlier: Pairing[]; later: Pairing[] } {
+  const place = pairings.findIndex((other) => other.pairingId === pairingId);
+  const isTwin = (other: Pairing): boolean => other.peerPublicKey === peerPublicKey && isConfirmedHere(other);
+  return {
+    earlier: pairings.slice(0, place).filter(isTwin),
+    later: pairings.slice(place + 1).filter(isTwin),
+  };
 }
 
 /** Pairing with the same phone again replaces the earlier pairing. The user's choices for it hold. */
-export function handOver(state: ContactsState, earlier: Pairing, later: Pairing): void {
-  later.alertsEnabled = earlier.alertsEnabled;
+function handOver(state: ContactsState, earlier: Pairing, later: Pairing): void {
+  later.alertsEnabled &&= earlier.alertsEnabled;
   // Ids and serials belong to a pairing's counters, and no share that the later one starts has the id 0.
   const entries = unsentEntriesOf(earlier).map((entry) => ({ ...entry, serial: ++later.entries.made }));
-  later.myShare = earlier.myShare && { ...earlier.myShare, id: 0, entries };
+  if (earlier.myShare) later.myShare = { ...earlier.myShare, id: 0, entries };
   removePairing(state, earlier);
 }
 
 export function activateIfConfirmed(state: ContactsState, pairing: Pairing, now: number): void {
   if (pairing.state !== 'pending' || !pairing.peerConfirmed) return;
-  const earlier = findWithSamePhone(state, pairing, 'active');
-  if (earlier) {
+  for (const earlier of withSamePhone(state.pairings, pairing).earlier) {
     // Should the other phone miss this pairing, it must not go on sharing into the earlier one.
     // The user has stopped nothing, so it is drafted as if without the share.
     draftFarewell(state, { ...earlier, myShare: null }, 'unpair', now);
     handOver(state, earlier, pairing);
   }
   pairing.state = 'active';
-  forgetEndingsOf(state, pairing);
+  dropNotices(state, pairing, ['ended', 'unconfirmed']);
 }
 
-/** Begun by a wrong clock, a share would run that much too long or too short. */
-export function correctShareTimes(share: Share, aheadMs: number, now: number): void {
-  // The error may be newer than the share, and then ending early is the safe side.
-  const earlierMs = share.isTimeGuessed === 'beforeJump' ? Math.max(0, aheadMs) : aheadMs;
-  share.startedAt -= earlierMs;
-  share.endsAt &&= share.endsAt - earlierMs;
-  share.isTimeGuessed = false;
-  if (share.startedAt <= now + CLOCK_SLACK_MS) return;
-  // Its clock has been put right since, so nothing tells how long it has run.
-  share.startedAt = now;
-  share.endsAt &&= now;
+/** By the user's own choice. A pairing that waits to replace it goes too, since the two are one contact. */
+export function unpair(state: ContactsState, pairing: Pairing, now: number): void {
+  for (const ended of [pairing, ...withSamePhone(state.pairings, pairing).later]) {
+    draftFarewell(state, ended, 'unpair', now);
+    removePairing(state, ended);
+  }
+}
+
+/** By anything but the user's own choice, so they are told what became of the contact and of their share. */
+export function losePairing(state: ContactsState, pairing: Pairing): void {
+  const { earlier, later } = withSamePhone(state.pairings, pairing);
+  // The other phone ends a pairing as it takes up the next, and that letter may overtake its confirmation.
+  if (later[0]) return handOver(state, pairing, later[0]);
+  removePairing(state, pairing);
+  if (pairing.state === 'calling') return;
+  const goesOn = earlier.find((other) => other.state === 'active');
+  if (goesOn) addNotice(state, goesOn, 'notRenewed');
+  else if (isConfirmedHere(pairing))
+    addNotice(state, pairing, pairing.state === 'active' ? 'ended' : 'unconfirmed');
+  if (pairing.myShare) addNotice(state, pairing, 'shareEnded');
 }

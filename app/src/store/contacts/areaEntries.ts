@@ -1,38 +1,64 @@
-import { cellTagOf, nextStay, type AreaEntry, type WarningArea } from '@cwm/core';
+import {
+  ALERT_REPEAT_MS,
+  cellTagOf,
+  hasElapsed,
+  heaviestCategoryOf,
+  nextStay,
+  type AreaEntry,
+  type Stay,
+  type WarningArea,
+} from '@cwm/core';
 import { selectAreas } from '../areas/selectors';
 import { changeWatcher } from '../changes';
 import { selectFix } from '../position/selectors';
 import type { Effect, Runtime } from '../runtime';
 import { contactActions } from './contactsSlice';
 import type { Keyring } from './keyring';
-import { selectIsSharing, selectPairings } from './selectors';
+import { selectIsSharing, selectPairing, selectPairings } from './selectors';
 
-/** Notes each entry into an area, and each rise of one around the user, while sharing, whatever the user's own alert settings. */
+/** While sharing, notes each area around the user that is news to the contact, whatever the user's own alert settings. */
 export function noteAreaEntries(runtime: Runtime, keyring: Keyring): Effect {
   const { getState, dispatch } = runtime;
   const hasChanged = changeWatcher();
+  const tags = new WeakMap<WarningArea, string>();
+  // By pairing, for a share that soon follows a Stop. Not stored, since a closed app could not erase it on time.
+  const lastStays = new Map<string, { shareId: number; stay: Stay; at: number }>();
 
   return () => {
     const state = getState();
+    const now = runtime.knownNow();
+    // Areas that a wrong clock dropped would be left and entered again.
+    if (now === null) return;
+    for (const [pairingId, { at }] of lastStays)
+      if (hasElapsed(ALERT_REPEAT_MS, at, now) || !selectPairing(state, pairingId))
+        lastStays.delete(pairingId);
+
     const keys = keyring.current();
     const position = selectFix(state, 'alert');
-    // Areas that a wrong clock dropped would be left and entered again.
-    if (!keys || !position || !selectIsSharing(state) || runtime.knownNow() === null) return;
+    if (!keys || !position || !selectIsSharing(state)) return;
     if (!hasChanged(position, state.areas, selectPairings(state))) return;
 
-    const tagOf = ({ cellId }: WarningArea): string => cellTagOf(cellId, keys.secretKey);
-    for (const { pairingId, myShare, entries } of selectPairings(state)) {
-      const crossing = myShare && nextStay(myShare.stay, position, selectAreas(state), tagOf);
-      if (!crossing) continue;
-      const { stay, news } = crossing;
-      const entry: AreaEntry | null = news && {
-        serial: entries.made + 1,
-        category: news.area.category,
-        level: news.area.level,
-        at: Math.round(runtime.now()),
-        ...(news.isRise && { isRise: true }),
-      };
-      dispatch(contactActions.areasCrossed({ pairingId, stay, entry }));
+    const tagOf = (area: WarningArea): string => {
+      const tag = tags.get(area) ?? cellTagOf(area.cellId, keys.secretKey);
+      tags.set(area, tag);
+      return tag;
+    };
+    for (const { pairingId, myShare, entries: serials } of selectPairings(state)) {
+      if (!myShare) continue;
+      const last = lastStays.get(pairingId);
+      const before = last && last.shareId !== myShare.id ? last.stay : myShare.stay;
+      const { stay, news } = nextStay(before, position, selectAreas(state), tagOf, now);
+      lastStays.set(pairingId, { shareId: myShare.id, stay, at: now });
+      if (stay === myShare.stay) continue;
+      const entries = news.map(({ area, isRise }, index): AreaEntry => ({
+        serial: serials.made + 1 + index,
+        // A fight must not hide behind a more frequent category.
+        category: heaviestCategoryOf(area),
+        level: area.level,
+        at: Math.round(now),
+        ...(isRise && { isRise: true }),
+      }));
+      dispatch(contactActions.areasCrossed({ pairingId, stay, entries }));
     }
   };
 }

@@ -86,10 +86,6 @@ export async function endAllPairings(runtime: Runtime): Promise<void> {
   saveNow(runtime);
 }
 
-export function acknowledgeEnded(runtime: Runtime): void {
-  runtime.dispatch(contactActions.endedAcknowledged());
-}
-
-export function acknowledgeUnconfirmed(runtime: Runtime): void {
-  runtime.dispatch(contactActions.unconfirmedAcknowledged());
+export function acknowledgeNotices(runtime: Runtime): void {
+  runtime.dispatch(contactActions.noticesAcknowledged());
 }

@@ -1,15 +1,16 @@
 import type { Effect, Runtime } from '../runtime';
 import { noteAreaEntries } from './areaEntries';
 import { postConfirmations } from './confirmations';
+import { alertToEntries } from './entryAlerts';
 import { dropOrphanedPairings, expirePairings, expirePendingPairings, expireShares } from './expiry';
 import { sealFarewells, postFarewells } from './farewells';
 import { postHello } from './handshake';
 import { createKeyring } from './keyring';
 import { createOutbox } from './outbox';
+import { tellOfEndedShare, tellOfUnsentStop } from './pocketNotices';
 import { openMail } from './receive';
 import { postFixes } from './sharedFixes';
 import { putOffShareWatchdog } from './shareWatchdog';
-import { tellOfUnsentStop } from './unsentStop';
 import { answerWakeUps, registerForWakeUps } from './wakeUps';
 
 /** In order: what has run out ends, what has arrived is read, and only then is anything sent. */
@@ -29,11 +30,13 @@ export function contactEffects(runtime: Runtime): Effect[] {
     registerForWakeUps(runtime),
     answerWakeUps(runtime),
     openMail(runtime, keyring, outbox),
+    alertToEntries(runtime),
     postHello(runtime, keyring, outbox),
     postConfirmations(runtime, keyring, outbox),
     expirePendingPairings(runtime, keyring),
     postFarewells(runtime, outbox),
     tellOfUnsentStop(runtime),
+    tellOfEndedShare(runtime),
     noteAreaEntries(runtime, keyring),
     postFixes(runtime, keyring, outbox),
     outbox.maintain,

@@ -4,10 +4,9 @@ import {
   correctShareTimes,
   draftFarewell,
   dropFarewell,
-  findWithSamePhone,
-  formerNicknameOf,
-  handOver,
-  removePairing,
+  dropNotices,
+  losePairing,
+  unpair,
   withEntry,
   type AreaEntry,
   type ContactsState,
@@ -22,12 +21,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { clockUnwatched, timeConfirmed } from '../clock/clockSlice';
 import { appReset } from '../events';
 
-const initialState: ContactsState = {
-  pairings: [],
-  farewells: [],
-  endedNicknames: [],
-  unconfirmedNicknames: [],
-};
+const initialState: ContactsState = { pairings: [], farewells: [], notices: [] };
 
 /** A reducer for one pairing. It does nothing when that pairing has gone meanwhile. */
 function onPairing<Payload = unknown>(
@@ -66,35 +60,26 @@ export const contactsSlice = createSlice({
     ),
     contactAlertsTurned: onPairing<{ on: boolean }>((pairing, { on }) => void (pairing.alertsEnabled = on)),
     counterAdvanced: onPairing((pairing) => void pairing.counter++),
-    pairingEnded: onPairing<{ now: number }>((pairing, { now }, state) => {
-      draftFarewell(state, pairing, 'unpair', now);
-      removePairing(state, pairing);
-    }),
+    pairingEnded: onPairing<{ now: number }>((pairing, { now }, state) => unpair(state, pairing, now)),
     pairingUnconfirmed: onPairing<{ now: number }>((pairing, { now }, state) => {
       if (pairing.state !== 'pending') return;
-      state.unconfirmedNicknames.push(formerNicknameOf(pairing));
-      draftFarewell(state, pairing, 'unpair', now);
-      removePairing(state, pairing);
+      // No fix has gone out on a pending pairing's channel, so there is no marker to take away.
+      draftFarewell(state, { ...pairing, myShare: null }, 'unpair', now);
+      losePairing(state, pairing);
     }),
-    /** Ended by something other than this user, who has to be told. */
+    /** Ended by the other phone, or by the loss of this one's key. */
     pairingLost: onPairing((pairing, _, state) => {
       dropFarewell(state, pairing);
-      const later = pairing.state === 'active' && findWithSamePhone(state, pairing, 'pending');
-      if (later) return handOver(state, pairing, later);
-      if (pairing.state === 'active') state.endedNicknames.push(formerNicknameOf(pairing));
-      if (pairing.state === 'pending') state.unconfirmedNicknames.push(formerNicknameOf(pairing));
-      removePairing(state, pairing);
+      losePairing(state, pairing);
     }),
-    endedAcknowledged(state) {
-      state.endedNicknames = [];
-    },
-    unconfirmedAcknowledged(state) {
-      state.unconfirmedNicknames = [];
+    noticesAcknowledged(state) {
+      state.notices = [];
     },
 
     shareStarted: onPairing<Pick<Share, 'startedAt' | 'endsAt' | 'isTimeGuessed' | 'entries'>>(
       (pairing, { startedAt, endsAt, isTimeGuessed, entries }, state) => {
         dropFarewell(state, pairing);
+        dropNotices(state, pairing, ['shareEnded']);
         // Giving a running share a new end is no new entry into the area that the user is in.
         const kept = pairing.myShare ?? { lastSentAt: null, stay: {}, entries };
         pairing.myShare = { ...kept, id: ++pairing.counter, startedAt, endsAt, isTimeGuessed };
@@ -105,27 +90,30 @@ export const contactsSlice = createSlice({
       if (pairing.myShare) draftFarewell(state, pairing, 'shareStop', now);
       pairing.myShare = null;
     }),
-    areasCrossed: onPairing<{ stay: Stay; entry: AreaEntry | null }>(
-      ({ myShare, entries }, { stay, entry }) => {
-        if (!myShare) return;
-        myShare.stay = stay;
-        if (!entry) return;
-        myShare.entries = withEntry(myShare.entries, entry);
-        entries.made = entry.serial;
-      },
-    ),
+    areasCrossed: onPairing<{ stay: Stay; entries: AreaEntry[] }>((pairing, { stay, entries }) => {
+      if (!pairing.myShare) return;
+      pairing.myShare.stay = stay;
+      pairing.myShare.entries = entries.reduce(withEntry, pairing.myShare.entries);
+      pairing.entries.made += entries.length;
+    }),
     fixDelivered: onPairing<{ shareId: number; sentAt: number; entrySerial: number }>((pairing, fix) => {
       pairing.entries.sent = Math.max(pairing.entries.sent, fix.entrySerial);
       if (pairing.myShare?.id === fix.shareId) pairing.myShare.lastSentAt = fix.sentAt;
     }),
 
     /** A null fix means that the contact has stopped. */
-    peerShareHeard: onPairing<{ counter: number; fix: PeerFix | null }>((pairing, { counter, fix }) => {
-      pairing.heard.share = counter;
-      pairing.theirFix = fix;
-    }),
+    peerShareHeard: onPairing<{ counter: number; fix: PeerFix | null; entries: AreaEntry[] }>(
+      (pairing, { counter, fix, entries }) => {
+        pairing.heard.share = counter;
+        pairing.theirFix = fix;
+        if (entries.some(({ serial }) => serial > pairing.entries.heard)) pairing.theirEntries = entries;
+      },
+    ),
     peerShareRanOut: onPairing((pairing) => void (pairing.theirFix = null)),
-    entryHeard: onPairing<{ serial: number }>((pairing, { serial }) => void (pairing.entries.heard = serial)),
+    entriesTold: onPairing<{ serial: number }>((pairing, { serial }) => {
+      pairing.entries.heard = serial;
+      if (pairing.theirEntries.every((entry) => entry.serial <= serial)) pairing.theirEntries = [];
+    }),
 
     farewellSealed(state, { payload: sealed }: PayloadAction<RelayMessage>) {
       const farewell = state.farewells.find(({ channelId }) => channelId === sealed.channelId);
@@ -133,12 +121,12 @@ export const contactsSlice = createSlice({
     },
     farewellDelivered(state, { payload: { nonce } }: PayloadAction<RelayMessage>) {
       const farewell = state.farewells.find(({ sealed }) => sealed?.nonce === nonce);
-      if (farewell) farewell.markerUntil = farewell.awakeUntil = null;
+      if (farewell) farewell.markerUntil = farewell.nickname = farewell.awakeUntil = null;
     },
     farewellsAged(state, { payload: now }: PayloadAction<number>) {
       state.farewells = state.farewells.filter(({ keepUntil }) => keepUntil > now);
       for (const farewell of state.farewells) {
-        if ((farewell.markerUntil ?? Infinity) <= now) farewell.markerUntil = null;
+        if ((farewell.markerUntil ?? Infinity) <= now) farewell.markerUntil = farewell.nickname = null;
         if ((farewell.awakeUntil ?? Infinity) <= now) farewell.awakeUntil = null;
       }
     },
@@ -154,7 +142,9 @@ export const contactsSlice = createSlice({
       })
       .addCase(appReset, ({ farewells }) => ({
         ...initialState,
-        farewells: farewells.filter(({ sealed }) => sealed !== null),
+        farewells: farewells
+          .filter(({ sealed }) => sealed !== null)
+          .map((kept) => ({ ...kept, nickname: null })),
       })),
 });
 

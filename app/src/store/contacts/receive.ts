@@ -2,6 +2,7 @@ import {
   CONFIRM_WITHIN_MS,
   isConfirmedHere,
   SECOND_MS,
+  unpackEntries,
   unseal,
   type Pairing,
   type PeerFix,
@@ -11,7 +12,6 @@ import {
 import type { Effect, Runtime } from '../runtime';
 import { confirmationOf } from './confirmations';
 import { contactActions } from './contactsSlice';
-import { alertToEntries } from './entryAlerts';
 import { answerHello, receiveAnswer } from './handshake';
 import type { Keyring, Keys } from './keyring';
 import type { Outbox } from './outbox';
@@ -29,16 +29,13 @@ function fixIn(body: ShareBody, now: number): PeerFix | null {
 
 function receiveShare(runtime: Runtime, pairing: Pairing, counter: number, body: ShareBody): void {
   const { pairingId, heard, state } = pairing;
+  if (counter <= heard.share) return;
   const now = runtime.now();
-  const fix = fixIn(body, now);
-  if (counter > heard.share) {
-    // Only an active pairing sends fixes, so one stands in for a confirmation that was lost.
-    if (state === 'pending' && body.type !== 'shareStop')
-      runtime.dispatch(contactActions.peerConfirmed({ pairingId, counter, now }));
-    runtime.dispatch(contactActions.peerShareHeard({ pairingId, counter, fix }));
-  }
-  // Entries have serials of their own, so a letter that comes again can retry an alert.
-  void alertToEntries(runtime, pairing, body, fix === null);
+  // Only an active pairing sends fixes, so one stands in for a confirmation that was lost.
+  if (state === 'pending' && body.type !== 'shareStop')
+    runtime.dispatch(contactActions.peerConfirmed({ pairingId, counter, now }));
+  const news = { fix: fixIn(body, now), entries: unpackEntries(body) };
+  runtime.dispatch(contactActions.peerShareHeard({ pairingId, counter, ...news }));
 }
 
 function receiveUnpair({ dispatch, now }: Runtime, pairing: Pairing): void {

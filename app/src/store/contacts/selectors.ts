@@ -1,12 +1,14 @@
 import {
   isConfirmedHere,
+  isSameNickname,
   MINUTE_MS,
   SCANNER_SIDE,
   SHOWER_SIDE,
   WIRE_LIMITS,
+  withSamePhone,
   type Channel,
-  type FormerNickname,
   type Pairing,
+  type PairingNoticeKind,
   type PeerFix,
 } from '@cwm/core';
 import { createSelector } from '@reduxjs/toolkit';
@@ -15,12 +17,14 @@ import type { PairingFlow } from './pairingFlowSlice';
 
 const STALE_AFTER_MS = 15 * MINUTE_MS;
 
-/** A pairing as the screens see it. */
+/** A paired phone as the screens see it. */
 export interface Contact {
   readonly pairingId: string;
   readonly nickname: string;
   readonly safetyCode: string;
   readonly state: 'pending' | 'active';
+  /** The two phones are pairing again, and the other has yet to confirm the new code. */
+  readonly isRenewing: boolean;
   readonly alertsEnabled: boolean;
   readonly myShare: { readonly endsAt: number | null; readonly lastSentAt: number | null } | null;
   readonly theirFix: Readonly<PeerFix> | null;
@@ -35,8 +39,21 @@ export const selectPairing = (state: State, pairingId: string): Pairing | undefi
 export const selectComparison = (state: State): Pairing | undefined =>
   selectPairings(state).find((pairing) => pairing.state === 'comparing');
 
-function toContacts(pairing: Pairing): Contact[] {
-  if (!isConfirmedHere(pairing)) return [];
+/** The nickname of the contact whose pairing this one would replace. */
+export const selectEarlierNickname = (state: State, pairing: Pairing): string | undefined =>
+  withSamePhone(selectPairings(state), pairing).earlier[0]?.nickname;
+
+/** Whether a contact on another phone than this pairing's has that nickname. */
+export function selectIsNicknameTaken(state: State, pairingId: string, nickname: string): boolean {
+  const phone = selectPairing(state, pairingId)?.peerPublicKey;
+  return selectPairings(state).some(
+    (other) => other.peerPublicKey !== phone && isSameNickname(other.nickname, nickname),
+  );
+}
+
+function toContacts(pairing: Pairing, pairings: Pairing[]): Contact[] {
+  const { earlier, later } = withSamePhone(pairings, pairing);
+  if (!isConfirmedHere(pairing) || earlier.length > 0) return [];
   const { pairingId, nickname, safetyCode, state, alertsEnabled, myShare, theirFix } = pairing;
   return [
     {
@@ -44,6 +61,7 @@ function toContacts(pairing: Pairing): Contact[] {
       nickname,
       safetyCode,
       state,
+      isRenewing: state === 'active' && later.length > 0,
       alertsEnabled,
       myShare: myShare && { endsAt: myShare.endsAt, lastSentAt: myShare.lastSentAt },
       theirFix,
@@ -51,7 +69,9 @@ function toContacts(pairing: Pairing): Contact[] {
   ];
 }
 
-export const selectContacts = createSelector([selectPairings], (pairings) => pairings.flatMap(toContacts));
+export const selectContacts = createSelector([selectPairings], (pairings) =>
+  pairings.flatMap((pairing) => toContacts(pairing, pairings)),
+);
 
 export const isStale = (fix: { readonly at: number }, now: number): boolean => now - fix.at > STALE_AFTER_MS;
 
@@ -62,19 +82,9 @@ export const selectIsSharing = (state: State): boolean =>
 export const selectIsStopping = (state: State): boolean =>
   state.contacts.farewells.some(({ awakeUntil }) => awakeUntil !== null);
 
-const nicknamesOf = (former: FormerNickname[]): string[] => [
-  ...new Set(former.map(({ nickname }) => nickname)),
+export const selectNoticeNicknames = ({ contacts }: State, kind: PairingNoticeKind): string[] => [
+  ...new Set(contacts.notices.filter((notice) => notice.kind === kind).map(({ nickname }) => nickname)),
 ];
-
-export const selectEndedNicknames = createSelector(
-  [(state: State) => state.contacts.endedNicknames],
-  nicknamesOf,
-);
-
-export const selectUnconfirmedNicknames = createSelector(
-  [(state: State) => state.contacts.unconfirmedNicknames],
-  nicknamesOf,
-);
 
 export const selectPairingFlow = (state: State): PairingFlow => state.pairingFlow.flow;
 

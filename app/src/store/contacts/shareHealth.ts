@@ -35,6 +35,16 @@ export const selectIsStopHeldUp = (state: State): boolean =>
   selectIsStopUnsent(state) &&
   (selectContactsOutage(state) !== null || state.contacts.farewells.some(({ draft }) => draft !== null));
 
+/** The nicknames of those contacts, as a list. Null when one is not known, as after Reset App. */
+export function selectUntoldNames({ contacts: { farewells, pairings } }: State): string | null {
+  const nicknames = farewells
+    .filter(({ markerUntil }) => markerUntil !== null)
+    .map(
+      (farewell) => (pairings.find(({ channelId }) => channelId === farewell.channelId) ?? farewell).nickname,
+    );
+  return nicknames.includes(null) ? null : nicknames.reverse().join(', ');
+}
+
 /** Silence from a contact means "not sharing" only while this holds. */
 export const selectHearsContacts = (state: State): boolean =>
   state.link.status === 'live' && selectContactsOutage(state) === null;

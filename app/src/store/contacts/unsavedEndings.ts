@@ -1,4 +1,4 @@
-import { findWithSamePhone, type Pairing } from '@cwm/core';
+import { withSamePhone, type Pairing } from '@cwm/core';
 import { nextFound } from '../changes';
 import type { Runtime } from '../runtime';
 import { succeeds } from '../timing';
@@ -40,12 +40,12 @@ export async function saveEnding(runtime: Runtime, before: Pairing): Promise<voi
 function redoEnding({ getState, dispatch, now }: Runtime, pairing: Pairing, note: string): void {
   // Storage may also have missed that this pairing took over from an earlier one.
   const hadTakenOver = pairing.state === 'pending' && note !== CANCELLED;
-  const earlier = hadTakenOver && findWithSamePhone(getState().contacts, pairing, 'active');
+  const earlier = hadTakenOver ? withSamePhone(selectPairings(getState()), pairing).earlier : [];
   const [ending, times] =
     note === UNPAIRED || note === CANCELLED
       ? [contactActions.pairingEnded, 1]
       : [contactActions.shareStopped, missedStops(pairing, note)];
-  for (const { pairingId } of earlier ? [pairing, earlier] : [pairing])
+  for (const { pairingId } of [pairing, ...earlier])
     for (let done = 0; done < times; done++) dispatch(ending({ pairingId, now: now() }));
 }
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { initialsOf, nicknameSchema } from '../nickname';
+import { initialsOf, isSameNickname, nicknameSchema } from '../nickname';
 
 const problems = (name: string) => nicknameSchema.safeParse(name).error?.issues.map(({ message }) => message);
 const CHARACTERS = [
@@ -69,3 +69,15 @@ test.each([
   ['\u200bélodie', 'É'],
   ['李小龙', '李'],
 ])('the initials of %s are %s', (name, initials) => expect(initialsOf(name)).toBe(initials));
+
+test.each([
+  ['Mum', 'mUM', true],
+  ['Ana María', 'ana  mari\u0301a', true],
+  ['Мама', 'мама', true],
+  ['Mum', 'Ｍｕ\u200bｍ', true],
+  ['Mum', 'Mum 2', false],
+  ['Rene', 'René', false],
+  ['👩', '👨', false],
+])('%s and %s read as one nickname: %s', (a, b, isSame) => {
+  expect(isSameNickname(a, b)).toBe(isSame);
+});

@@ -8,12 +8,18 @@ import { useContactAlertsReach } from '../viewModel/useContactNotices';
 import { useOpenSettings } from '../../permissions/viewModel/useOpenSettings';
 
 /** Shown where the user would otherwise believe that a contact's alerts always reach them. */
-export function ContactAlertsNotice(): ReactElement {
+export function ContactAlertsHint(): ReactElement | null {
+  const { t } = useTranslation();
+  return useContactAlertsReach() === 'fine' ? <Text variant="detail">{t('contact.alertsReach')}</Text> : null;
+}
+
+/** Says that no contact's alert can reach the user, and offers the remedy. */
+export function ContactAlertsNotice(): ReactElement | null {
   const { t } = useTranslation();
   const flow = usePermissionFlow();
   const settings = useOpenSettings();
   const reach = useContactAlertsReach();
-  if (reach === 'fine') return <Text variant="detail">{t('contact.alertsReach')}</Text>;
+  if (reach === 'fine') return null;
   const turnOn = { label: t('map.turnOnAlerts'), onPress: () => flow.set('contactAlertsOn', true) };
   return (
     <>

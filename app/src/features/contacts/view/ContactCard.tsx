@@ -33,6 +33,7 @@ export function ContactCard({ contact, canShare, onOpen, onShare, onStop }: Prop
         detail={isPending ? t('contacts.pending') : words.lastFix}
         onPress={onOpen}
       />
+      {contact.isRenewing && <Text variant="detail">{t('contacts.renewing')}</Text>}
       {(!isPending || myShare) && (
         <>
           <Badges>

@@ -7,7 +7,7 @@ import { Row, SwitchRow } from '../../../components/ui/Row';
 import { Screen } from '../../../components/ui/Screen';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useContactDetail } from '../viewModel/useContactDetail';
-import { ContactAlertsNotice } from './ContactAlertsNotice';
+import { ContactAlertsHint, ContactAlertsNotice } from './ContactAlertsNotice';
 import { RenameField } from './RenameField';
 import { SafetyCode } from './SafetyCode';
 
@@ -25,7 +25,7 @@ export function ContactDetailScreen(): ReactElement | null {
     >
       {showOnMap && <Button icon="map" label={t('contact.showOnMap')} onPress={showOnMap} />}
       <Card>
-        <RenameField nickname={contact.nickname} onRename={rename} />
+        <RenameField pairingId={contact.pairingId} nickname={contact.nickname} onRename={rename} />
       </Card>
       <Card>
         <SwitchRow
@@ -35,6 +35,7 @@ export function ContactDetailScreen(): ReactElement | null {
           onChange={setAlerts}
         />
         {contact.alertsEnabled && <ContactAlertsNotice />}
+        {contact.alertsEnabled && <ContactAlertsHint />}
       </Card>
       <Card>
         <Row lead="verified-user" title={t('contact.safetyCode')} detail={t('contact.safetyCodeDetail')} />

@@ -11,12 +11,13 @@ import { useSaveNotice } from '../../shell/viewModel/useSaveNotice';
 import { useContactStyles } from '../styles/contacts.styles';
 import {
   useContactsOfflineNotice,
-  useEndedNotice,
+  usePairingNotice,
   useUnsentStopNotice,
 } from '../viewModel/useContactNotices';
 import { useContacts } from '../viewModel/useContacts';
 import { useShareNotifications } from '../viewModel/useShareNotifications';
-import { ContactAlertsNotice } from './ContactAlertsNotice';
+import { ContactAlertsHint, ContactAlertsNotice } from './ContactAlertsNotice';
+import { ContactAlertsOfferDialog } from './ContactAlertsOfferDialog';
 import { ContactCard } from './ContactCard';
 import { ShareNotificationsDialog } from './ShareNotificationsDialog';
 import { ShareSheet } from './ShareSheet';
@@ -27,6 +28,7 @@ export function ContactsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const notifications = useShareNotifications();
   const { contacts, isUnlocked, choosingFor, chooseDuration, share, stop } = useContacts(notifications.offer);
+  const wantsAlerts = contacts.some(({ alertsEnabled }) => alertsEnabled);
   const pair = (): void => navigation.navigate('Pair');
   return (
     <Screen
@@ -45,11 +47,11 @@ export function ContactsScreen(): ReactElement {
           isUnlocked ? null : { icon: 'lock', text: t('contacts.locked') },
           useContactsOfflineNotice(),
           useUnsentStopNotice(),
-          useEndedNotice('ended'),
-          useEndedNotice('unconfirmed'),
+          usePairingNotice(),
           useSaveNotice(),
         ]}
       />
+      {wantsAlerts && <ContactAlertsNotice />}
       {contacts.length === 0 && (
         <Tappable disabled={!isUnlocked} onPress={pair} style={styles.empty}>
           <Disc icon="person-add" size={60} />
@@ -68,7 +70,7 @@ export function ContactsScreen(): ReactElement {
           onStop={() => stop(contact.pairingId)}
         />
       ))}
-      {contacts.some(({ alertsEnabled }) => alertsEnabled) && <ContactAlertsNotice />}
+      {wantsAlerts && <ContactAlertsHint />}
       {choosingFor && (
         <ShareSheet
           nickname={choosingFor.nickname}
@@ -77,6 +79,7 @@ export function ContactsScreen(): ReactElement {
         />
       )}
       <ShareNotificationsDialog {...notifications} />
+      <ContactAlertsOfferDialog />
     </Screen>
   );
 }

@@ -1,6 +1,8 @@
 import { nicknameSchema } from '@cwm/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../../hooks/useRuntime';
+import { selectIsNicknameTaken } from '../../../store/contacts/selectors';
 
 export interface NicknameInput {
   readonly text: string;
@@ -9,20 +11,26 @@ export interface NicknameInput {
   readonly check: (text: string) => string | null;
 }
 
-export function useNickname(initial: string): NicknameInput {
+type Fault = 'nicknameEmpty' | 'nicknameTooLong' | 'nicknameTaken';
+
+export function useNickname(pairingId: string, initial: string): NicknameInput {
   const { t } = useTranslation();
+  const { getState } = useRuntime();
+  const faultOf = (typed: string): Fault | null => {
+    const { data, error } = nicknameSchema.safeParse(typed);
+    if (error) return error.issues[0]?.message === 'tooLong' ? 'nicknameTooLong' : 'nicknameEmpty';
+    return selectIsNicknameTaken(getState(), pairingId, data) ? 'nicknameTaken' : null;
+  };
   const [text, setText] = useState(initial);
-  const [error, setError] = useState<string | null>(null);
+  const [fault, setFault] = useState(() => (initial === '' ? null : faultOf(initial)));
   return {
     text,
-    error,
+    error: fault && t(`contact.${fault}`),
     check(typed) {
-      const result = nicknameSchema.safeParse(typed);
-      const fault =
-        result.error?.issues[0]?.message === 'tooLong' ? 'contact.nicknameTooLong' : 'contact.nicknameEmpty';
+      const found = faultOf(typed);
       setText(typed);
-      setError(result.success ? null : t(fault));
-      return result.data ?? null;
+      setFault(found);
+      return found ? null : nicknameSchema.parse(typed);
     },
   };
 }

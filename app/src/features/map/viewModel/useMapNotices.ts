@@ -4,7 +4,11 @@ import { usePastClock } from '../../../hooks/usePastClock';
 import { useAppSelector } from '../../../hooks/useRuntime';
 import { toPhoneTime } from '../../../store/clock/clock';
 import { selectAreasOutage } from '../../../store/link/selectors';
-import { useEndedNotice, useSharingNotice } from '../../contacts/viewModel/useContactNotices';
+import {
+  usePairingNotice,
+  useSharingNotice,
+  useUnsentStopNotice,
+} from '../../contacts/viewModel/useContactNotices';
 import { useAlertNotice, useLocationNotice } from '../../permissions/viewModel/useAccessNotices';
 import { useReportFailureNotice } from '../../report/viewModel/useReportSheet';
 import { useSaveNotice } from '../../shell/viewModel/useSaveNotice';
@@ -35,8 +39,8 @@ export function useMapNotices({ streetNotices, partlyUnloaded }: MapConditions):
     useLocationNotice(),
     useAlertNotice(),
     useSharingNotice(),
-    useEndedNotice('ended'),
-    useEndedNotice('unconfirmed'),
+    useUnsentStopNotice(),
+    usePairingNotice(),
     useSaveNotice(),
     ...streetNotices,
     // Zooming in loads nothing while the server is away.

@@ -16,7 +16,7 @@ import { ShowTab } from './ShowTab';
 export function PairScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { tab, flow, outage, setTab, startOver, scan, confirm } = usePairing();
+  const { tab, flow, comparison, outage, setTab, startOver, scan, confirm } = usePairing();
   return (
     <Screen icon="qr-code-2" title={t('pair.title')} subtitle={t('pair.subtitle')} onBack={navigation.goBack}>
       {flow.step !== 'comparing' && (
@@ -41,9 +41,7 @@ export function PairScreen(): ReactElement {
             <Text centred>{t('pair.waiting')}</Text>
           </>
         )}
-        {flow.step === 'comparing' && (
-          <CompareCodes safetyCode={flow.safetyCode} onConfirm={confirm} onCancel={navigation.goBack} />
-        )}
+        {comparison && <CompareCodes {...comparison} onConfirm={confirm} onCancel={navigation.goBack} />}
         {flow.step === 'failed' && (
           <>
             <Notice danger icon="error" text={t(`pair.failure.${flow.reason}`)} />

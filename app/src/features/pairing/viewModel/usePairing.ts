@@ -2,15 +2,27 @@ import { useEffect, useState } from 'react';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
 import { useAppNavigation } from '../../../navigation/routes';
 import { confirmPairing, leavePairing, scanOffer, showOffer } from '../../../store/contacts/commands';
-import { selectPairingFlow } from '../../../store/contacts/selectors';
+import {
+  selectComparison,
+  selectEarlierNickname,
+  selectPairingFlow,
+} from '../../../store/contacts/selectors';
 import { selectContactsOutage, type Outage } from '../../../store/link/selectors';
 
 export const PAIR_TABS = ['show', 'scan'] as const;
 type PairTab = (typeof PAIR_TABS)[number];
 
+export interface Comparison {
+  readonly pairingId: string;
+  readonly safetyCode: string;
+  /** Set when the other phone is a contact already. */
+  readonly earlierNickname: string | undefined;
+}
+
 interface Pairing {
   readonly tab: PairTab;
   readonly flow: ReturnType<typeof selectPairingFlow>;
+  readonly comparison: Comparison | undefined;
   /** What holds up a pairing that is under way. */
   readonly outage: Outage | null;
   readonly setTab: (tab: PairTab) => void;
@@ -26,6 +38,8 @@ export function usePairing(): Pairing {
   const [attempt, setAttempt] = useState<{ tab: PairTab }>({ tab: 'show' });
 
   const flow = useAppSelector(selectPairingFlow);
+  const compared = useAppSelector(selectComparison);
+  const earlierNickname = useAppSelector((state) => compared && selectEarlierNickname(state, compared));
   const outage = useAppSelector(selectContactsOutage);
 
   useEffect(() => {
@@ -36,6 +50,11 @@ export function usePairing(): Pairing {
   return {
     tab: attempt.tab,
     flow,
+    comparison: compared && {
+      pairingId: compared.pairingId,
+      safetyCode: compared.safetyCode,
+      earlierNickname,
+    },
     outage: flow.step === 'failed' ? null : outage,
     setTab: (tab) => tab !== attempt.tab && setAttempt({ tab }),
     startOver: () => setAttempt({ ...attempt }),

@@ -8,7 +8,7 @@ import { LinkRow } from '../../../components/ui/Row';
 import { Screen } from '../../../components/ui/Screen';
 import { Spinner } from '../../../components/ui/Spinner';
 import { Text } from '../../../components/ui/Text';
-import { useSharingNotice } from '../../contacts/viewModel/useContactNotices';
+import { useSharingNotice, useUnsentStopNotice } from '../../contacts/viewModel/useContactNotices';
 import { TopBar } from '../../shell/view/TopBar';
 import { usePaywall, type Paywall } from '../viewModel/usePaywall';
 import { LegalLinks } from './LegalLinks';
@@ -39,7 +39,7 @@ export function PaywallScreen(): ReactElement {
       bar={<TopBar />}
       footer={busy ? <Spinner /> : message && <StoreAnswer {...paywall} />}
     >
-      <Notices notices={[sharing]} />
+      <Notices notices={[sharing, useUnsentStopNotice()]} />
       {lapse && <Notice icon="info" text={t(`paywall.${lapse}`)} />}
       {isTest && <Notice icon="science" text={t('paywall.test')} />}
       {plans.map(({ id, price }) => (

@@ -6,7 +6,8 @@ import { setContactAlerts } from '../commands';
 import { lettersTo, moveTo, pairedPhones, relayed, restart, share } from './helpers';
 
 const push = createLocalPushGateway();
-const world = setUpWorld({ pushGateway: push });
+// Without jitter, neighbouring areas always overlap in the same way.
+const world = setUpWorld({ pushGateway: push, random: () => 0 });
 const bodies = (phone) => phone.os.notifications.map(({ body }) => body);
 const entriesTo = async (phone) =>
   (await lettersTo(phone, world)).filter(({ body }) => body.type === 'areaEnter');
@@ -65,20 +66,25 @@ test.each([false, true])('resting on the edge is one entry (cold start each time
   expect(bodies(b)).toHaveLength(1);
 
   await moveTo(a, southOfEdge(area, 150));
+  await rest(a, 20 * MINUTE_MS);
   await moveTo(a, southOfEdge(area, -30));
   expect(bodies(b)).toHaveLength(2);
 });
 
-test('walking on into an overlapping area is a new entry, also after a cold start', async () => {
+test.each([
+  ['a lesser area is no entry', ['police'], []],
+  ['a worse one is', ['police', 'police', 'police'], [expect.stringMatching(/^Police.* level 3/)]],
+])('walking on into %s, also after a cold start', async (_, reports, later) => {
   const { a, b, area } = await sharingNearFight();
-  const next = destination(areaCentre(area), 0, 500);
-  world.server.report(cellOf(next), 'police');
+  const next = destination(areaCentre(area), 0, 250);
+  for (const category of reports) world.server.report(cellOf(next), category);
+  await pass();
   a.setInFront(false);
   await moveTo(a, southOfEdge(area, -10));
   a.kill();
   const second = a.state().areas.find(({ category }) => category === 'police');
-  await moveTo(a, southOfEdge(second, -10));
-  expect(bodies(b)).toEqual([expect.stringMatching(/^Fight/), expect.stringMatching(/^Police/)]);
+  await moveTo(a, areaCentre(second));
+  expect(bodies(b)).toEqual([expect.stringMatching(/^Fight/), ...later]);
 });
 
 test('an area that appears around a resting sharer is an entry, and a lesser one does not displace it', async () => {
@@ -104,7 +110,7 @@ test('an urgent entry made offline is not displaced by a lesser one, however lat
   await moveTo(a, areaCentre(weather));
   a.setNetwork('up');
   await rest(a, 2 * MINUTE_MS);
-  expect(bodies(b)).toEqual(['Fight · level 2 · at 22:00', expect.stringMatching(/^Weather/)]);
+  expect(bodies(b)).toEqual(['Fight · level 2 · at 22:00\nAlso: Weather or obstacle · level 1 · at 22:03']);
 });
 
 test('an entry in a share’s last minute goes out before the end', async () => {
@@ -117,8 +123,9 @@ test('an entry in a share’s last minute goes out before the end', async () => 
   expect([bodies(b).length, (await entriesTo(b)).length]).toEqual([1, 1]);
 });
 
-test('an entry that met switched-off notifications is shown once they are on', async () => {
-  const { a, b, area } = await sharingNearFight();
+test('an entry that met switched-off notifications in a pocket is shown once they are on', async () => {
+  const { a, b, area } = await sharingNearFight({ wakeable: true });
+  b.setInFront(false);
   b.os.access = { ...b.os.access, notifications: 'denied' };
   await moveTo(a, areaCentre(area));
   b.os.access = { ...b.os.access, notifications: 'granted' };
@@ -180,8 +187,9 @@ test('an entry made offline goes out later, even from a new process', async () =
   expect(bodies(b)).toEqual(['Fight · level 2 · at 22:00']);
 });
 
-test('an alert that could not be shown is tried again with the next fix', async () => {
-  const { a, b, area } = await sharingNearFight();
+test('an alert that could not be shown in a pocket is tried again with the next fix', async () => {
+  const { a, b, area } = await sharingNearFight({ wakeable: true });
+  b.setInFront(false);
   jest.spyOn(b.services.notifications, 'show').mockRejectedValueOnce(new Error('busy'));
   await moveTo(a, areaCentre(area));
   expect(bodies(b)).toEqual([]);

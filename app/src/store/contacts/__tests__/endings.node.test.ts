@@ -2,8 +2,8 @@ import { DAY_MS, destination, MINUTE_MS, SECOND_MS } from '@cwm/core';
 import { pairPhones } from '../../../../test/pairPhones';
 import { HOME, pass, setUpWorld } from '../../../../test/world';
 import { resetApp } from '../../account/resetApp';
-import { acknowledgeEnded, endPairing, stopSharing } from '../commands';
-import { selectContactsNeedLink, selectEndedNicknames, selectIsSharing } from '../selectors';
+import { acknowledgeNotices, endPairing, stopSharing } from '../commands';
+import { selectContactsNeedLink, selectNoticeNicknames, selectIsSharing } from '../selectors';
 import { contactOf, contactsOf, moveTo, pairedPhones, relayed, restart, share } from './helpers';
 
 const world = setUpWorld();
@@ -129,9 +129,9 @@ test('End Pairing stops both directions, and the contact is told once, until the
   }
   expect(relayed(world, 'fix')).toHaveLength(fixes);
   expect([...a.os.storage.items.values()].join()).not.toContain(peerPublicKey);
-  expect([a, b].map((phone) => selectEndedNicknames(phone.state()))).toEqual([[], ['Ana']]);
-  acknowledgeEnded(b.runtime);
-  expect(selectEndedNicknames(b.state())).toEqual([]);
+  expect([a, b].map((phone) => selectNoticeNicknames(phone.state(), 'ended'))).toEqual([[], ['Ana']]);
+  acknowledgeNotices(b.runtime);
+  expect(selectNoticeNicknames(b.state(), 'ended')).toEqual([]);
 });
 
 test('a new share discards the kept stop', async () => {
@@ -166,7 +166,7 @@ test('a pairing whose key the system has lost ends visibly, and does not go on l
   a.os.secureStorage.items.clear();
   await restart(a);
   expect([contactsOf(a), a.os.task]).toEqual([[], null]);
-  expect(selectEndedNicknames(a.state())).toEqual(['Ben']);
+  expect(selectNoticeNicknames(a.state(), 'ended')).toEqual(['Ben']);
 });
 
 describe('Reset App', () => {
@@ -184,7 +184,7 @@ describe('Reset App', () => {
     expect([a.state().settings.ageConfirmed, selectContactsNeedLink(a.state())]).toEqual([false, true]);
     a.setNetwork('up');
     await pass();
-    for (const phone of [b, c]) expect(selectEndedNicknames(phone.state())).toEqual(['Ana']);
+    for (const phone of [b, c]) expect(selectNoticeNicknames(phone.state(), 'ended')).toEqual(['Ana']);
     expect(a.os.secureStorage.items.size).toBe(0);
   });
 
@@ -210,8 +210,7 @@ describe('Reset App', () => {
     expect(a.state().contacts).toEqual({
       pairings: [],
       farewells: [],
-      endedNicknames: [],
-      unconfirmedNicknames: [],
+      notices: [],
     });
   });
 });

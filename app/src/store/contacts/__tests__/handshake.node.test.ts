@@ -14,7 +14,7 @@ import { pass, setUpWorld } from '../../../../test/world';
 import { resetApp } from '../../account/resetApp';
 import { confirmPairing, endPairing, leavePairing, showOffer } from '../commands';
 import { flowActions } from '../pairingFlowSlice';
-import { selectEndedNicknames, selectUnconfirmedNicknames } from '../selectors';
+import { selectNoticeNicknames } from '../selectors';
 import { flowOf, loseRelays, pairedPhones, relayed, restart } from './helpers';
 
 const world = setUpWorld();
@@ -179,9 +179,9 @@ describe('a new pairing takes away the notice about the earlier one, and no othe
     endPairing(b.runtime, idOnB);
     await pass();
     await restart(a);
-    expect(selectEndedNicknames(a.state())).toEqual(['Cleo', 'Ben']);
+    expect(selectNoticeNicknames(a.state(), 'ended')).toEqual(['Cleo', 'Ben']);
     await pairPhones(a, b, ['Ana', 'Benji']);
-    expect(selectEndedNicknames(a.state())).toEqual(['Cleo']);
+    expect(selectNoticeNicknames(a.state(), 'ended')).toEqual(['Cleo']);
   });
 
   test('that Reset App ended, although the key is new', async () => {
@@ -189,9 +189,9 @@ describe('a new pairing takes away the notice about the earlier one, and no othe
     await resetApp(b.runtime);
     await b.subscribe();
     await pass();
-    expect(selectEndedNicknames(a.state())).toEqual(['Ben']);
+    expect(selectNoticeNicknames(a.state(), 'ended')).toEqual(['Ben']);
     await pairPhones(a, b);
-    expect(selectEndedNicknames(a.state())).toEqual([]);
+    expect(selectNoticeNicknames(a.state(), 'ended')).toEqual([]);
   });
 
   test('that was never confirmed', async () => {
@@ -200,8 +200,8 @@ describe('a new pairing takes away the notice about the earlier one, and no othe
     confirmPairing(a.runtime, 'Benji');
     leavePairing(b.runtime);
     await pass();
-    expect(selectUnconfirmedNicknames(a.state())).toEqual(['Benji']);
+    expect(selectNoticeNicknames(a.state(), 'unconfirmed')).toEqual(['Benji']);
     await pairPhones(a, b);
-    expect(selectUnconfirmedNicknames(a.state())).toEqual([]);
+    expect(selectNoticeNicknames(a.state(), 'unconfirmed')).toEqual([]);
   });
 });

@@ -14,7 +14,7 @@ import { pairPhones, scanCode, showCode } from '../../../../test/pairPhones';
 import { HOME, pass, setUpWorld } from '../../../../test/world';
 import { confirmPairing, endPairing, leavePairing, renameContact, scanOffer, showOffer } from '../commands';
 import { contactActions } from '../contactsSlice';
-import { selectContactsNeedLink, selectEndedNicknames, selectUnconfirmedNicknames } from '../selectors';
+import { selectContactsNeedLink, selectNoticeNicknames } from '../selectors';
 import {
   contactOf,
   contactsOf,
@@ -249,7 +249,7 @@ describe('confirming', () => {
     confirmPairing(a.runtime, 'Ben');
     await restart(b);
     expect([contactsOf(a), b.state().contacts.pairings]).toEqual([[], []]);
-    expect(selectUnconfirmedNicknames(a.state())).toEqual(['Ben']);
+    expect(selectNoticeNicknames(a.state(), 'unconfirmed')).toEqual(['Ben']);
   });
 
   test('leaving before the code is ready shows none', async () => {
@@ -298,7 +298,7 @@ describe('confirming', () => {
     await pass(SECOND_MS);
     expect(contactsOf(a)).toEqual([]);
     expect(flowOf(b)).toEqual(failed('timedOut'));
-    expect(selectUnconfirmedNicknames(a.state())).toEqual(['Ben']);
+    expect(selectNoticeNicknames(a.state(), 'unconfirmed')).toEqual(['Ben']);
   });
 
   test.each([false, true])(
@@ -330,7 +330,7 @@ describe('confirming', () => {
     jest.setSystemTime(Date.now() + DAY_MS);
     await a.load();
     await pass();
-    expect([contactsOf(a), selectUnconfirmedNicknames(a.state())]).toEqual([[], ['Ben']]);
+    expect([contactsOf(a), selectNoticeNicknames(a.state(), 'unconfirmed')]).toEqual([[], ['Ben']]);
   });
 });
 
@@ -356,7 +356,7 @@ describe('pairing with the same phone again', () => {
     await moveTo(a, destination(HOME, 0, 500));
     expect(contactsOf(a)).toMatchObject([{ nickname: 'Benji', state: 'active', myShare: { endsAt } }]);
     expect(contactsOf(b)).toMatchObject([{ theirFix: { at: Date.now() } }]);
-    expect([a, b].flatMap((phone) => selectEndedNicknames(phone.state()))).toEqual([]);
+    expect([a, b].flatMap((phone) => selectNoticeNicknames(phone.state(), 'ended'))).toEqual([]);
   });
 
   test('keeps an area entry that had not gone out yet', async () => {
@@ -388,7 +388,7 @@ describe('pairing with the same phone again', () => {
     loseRelays(b, ({ type }) => type === 'pairConfirm');
     confirmPairing(b.runtime, 'Ana');
     await pass(10 * MINUTE_MS + SECOND_MS);
-    expect([contactsOf(a), contactsOf(b), selectUnconfirmedNicknames(a.state())]).toEqual([
+    expect([contactsOf(a), contactsOf(b), selectNoticeNicknames(a.state(), 'unconfirmed')]).toEqual([
       [],
       [],
       ['Benji'],

@@ -77,3 +77,11 @@ test('after two hours the location task ends, and the Stop waits for the next op
   await pass();
   expect([seesMarker(b), trayOf(a)]).toEqual([false, []]);
 });
+
+test('an unsent End Pairing names its contact, whose nickname is kept no longer than that', async () => {
+  const { a } = await endInTunnel(endPairing, 'down');
+  expect(a.os.tray.get('unsent-stop').body).toMatch(/^No position is being sent to Ben\./);
+  a.setNetwork('up');
+  await pass(SECOND_MS);
+  expect(a.os.storage.items.get('persist:user')).not.toContain('\\"Ben\\"');
+});

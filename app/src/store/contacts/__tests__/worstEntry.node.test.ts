@@ -6,6 +6,7 @@ import { stopSharing } from '../commands';
 import { contactOf, lettersTo, moveTo, pairedPhones, relayed, restart, share } from './helpers';
 
 const world = setUpWorld();
+const BOTH = 'Fight · level 2 · at 22:00\nAlso: Weather or obstacle · level 1 · at 22:05';
 const bodies = (phone) => phone.os.notifications.map(({ body }) => body);
 
 /** Ana shares with Ben. There is a fight 2 km to the north, and an obstacle beyond it. */
@@ -42,7 +43,7 @@ test('an entry just before Stop is told once, inside the Stop and with no fix of
   expect(a.os.storage.items.get('persist:user')).not.toContain('fight');
 });
 
-test('a contact who was away hears first of the fight, and then of the obstacle after it', async () => {
+test('a contact who was away hears one sound, for the fight and the obstacle after it', async () => {
   const walk = await sharing();
   const { a, b } = walk;
   b.setInFront(false);
@@ -50,9 +51,9 @@ test('a contact who was away hears first of the fight, and then of the obstacle 
   await restart(a);
   b.setInFront(true);
   await pass();
-  expect(bodies(b)).toEqual(['Fight · level 2 · at 22:00']);
+  expect(bodies(b)).toEqual([BOTH]);
   await rest(a, 5 * MINUTE_MS);
-  expect(bodies(b).slice(1)).toEqual(['Weather or obstacle · level 1 · at 22:05']);
+  expect(bodies(b)).toEqual([BOTH]);
 });
 
 test.each([0, 1, 2])('the worst is still told after Stop and %i more shares', async (laterShares) => {
@@ -70,7 +71,7 @@ test.each([0, 1, 2])('the worst is still told after Stop and %i more shares', as
   b.setInFront(true);
   await pass();
   await restart(b);
-  expect(bodies(b)).toEqual(['Fight · level 2 · at 22:00']);
+  expect(bodies(b)).toEqual([BOTH]);
 });
 
 test('an entry that is told a day late names its day, and no new share takes it over', async () => {

@@ -147,7 +147,7 @@ test.each([
     entitlement: { status: 'active' },
     areas: [{ category: 'fight' }],
     reports: { times: [expect.any(Number)] },
-    contacts: { unconfirmedNicknames: [] },
+    contacts: { notices: [] },
   });
   expect(selectContacts(phone.state())).toMatchObject([
     { nickname: 'Ben', state: 'active', myShare: { endsAt: null }, theirFix: { lat: expect.any(Number) } },
