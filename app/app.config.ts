@@ -3,7 +3,6 @@ import colours from './config/colours.json';
 import english from './config/permissionTexts/en.json';
 import { version } from './package.json';
 
-const APP_ID = 'org.communitywarningmap.app';
 const LANGUAGES = ['en', 'es', 'fr', 'pt'];
 const NOTIFICATION_ICON = './assets/notification-icon.png';
 
@@ -22,12 +21,10 @@ const config: ExpoConfig = {
   ),
   updates: { enabled: false },
   ios: {
-    bundleIdentifier: APP_ID,
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
   },
   android: {
-    package: APP_ID,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-foreground.png',
@@ -39,6 +36,7 @@ const config: ExpoConfig = {
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     './config/withEndpoints.ts',
+    './config/withPublisher.ts',
     './config/withUnusedPermissionsRemoved.ts',
     './config/withoutDeviceTransfer.ts',
     './config/withoutHttpDiskCache.ts',

@@ -1,14 +1,25 @@
 // Bundles the server and its libraries into one file, so that the installed package has no dependencies.
 // An argument names another output file.
 import { fileURLToPath } from 'node:url';
-import { buildSync } from 'esbuild';
+import { build, type Plugin } from 'esbuild';
 import { bin } from '../package.json';
+import { LEGAL_TEXTS } from '../server/src/legal/texts';
 
-buildSync({
+/** The packed server has no docs folder to read the legal texts from. */
+const readyLegalTexts: Plugin = {
+  name: 'ready legal texts',
+  setup({ onLoad }) {
+    const contents = `export const LEGAL_TEXTS = ${JSON.stringify(LEGAL_TEXTS)};`;
+    onLoad({ filter: /legal[\\/]texts\.ts$/ }, () => ({ contents }));
+  },
+};
+
+void build({
   absWorkingDir: fileURLToPath(new URL('..', import.meta.url)),
   entryPoints: ['server/src/cli.ts'],
   outfile: process.argv[2] ?? bin['community-warning-map'],
   bundle: true,
+  plugins: [readyLegalTexts],
   platform: 'node',
   format: 'esm',
   target: 'node20',

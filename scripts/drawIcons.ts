@@ -1,4 +1,4 @@
-// Draws every picture in app/assets from mark.svg: npx tsx scripts/drawIcons.ts
+// Draws every picture in app/assets and app/public from mark.svg: npx tsx scripts/drawIcons.ts
 import { chromium } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
@@ -15,6 +15,7 @@ interface Picture {
 
 const ASSETS = fileURLToPath(new URL('../app/assets', import.meta.url));
 const VIOLET = `div { background: linear-gradient(135deg, ${colours.light.header.join()}) }`;
+const FLAT_VIOLET = `div { background: ${colours.light.accent} }`;
 // The ring is noise at the size of a status bar or a browser tab.
 const PIN_ALONE = '#ring { display: none }';
 
@@ -25,6 +26,9 @@ const PICTURES: Record<string, Picture> = {
   'adaptive-background': { pixels: 432, mark: 0, css: VIOLET },
   'notification-icon': { pixels: 96, mark: 1.4, css: PIN_ALONE },
   favicon: { pixels: 96, mark: 1.2, css: `${PIN_ALONE} ${VIOLET} div { border-radius: 22% }` },
+  // For a browser's home screen, which may crop them to their middle 80%.
+  '../public/icon-192': { pixels: 192, mark: 0.7, css: FLAT_VIOLET },
+  '../public/icon-512': { pixels: 512, mark: 0.7, css: FLAT_VIOLET },
   'splash-light': { pixels: 640, mark: 1, css: `svg { color: ${colours.light.accent} }` },
   'splash-dark': { pixels: 640, mark: 1, css: `svg { color: ${colours.dark.accent} }` },
 };

@@ -6,6 +6,8 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#f5f0fa" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#141217" media="(prefers-color-scheme: dark)" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>Community Warning Map</title>
     <style>
       html,

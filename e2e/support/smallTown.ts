@@ -5,12 +5,12 @@ import { zxyToTileId } from 'pmtiles';
 import { rangeOver, tilesIn } from '@cwm/core';
 import { HOME } from './browserPhone';
 
-/** Ten tiles wide at the finest zoom, so that it takes more than one sheet. */
+/** Two sheets wide at the finest zoom. They meet in the middle of a vector tile, where names would cross. */
 export const SMALL_TOWN = {
   south: HOME.lat - 0.0015,
   north: HOME.lat + 0.0015,
-  west: HOME.lng - 0.026,
-  east: HOME.lng + 0.026,
+  west: HOME.lng - 0.037,
+  east: HOME.lng + 0.021,
 };
 export const PARK = { lat: HOME.lat, lng: HOME.lng - 0.002 };
 export const LAKE = { lat: HOME.lat, lng: HOME.lng + 0.002 };

@@ -25,11 +25,32 @@ test.each([
   expect(release({ SERVER_URL }).serverUrl).toBe(expected);
 });
 
+test.each(['wss://a.example/map/v1', ' HTTPS://A.example/map/ '])(
+  'from SERVER_URL=%j alone, a release has its streets and both pages',
+  (SERVER_URL) => {
+    const environment = { NODE_ENV: 'production', SERVER_URL, TILE_URL: '' };
+    expect({ ...endpointsFrom(environment), ...legalUrlsFrom(environment) }).toEqual({
+      serverUrl: 'wss://a.example/map/v1',
+      tileUrl: 'https://a.example/map/streets/{z}/{x}/{y}.png',
+      tileCredit: '© OpenMapTiles',
+      terms: 'https://a.example/map/terms',
+      privacyPolicy: 'https://a.example/map/privacy',
+    });
+  },
+);
+
+test('the other settings override what follows from SERVER_URL', () => {
+  const environment = { NODE_ENV: 'production', ...OWN, SERVER_URL: 'wss://a.example' };
+  expect(endpointsFrom(environment)).toEqual({ serverUrl: 'wss://a.example/v1', tileUrl: OWN.TILE_URL });
+  expect(legalUrlsFrom(environment)).toEqual({ terms: OWN.TERMS_URL, privacyPolicy: OWN.PRIVACY_POLICY_URL });
+  expect(release({ TILE_CREDIT: '© Our Town' }).tileCredit).toBe('© Our Town');
+});
+
 test.each([
   [{ SERVER_URL: undefined }, /needs SERVER_URL/],
   [{ SERVER_URL: 'ws://a.example' }, /SERVER_URL must be .* wss:/],
   [{ SERVER_URL: 'wss://' }, /SERVER_URL must be/],
-  [{ TILE_URL: '' }, /needs TILE_URL/],
+  [{ SERVER_URL: 'http://a.example' }, /SERVER_URL must be .* https:/],
   [{ TILE_URL: 'http://a.example/{z}/{x}/{y}.png' }, /TILE_URL must be .* https:/],
   [{ TILE_URL: 'https://a.example/{z}/{x}.png' }, /must hold/],
   [{ TILE_URL: 'https://a.example/{z}/{x}/{y}{r}.png' }, /no other placeholder/],
@@ -40,15 +61,17 @@ test.each([
 });
 
 test.each([
-  [{ TERMS_URL: undefined }, /needs TERMS_URL/],
-  [{ PRIVACY_POLICY_URL: '' }, /needs PRIVACY_POLICY_URL/],
+  [{ TERMS_URL: 'terms.html' }, /TERMS_URL must be/],
   [{ PRIVACY_POLICY_URL: 'http://a.example/privacy' }, /PRIVACY_POLICY_URL must be .* https:/],
 ])('a release refuses the legal pages %j', (env, message) => {
   expect(() => legalUrlsFrom({ NODE_ENV: 'production', ...OWN, ...env })).toThrow(message);
 });
 
 test('a development build takes the legal pages that it is given, and checks them', () => {
-  expect(legalUrlsFrom({ TERMS_URL: OWN.TERMS_URL })).toEqual({ terms: OWN.TERMS_URL });
+  expect(legalUrlsFrom({ TERMS_URL: OWN.TERMS_URL })).toEqual({
+    terms: OWN.TERMS_URL,
+    privacyPolicy: 'http://127.0.0.1:8080/privacy',
+  });
   expect(() => legalUrlsFrom({ TERMS_URL: 'terms.html' })).toThrow(/TERMS_URL must be/);
 });
 
@@ -86,12 +109,11 @@ describe("through Expo's own build steps", () => {
     expect(refused.stderr).toContain('A release build needs SERVER_URL');
     expect(refused.status).not.toBe(0);
 
-    expect(embed(platform, 'production', { ...OWN, TERMS_URL: '' }).stderr).toContain('needs TERMS_URL');
-
-    expect(embed(platform, 'production', OWN).status).toBe(0);
+    expect(embed(platform, 'production', { SERVER_URL: OWN.SERVER_URL }).status).toBe(0);
     expect(JSON.parse(project.read('assets/app.config')).extra).toEqual({
       serverUrl: 'wss://127.0.0.1:8443/v1',
-      tileUrl: OWN.TILE_URL,
+      tileUrl: 'https://127.0.0.1:8443/streets/{z}/{x}/{y}.png',
+      tileCredit: '© OpenMapTiles',
       legalUrls: { terms: OWN.TERMS_URL, privacyPolicy: OWN.PRIVACY_POLICY_URL },
     });
   });

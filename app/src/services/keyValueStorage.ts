@@ -6,3 +6,6 @@ export interface KeyValueStorage {
 }
 
 export class StorageInUse extends Error {}
+
+/** A browser gives a page from another machine no storage lock, position or camera over plain HTTP. */
+export class PageNeedsHttps extends Error {}

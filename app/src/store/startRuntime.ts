@@ -1,4 +1,4 @@
-import { StorageInUse } from '../services/keyValueStorage';
+import { PageNeedsHttps, StorageInUse } from '../services/keyValueStorage';
 import type { Services } from '../services/types';
 import { checkEntitlement } from './account/effects';
 import { createIdentityKeeper } from './account/identity';
@@ -93,5 +93,7 @@ async function startRuntime(services: Services): Promise<Runtime> {
 export const runtimeLoader = (services: Services): (() => Promise<Runtime>) =>
   untilItWorks(() => startRuntime(services));
 
-export const whyNotStarted = (error: unknown): 'inUse' | 'unreadable' =>
-  error instanceof StorageInUse ? 'inUse' : 'unreadable';
+export function whyNotStarted(error: unknown): 'needsHttps' | 'inUse' | 'unreadable' {
+  if (error instanceof PageNeedsHttps) return 'needsHttps';
+  return error instanceof StorageInUse ? 'inUse' : 'unreadable';
+}

@@ -1,5 +1,6 @@
 import type { IncomingMessage, RequestListener } from 'node:http';
 import { SOCKET_PATH } from '@cwm/core';
+import type { LegalPages } from '../legal/legalPages';
 import { streetTileAt, type StreetsHost } from '../streets/streetsHost';
 
 /** Browsers and proxies wait for each answer, but their next request can come just before it has ended. */
@@ -11,6 +12,7 @@ export interface RouterOptions {
   readonly identify: (request: IncomingMessage) => string;
   readonly admit: (address: string) => boolean;
   readonly streets: StreetsHost | undefined;
+  readonly legalPages: LegalPages;
   readonly webSite: RequestListener | undefined;
 }
 
@@ -32,12 +34,15 @@ function oneAtATime(listener: RequestListener): RequestListener {
 }
 
 /** Answers plain HTTP. */
-export function createRouter({ isReady, identify, admit, streets, webSite }: RouterOptions): RequestListener {
+export function createRouter(options: RouterOptions): RequestListener {
+  const { isReady, identify, admit, streets, legalPages, webSite } = options;
   return oneAtATime((request, response) => {
     const isRead = request.method === 'GET' || request.method === 'HEAD';
     const path = request.url?.split('?')[0] ?? '';
     const address = identify(request);
     const streetTile = streetTileAt(path);
+    // People type these addresses.
+    const legalPage = legalPages.get(path.toLowerCase().replace(/\/$/, ''));
     // Streets wait in a queue of their own, so that they never use up a network's allowance for warnings.
     if (isRead && streets && streetTile) streets(streetTile, address, response);
     else if (!admit(address)) response.writeHead(429, { Connection: 'close' }).end();
@@ -45,6 +50,7 @@ export function createRouter({ isReady, identify, admit, streets, webSite }: Rou
     else if (path === '/healthz' && isReady()) response.end('ok\n');
     else if (path === '/healthz') response.writeHead(503).end('not ready\n');
     else if (path === SOCKET_PATH) response.writeHead(426, { Upgrade: 'websocket' }).end();
+    else if (legalPage) legalPage(response);
     else if (webSite) webSite(request, response);
     else response.writeHead(404).end(`The app connects to ${SOCKET_PATH}. For a page, start with --web.\n`);
   });

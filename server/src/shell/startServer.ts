@@ -4,6 +4,7 @@ import { WebSocketServer } from 'ws';
 import { createLocalPushGateway, SECOND_MS, SOCKET_PATH, WIRE_LIMITS, type PushGateway } from '@cwm/core';
 import { capsForConnections, DEFAULT_CAPS, type Caps } from '../caps';
 import { Hub } from '../hub/hub';
+import { createLegalPages } from '../legal/legalPages';
 import { secureRandomness } from '../secureRandomness';
 import type { Settings } from '../settings';
 import { MemoryStore } from '../store/memoryStore';
@@ -88,7 +89,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   });
   const server = createServer(
     { requestTimeout: REQUEST_TIMEOUT_MS, connectionsCheckingInterval: REQUEST_TIMEOUT_MS },
-    createRouter({ isReady, identify, admit, streets, webSite }),
+    createRouter({ isReady, identify, admit, streets, legalPages: createLegalPages(options), webSite }),
   );
   server.maxHeadersCount = MAX_HEADERS;
   server.timeout = IDLE_TIMEOUT_MS;

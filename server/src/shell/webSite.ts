@@ -3,6 +3,7 @@ import type { RequestListener, ServerResponse } from 'node:http';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import sirv from 'sirv';
+import { escapeHtml } from '../escapeHtml';
 import type { Settings } from '../settings';
 import { StartError } from '../startError';
 
@@ -17,9 +18,6 @@ export interface WebOptions {
 const SCRIPT_PATH = '/before-app.js';
 // Expo puts a content hash in the name of each bundle and asset.
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@][^/]*$/;
-
-const escapeAttribute = (text: string): string =>
-  text.replace(/["&<>]/g, (char) => `&#${char.charCodeAt(0)};`);
 
 function securityHeaders(tileUrl: string): Map<string, string> {
   const tileHosts = URL.canParse(tileUrl) ? [new URL(tileUrl).origin] : [];
@@ -48,8 +46,8 @@ function indexPage({ root, edition, script }: WebOptions, { tileUrl, tileCredit 
   const path = join(root, 'index.html');
   if (!existsSync(path)) throw new StartError(`The browser build is missing: there is no ${path}.`);
   const tags = [
-    `<meta name="tile-url" content="${escapeAttribute(tileUrl)}">`,
-    tileCredit === undefined ? '' : `<meta name="tile-credit" content="${escapeAttribute(tileCredit)}">`,
+    `<meta name="tile-url" content="${escapeHtml(tileUrl)}">`,
+    tileCredit === undefined ? '' : `<meta name="tile-credit" content="${escapeHtml(tileCredit)}">`,
     `<meta name="edition" content="${edition}">`,
     script === undefined ? '' : `<script src="${SCRIPT_PATH}"></script>`,
   ];

@@ -22,6 +22,13 @@ function StartupPage({ failure, retry, erase }: Startup): ReactElement {
       </View>
     );
   }
+  if (failure === 'needsHttps') {
+    return (
+      <Screen icon="lock" title={t('storage.needsHttpsTitle')} subtitle={t('storage.needsHttps')}>
+        <Notice icon="info" text={t('storage.needsHttpsAdvice')} />
+      </Screen>
+    );
+  }
   if (failure === 'inUse') {
     return (
       <Screen icon="tab" title={t('storage.inUseTitle')} subtitle={t('storage.inUse')}>

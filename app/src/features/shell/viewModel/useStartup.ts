@@ -8,7 +8,7 @@ import { useEmergencyCall, type EmergencyCall } from '../../emergency/viewModel/
 
 export interface Startup {
   readonly runtime: Runtime | null;
-  readonly failure: 'unreadable' | 'inUse' | 'resetFailed' | null;
+  readonly failure: ReturnType<typeof whyNotStarted> | 'resetFailed' | null;
   readonly emergency: EmergencyCall;
   readonly retry: () => void;
   /** The way out when the stored data stays unreadable. */
