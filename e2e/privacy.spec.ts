@@ -55,6 +55,7 @@ async function recordedPhone(town) {
   await phone.page.reload();
   await phone.subscribe();
   await phone.page.locator('canvas[data-zoom="15"]').first().waitFor();
+  await expect(phone.page.getByRole('progressbar')).toHaveCount(0, { timeout: 60_000 });
   await phone.button('Turn on alerts').click();
   return phone;
 }

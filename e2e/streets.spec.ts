@@ -69,6 +69,25 @@ test('a second opening asks for nothing, the whole region shows with the network
   await expectSharp(phone);
 });
 
+test('the pictures that version 2 stored are used, and its blanks are asked for again', async ({ town }) => {
+  const phone = await town.phone();
+  await expectSharp(phone);
+  await phone.page.evaluate(`new Promise((resolve) => {
+    indexedDB.open('streets').onsuccess = ({ target }) => {
+      const tiles = target.result.transaction('tiles', 'readwrite').objectStore('tiles');
+      tiles.transaction.oncomplete = () => resolve();
+      tiles.getAll().onsuccess = (all) => all.target.result.forEach(({ width, ...tile }) => {
+        const blank = tile.name === '15-5238-12666' && { kind: 'blank', bytes: 0, picture: new Blob() };
+        tiles.put({ ...tile, kind: 'picture', ...blank });
+      });
+    };
+  })`);
+  town.tiles.asked.length = 0;
+  await phone.page.reload();
+  await expectSharp(phone);
+  expect(town.tiles.asked).toEqual(['15/5238/12666']);
+});
+
 test('a walker at the corner of a region asks for the same tiles as one in its middle', async ({ town }) => {
   const { north, east } = tileBounds(tileOf(HOME));
   const asked = [];

@@ -1,6 +1,7 @@
 import {
   forbidsWholeRegions,
   nightTwinOf,
+  pictureWidthOf,
   streetTileName,
   streetTileUrl,
   type KeptTile,
@@ -12,7 +13,6 @@ import type { StreetsService } from './streetsTypes';
 
 // A page cannot learn the size of a picture that came without CORS.
 const GUESSED_BYTES = 30_000;
-const USUAL_WIDTH = 256;
 
 function loadImage(url: string, signal?: AbortSignal): Promise<HTMLImageElement | null> {
   return new Promise((resolve) => {
@@ -32,6 +32,13 @@ function loadImage(url: string, signal?: AbortSignal): Promise<HTMLImageElement 
 async function imageOf(picture: Blob): Promise<HTMLImageElement | null> {
   const url = URL.createObjectURL(picture);
   return loadImage(url).finally(() => URL.revokeObjectURL(url));
+}
+
+/** Version 2 stored no widths, and kept refusals and junk beside its pictures. Null for those. */
+async function measure(tile: StoredTile): Promise<number | null> {
+  const width = pictureWidthOf(new Uint8Array(await tile.picture.arrayBuffer()));
+  if (width !== null) await inTileStore('readwrite', (tiles) => tiles.put({ ...tile, width }));
+  return width;
 }
 
 /**
@@ -83,13 +90,14 @@ export function createStreets(tileUrl: string): StreetsService {
 
     async list() {
       const stored = await inTileStore<StoredTile[]>('readonly', (tiles) => tiles.getAll());
-      // Version 2 stored a refusal as an empty picture.
-      const isUsable = (tile: StoredTile): boolean => tile.tileUrl === tileUrl && tile.bytes > 0;
-      const unusable = stored.filter((tile) => !isUsable(tile)).map(({ name }) => name);
-      if (unusable.length > 0) await forget(unusable);
       const kept = new Map<string, KeptTile>(inPage);
-      for (const { name, bytes, savedAt, width = USUAL_WIDTH } of stored.filter(isUsable))
-        kept.set(name, { bytes, savedAt, width });
+      const measuring = stored.map(async (tile) => {
+        const width = tile.tileUrl === tileUrl ? (tile.width ?? (await measure(tile))) : null;
+        if (width !== null) kept.set(tile.name, { bytes: tile.bytes, savedAt: tile.savedAt, width });
+      });
+      await Promise.all(measuring);
+      const unusable = stored.map(({ name }) => name).filter((name) => !kept.has(name));
+      if (unusable.length > 0) await forget(unusable);
       return kept;
     },
 

@@ -62,10 +62,15 @@ test('A25: on mobile data the map says where the streets stopped, and one tap le
   const app = await subscribedApp(world);
   const streets = Object.assign(app.os.streets, { isMetered: true, tileBytes: 100_000 });
   await look(app);
-  expect(app.shows(/^Streets stopped loading at 30 MB of mobile data today/)).toBe(true);
+  expect(app.shows(/^Street loading paused at 30 MB of mobile data today/)).toBe(true);
   expect(app.queryByRole('progressbar')).toBeNull();
+  await app.tap('Not now');
+  expect(app.shows(/^Street loading/)).toBe(false);
+  expect(streets.sentBytes).toBeLessThan(31e6);
+  await app.tap('Settings');
+  await app.tap('Back');
   await app.tap('Allow 30 MB more');
-  expect(app.shows(/^Streets stopped/)).toBe(false);
+  expect(app.shows(/^Street loading/)).toBe(false);
   expect(streets.sentBytes).toBeGreaterThan(45e6);
 });
 

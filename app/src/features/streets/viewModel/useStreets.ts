@@ -1,4 +1,4 @@
-import { METERED_STREET_BYTES, type MapView } from '@cwm/core';
+import type { MapView } from '@cwm/core';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { WarningMapProps } from '../../../components/map/mapProps';
@@ -6,13 +6,8 @@ import type { NoticeProps } from '../../../components/ui/Notice';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
 import { selectAreasOutage } from '../../../store/link/selectors';
 import { selectMustAskForOsm, streetSourceOf } from '../../../store/streets/selectors';
-import {
-  moreStreetsAllowed,
-  osmAccepted,
-  reportSheetShown,
-  streetsViewed,
-} from '../../../store/streets/streetsSlice';
-import { describeBytes } from './describeBytes';
+import { osmAccepted, reportSheetShown, streetsViewed } from '../../../store/streets/streetsSlice';
+import { useAllowanceNotice } from './useAllowanceNotice';
 
 export interface Streets {
   readonly map: Pick<WarningMapProps, 'streetSource' | 'streetLayers'>;
@@ -26,9 +21,7 @@ export function useStreets(view: MapView | null, isWithWalker: boolean, isReport
   const { dispatch, config } = runtime;
   const mustAsk = useAppSelector((state) => selectMustAskForOsm(state, config));
   const isUnavailable = useAppSelector((state) => state.streets.report.isUnavailable);
-  const usedUpBytes = useAppSelector(({ streets }) =>
-    streets.report.isOverAllowance ? streets.metered?.allowedBytes : undefined,
-  );
+  const allowanceNotice = useAllowanceNotice(view !== null);
   // A sheet can take the map beyond the block, as for an area beside a contact.
   const isFollowing = useAppSelector((state) => isWithWalker && state.region.viewedTileId === null);
   const isOffline = useAppSelector(selectAreasOutage) === 'offline';
@@ -51,22 +44,12 @@ export function useStreets(view: MapView | null, isWithWalker: boolean, isReport
 
   const notices = useMemo((): Streets['notices'] => {
     const accept = { label: t('streets.accept'), onPress: () => dispatch(osmAccepted()) };
-    const goOn = {
-      label: t('streets.goOn', { size: describeBytes(METERED_STREET_BYTES) }),
-      onPress: () => dispatch(moreStreetsAllowed()),
-    };
     return [
       mustAsk ? { icon: 'layers', text: t('streets.askFirst'), actions: [accept] } : null,
-      usedUpBytes
-        ? {
-            icon: 'data-usage',
-            text: t('streets.overAllowance', { size: describeBytes(usedUpBytes) }),
-            actions: [goOn],
-          }
-        : null,
+      allowanceNotice,
       isUnavailable && !isOffline ? { icon: 'layers-clear', text: t('streets.unavailable') } : null,
     ];
-  }, [mustAsk, usedUpBytes, isUnavailable, isOffline, t, dispatch]);
+  }, [mustAsk, allowanceNotice, isUnavailable, isOffline, t, dispatch]);
   return {
     map: {
       streetSource: streetSourceOf(runtime),
