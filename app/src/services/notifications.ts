@@ -41,19 +41,29 @@ function contentOf({
   delivery = 'sound',
   title,
   body,
+  dated,
   target,
 }: LocalNotification): Notifications.NotificationContentInput {
   const sound = delivery === 'sound';
   const ifStatus = sound ? 'active' : 'passive';
   // Only a warning is worth passing a Focus. Its silent rewrites must too, or they would take it out of sight.
   const interruptionLevel = channel === 'status' ? ifStatus : 'timeSensitive';
+  const words = Platform.OS === 'ios' && dated ? { subtitle: dated.subtitle, body: dated.body } : { body };
   // With neither a sound nor a vibration of its own, Android posts it silently on any channel.
-  return { title, body, data: { ...target }, sound, interruptionLevel };
+  return { title, ...words, data: { ...target }, sound, interruptionLevel };
 }
 
 async function onShow(id: string | undefined): Promise<Notifications.NotificationRequest | undefined> {
   const presented = await Notifications.getPresentedNotificationsAsync();
   return presented.find(({ request }) => request.identifier === id)?.request;
+}
+
+/** By id, the gist that each notification was last written with. */
+const gists = new Map<string | undefined, string | undefined>();
+
+async function isWorthRefreshing({ id, dated }: LocalNotification): Promise<boolean> {
+  const isStillTrue = Platform.OS === 'ios' && dated !== undefined && dated.gist === gists.get(id);
+  return !isStillTrue && (await onShow(id)) !== undefined;
 }
 
 /**
@@ -99,12 +109,13 @@ export const notifications: NotificationService = {
     ]);
     // Both systems would take it without complaint, and show nothing.
     if (status !== 'granted' || channel?.importance === NONE) throw new Error('Notifications are off');
-    if (notification.delivery === 'refresh' && !(await onShow(notification.id))) return;
+    if (notification.delivery === 'refresh' && !(await isWorthRefreshing(notification))) return;
     await Notifications.scheduleNotificationAsync({
       identifier: notification.id,
       content: contentOf(notification),
       trigger: Platform.OS === 'android' ? { channelId: notification.channel } : null,
     });
+    gists.set(notification.id, notification.dated?.gist);
     if (Platform.OS === 'android' && notification.id) await untilPosted(notification);
   },
   withdraw: (id) => Notifications.dismissNotificationAsync(id),

@@ -60,6 +60,14 @@ export interface LocalNotification {
   readonly body: string;
   /** Its banner then comes before any that names none. */
   readonly namesFight?: boolean;
+  /** For iOS, where each rewrite lights the screen: words that stay true without one. */
+  readonly dated?: {
+    /** Says at what time the distances held. */
+    readonly subtitle: string;
+    readonly body: string;
+    /** Stays the same while only distances and ages change. */
+    readonly gist: string;
+  };
   /** What a tap opens. */
   readonly target?: NotificationTarget;
 }

@@ -77,3 +77,16 @@ test('a watchdog leaves the status notice on show, and on iOS waits until that i
   await set();
   expect(mockSystem.scheduled.get(STATUS.id).content).toMatchObject({ title: 'Not working', sound: false });
 });
+
+test('iOS gets dated words, and no rewrite for distance or age alone', async () => {
+  const isIos = Platform.OS === 'ios';
+  async function shownAfter(title, gist, delivery) {
+    const dated = { subtitle: 'As of 22:00', body: 'Dated', gist };
+    await notifications.show({ ...WARNING, title, dated, delivery });
+    return mockSystem.tray.get(WARNING.id).content;
+  }
+  const { subtitle, body } = await shownAfter('190 m', 'outside', 'sound');
+  expect([subtitle, body]).toEqual(isIos ? ['As of 22:00', 'Dated'] : [undefined, WARNING.body]);
+  expect((await shownAfter('150 m', 'outside', 'refresh')).title).toBe(isIos ? '190 m' : '150 m');
+  expect((await shownAfter('Inside', 'inside', 'refresh')).title).toBe('Inside');
+});

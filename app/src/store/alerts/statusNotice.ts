@@ -22,11 +22,8 @@ function hasSoundedLately({ alertStatus: { soundAt } }: State, now: number): boo
 
 /** When "not working" falls due. Null leaves the time that an earlier process gave the system. */
 function nextDueAt(state: State, dueAt: number | null, now: number, phoneNow: number): number | null {
-  const { inFront } = state.device;
-  if (dueAt === null && inFront) return now + SILENCE_MS;
-  // The open app has a notice of its own. In a pocket, a known cause need not wait for the silence.
-  if (selectLocationProblem(state))
-    return dueAt === null || inFront ? dueAt : Math.min(dueAt, now + SECOND_MS);
+  if (dueAt === null && state.device.inFront) return now + SILENCE_MS;
+  if (selectLocationProblem(state)) return dueAt;
   const isLocated = !hasElapsed(MINUTE_MS, selectFix(state, 'alert')?.takenAt ?? null, phoneNow);
   return isLocated && hasElapsed(PUT_OFF_EVERY_MS, dueAt, now + SILENCE_MS) ? now + SILENCE_MS : dueAt;
 }
@@ -38,7 +35,7 @@ function nextDueAt(state: State, dueAt: number | null, now: number, phoneNow: nu
 export function keepStatusNotice(runtime: Runtime): Effect {
   const { getState, dispatch, services } = runtime;
   const watchdog = createWatchdog(runtime, 'alerts');
-  const [isSwitchedOff, hasPlanChanged] = [riseWatcher(), changeWatcher()];
+  const [isSwitchedOff, isCutOff, hasPlanChanged] = [riseWatcher(), riseWatcher(), changeWatcher()];
   let dueAt: number | null = null;
   let wasOutdated = getState().alertStatus.isOutdated;
   // As of the last fix, since a sleeper whose fixes stop is still asleep.
@@ -89,6 +86,9 @@ export function keepStatusNotice(runtime: Runtime): Effect {
     if (selectFix(state, 'any')) isResting = selectIsResting(state);
     const wasPending = isPending(now);
     dueAt = nextDueAt(state, dueAt, now, services.system.now());
+    // The open app has a notice of its own. In a pocket, a known cause need not wait for the silence.
+    if (isCutOff(selectLocationProblem(state) !== null) && !state.device.inFront && wasPending)
+      dueAt = now + SECOND_MS;
     tellOfOutage(now, !wasPending && isPending(now));
     leaveWithSystem(now);
   };

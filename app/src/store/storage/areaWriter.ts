@@ -60,12 +60,7 @@ export function createAreaWriter(
   atStart: WholeCache,
 ): AreaWriter {
   let whole = atStart;
-  let written = {
-    areas: getState().areas,
-    centreTileId: getState().region.centreTileId,
-    at: null as number | null,
-    pauseMs: 0,
-  };
+  let written = { areas: getState().areas, region: getState().region, at: null as number | null, pauseMs: 0 };
   let changedAt: number | null = null;
   let writing: Promise<unknown> = Promise.resolve();
   const hasChanged = changeWatcher();
@@ -73,7 +68,14 @@ export function createAreaWriter(
 
   const pauseLeftMs = (): number => Math.max(0, written.pauseMs - Math.abs(system.now() - (written.at ?? 0)));
   // The block that the walker has left must leave no trace.
-  const hasMoved = ({ region }: State): boolean => region.centreTileId !== written.centreTileId;
+  const hasMoved = ({ region }: State): boolean => region.centreTileId !== written.region.centreTileId;
+
+  /** That is not worth writing a large cache for, since the next start drops the ended areas itself. */
+  function haveAreasOnlyEnded({ areas, region }: State): boolean {
+    if (areas.length <= ALWAYS_WHOLE_AREAS || region.synced !== written.region.synced) return false;
+    const stored = new Set(written.areas);
+    return areas.every((area) => stored.has(area));
+  }
 
   function isShownAreaUnderstated(state: State): boolean {
     const { shownIds } = state.alerts;
@@ -103,7 +105,7 @@ export function createAreaWriter(
     // Once the changes have cost as much as the whole, that is written. So it at most doubles the bytes.
     const isWholeDue = isSmall || hasMoved(state) || whole.changesWritten >= cache.areas.length;
     const pauseMs = pauseLeftMs() + (isSmall ? cache.areas : changed).length * PAUSE_PER_AREA_MS;
-    written = { areas: state.areas, centreTileId: state.region.centreTileId, at: system.now(), pauseMs };
+    written = { areas: state.areas, region: state.region, at: system.now(), pauseMs };
     changedAt = null;
     const isWritten = await (isWholeDue
       ? writeWhole(cache)
@@ -122,7 +124,8 @@ export function createAreaWriter(
     const isDue = selectIsDozing(state)
       ? hasElapsed(DOZING_WRITE_EVERY_MS, written.at, now)
       : pauseLeftMs() <= earlyMs;
-    if (isDue || hasMoved(state) || isShownAreaUnderstated(state))
+    if (isDue && haveAreasOnlyEnded(state)) changedAt = null;
+    else if (isDue || hasMoved(state) || isShownAreaUnderstated(state))
       writing = Promise.all([writing, write(state)]).then(() => undefined);
   }
 
