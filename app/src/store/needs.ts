@@ -47,6 +47,10 @@ export const selectIsDozing = (state: State): boolean =>
   !selectOwesContact(state) &&
   !selectPairings(state).some(({ theirFix }) => theirFix && !isStale(theirFix, state.region.synced?.at ?? 0));
 
+/** Beside an area, fixes keep their walking pace, so that setting off is noticed before its edge. */
+export const selectNeedsFewFixes = (state: State): boolean =>
+  selectIsDozing(state) && state.alerts.shownIds.length === 0;
+
 function isLinkWanted(state: State, now: number): boolean {
   if (selectOwesContact(state)) return true;
   if (state.device.inFront) return selectIsUnlocked(state) || selectContactsNeedLink(state);

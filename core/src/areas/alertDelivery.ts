@@ -1,45 +1,118 @@
-// When the one standing notification is written, and how.
-import { hasElapsed, SECOND_MS } from '../time';
-import type { AlertDecision, Situation } from './alertPolicy';
+// When the one standing notification is written, how, and which area it is about.
+import { hasElapsed, MINUTE_MS, SECOND_MS } from '../time';
+import { worstFirst } from './alertNews';
+import type { AlertDecision, ShownArea, Situation } from './alertPolicy';
 import { isInside, leaveMarginM } from './approach';
+import { categoriesOf, hasFight, heaviestCategoryOf, LEVELS, type WarningArea } from './warningArea';
 
 /** Distances and ages change all the time. They are rewritten this often at most. */
 export const ALERT_REFRESH_MS = 10 * SECOND_MS;
+/** News keeps the title long enough for the phone to be taken out and read. */
+const HEADLINE_MS = 2 * MINUTE_MS;
 
 /** `refresh` is silent too, and only rewrites a notification that the user has not swiped away. */
 export type Delivery = 'sound' | 'silent' | 'refresh';
 
-export interface AlertTold {
-  /** What the user has been told. One more is news, and brings back even a notification that was swiped away. */
+interface Headline {
+  readonly areaId: string;
+  /** By the server's clock. */
+  readonly since: number;
+}
+
+/** What the notification was last written with. */
+export interface PostedAlert {
+  /** One more of these brings back even a notification that was swiped away. */
   readonly facts: ReadonlySet<string>;
   /** Its areas in order, and whether the walker is in each. A change of this is written at once. */
   readonly outline: string;
+  readonly headline: Headline | null;
   readonly at: number;
 }
 
-function factsOf({ shown }: AlertDecision, { position }: Situation, before: AlertTold | null): Set<string> {
-  const facts = shown.flatMap(({ area: { cellId, level, category }, approach }) => {
-    const entered = `${cellId} entered`;
-    const reachM = position && before?.facts.has(entered) ? leaveMarginM(position) : 0;
-    return [`${cellId} ${level} ${category}`, ...(approach && approach.edgeM < reachM ? [entered] : [])];
-  });
-  return new Set(facts);
+/** What is worth a look though it makes no sound: news that has to wait, and being inside something worse. */
+function factsOf(
+  { shown, waiting }: AlertDecision,
+  { position }: Situation,
+  last: PostedAlert | null,
+): { fact: string; area: WarningArea }[] {
+  const news = waiting.map((area) => ({
+    fact: `${area.cellId} ${area.level} ${heaviestCategoryOf(area)}`,
+    area,
+  }));
+  const entered = shown.flatMap(({ area, approach }) =>
+    [...LEVELS.filter((level) => level <= area.level), ...(hasFight(area) ? ['fight'] : [])]
+      .map((what) => ({ fact: `inside ${what}`, area }))
+      .filter(
+        ({ fact }) =>
+          position && approach && approach.edgeM < (last?.facts.has(fact) ? leaveMarginM(position) : 0),
+      ),
+  );
+  return [...news, ...entered];
 }
 
-/** A null delivery leaves the notification as it is. */
+/** From the AlertLog, so that it holds after a restart too. */
+function lastSounded({ shown, memory: { log } }: AlertDecision): Headline | null {
+  const [newest] = shown
+    .map(({ area }) => ({ area, since: log[area.id] ?? 0 }))
+    .sort((a, b) => b.since - a.since || worstFirst(a.area, b.area));
+  return newest && newest.area.id in log ? { areaId: newest.area.id, since: newest.since } : null;
+}
+
+/** A sound always takes the title. A silent fact takes it from nothing that is worse. */
+function nextHeadline(
+  last: PostedAlert | null,
+  decision: AlertDecision,
+  newlyNoted: WarningArea | undefined,
+  now: number,
+): Headline | null {
+  const [sounding] = decision.sounding;
+  if (sounding) return { areaId: sounding.id, since: now };
+  const before = last ? last.headline : lastSounded(decision);
+  const held = decision.shown.find(
+    ({ area }) => area.id === before?.areaId && !hasElapsed(HEADLINE_MS, before.since, now),
+  );
+  if (newlyNoted && (!held || worstFirst(newlyNoted, held.area) <= 0))
+    return { areaId: newlyNoted.id, since: now };
+  return held ? before : null;
+}
+
+export interface NextDelivery {
+  /** Null leaves the notification as it is. */
+  readonly delivery: Delivery | null;
+  /** The news that the title, colour and tap belong to. Null when there is none. */
+  readonly news: ShownArea | null;
+  readonly posted: PostedAlert;
+}
+
 export function nextDelivery(
-  last: AlertTold | null,
+  last: PostedAlert | null,
   decision: AlertDecision,
   situation: Situation,
   phoneNow: number,
-): { delivery: Delivery | null; told: AlertTold } {
-  const facts = factsOf(decision, situation, last);
-  const outline = decision.shown
-    .map(({ area, approach }) => `${area.id} ${approach && isInside(approach)}`)
-    .join();
-  const told = { facts, outline, at: phoneNow };
-  if (decision.sounding.length > 0) return { delivery: 'sound', told };
-  if (!last || [...facts].some((fact) => !last.facts.has(fact))) return { delivery: 'silent', told };
-  const isOutdated = outline !== last.outline || hasElapsed(ALERT_REFRESH_MS, last.at, phoneNow);
-  return isOutdated ? { delivery: 'refresh', told } : { delivery: null, told: { ...last, facts } };
+): NextDelivery {
+  const { shown, sounding, waiting } = decision;
+  const noted = factsOf(decision, situation, last);
+  const [newlyNoted] = noted
+    .flatMap(({ fact, area }) => (last?.facts.has(fact) ? [] : area))
+    .sort(worstFirst);
+  const headline = nextHeadline(last, decision, newlyNoted, situation.now);
+  // Nothing has called the user to a fight that could not sound, so it keeps the title.
+  const newsId = headline?.areaId ?? waiting.find(hasFight)?.id;
+  const news = shown.find(({ area }) => area.id === newsId) ?? null;
+
+  const facts = new Set(noted.map(({ fact }) => fact));
+  const lines = shown.map(({ area, approach }) => [
+    area.id,
+    area.level,
+    area.category,
+    categoriesOf(area),
+    approach && isInside(approach),
+  ]);
+  const posted = { facts, outline: [newsId, lines].join(), headline, at: phoneNow };
+  if (sounding.length > 0) return { delivery: 'sound', news, posted };
+  if (!last || newlyNoted) return { delivery: 'silent', news, posted };
+  const isOutdated = posted.outline !== last.outline || hasElapsed(ALERT_REFRESH_MS, last.at, phoneNow);
+  return isOutdated
+    ? { delivery: 'refresh', news, posted }
+    : { delivery: null, news, posted: { ...posted, at: last.at } };
 }

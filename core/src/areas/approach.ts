@@ -1,6 +1,6 @@
 import { bearingDeg, distanceM, METRES_PER_DEGREE, sideOf, type LatLng } from '../geo/distance';
 import { DAY_MS, MINUTE_MS } from '../time';
-import { areaCentre, type Level, type WarningArea } from './warningArea';
+import { areaCentre, hasFight, type Level, type WarningArea } from './warningArea';
 
 export const ALERT_REPEAT_MS = 20 * MINUTE_MS;
 export const NEARBY_M = 2000;
@@ -47,7 +47,9 @@ export function areasWithin(position: LatLng, areas: readonly WarningArea[], mar
 export const leaveMarginM = ({ accuracyM }: { readonly accuracyM: number }): number => 50 + accuracyM;
 
 export function byUrgency(a: Approach, b: Approach): number {
-  return b.area.level - a.area.level || a.edgeM - b.edgeM;
+  return (
+    b.area.level - a.area.level || Number(hasFight(b.area)) - Number(hasFight(a.area)) || a.edgeM - b.edgeM
+  );
 }
 
 export function isInside(approach: Approach): boolean {

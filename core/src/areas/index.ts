@@ -1,4 +1,5 @@
 export * from './alertDelivery';
+export * from './alertMemory';
 export * from './alertNews';
 export * from './alertPolicy';
 export * from './approach';

@@ -1,8 +1,16 @@
 import { z } from 'zod';
 import { cellIdSchema, type CellId } from '../geo/grid';
 import { SECOND_MS } from '../time';
-import { highestLevelAfter } from './areaRules';
-import { levelSchema, type Category, type WarningArea } from './warningArea';
+import type { ToldArea } from './alertNews';
+import { CATEGORY_WEIGHTS, highestLevelAfter } from './areaRules';
+import {
+  categoriesOf,
+  categorySchema,
+  heaviestCategoryOf,
+  levelSchema,
+  type Category,
+  type WarningArea,
+} from './warningArea';
 
 const TRANSIT_MS = 15 * SECOND_MS;
 
@@ -14,6 +22,8 @@ export const ownReportSchema = z.object({
   areaId: z.string().nullable(),
   /** The level that the report left that area at, or at most. */
   level: levelSchema,
+  /** Likewise its heaviest category. Formats 2 and 3 kept none, so it may have been any. */
+  category: categorySchema.default('fight'),
 });
 export type OwnReport = z.infer<typeof ownReportSchema>;
 
@@ -26,12 +36,18 @@ export function ownReportOf(
   areas: readonly WarningArea[],
 ): OwnReport {
   const before = areas.find((area) => area.cellId === cellId);
-  return { cellId, sentAt, areaId: null, level: highestLevelAfter(before?.level ?? null, category) };
+  return {
+    cellId,
+    sentAt,
+    areaId: null,
+    level: highestLevelAfter(before?.level ?? null, category),
+    category: heaviestCategoryOf({ category, otherCategories: before && categoriesOf(before) }),
+  };
 }
 
 /**
  * Finds the report's area by its time: a later one in that cell is a neighbour's, which the user's report may
- * never have joined. As that area calms down the level follows, so that a new rise is news.
+ * never have joined. As that area calms down the record follows, so that a new rise is news.
  */
 export function withUpdates(own: OwnReport, updated: readonly WarningArea[]): OwnReport {
   const area = updated.find(
@@ -39,10 +55,20 @@ export function withUpdates(own: OwnReport, updated: readonly WarningArea[]): Ow
       cellId === own.cellId &&
       (id === own.areaId ? updatedAt >= own.sentAt - TRANSIT_MS : isSameReport(updatedAt, own.sentAt)),
   );
-  return area ? { ...own, areaId: area.id, level: area.level < own.level ? area.level : own.level } : own;
+  if (!area) return own;
+  const heaviest = heaviestCategoryOf(area);
+  return {
+    ...own,
+    areaId: area.id,
+    level: area.level < own.level ? area.level : own.level,
+    category: CATEGORY_WEIGHTS[heaviest] < CATEGORY_WEIGHTS[own.category] ? heaviest : own.category,
+  };
 }
 
-/** The area is no worse than the user's own report left it, so they know of it. */
-export function isOwnWarning(area: WarningArea, reports: readonly OwnReport[]): boolean {
-  return reports.some(({ areaId, level }) => areaId === area.id && area.level <= level);
+/** A report counts as having been told of its area as the report left it. */
+export function toldByOwnReports(reports: readonly OwnReport[], areas: readonly WarningArea[]): ToldArea[] {
+  return reports.flatMap(({ areaId, level, category }) => {
+    const area = areas.find(({ id }) => id === areaId);
+    return area ? { area, level, category, fightSounded: category === 'fight' } : [];
+  });
 }

@@ -7,6 +7,11 @@ const REST_WITHIN_M = 100;
 const REST_AFTER_MS = 30 * MINUTE_MS;
 // Indoors, a single fix may stray far. Only satellites give one as good as this.
 const SURE_WITHIN_M = 15;
+// Rougher fixes drift for longer: those of 30 m must stay away for 12 s, and those of 65 m for 40 s.
+const DRIFT_MS_PER_M = 800;
+// Further than a home is wide, and soon enough to be warned of an area in the next street.
+const SPOT_WITHIN_M = 40;
+const SETTING_OFF_MS = 2 * MINUTE_MS;
 const MIN_STRIDE_M = 20;
 // Over a longer stride the walker may have turned, and a faster one is a jump of the fixes.
 const MAX_STRIDE_MS = 90 * SECOND_MS;
@@ -18,32 +23,43 @@ interface Stay {
   /** The mean of its fixes. */
   readonly centre: LatLng;
   readonly fixes: number;
+  readonly arrivedAt: number;
   readonly durationMs: number;
-  /** The last fix was elsewhere, and the next will tell whether it strayed. */
-  readonly isInDoubt: boolean;
+  /** For how long the fixes have been elsewhere, which may be drift. Null when the last one was here. */
+  readonly awayMs: number | null;
 }
 
 /** What the fixes so far say of the walker's movement. It holds places, so it is never stored. */
 export interface Motion {
   readonly stay: Stay;
+  /** The same within a few dozen metres. Leaving it is the first sign of setting off. */
+  readonly spot: Stay;
   /** Where the last stride ended, and its bearing. */
   readonly stride: { readonly end: PrecisePosition; readonly courseDeg: number | null };
   readonly lastFixAt: number;
 }
 
-const stayAt = (fix: PrecisePosition): Stay => ({ centre: fix, fixes: 1, durationMs: 0, isInDoubt: false });
+function stayAt(fix: PrecisePosition): Stay {
+  return { centre: fix, fixes: 1, arrivedAt: fix.takenAt, durationMs: 0, awayMs: null };
+}
 
-function nextStay(stay: Stay, fix: PrecisePosition, sinceLastMs: number): Stay {
+/** Scatter alone puts a fix this far out less than once in a night. */
+const scatterOf = (fix: PrecisePosition): number => 20 + 1.5 * errorOf(fix);
+
+function nextStay(stay: Stay, withinM: number, fix: PrecisePosition, sinceLastMs: number): Stay {
   const metres = distanceM(stay.centre, fix);
-  if (metres > Math.max(REST_WITHIN_M, errorOf(fix)))
-    return stay.isInDoubt || fix.accuracyM <= SURE_WITHIN_M ? stayAt(fix) : { ...stay, isInDoubt: true };
+  if (metres > Math.max(withinM, errorOf(fix))) {
+    const awayMs = stay.awayMs === null ? 0 : stay.awayMs + sinceLastMs;
+    const hasLeft = metres > scatterOf(fix) && awayMs >= (fix.accuracyM - SURE_WITHIN_M) * DRIFT_MS_PER_M;
+    return hasLeft ? stayAt(fix) : { ...stay, awayMs };
+  }
   const fixes = stay.fixes + 1;
   return {
     centre: destination(stay.centre, bearingDeg(stay.centre, fix), metres / fixes),
     fixes,
-    // A long gap, or a clock that was moved, is no proof of having stayed.
-    durationMs: stay.durationMs + Math.max(0, Math.min(sinceLastMs, FIX_LIMITS.alert.ageMs)),
-    isInDoubt: false,
+    arrivedAt: stay.arrivedAt,
+    durationMs: stay.durationMs + sinceLastMs,
+    awayMs: null,
   };
 }
 
@@ -59,9 +75,17 @@ function nextStride(stride: Motion['stride'], fix: PrecisePosition): Motion['str
 
 export function nextMotion(motion: Motion | null, fix: PrecisePosition): Motion | null {
   if (fix.accuracyM > FIX_LIMITS.alert.accuracyM) return motion;
-  if (!motion) return { stay: stayAt(fix), stride: { end: fix, courseDeg: null }, lastFixAt: fix.takenAt };
-  const stay = nextStay(motion.stay, fix, fix.takenAt - motion.lastFixAt);
-  return { stay, stride: nextStride(motion.stride, fix), lastFixAt: fix.takenAt };
+  const lastFixAt = fix.takenAt;
+  if (!motion)
+    return { stay: stayAt(fix), spot: stayAt(fix), stride: { end: fix, courseDeg: null }, lastFixAt };
+  // A long gap, or a clock that was moved, is no proof of having stayed.
+  const sinceLastMs = Math.max(0, Math.min(lastFixAt - motion.lastFixAt, FIX_LIMITS.alert.ageMs));
+  return {
+    stay: nextStay(motion.stay, REST_WITHIN_M, fix, sinceLastMs),
+    spot: nextStay(motion.spot, SPOT_WITHIN_M, fix, sinceLastMs),
+    stride: nextStride(motion.stride, fix),
+    lastFixAt,
+  };
 }
 
 /** `resting`: within about 100 m for 30 minutes. `stirring`: the same, but for the last fix. */
@@ -69,7 +93,22 @@ export type Repose = 'moving' | 'stirring' | 'resting';
 
 export function reposeOf(motion: Motion | null): Repose {
   if (!motion || motion.stay.durationMs < REST_AFTER_MS) return 'moving';
-  return motion.stay.isInDoubt ? 'stirring' : 'resting';
+  return motion.stay.awayMs === null ? 'resting' : 'stirring';
+}
+
+/** What alerts need to know of the walker's stay. It names no place. */
+export interface StayFacts {
+  /** Tells one stay from the next. */
+  readonly arrivedAt: number;
+  readonly durationMs: number;
+  readonly isRest: boolean;
+  /** They have just moved a few dozen metres, which may be the start of a walk. */
+  readonly isSettingOff: boolean;
+}
+
+export function stayFactsOf({ stay: { arrivedAt, durationMs }, spot }: Motion): StayFacts {
+  const isSettingOff = spot.arrivedAt !== arrivedAt && spot.durationMs < SETTING_OFF_MS;
+  return { arrivedAt, durationMs, isRest: durationMs >= REST_AFTER_MS, isSettingOff };
 }
 
 /** The bearing that the walker is moving along. Null unless they are. */

@@ -1,4 +1,4 @@
-import { isInside, wayOut, type AlertDecision, type Situation } from '@cwm/core';
+import { hasFight, type ShownArea, type Situation, type WayOut } from '@cwm/core';
 import { describeApproach, describeArea, describeFreshness, describeWayOut } from '../../locales/describe';
 import { t } from '../../locales/i18n';
 import type { LocalNotification } from '../../services/types';
@@ -6,18 +6,22 @@ import { channelOfLevel } from '../device/notifications';
 
 const MAX_OTHERS = 3;
 
-/** The words of the standing notification. Null when nothing is in range. */
+/** The words of the standing notification. Its title, colour and tap are the news's. Null when nothing is in range. */
 export function alertNotificationOf(
-  shown: AlertDecision['shown'],
-  { position, courseDeg, areas, now }: Situation,
+  shown: readonly ShownArea[],
+  news: ShownArea | null,
+  way: WayOut | null,
+  { position, courseDeg, audibleLevels, now }: Situation,
 ): LocalNotification | null {
-  const describe = ({ area, approach }: (typeof shown)[number]): string =>
+  const describe = ({ area, approach }: ShownArea): string =>
     approach ? describeApproach(approach, courseDeg) : describeArea(area);
-  const [lead, ...others] = shown;
+  const lead = news ?? shown[0];
   if (!lead) return null;
-  const worst = others.reduce((worse, other) => (other.area.level > worse.area.level ? other : worse), lead);
-  const rest = others.filter((other) => other !== worst);
-  const way = position && lead.approach && isInside(lead.approach) ? wayOut(position, areas) : null;
+  const worst = shown.reduce((worse, other) => (other.area.level > worse.area.level ? other : worse), lead);
+  // A fight must not end up in "and 5 more".
+  const rest = shown
+    .filter((other) => other !== lead && other !== worst)
+    .sort((a, b) => Number(hasFight(b.area)) - Number(hasFight(a.area)));
   const advice = t(`levels.${worst.area.level}`);
   const where = [way && describeWayOut(way), !position && t('alerts.lastKnown')];
   // "Take care" must not be the first thing read while something worse is in range.
@@ -30,10 +34,13 @@ export function alertNotificationOf(
     ...rest.slice(0, MAX_OTHERS).map(describe),
     rest.length > MAX_OTHERS && t('alerts.more', { count: rest.length - MAX_OTHERS }),
   ];
+  // News on a muted channel must not take a worse warning out of sight.
+  const { level } = (news && audibleLevels.includes(news.area.level) ? news : worst).area;
   return {
-    channel: channelOfLevel(worst.area.level),
+    channel: channelOfLevel(level),
     title: describe(lead),
     body: lines.filter(Boolean).join('\n'),
+    namesFight: hasFight(lead.area),
     target: { areaId: lead.area.id },
   };
 }

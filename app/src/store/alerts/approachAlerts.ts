@@ -1,13 +1,16 @@
 import {
   ALERT_REFRESH_MS,
+  alertMemoryOf,
   decideAlert,
   hasElapsed,
   LEVELS,
+  MINUTE_MS,
+  NO_DECISION,
   recentAlerts,
   SECOND_MS,
-  sharedAmongTwins,
+  stayFactsOf,
+  toldByOwnReports,
   type AlertMemory,
-  type Rest,
   type Situation,
 } from '@cwm/core';
 import { selectAlertsActive } from '../account/selectors';
@@ -15,7 +18,7 @@ import { selectAreas } from '../areas/selectors';
 import { changeWatcher } from '../changes';
 import { selectIsTimeGuessed } from '../clock/clock';
 import { channelOfLevel } from '../device/notifications';
-import { selectCourse, selectFix, selectIsResting } from '../position/selectors';
+import { selectCourse, selectFix } from '../position/selectors';
 import type { Effect, Runtime } from '../runtime';
 import type { State } from '../state';
 import { alertEvents } from './alertsSlice';
@@ -23,14 +26,25 @@ import { selectCanNotify } from './selectors';
 import { standingNotification } from './standingNotification';
 
 const RETRY_MS = 5 * SECOND_MS;
+// A resting phone checks the server at least this often.
+const LONGEST_UNCHECKED_MS = 5 * MINUTE_MS;
+
+/** A live link hears of each renewal, and without the server an area has to go on time. */
+function uncheckedSince(state: State, now: number): number | null {
+  const { link, region } = state;
+  if (!selectAlertsActive(state) || link.status === 'live' || link.status === 'offline') return null;
+  return Math.max(region.synced?.at ?? 0, now - LONGEST_UNCHECKED_MS);
+}
 
 function situationOf(state: State, now: number): Situation {
+  const { motion } = state.position;
   return {
     position: selectFix(state, 'alert'),
     courseDeg: selectCourse(state),
-    isResting: selectIsResting(state),
+    stay: motion && stayFactsOf(motion),
     areas: selectAlertsActive(state) ? selectAreas(state) : [],
-    ownReports: state.reports.own,
+    uncheckedSince: uncheckedSince(state, now),
+    reported: toldByOwnReports(state.reports.own, state.areas),
     rule: state.settings,
     audibleLevels: LEVELS.filter((level) => selectCanNotify(state, [channelOfLevel(level)])),
     now,
@@ -39,7 +53,7 @@ function situationOf(state: State, now: number): Situation {
 }
 
 const isSameMemory = (a: AlertMemory, b: AlertMemory): boolean =>
-  JSON.stringify([a.log, a.levels, a.shownIds]) === JSON.stringify([b.log, b.levels, b.shownIds]);
+  JSON.stringify(alertMemoryOf(a)) === JSON.stringify(alertMemoryOf(b));
 
 /** Decides on every change of the position, the areas or the settings, and as the notification's words age. */
 export function raiseApproachAlerts(runtime: Runtime): Effect {
@@ -47,7 +61,7 @@ export function raiseApproachAlerts(runtime: Runtime): Effect {
   const post = standingNotification(runtime);
   const hasChanged = changeWatcher();
   const startedAt = services.system.now();
-  let rest: Rest | null = null;
+  let last = NO_DECISION;
   let failedAt: number | null = null;
 
   return () => {
@@ -60,21 +74,21 @@ export function raiseApproachAlerts(runtime: Runtime): Effect {
 
     const now = runtime.now();
     const isRowOver = recentAlerts(alerts.log, now, selectIsTimeGuessed(state)) !== alerts.log;
-    const wordsAge = alerts.shownIds.length > 0 && Math.floor(now / ALERT_REFRESH_MS);
+    const wordsAge = last.shown.length > 0 && Math.floor(now / ALERT_REFRESH_MS);
     const inputs = [position.judged, areas, settings, reports.own, device.access, selectAlertsActive(state)];
     if (!hasChanged(...inputs, failedAt, wordsAge) && !isRowOver) return;
 
     const situation = situationOf(state, now);
-    const hasTwins = selectAreas(state).length < areas.length;
-    const restBefore = rest;
-    const decision = decideAlert(hasTwins ? sharedAmongTwins(alerts, areas) : alerts, rest, situation);
-    rest = decision.rest;
+    const before = last;
+    const decision = decideAlert(alertMemoryOf(alerts), before, situation);
+    last = decision;
     if (!isSameMemory(decision.memory, alerts)) dispatch(alertEvents.alertsDecided(decision.memory));
     void post(decision, situation).then((isPosted) => {
       if (isPosted) return;
       failedAt = services.system.now();
-      rest = restBefore;
-      dispatch(alertEvents.alertsUnheard(decision.sounding.map(({ id }) => id)));
+      // Nobody was told, so it is all decided again.
+      last = before;
+      dispatch(alertEvents.alertsDecided(alertMemoryOf(alerts)));
     });
   };
 }

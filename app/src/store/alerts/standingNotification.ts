@@ -1,4 +1,5 @@
-import { nextDelivery, type AlertDecision, type AlertTold, type Situation } from '@cwm/core';
+import { nextDelivery, type AlertDecision, type PostedAlert, type Situation } from '@cwm/core';
+import { selectWayOut } from '../areas/wayOut';
 import { notify, showBanner, withdraw } from '../device/notifications';
 import type { Runtime } from '../runtime';
 import { alertNotificationOf } from './alertNotification';
@@ -10,7 +11,7 @@ const ID = 'approach';
 export function standingNotification(
   runtime: Runtime,
 ): (decision: AlertDecision, situation: Situation) => Promise<boolean> {
-  let posted: AlertTold | null = null;
+  let posted: PostedAlert | null = null;
   let postedText = '';
   // An earlier process may have left one.
   let mayBeOnShow = true;
@@ -23,9 +24,11 @@ export function standingNotification(
       posted = null;
       return true;
     }
-    const { delivery, told } = nextDelivery(posted, decision, situation, runtime.services.system.now());
-    posted = told;
-    const words = delivery && alertNotificationOf(shown, situation);
+    const next = nextDelivery(posted, decision, situation, runtime.services.system.now());
+    const { delivery } = next;
+    posted = next.posted;
+    const words =
+      delivery && alertNotificationOf(shown, next.news, selectWayOut(runtime.getState()), situation);
     if (!words || (delivery === 'refresh' && words.title + words.body === postedText)) return true;
     postedText = words.title + words.body;
 

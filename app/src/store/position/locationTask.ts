@@ -6,7 +6,7 @@ import { changeWatcher } from '../changes';
 import { selectIsSharing } from '../contacts/selectors';
 import { taskFailed, taskObeyed } from '../device/deviceSlice';
 import { selectCanLocate } from '../device/selectors';
-import { selectIsDozing, selectNeedsBackground } from '../needs';
+import { selectNeedsBackground, selectNeedsFewFixes } from '../needs';
 import type { Effect, Runtime } from '../runtime';
 import type { State } from '../state';
 import { succeeds } from '../timing';
@@ -26,7 +26,7 @@ function noticeOf(state: State): LocationTaskOptions['notice'] {
 
 function paceOf(state: State): LocationTaskOptions['pace'] {
   if (selectIsSharing(state)) return 'sharing';
-  return selectIsDozing(state) ? 'resting' : 'walking';
+  return selectNeedsFewFixes(state) ? 'resting' : 'walking';
 }
 
 /** Keeps the one location task running exactly while alerts or a share need it, and no faster than they do. */

@@ -1,7 +1,9 @@
 import { cellOf, destination, MINUTE_MS, SECOND_MS, tileOf, blockAround } from '@cwm/core';
 import { pairPhones } from '../../../../test/pairPhones';
 import { HOME, pass } from '../../../../test/world';
+import { selectAreas } from '../../areas/selectors';
 import { startSharing, stopSharing } from '../../contacts/commands';
+import { selectIsResting } from '../../position/selectors';
 import { sendReport } from '../../reports/commands';
 
 const FIX_EVERY_MS = 15 * SECOND_MS;
@@ -19,6 +21,8 @@ function watch(phone, pairingId) {
     storageFailedAt: -Infinity,
     /** When its clock was last moved. */
     clockMovedAt: -Infinity,
+    /** Where they last rested. A rest outlives a restart of the app. */
+    restPlace: null,
     share: null,
     reportedCells: new Set(),
     sounds: [],
@@ -27,17 +31,14 @@ function watch(phone, pairingId) {
   const { notifications, network } = phone.services;
   const { show } = notifications;
   notifications.show = async (notification) => {
-    const { log } = phone.state().alerts;
+    const { alerts } = phone.state();
+    const shown = selectAreas(phone.state());
     await show(notification);
     if (notification.id !== 'approach' || notification.delivery !== 'sound') return;
     const now = phone.runtime.now();
-    const isRecent = (id) =>
-      person.sounds.some((sound) => sound.id === id && Date.now() - sound.at < 20 * MINUTE_MS);
-    // A corrected clock also moves rows to now, so it is a repeat only if no other area explains the sound.
-    const logged = phone.state().areas.filter(({ id }) => Math.abs(log[id] - now) < SECOND_MS);
-    const fresh = logged.filter(({ id }) => !isRecent(id));
-    for (const { id, cellId } of fresh.length > 0 ? fresh : logged)
-      person.sounds.push({ id, cellId, at: Date.now() });
+    const lead = shown.find(({ id }) => id === notification.target.areaId);
+    const named = shown.filter(({ id }) => Math.abs(alerts.log[id] - now) < SECOND_MS);
+    person.sounds.push({ lead, named, at: Date.now() });
   };
   const { connect } = network;
   network.connect = (events) => {
@@ -87,6 +88,7 @@ export async function beginEvening(world, check) {
         const { os, moveTo } = person.phone;
         if (!evening.isServerUp || os.network !== 'up' || os.refused.length > 0) person.cutOffAt = Date.now();
         if (os.storage.failWrites) person.storageFailedAt = Date.now();
+        if (selectIsResting(person.phone.state())) person.restPlace = os.position;
         person.isRunning ||= !os.inFront && os.task !== null;
         void moveTo(
           person.courseDeg === null

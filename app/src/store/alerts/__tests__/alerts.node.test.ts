@@ -133,7 +133,7 @@ test('a change of settings is decided on without a new fix', async () => {
   expect(titles(phone)).toHaveLength(1);
 });
 
-test('areas that trigger together make one notification, led by the one that holds the walker', async () => {
+test('areas that trigger together make one notification, led by the worst', async () => {
   world.reportAt(0, 0, 'weather');
   world.reportAt(90, 750);
   world.reportAt(90, 750);
@@ -142,9 +142,9 @@ test('areas that trigger together make one notification, led by the one that hol
   expect(phone.os.notifications).toMatchObject([
     {
       channel: 'level3',
-      title: 'You are inside: Weather or obstacle · level 1',
+      title: expect.stringMatching(/^Fight · level 3 · \d+\sm (\w+-)?east$/),
       body: expect.stringMatching(
-        /^Fight · level 3 · \d+\sm (\w+-)?east · Stay away\n2 reports · just now\nWay out .*$/,
+        /^Stay away · Way out .*\n2 reports · just now\nYou are inside: Weather or obstacle · level 1$/,
       ),
     },
   ]);
