@@ -1,5 +1,5 @@
 // What a phone can rely on, whether the service is one process or several.
-import { areasIn, cell, hex, kindsOf, relayFrame, tile, times } from '../hub/__tests__/testHub';
+import { areasIn, cell, hex, kindsOf, loneCell, relayFrame, tile, times } from '../hub/__tests__/testHub';
 import type { RunningServer, ServerOptions } from '../index';
 import { from, LiveClient, newHash, startOnLoopback, until } from './liveClient';
 import { describeWithValkey, startValkey, type ValkeyProcess } from './withValkey';
@@ -54,7 +54,7 @@ function contract(start: () => Promise<RunningServer[]>) {
   test('simultaneous reports cannot outrun the limit of a device or a network', async () => {
     const reporters = await Promise.all(times(60, (at) => connect(at, at < 10 ? '192.0.2.1' : '192.0.2.2')));
     const answers = await Promise.all(
-      reporters.map((client, at) => client.report(cell(at), 'fight', at < 10 ? hex(1) : newHash())),
+      reporters.map((client, at) => client.report(loneCell(at), 'fight', at < 10 ? hex(1) : newHash())),
     );
     const count = (scope?: string) => answers.filter((answer) => answer.scope === scope).length;
     expect([count(undefined), count('device'), count('network')]).toEqual([31, 9, 20]);

@@ -1,4 +1,5 @@
 import {
+  cellsAround,
   foldReport,
   HOUR_MS,
   MINUTE_MS,
@@ -17,12 +18,13 @@ import { salted, type Network } from './network';
 import {
   accountsOf,
   affordableAt,
-  costOf,
-  forgottenAt,
+  keptFrom,
   paysForOthers,
-  shareOfBudget,
   spend,
+  spendingCeiling,
+  type Spending,
 } from './reportBudget';
+import { forgottenAt, priceOf } from './reportCost';
 
 type Outcome = Parameters<Finish>[0];
 
@@ -42,6 +44,7 @@ export function reportTransaction(
   const device = salted(store.salt, deviceHash);
   const accounts = accountsOf(network);
   const tileId = tileOfCell(cellId);
+  const around = Object.values(cellsAround(cellId));
 
   const decide = (read: Read, now: number): Decision<Outcome> => {
     const times = read('devices', device);
@@ -55,25 +58,27 @@ export function reportTransaction(
       devices: !times,
       networks: accounts.some(({ key }) => !read('networks', key)),
     };
-    let share = 1;
+    let ceiling = Infinity;
     for (const table of ['areas', 'devices', 'networks'] as const) {
       if (!isNewIn[table]) continue;
       if (usage[table] >= caps[table]) return { result: serverFull(table) };
-      share = Math.min(share, shareOfBudget(usage[table], caps[table]));
+      ceiling = Math.min(ceiling, spendingCeiling(usage[table], caps[table]));
     }
 
     const { area, minutes } = foldReport(previous, { cellId, category, receivedAt: now }, randomness);
-    const cost = costOf(previous, area);
-    const spendingOf = (key: string): ReturnType<typeof spend> => read('networks', key) ?? NONE;
+    const neighbours = around.flatMap((key) => read('areas', key)?.area ?? []);
+    const price = priceOf(previous, area, neighbours);
+    const needed = price.cost + keptFrom(price, category);
+    const spendingOf = (key: string): Spending => read('networks', key) ?? NONE;
     const networkFreeAt = Math.max(
-      ...accounts.map(({ key, budget }) => affordableAt(spendingOf(key), cost, share * budget)),
+      ...accounts.map(({ key, budget }) => affordableAt(spendingOf(key), needed, Math.min(budget, ceiling))),
     );
     if (networkFreeAt > now) return { result: rateLimited('network', networkFreeAt, now) };
 
     const revision = (previous?.revision ?? 0) + 1;
     const minute = Math.floor(now / MINUTE_MS);
     const own = accounts.at(-1);
-    const paidIn = own && paysForOthers(spendingOf(own.key), cost, now) ? minute : previous?.paidIn;
+    const paidIn = own && paysForOthers(spendingOf(own.key), price, now) ? minute : previous?.paidIn;
     const puts: Put[] = [
       {
         table: 'areas',
@@ -92,7 +97,7 @@ export function reportTransaction(
         shelf: NONE,
       },
       ...accounts.map(({ key }): Put => {
-        const value = spend(spendingOf(key), cost, minute);
+        const value = spend(spendingOf(key), price.cost, minute);
         return { table: 'networks', key, value, expiresAt: forgottenAt(minute), weight: 1, shelf: NONE };
       }),
     ];
@@ -109,6 +114,7 @@ export function reportTransaction(
       { table: 'devices', key: device },
       ...accounts.map(({ key }) => ({ table: 'networks', key }) as const),
     ],
+    peeks: around.map((key) => ({ table: 'areas', key })),
     // The tile's feed would gather their news anyway.
     series: tileId,
     decide,

@@ -73,8 +73,10 @@ export interface Decision<Result> {
 export type Read = <Name extends Table>(table: Name, key: string) => Tables[Name] | undefined;
 
 export interface Transaction<Result> {
-  /** All that `decide` may read. */
+  /** What `decide` may read. Nobody changes these before its writes are made. */
   readonly reads: readonly Place[];
+  /** What it may read too, where a value that is a moment old will do. */
+  readonly peeks?: readonly Place[];
   /** Those of one series that come in quick succession may be held for a moment, to be run together. */
   readonly series?: string;
   /** It may run more than once, and only its last decision counts. */

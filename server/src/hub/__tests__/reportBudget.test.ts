@@ -1,7 +1,18 @@
 import fc from 'fast-check';
 import { AREA_LIFETIME_MS, CATEGORIES, HOUR_MS, MINUTE_MS, SECOND_MS, type Category } from '@cwm/core';
+import { WORK_WINDOW_MS } from '../workLimit';
 import { expectOrdinaryUse } from './ordinaryUser';
-import { areasIn, cell, createTestHub, kindsOf, newDevice, tile, times, withFixedClock } from './testHub';
+import {
+  areasIn,
+  cell,
+  createTestHub,
+  kindsOf,
+  loneCell,
+  newDevice,
+  tile,
+  times,
+  withFixedClock,
+} from './testHub';
 
 withFixedClock();
 
@@ -12,21 +23,21 @@ const accepted = (answers: any[]) => kindsOf(answers).filter((kind) => kind === 
 
 function spentBy(spender: string) {
   const testHub = createTestHub();
-  expect(accepted(times(30, (index) => testHub.report(cell(index), { address: spender })))).toBe(30);
+  expect(accepted(times(30, (index) => testHub.report(loneCell(index), { address: spender })))).toBe(30);
   return testHub;
 }
 
-test('a network opens 30 areas in half an hour. The refusal names the network, and costs the device nothing', () => {
+test('a network opens 30 separate areas in half an hour. The refusal names the network, and costs the device nothing', () => {
   const { report } = spentBy(address);
   jest.advanceTimersByTime(10 * MINUTE_MS);
   const deviceHash = newDevice();
-  const refusal = report(cell(30), { address, deviceHash });
+  const refusal = report(loneCell(30), { address, deviceHash });
   expect(refusal).toEqual({ kind: 'rateLimited', retryInSeconds: 21 * 60, scope: 'network' });
-  expect(report(cell(30), { address: '192.0.2.2', deviceHash }).kind).toBe('reported');
+  expect(report(loneCell(30), { address: '192.0.2.2', deviceHash }).kind).toBe('reported');
   jest.advanceTimersByTime(21 * MINUTE_MS - 1);
-  expect(report(cell(31), { address }).retryInSeconds).toBe(1);
+  expect(report(loneCell(31), { address }).retryInSeconds).toBe(1);
   jest.advanceTimersByTime(1);
-  expect(report(cell(31), { address }).kind).toBe('reported');
+  expect(report(loneCell(31), { address }).kind).toBe('reported');
 });
 
 test.each([
@@ -40,27 +51,27 @@ test.each([
   ['::1', '::1', 'reported'],
   ['::ffff:127.0.0.1', '::ffff:127.0.0.1', 'reported'],
 ])('after 30 areas from %j, one from %j is %s', (first, second, kind) => {
-  expect(spentBy(first).report(cell(30), { address: second }).kind).toBe(kind);
+  expect(spentBy(first).report(loneCell(30), { address: second }).kind).toBe(kind);
 });
 
-test('invented devices turn at most 30 of 400 honest yellow areas', () => {
+test('invented devices turn at most 30 of 400 separate yellow areas', () => {
   const testHub = createTestHub();
-  times(400, (index) => testHub.report(cell(index), { category: 'weather' }));
-  times(800, (index) => testHub.report(cell(index >> 1), { address }));
+  times(400, (index) => testHub.report(loneCell(index), { category: 'weather' }));
+  times(800, (index) => testHub.report(loneCell(index >> 1), { address }));
   const changed = areasIn(testHub.connect().subscribe(tile(0))).filter(({ reportCount }) => reportCount > 1);
   expect(changed.map(({ level }) => level)).toEqual(times(15, () => 3));
   expectOrdinaryUse(testHub);
 });
 
-test('one address relabels, or keeps alive, at most 30 of 200 well-reported areas', () => {
+test('one address relabels, or keeps alive, at most 30 of 200 separate, well-reported areas', () => {
   const { hub, connect, report } = createTestHub();
-  times(1200, (index) => report(cell(index % 200), { address: `10.0.${index >> 8}.${index & 255}` }));
+  times(1200, (index) => report(loneCell(index % 200), { address: `10.0.${index >> 8}.${index & 255}` }));
   jest.advanceTimersByTime(2 * MINUTE_MS);
-  times(200, (index) => times(7, () => report(cell(index), { address, category: 'weather' })));
+  times(200, (index) => times(7, () => report(loneCell(index), { address, category: 'weather' })));
   const relabelled = areasIn(connect().subscribe(tile(0))).filter(({ category }) => category === 'weather');
   expect(relabelled.length).toBeGreaterThan(0);
   expect(relabelled.length).toBeLessThanOrEqual(30);
-  times(200, (index) => report(cell(199 - index), { address: '192.0.2.2' }));
+  times(200, (index) => report(loneCell(199 - index), { address: '192.0.2.2' }));
   jest.advanceTimersByTime(29 * MINUTE_MS);
   expect(hub.usage.areas - relabelled.length).toBeGreaterThanOrEqual(30);
   expect(hub.usage.areas - relabelled.length).toBeLessThanOrEqual(31);
@@ -68,7 +79,7 @@ test('one address relabels, or keeps alive, at most 30 of 200 well-reported area
 
 test('15 /64s of one /56 paint no more than one address, and the next /56 is not held to it', () => {
   const testHub = createTestHub();
-  times(3200, (index) => testHub.report(cell(index >> 1), { address: inOne56(index % 15) }));
+  times(3200, (index) => testHub.report(loneCell(index >> 1), { address: inOne56(index % 15) }));
   expect(testHub.hub.usage.areas).toBe(15);
   expectOrdinaryUse(testHub, '2001:db8:0:100::1');
 });
@@ -78,7 +89,7 @@ test('opening 30 areas each half hour and refreshing the old ones never keeps 60
   let most = 0;
   for (let round = 1; round <= 12; round++) {
     for (const waitMs of [AREA_LIFETIME_MS - MINUTE_MS, 2 * MINUTE_MS]) {
-      times(60 * round, (index) => testHub.report(cell(index >> 1), { address }));
+      times(60 * round, (index) => testHub.report(loneCell(index >> 1), { address }));
       most = Math.max(most, testHub.hub.usage.areas);
       jest.advanceTimersByTime(waitMs);
     }
@@ -130,7 +141,7 @@ test.each([
       const own = [...lastReportedAt.keys()];
       const targets = target.startsWith('own')
         ? (target === 'own' ? own.reverse() : own).slice(0, count * scale)
-        : times(count * scale, () => cell(cells++ % 1_000_000));
+        : times(count * scale, () => loneCell(cells++ % 250_000));
       for (const cellId of targets) {
         if (target === 'honest') times(honestReports, () => report(cellId, { category: 'weather' }));
         if (!times(repeats, () => attack(cellId, category)).includes(true) && scale === 1) break;
@@ -158,7 +169,7 @@ test('500 people behind one address report the same five cells, and none is refu
       .toSorted((a, b) => a.atMs - b.atMs)
       .map(({ atMs, place, category }) => {
         jest.advanceTimersByTime(start + atMs - Date.now());
-        return report(cell(place), { address, category });
+        return report(loneCell(place), { address, category });
       });
     hub.stop();
     return 500 - accepted(answers);
@@ -190,8 +201,51 @@ test.each([
   ['areas', (index: number) => index],
 ])('a /48 cannot fill the table of %s', (table, cellAt) => {
   const testHub = createTestHub({ [table]: 200 });
-  times(1000, (index) => testHub.report(cell(cellAt(index)), { address: inOne48(index) }));
+  times(1000, (index) => testHub.report(loneCell(cellAt(index)), { address: inOne48(index) }));
   expect(testHub.hub.usage[table]).toBeGreaterThan(100);
   expect(testHub.hub.usage[table]).toBeLessThan(200);
   expectOrdinaryUse(testHub);
+});
+
+test('twelve /56s of one /48 that invent all the devices they can leave a stranger its whole budget', () => {
+  const { hub, report } = createTestHub();
+  const inventDevices = () => {
+    for (let sent = 0; ; sent++) {
+      if (sent % 4000 === 0) jest.advanceTimersByTime(WORK_WINDOW_MS);
+      if (report(cell(3200), { address: inOne48(sent % 12) }).kind !== 'reported') return;
+    }
+  };
+  inventDevices();
+  jest.advanceTimersByTime(31 * MINUTE_MS);
+  inventDevices();
+  expect(hub.usage.devices).toBeGreaterThan(60_000);
+  expect(accepted(times(31, (index) => report(loneCell(index), { address })))).toBe(30);
+});
+
+describe('beside a live area', () => {
+  test('a report costs a fifth, so one address can open 146 adjoining cells', () => {
+    const { report } = createTestHub();
+    expect(accepted(times(400, (index) => report(cell(index), { address })))).toBe(146);
+  });
+
+  test('of a lower level, a report costs in full', () => {
+    const { report } = createTestHub();
+    times(100, (index) => report(cell(160 * index), { category: 'weather' }));
+    expect(accepted(times(100, (index) => report(cell(160 * index + 1), { address })))).toBe(30);
+  });
+
+  test('that is about to end, a report costs in full', () => {
+    const { report } = createTestHub();
+    times(100, (index) => report(cell(160 * index)));
+    jest.advanceTimersByTime(AREA_LIFETIME_MS - SECOND_MS);
+    expect(accepted(times(100, (index) => report(cell(160 * index + 1), { address })))).toBe(30);
+  });
+
+  test('a crowd that has spent all it may still gets a fight and a new place on the map', () => {
+    const { report } = createTestHub();
+    times(400, (index) => report(cell(index % 132), { address, category: 'gathering' }));
+    expect(report(cell(0), { address, category: 'gathering' }).kind).toBe('rateLimited');
+    expect(report(cell(0), { address, category: 'fight' }).kind).toBe('reported');
+    expect(report(cell(1000), { address, category: 'police' }).kind).toBe('reported');
+  });
 });

@@ -6,7 +6,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@cwm/core';
 import { from, LiveClient, newHash, startOnLoopback, until } from '../../__tests__/liveClient';
 import { describeWithValkey, freePort, startValkey, type ValkeyProcess } from '../../__tests__/withValkey';
 import { DEFAULT_CAPS } from '../../caps';
-import { areasIn, cell, kindsOf, relayFrame, tile, times } from '../../hub/__tests__/testHub';
+import { areasIn, cell, kindsOf, loneCell, relayFrame, tile, times } from '../../hub/__tests__/testHub';
 import { StartError, type RunningServer } from '../../index';
 import { ValkeyStore } from '../valkey/valkeyStore';
 
@@ -255,7 +255,7 @@ describeWithValkey('a service on Valkey', () => {
     const [device, channel] = [newHash(), newHash()];
     const ana = await LiveClient.connect(old.url, from('192.0.2.1'));
     for (let index = 0; index < 30; index++)
-      await ana.report(cell(index), 'fight', index ? newHash() : device);
+      await ana.report(loneCell(index), 'fight', index ? newHash() : device);
     await ana.join(0, [channel]);
     await ana.relay(relayFrame(channel, 'pairConfirm', 1));
     const { knownSince, areas } = await walkerOn(old);
@@ -265,7 +265,7 @@ describeWithValkey('a service on Valkey', () => {
     expect(await walkerOn(fresh)).toMatchObject({ knownSince, areas });
     const ben = await LiveClient.connect(fresh.url, from('192.0.2.1'));
     expect(await ben.report(cell(0), 'fight', device)).toMatchObject({ scope: 'device' });
-    expect(await ben.report(cell(30))).toMatchObject({ scope: 'network' });
+    expect(await ben.report(loneCell(30))).toMatchObject({ scope: 'network' });
     expect(await ben.join(1, [channel])).toEqual([relayFrame(channel, 'pairConfirm', 1)]);
   });
 

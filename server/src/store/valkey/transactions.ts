@@ -41,6 +41,7 @@ interface Attempt extends Job {
 }
 
 const keyOf = ({ table, key }: Place): string => `${KEY_PREFIX}${table}:${key}`;
+const placesOf = ({ reads, peeks = [] }: Transaction<unknown>): Place[] => [...reads, ...peeks];
 
 /**
  * Runs transactions optimistically, a batch at a time: read, decide, and write only if nothing that was read
@@ -85,10 +86,11 @@ export class Transactions {
     const { client, whenAnswered } = this.host;
     let reads = 0;
     const end = this.queue.findIndex(
-      ({ transaction }, at) => (reads += transaction.reads.length) > BATCH.reads || at >= BATCH.transactions,
+      ({ transaction }, at) =>
+        (reads += placesOf(transaction).length) > BATCH.reads || at >= BATCH.transactions,
     );
     const batch = this.queue.splice(0, end < 0 ? this.queue.length : Math.max(1, end));
-    const keys = [...new Set(batch.flatMap(({ transaction }) => transaction.reads.map(keyOf)))];
+    const keys = [...new Set(batch.flatMap(({ transaction }) => placesOf(transaction).map(keyOf)))];
     whenAnswered(keys.length > 0 ? client.mget(keys) : Promise.resolve([]), (values) => {
       const stored = new Map(keys.map((key, at) => [key, values[at] ?? null]));
       const written = new Map<string, string | null>();
@@ -103,11 +105,12 @@ export class Transactions {
   ): Attempt {
     const now = this.host.now();
     const reads = new Map<string, string | null>();
+    const guarded = new Set(transaction.reads.map(keyOf));
     const read: Read = (table, key) => {
       const name = keyOf({ table, key });
       const text = written.has(name) ? written.get(name) : stored.get(name);
       if (text === undefined) throw new Error(`A transaction read from ${table} without naming the key.`);
-      reads.set(name, text);
+      if (guarded.has(name)) reads.set(name, text);
       return text === null ? undefined : JSON.parse(text);
     };
     const decision = transaction.decide(read, now);
