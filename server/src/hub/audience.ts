@@ -1,31 +1,42 @@
 import type { TileId, WarningArea } from '@cwm/core';
 import type { Connection } from './connection';
 import { frameOf, type Frame } from './frames';
+import type { Rota } from './rota';
 
+/** After an audience has been served, further changes are gathered for this long and then sent as one frame. */
+export const GATHER_WINDOW_MS = 300;
 /** Each removal is a frame of its own and none is urgent, so a mass expiry must not hold up warnings. */
 const REMOVALS_PER_WINDOW = 16;
 
-/** Some of a tile's subscribers, who are served in one go, and the changes that they have yet to get. */
+/**
+ * Some of a tile's subscribers, and the changes that they have yet to get. A change puts it on the rota. Once
+ * served it waits for a window, and goes on the rota again if more has come in.
+ */
 export class Audience {
   readonly members = new Set<Connection>();
-  /** Runs while changes are being gathered. */
-  window: ReturnType<typeof setTimeout> | undefined;
+  /** Neither on the rota nor in a window. */
+  private isIdle = true;
+  private window: ReturnType<typeof setTimeout> | undefined;
   private updates: Map<string, WarningArea> | undefined;
   private updatesFrame: Frame | undefined;
   private removals: Map<string, Frame> | undefined;
 
-  constructor(private readonly tileId: TileId) {}
+  constructor(
+    readonly tileId: TileId,
+    private readonly rota: Rota,
+  ) {}
 
-  get gatheredAreas(): number {
-    return this.updates?.size ?? 0;
-  }
-
-  get isDue(): boolean {
-    return !this.window && this.hasChanges;
+  get size(): number {
+    return this.members.size;
   }
 
   private get hasChanges(): boolean {
-    return this.gatheredAreas > 0 || Boolean(this.removals?.size);
+    return Boolean(this.updates?.size || this.removals?.size);
+  }
+
+  delete(member: Connection): void {
+    this.members.delete(member);
+    if (this.size === 0) clearTimeout(this.window);
   }
 
   update(area: WarningArea): void {
@@ -33,11 +44,16 @@ export class Audience {
     this.removals?.delete(area.id);
     (this.updates ??= new Map()).set(area.id, area);
     this.updatesFrame = undefined;
+    this.joinRota();
   }
 
-  remove(id: string, frame: Frame): void {
-    if (this.updates?.delete(id)) this.updatesFrame = undefined;
-    (this.removals ??= new Map()).set(id, frame);
+  /** Takes the frame that announces each removal, by the area's id. */
+  remove(frames: ReadonlyMap<string, Frame>): void {
+    for (const [id, frame] of frames) {
+      if (this.updates?.delete(id)) this.updatesFrame = undefined;
+      (this.removals ??= new Map()).set(id, frame);
+    }
+    this.joinRota();
   }
 
   /** Sends one member what is being gathered, ahead of the others. */
@@ -46,6 +62,13 @@ export class Audience {
   }
 
   serve(): void {
+    if (this.size === 0) return;
+    this.window = setTimeout(() => {
+      this.window = undefined;
+      this.isIdle = true;
+      this.joinRota();
+    }, GATHER_WINDOW_MS).unref();
+
     const frames = this.gathered(REMOVALS_PER_WINDOW);
     this.updates = this.updatesFrame = undefined;
     const later = [...(this.removals ?? [])].slice(REMOVALS_PER_WINDOW);
@@ -53,6 +76,12 @@ export class Audience {
     const only = frames.length === 1 ? frames[0] : undefined;
     if (only) for (const { peer } of this.members) peer.send(only);
     else for (const { peer } of this.members) peer.sendAll(frames);
+  }
+
+  private joinRota(): void {
+    if (!this.isIdle || !this.hasChanges) return;
+    this.isIdle = false;
+    this.rota.add(this);
   }
 
   private gathered(maxRemovals: number): Frame[] {

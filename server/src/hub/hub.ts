@@ -102,11 +102,6 @@ export class Hub {
     };
   }
 
-  /** The transport has taken a socket, and more may be waiting behind it. */
-  noteAccept(): void {
-    this.subscriptions.rota.giveWay();
-  }
-
   /** A peer that is refused is told why and closed, and the connection that comes back is inert. */
   connect(peer: Peer, address: string): Connection {
     const { store, now } = this.context;

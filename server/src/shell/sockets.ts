@@ -46,7 +46,6 @@ export class Sockets implements PeerEvents<SocketPeer> {
 
   /** A new TCP connection, which has yet to say what it wants. */
   accept(stream: Duplex, address: string): void {
-    this.hub.noteAccept();
     stream.on('close', this.listeners.close);
     this.weigh('otherSockets', stream, networkOf(address), 1);
   }

@@ -2,7 +2,7 @@ import { AREA_LIFETIME_MS } from '@cwm/core';
 import type { Caps } from '../../caps';
 import { MemoryStore } from '../../store/memoryStore';
 import type { News } from '../../store/store';
-import { GATHER_WINDOW_MS } from '../tileFeed';
+import { GATHER_WINDOW_MS } from '../audience';
 import {
   areasIn,
   cell,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { AREA_LIFETIME_MS, MINUTE_MS, serverMessageSchema } from '@cwm/core';
-import { GATHER_WINDOW_MS } from '../tileFeed';
+import { GATHER_WINDOW_MS } from '../audience';
 import { areasIn, cell, createTestHub, kindsOf, START, tile, withFixedClock } from './testHub';
 
 withFixedClock();
