@@ -1,6 +1,6 @@
 import { destination } from '@cwm/core';
 import { expect, test } from '@playwright/test';
-import { NO_VALKEY, startValkey, VALKEY_COMMAND } from '../scripts/valkeyProcess';
+import { NO_VALKEY, SERVICE_SECRET, startValkey, VALKEY_COMMAND } from '../scripts/valkeyProcess';
 import { HOME, openPhone } from './support/browserPhone';
 import {
   confirmPairing,
@@ -19,7 +19,8 @@ test('two browsers on two processes pair through a restart, share and report, an
 }) => {
   const [tiles, camera] = await Promise.all([startTileHost(), launchWithCamera()]);
   let valkey = await startValkey();
-  const start = (port = '0') => startServerProcess(tiles.url, port, undefined, { VALKEY_URL: valkey.url });
+  const start = (port = '0') =>
+    startServerProcess(tiles.url, port, undefined, { VALKEY_URL: valkey.url, SERVICE_SECRET });
   let servers: ServerProcess[] = await Promise.all([start(), start()]);
   try {
     const ana = await (await openPhone(browser, servers[0]!.url)).subscribe();

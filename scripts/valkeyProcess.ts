@@ -1,5 +1,6 @@
 // A real Valkey on loopback, for the tests and benchmarks of several server processes.
 import { spawn, type ChildProcess } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
@@ -14,6 +15,9 @@ export const VALKEY_COMMAND =
     .find((path) => existsSync(path));
 
 export const NO_VALKEY = 'It needs valkey-server or redis-server on the PATH, or its path in VALKEY_SERVER.';
+
+/** For the server processes around such a Valkey. */
+export const SERVICE_SECRET = randomBytes(32).toString('hex');
 
 export interface ValkeyProcess {
   readonly url: string;
@@ -41,7 +45,7 @@ export async function startValkey(
   const folder = mkdtempSync(join(tmpdir(), 'valkey-'));
   const args = ['--bind', '127.0.0.1', '--port', String(port), '--dir', folder, '--save', '', ...flags];
   const child = spawn(VALKEY_COMMAND, args, { stdio: ['ignore', 'pipe', 'inherit'] });
-  const kill = (): void => void child.kill('SIGKILL');
+  const kill = (): boolean => child.kill('SIGKILL');
   process.once('exit', kill);
   const exited = new Promise((resolve) => child.once('close', resolve)).then(() => {
     process.off('exit', kill);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { DEFAULT_CAPS } from './caps';
 import { StartError } from './startError';
+import { valkeySettingsOf, valkeyUrlSchema, type ValkeySettings } from './valkeySettings';
 
 export interface Settings {
   readonly host: string;
@@ -18,7 +19,7 @@ export interface Settings {
   readonly trustProxy: boolean;
   readonly maxConnections: number;
   /** Makes this process one of several. */
-  readonly valkeyUrl?: string;
+  readonly valkey?: ValkeySettings;
   readonly metrics?: { readonly host: string; readonly port: number };
 }
 
@@ -33,7 +34,6 @@ export const DEFAULT_SETTINGS: Settings = {
 /** Streets are drawn from data in the OpenMapTiles schema, whose licence asks for this credit. */
 const OWN_STREETS = { tileUrl: '/streets/{z}/{x}/{y}.png', tileCredit: '© OpenMapTiles' };
 
-const VALKEY_URL_RULE = 'must look like redis://:password@host:6379/0, with rediss:// for TLS';
 const TILE_URL_RULE = 'must be an http:// or https:// address with {z}, {x}, {y} and no other placeholder';
 // What a Content-Security-Policy can name.
 const TILE_HOST = /^[a-z\d.-]+$/;
@@ -75,13 +75,8 @@ const environmentSchema = z.object({
   OPERATOR_CONTACT: z.string().optional(),
   TRUST_PROXY: z.stringbool('must be true or false').default(DEFAULT_SETTINGS.trustProxy),
   MAX_CONNECTIONS: wholeNumberSchema(1, 1_000_000).default(DEFAULT_SETTINGS.maxConnections),
-  VALKEY_URL: z
-    .string()
-    .transform((url) =>
-      url.replace(/^(?:redis|valkey)(s?):/i, (_, tls: string) => `redis${tls.toLowerCase()}:`),
-    )
-    .pipe(z.url(VALKEY_URL_RULE).regex(/^rediss?:\/\/[^/?#]+(\/\d*)?$/, VALKEY_URL_RULE))
-    .optional(),
+  VALKEY_URL: valkeyUrlSchema.optional(),
+  SERVICE_SECRET: z.string().optional(),
   METRICS_HOST: hostSchema,
   METRICS_PORT: portSchema.optional(),
 });
@@ -112,7 +107,7 @@ export function readSettings(environment: Readonly<Record<string, string | undef
     operatorContact: OPERATOR_CONTACT,
     trustProxy: TRUST_PROXY,
     maxConnections: MAX_CONNECTIONS,
-    valkeyUrl: VALKEY_URL,
+    valkey: VALKEY_URL ? valkeySettingsOf(VALKEY_URL, result.data.SERVICE_SECRET) : undefined,
     metrics: METRICS_PORT === undefined ? undefined : { host: METRICS_HOST, port: METRICS_PORT },
   };
 }

@@ -2,7 +2,7 @@
 import { areasIn, cell, hex, kindsOf, loneCell, relayFrame, tile, times } from '../hub/__tests__/testHub';
 import type { RunningServer, ServerOptions } from '../index';
 import { from, LiveClient, newHash, startOnLoopback, until } from './liveClient';
-import { describeWithValkey, startValkey, type ValkeyProcess } from './withValkey';
+import { describeWithValkey, SERVICE_SECRET, startValkey, type ValkeyProcess } from './withValkey';
 
 const CHANNEL = hex(1);
 const wake = jest.fn();
@@ -59,6 +59,14 @@ function contract(start: () => Promise<RunningServer[]>) {
     const count = (scope?: string) => answers.filter((answer) => answer.scope === scope).length;
     expect([count(undefined), count('device'), count('network')]).toEqual([31, 9, 20]);
     expect(await snapshot(0, tile(0))).toHaveLength(31);
+  });
+
+  test('a march behind one address is accepted, whichever process each report reaches', async () => {
+    const reporters = await Promise.all(times(2, (at) => connect(at, '192.0.2.1')));
+    const answers = [];
+    // Northwards, over the border of a tile.
+    for (let at = 0; at < 50; at++) answers.push(await reporters[at % 2]!.report(cell(40 * at), 'gathering'));
+    expect(kindsOf(answers)).toEqual(times(50, () => 'reported'));
   });
 
   test('"subscribed" follows every accepted report, and no area goes backwards, whenever one subscribes', async () => {
@@ -160,7 +168,9 @@ describeWithValkey('two processes on one Valkey', () => {
   let valkey: ValkeyProcess;
   contract(async () => {
     valkey = await startValkey();
-    return Promise.all(times(2, () => startOnLoopback({ ...OPTIONS, valkeyUrl: valkey.url })));
+    return Promise.all(
+      times(2, () => startOnLoopback({ ...OPTIONS, valkey: { url: valkey.url, secret: SERVICE_SECRET } })),
+    );
   });
   afterEach(() => valkey.stop());
 });

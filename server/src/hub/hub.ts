@@ -34,7 +34,6 @@ import { Turns } from './turns';
 import { STANDING_WORK, WORK, WorkLimit } from './workLimit';
 
 export interface HubOptions {
-  readonly now: () => number;
   readonly store: Store;
   readonly randomness: AreaRandomness;
   readonly pushGateway: Pick<PushGateway, 'wake'>;
@@ -53,14 +52,14 @@ export class Hub {
   private readonly subscriptions: Subscriptions;
   private readonly relay: Relay;
 
-  constructor({ now, store, randomness, pushGateway, caps, totals = NO_TOTALS }: HubOptions) {
+  constructor({ store, randomness, pushGateway, caps, totals = NO_TOTALS }: HubOptions) {
     const evict = (connection: Connection, cap: Capped): void => {
       totals.evicted(cap);
       connection.peer.send(frameOf(serverFull(cap).answer));
       this.drop(connection, CLOSE_CODES.tryLater, 'full');
     };
     this.context = {
-      now,
+      now: () => store.now(),
       store,
       caps: { ...DEFAULT_CAPS, ...caps },
       work: new WorkLimit(STANDING_WORK),
@@ -105,7 +104,7 @@ export class Hub {
   /** A peer that is refused is told why and closed, and the connection that comes back is inert. */
   connect(peer: Peer, address: string): Connection {
     const { store, now } = this.context;
-    const connection = new Connection(peer, saltedNetworkOf(store.salt, address), now());
+    const connection = new Connection(peer, saltedNetworkOf(store.secretSalt, address), now());
     if (!store.isReady) this.turnAway(connection, UNAVAILABLE);
     else this.roster.add(connection);
     return connection;

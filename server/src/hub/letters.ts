@@ -43,8 +43,8 @@ export function letterPlaces(mailbox: string): Place<'letters'>[] {
   return RELAY_TYPES.map((type) => letterPlace(mailbox, type));
 }
 
-export function tokenPlace(mailbox: string): Place<'pushTokens'> {
-  return { table: 'pushTokens', key: mailbox };
+export function tokenPlace(key: string): Place<'pushTokens'> {
+  return { table: 'pushTokens', key };
 }
 
 /** A letter is held even when it is delivered, because a socket can die without a sign. */
@@ -63,9 +63,9 @@ export function posting({ from, to }: Route, letter: Letter, sender: Network, no
   return { deletes, puts: [put], news: { topic: to, content: letter } };
 }
 
-/** What to write so that these mailboxes have this token. */
+/** What to write so that this token is kept under each of these keys. */
 export function tokenPuts(
-  mailboxes: readonly string[],
+  keys: readonly string[],
   token: string,
   owner: Network,
   read: Read,
@@ -73,13 +73,13 @@ export function tokenPuts(
 ): Put[] {
   const value = { token, keptAt: now };
   const shelf = blurred(owner);
-  return mailboxes
-    .filter((mailbox) => {
-      const kept = read('pushTokens', mailbox);
+  return keys
+    .filter((key) => {
+      const kept = read('pushTokens', key);
       return kept?.token !== token || now - kept.keptAt >= PUSH_TOKEN_RENEWAL_MS;
     })
-    .map((mailbox) => ({
-      ...tokenPlace(mailbox),
+    .map((key) => ({
+      ...tokenPlace(key),
       value,
       expiresAt: now + PUSH_TOKEN_LIFETIME_MS,
       weight: weightOf(2 * token.length, owner),

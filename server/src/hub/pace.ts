@@ -37,7 +37,7 @@ export class Pace {
 
   countRequest(address: string, kind: RequestKind): Refusal | undefined {
     const work = kind === 'handshake' ? this.visits : this.context.work;
-    const network = saltedNetworkOf(this.context.store.salt, address);
+    const network = saltedNetworkOf(this.context.store.secretSalt, address);
     if (work.loadOf(network) > 1) return NETWORK_TOO_FAST;
     work.charge(network, WORK[kind]);
     return undefined;

@@ -64,13 +64,15 @@ export class Relay {
     work.charge(member.network, WORK.relay);
 
     const key = this.keyOf(channelId, 1 - own.side);
+    const tokenKey = this.tokenKeyOf({ key });
     // The clock orders the letters of several processes, and the count those of one millisecond.
     this.lastArrival = Math.max(this.lastArrival + 1, now() * 1000);
     const letter: Letter = { nonce, ciphertext, type, sentAt, arrival: this.lastArrival };
     store.transact({
-      reads: [tokenPlace(key)],
+      sender: member.network[0],
+      reads: [tokenPlace(tokenKey)],
       decide: (read, time) => ({
-        result: read('pushTokens', key),
+        result: read('pushTokens', tokenKey),
         ...posting({ from: own.key, to: key }, letter, member.network, time),
       }),
       done: (push, wasHeard) => {
@@ -103,11 +105,13 @@ export class Relay {
     const { mailboxes, network, tokenKeptAt = Infinity } = member;
     if (this.context.now() - tokenKeptAt < PUSH_TOKEN_RENEWAL_MS) return;
     member.tokenKeptAt = this.context.now();
+    const keys = mailboxes.map(this.tokenKeyOf);
     this.context.store.transact({
-      reads: mailboxes.map(({ key }) => tokenPlace(key)),
+      sender: network[0],
+      reads: keys.map(tokenPlace),
       decide: (read, now) => ({
         result: undefined,
-        puts: mailboxes.flatMap(({ key }) => {
+        puts: keys.flatMap((key) => {
           const kept = read('pushTokens', key);
           return kept ? tokenPuts([key], kept.token, network, read, now) : [];
         }),
@@ -124,23 +128,26 @@ export class Relay {
     finish: Finish,
   ): void {
     const { network } = member;
-    const keys = mailboxes.map(({ key }) => key);
     const letters = mailboxes.flatMap((mailbox) =>
       letterPlaces(mailbox.key).map((place) => ({ mailbox, place })),
     );
-    const untokened = (token ? givenUp : [...givenUp, ...mailboxes]).map(({ key }) => tokenPlace(key));
+    const tokened = token ? mailboxes.map(this.tokenKeyOf) : [];
+    const untokened = (token ? givenUp : [...givenUp, ...mailboxes]).map(this.tokenKeyOf);
+    const tokenPlaces = [...tokened, ...untokened].map(tokenPlace);
     this.context.store.transact({
-      reads: [...letters.map(({ place }) => place), ...(token ? keys.map(tokenPlace) : []), ...untokened],
-      decide: (read, now) => ({
-        result: letters.map(({ mailbox, place }) => ({
+      sender: network[0],
+      reads: [...letters.map(({ place }) => place), ...tokenPlaces],
+      decide: (read, now) => {
+        const held = letters.map(({ mailbox, place: { key } }) => ({
           mailbox,
-          key: place.key,
-          letter: read('letters', place.key),
-        })),
-        deletes: untokened.filter(({ key }) => read('pushTokens', key)),
-        puts: token ? tokenPuts(keys, token, network, read, now) : undefined,
-      }),
-      done: (held) => {
+          key,
+          letter: read('letters', key),
+        }));
+        const deletes = untokened.filter((key) => read('pushTokens', key)).map(tokenPlace);
+        const puts = token ? tokenPuts(tokened, token, network, read, now) : [];
+        return { result: { held, tokensWritten: deletes.length + puts.length }, deletes, puts };
+      },
+      done: ({ held, tokensWritten }) => {
         const frames = held
           .flatMap(({ mailbox, key, letter: stored }) => {
             const letter = newerOf(stored, member.earlyLetters?.get(key));
@@ -149,7 +156,7 @@ export class Relay {
           .sort((a, b) => a.letter.arrival - b.letter.arrival)
           .map(({ mailbox, letter }) => frameFor(mailbox, letter));
         member.earlyLetters = undefined;
-        this.context.work.charge(network, frames.length * WORK.answer);
+        this.context.work.charge(network, frames.length * WORK.answer + tokensWritten * WORK.pushToken);
         if (frames.length > 0) member.peer.sendAll(frames);
         finish();
       },
@@ -177,6 +184,10 @@ export class Relay {
     this.mailboxes.delete(mailbox.key);
     this.context.store.unlisten(mailbox.key);
   }
+
+  /** A token names a phone, so whoever reads the store must not be able to tell its mailbox. */
+  private readonly tokenKeyOf = ({ key }: Pick<Mailbox, 'key'>): string =>
+    salted(this.context.store.secretSalt, key);
 
   private keyOf(channelId: string, side: number): string {
     return salted(this.context.store.salt, `${side}${channelId}`);

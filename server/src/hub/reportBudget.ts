@@ -1,6 +1,6 @@
 import { MINUTE_MS, type Category } from '@cwm/core';
 import type { Tables } from '../store/store';
-import { LOOPBACK, type Network } from './network';
+import { LOOPBACK, salted, type Network } from './network';
 import { forgottenAt, FULL_COST, type Price } from './reportCost';
 
 export type Spending = Tables['networks'];
@@ -12,16 +12,16 @@ const BUSY_ABOVE = 4 * FULL_COST;
 const KEPT_FOR_NEWS = 3 * FULL_COST;
 
 export interface Account {
-  /** The salted prefix. */
+  /** The prefix, salted once more, or the start of it would tie the account to the network's held messages. */
   readonly key: string;
   readonly budget: number;
 }
 
 /** The budgets that a report is paid from. A /64 needs none of its own, since its /56 has no more than one address. */
-export function accountsOf(network: Network): Account[] {
+export function accountsOf(salt: string, network: Network): Account[] {
   if (network === LOOPBACK) return [];
-  return network.slice(0, 2).map((key, at) => ({
-    key,
+  return network.slice(0, 2).map((prefix, at) => ({
+    key: salted(salt, prefix),
     budget: at === 0 && network.length > 1 ? BUDGET_OF_A_48 : BUDGET,
   }));
 }

@@ -41,8 +41,8 @@ export function reportTransaction(
   { cellId, category, deviceHash }: ReportMessage,
   done: Finish,
 ): Transaction<Outcome> {
-  const device = salted(store.salt, deviceHash);
-  const accounts = accountsOf(network);
+  const device = salted(store.secretSalt, deviceHash);
+  const accounts = accountsOf(store.secretSalt, network);
   const tileId = tileOfCell(cellId);
   const around = Object.values(cellsAround(cellId));
 
@@ -115,6 +115,8 @@ export function reportTransaction(
       ...accounts.map(({ key }) => ({ table: 'networks', key }) as const),
     ],
     peeks: around.map((key) => ({ table: 'areas', key })),
+    isUrgent: true,
+    sender: network[0],
     // The tile's feed would gather their news anyway.
     series: tileId,
     decide,

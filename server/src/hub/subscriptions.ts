@@ -19,7 +19,7 @@ const BUSY_TILE_KEPT_MS = MINUTE_MS;
 
 /** Who watches which tile, and what each of them has yet to hear. */
 export class Subscriptions {
-  readonly rota = new Rota();
+  private readonly rota = new Rota();
   private readonly feeds = new Map<TileId, TileFeed>();
   private readonly shares = new Shares<Connection>();
   private readonly snapshots: Snapshots;
@@ -112,11 +112,14 @@ export class Subscriptions {
     const loading = feeds.filter(({ waiters }) => waiters);
     let missing = loading.length;
     if (missing === 0) return then();
-    const arrived = (): void => void (--missing === 0 && then());
+    const arrived = (): void => {
+      if (--missing === 0) then();
+    };
     for (const feed of loading) if (feed.waiters?.push(arrived) === 1) this.load(feed, subscriber);
   }
 
   private load(feed: TileFeed, { network }: Connection): void {
+    this.context.work.charge(network, WORK.loadedTile);
     this.context.store.listAreas(feed.tileId, (states) => {
       this.context.work.charge(network, states.length * WORK.loadedArea);
       if (this.feeds.get(feed.tileId) !== feed) return;

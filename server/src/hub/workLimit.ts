@@ -1,19 +1,24 @@
 import { SECOND_MS } from '@cwm/core';
 import { LOOPBACK, type Network } from './network';
 
-/** What things cost, in units of roughly 20 µs of the process's time. */
+/** What things cost, in units of roughly 20 µs of the process's time or 4 µs of Valkey's, whose one core serves all processes. */
 export const WORK = {
   handshake: 8,
   frame: 1,
   perFrameByte: 1 / 512,
   tile: 1,
-  channel: 2,
+  /** Listening to it, and reading what is held for it. */
+  channel: 5,
+  /** Storing or deleting one channel's push token. */
+  pushToken: 8,
   /** A frame that is sent in answer, and each byte of it that has to be serialised first. */
   answer: 1,
   perAnswerByte: 1 / 4096,
+  /** Fetching a tile that nobody watched from the store, and each of its areas. */
+  loadedTile: 4,
   loadedArea: 1 / 4,
   report: 8,
-  relay: 8,
+  relay: 16,
   httpRequest: 100,
 } as const;
 

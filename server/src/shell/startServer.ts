@@ -53,12 +53,12 @@ function closeServer(server: Server): Promise<void> {
 }
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { host, port, trustProxy, valkeyUrl, web, pushGateway = createLocalPushGateway() } = options;
+  const { host, port, trustProxy, valkey, web, pushGateway = createLocalPushGateway() } = options;
   const webSite = web && createWebSite(web, options);
   const streets = options.streetsDir ? createStreetsHost(options.streetsDir) : undefined;
   const caps = { ...DEFAULT_CAPS, ...capsForConnections(options.maxConnections), ...options.caps };
-  const store = valkeyUrl
-    ? await ValkeyStore.open({ url: valkeyUrl, now, warn, caps: options.caps })
+  const store = valkey
+    ? await ValkeyStore.open({ ...valkey, warn, caps: options.caps })
     : new MemoryStore({ now, caps });
   let closed: Promise<void> | undefined;
   const isReady = (): boolean => store.isReady && !closed;
@@ -69,7 +69,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   });
   const metrics = options.metrics && { ...options.metrics, ...createMetrics(read) };
   const totals = metrics ?? NO_TOTALS;
-  const hub: Hub = new Hub({ now, store, randomness: secureRandomness, pushGateway, caps, totals });
+  const hub: Hub = new Hub({ store, randomness: secureRandomness, pushGateway, caps, totals });
   const sockets: Sockets = new Sockets(hub, caps, totals);
 
   const addressOf = createAddressReader(trustProxy, warn);
@@ -109,7 +109,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   const shutDown = async (): Promise<void> => {
     // A process that is alone has nobody to hand its clients to, and must make way for the next.
-    if (valkeyUrl) await drain(hub);
+    if (valkey) await drain(hub);
     webSockets.close();
     const ended = [server, metrics?.server].map((listener) => listener && closeServer(listener));
     hub.stop();

@@ -54,9 +54,10 @@ export interface MemoryStoreOptions {
 export class MemoryStore implements Store {
   readonly isReady = true;
   readonly salt = newSalt();
+  readonly secretSalt = newSalt();
   readonly knownSince: number;
   readonly caps: StoreCaps;
-  private readonly now: () => number;
+  readonly now: () => number;
   private readonly tables: Record<Table, MemoryTable>;
   private readonly topics = new Set<string>();
   private readonly read = ((table, key) => this.tables[table].records.get(key)) as Read;

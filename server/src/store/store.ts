@@ -77,6 +77,9 @@ export interface Transaction<Result> {
   readonly reads: readonly Place[];
   /** What it may read too, where a value that is a moment old will do. */
   readonly peeks?: readonly Place[];
+  /** When transactions have to wait, urgent ones go first, and senders take turns. */
+  readonly isUrgent?: boolean;
+  readonly sender?: string;
   /** Those of one series that come in quick succession may be held for a moment, to be run together. */
   readonly series?: string;
   /** It may run more than once, and only its last decision counts. */
@@ -98,12 +101,17 @@ export interface StoreEvents {
  */
 export interface Store {
   readonly isReady: boolean;
+  /** For names that nobody can guess, such as a channel's. It lies in the store. */
   readonly salt: string;
+  /** For addresses and devices. Whoever reads the store does not learn it, and so cannot test guesses. */
+  readonly secretSalt: string;
   /** When it was last empty. */
   readonly knownSince: number;
   readonly caps: StoreCaps;
   /** The summed weights of each table. Other processes' writes can show a moment late. */
   readonly usage: StoreCaps;
+  /** The service's time, on which all its processes agree. */
+  now(): number;
   attach(events: StoreEvents): void;
   /** Reads, decides and writes as one step: nobody changes what was read in between. */
   transact<Result>(transaction: Transaction<Result>): void;

@@ -208,11 +208,14 @@ test.each([
 });
 
 test('twelve /56s of one /48 that invent all the devices they can leave a stranger its whole budget', () => {
-  const { hub, report } = createTestHub();
+  const { hub, connect, report } = createTestHub();
+  const invented = () => ({ kind: 'report', cellId: '0:0', category: 'fight', deviceHash: newDevice() });
   const inventDevices = () => {
-    for (let sent = 0; ; sent++) {
-      if (sent % 4000 === 0) jest.advanceTimersByTime(WORK_WINDOW_MS);
-      if (report(cell(3200), { address: inOne48(sent % 12) }).kind !== 'reported') return;
+    for (let turn = 0, isRefused = false; !isRefused; turn++) {
+      if (turn % 24 === 0) jest.advanceTimersByTime(WORK_WINDOW_MS);
+      const sender = connect(inOne48(turn % 12));
+      isRefused = accepted(times(150, () => sender.say(invented())).flat()) === 0;
+      sender.leave();
     }
   };
   inventDevices();

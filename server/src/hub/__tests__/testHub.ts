@@ -98,7 +98,7 @@ export function createTestHub(caps: Partial<Caps> = {}, options: Partial<HubOpti
   const pushGateway = createLocalPushGateway();
   const now = () => Date.now();
   const store = new MemoryStore({ now, caps });
-  const hub = new Hub({ now, store, randomness: secureRandomness, pushGateway, caps, ...options });
+  const hub = new Hub({ store, randomness: secureRandomness, pushGateway, caps, ...options });
   const connect = (address?: string) => new TestClient(hub, address);
   const report = (
     cellId: string,

@@ -3,7 +3,7 @@ import { connect } from 'node:net';
 import { WebSocket } from 'ws';
 import { cellOf, tileOfCell, WIRE_LIMITS } from '@cwm/core';
 import { from, LiveClient, startOnLoopback, until } from '../../__tests__/liveClient';
-import { cell } from '../../hub/__tests__/testHub';
+import { loneCell } from '../../hub/__tests__/testHub';
 import type { RunningServer, ServerOptions } from '../../index';
 
 const CELL = cellOf({ lat: 52.52, lng: 13.405 });
@@ -12,7 +12,7 @@ let server: RunningServer;
 
 const start = async (options?: Partial<ServerOptions>) => (server = await startOnLoopback(options)).url;
 const answerToFight = async (header: string, index: number) =>
-  (await (await LiveClient.connect(server.url, from(header))).report(cell(index))).kind;
+  (await (await LiveClient.connect(server.url, from(header))).report(loneCell(index))).kind;
 
 afterEach(async () => {
   await server.close();

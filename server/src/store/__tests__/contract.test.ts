@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { HOUR_MS } from '@cwm/core';
 import { until } from '../../__tests__/liveClient';
-import { describeWithValkey, startValkey } from '../../__tests__/withValkey';
+import { describeWithValkey, SERVICE_SECRET, startValkey } from '../../__tests__/withValkey';
 import { MemoryStore } from '../memoryStore';
 import type { Store } from '../store';
 import { ValkeyStore } from '../valkey/valkeyStore';
@@ -188,7 +188,8 @@ describe('the store in memory', () =>
 describeWithValkey('the store in Valkey', () =>
   contract(async () => {
     const valkey = await startValkey();
-    const open = () => ValkeyStore.open({ url: valkey.url, now, caps, warn: console.warn });
+    const open = () =>
+      ValkeyStore.open({ url: valkey.url, secret: SERVICE_SECRET, caps, warn: console.warn });
     const stores = await Promise.all([open(), open()]);
     const close = () => {
       stores.forEach((store) => store.close());

@@ -1,48 +1,15 @@
-import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
-import { connect, createServer, type AddressInfo } from 'node:net';
-import { Valkey } from 'iovalkey';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@cwm/core';
-import { from, LiveClient, newHash, startOnLoopback, until } from '../../__tests__/liveClient';
-import { describeWithValkey, freePort, startValkey, type ValkeyProcess } from '../../__tests__/withValkey';
+import { from, LiveClient, newHash, until } from '../../__tests__/liveClient';
+import { describeWithValkey, freePort, SERVICE_SECRET } from '../../__tests__/withValkey';
 import { DEFAULT_CAPS } from '../../caps';
 import { areasIn, cell, kindsOf, loneCell, relayFrame, tile, times } from '../../hub/__tests__/testHub';
-import { StartError, type RunningServer } from '../../index';
-import { ValkeyStore } from '../valkey/valkeyStore';
+import { StartError } from '../../index';
+import type { ValkeyStore } from '../valkey/valkeyStore';
+import { healthOf, walkerOn, withValkeyService } from './valkeyService';
 
 describeWithValkey('a service on Valkey', () => {
-  let cleanUps: (() => unknown)[];
-  let log: string[];
-  beforeEach(() => {
-    [cleanUps, log] = [[], []];
-    jest.spyOn(console, 'warn').mockImplementation((line) => log.push(line));
-  });
-  afterEach(async () => {
-    for (const cleanUp of cleanUps.reverse()) await cleanUp();
-    jest.restoreAllMocks();
-  });
-
-  async function newValkey(flags?: string[], port?: number) {
-    const valkey = await startValkey(flags, port);
-    cleanUps.push(valkey.stop);
-    return valkey;
-  }
-  async function newServer({ url }: { url: string }) {
-    const server = await startOnLoopback({ valkeyUrl: url, trustProxy: true });
-    cleanUps.push(server.close);
-    return server;
-  }
-  function adminOf({ url }: ValkeyProcess) {
-    const admin = new Valkey(url);
-    cleanUps.push(() => admin.disconnect());
-    return admin;
-  }
-  const healthOf = async ({ url }: RunningServer) => (await fetch(`${url}/healthz`)).status;
-  async function walkerOn({ url }: RunningServer) {
-    const walker = await LiveClient.connect(url);
-    const { knownSince } = await walker.subscribe(tile(0));
-    return { walker, knownSince, areas: areasIn(walker.received) };
-  }
+  const { log, cleanUps, newValkey, newServer, newStore, adminOf, slowWireTo } = withValkeyService();
 
   test.each([
     [['--save', '60', '1'], 'saves to disk. Start it with --save ""'],
@@ -80,7 +47,7 @@ describeWithValkey('a service on Valkey', () => {
     await expect(newServer({ url: `redis://:wrong@127.0.0.1:${port}` })).rejects.toThrow('WRONGPASS');
   });
 
-  test('is given no address, device hash or channel, expires every key and writes no file', async () => {
+  test('is given no address, device hash, channel or secret, expires every key and writes no file', async () => {
     const valkey = await newValkey();
     const admin = adminOf(valkey);
     const monitor = await admin.monitor();
@@ -95,6 +62,7 @@ describeWithValkey('a service on Valkey', () => {
     await client.relay(relayFrame(channel, 'fix', 1));
     await until(() => commands.includes('c2VhbGVk'));
     expect(commands).not.toMatch(new RegExp(`203\\.0\\.113|${device.slice(0, 16)}|${channel.slice(0, 16)}`));
+    expect(commands).not.toContain(SERVICE_SECRET);
 
     const longest = {
       areas: 31 * MINUTE_MS,
@@ -196,20 +164,8 @@ describeWithValkey('a service on Valkey', () => {
 
   test('gives a distant process its turn at a record that a near one never leaves alone', async () => {
     const valkey = await newValkey();
-    const slowWire = createServer((client) => {
-      const upstream = connect(valkey.port, '127.0.0.1').on('error', () => undefined);
-      upstream.pipe(client.on('error', () => undefined).on('close', () => upstream.destroy()));
-      client.on('data', (data) => setTimeout(() => upstream.write(data), 40));
-    }).listen(0, '127.0.0.1');
-    await once(slowWire, 'listening');
-    cleanUps.push(() => slowWire.close());
-    const open = async (url: string) => {
-      const store = await ValkeyStore.open({ url, now: Date.now, warn: console.warn });
-      cleanUps.push(() => store.close());
-      return store;
-    };
-    const near = await open(valkey.url);
-    const far = await open(`redis://127.0.0.1:${(slowWire.address() as AddressInfo).port}`);
+    const far = await newStore(await slowWireTo(valkey, 40));
+    const near = await newStore(valkey);
     const count = (store: ValkeyStore) =>
       new Promise<number>((done) =>
         store.transact({

@@ -1,6 +1,7 @@
 import { ReplyError, type Valkey } from 'iovalkey';
 import { VALKEY_BYTES } from '../../caps';
 import { StartError } from '../../startError';
+import { OTHER_SECRET } from './scripts';
 
 /** Each setting, what it must look like, what it would do otherwise, and a value that will do. */
 const REQUIRED = [
@@ -15,10 +16,16 @@ const refusal = (why: string): StartError => new StartError(`The Valkey of VALKE
 
 /** Turns Valkey's own refusal of this server into a line for the operator. */
 export function explained(error: unknown): unknown {
+  if (!(error instanceof ReplyError)) return error;
   const { message } = error as Error;
-  const isRefusal =
-    error instanceof ReplyError && /^(NOAUTH|WRONGPASS|NOPERM|DENIED|ERR (AUTH|DB|unknown))/.test(message);
-  return isRefusal ? refusal(`refuses this server: ${message.split(/\.?\s*(?:\n|$)/)[0]}`) : error;
+  if (message.startsWith(OTHER_SECRET)) {
+    return new StartError('SERVICE_SECRET is not that of the other processes on this Valkey.');
+  }
+  if (!/^(NOAUTH|WRONGPASS|NOPERM|DENIED|ERR (AUTH|DB|unknown))/.test(message)) return error;
+  // Valkey quotes the arguments of a command that it does not know, and those of AUTH are the password.
+  const cause = message.split(/, with args|\.?\s*(?:\n|$)/)[0];
+  const hint = message.startsWith('WRONGPASS') ? '. If the password has a % in it, write that as %25' : '';
+  return refusal(`refuses this server: ${cause}${hint}`);
 }
 
 /** Throws a `StartError` unless this Valkey is fit to use. Its `runId` changes when it restarts. */

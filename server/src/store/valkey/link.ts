@@ -1,10 +1,13 @@
-import { Valkey } from 'iovalkey';
 import { DAY_MS, MINUTE_MS } from '@cwm/core';
 import { capsForValkey, type StoreCaps } from '../../caps';
 import { newSalt } from '../../secureRandomness';
 import { TABLES, type News, type Table } from '../store';
+import { newClient, type Client } from './client';
+import { ValkeyClock } from './clock';
+import { TooFarError, type Distance } from './distance';
 import { explained, inspect } from './inspect';
-import { SCRIPTS, type Scripts } from './scripts';
+import type { Pulse } from './scripts';
+import { Secrecy } from './secrecy';
 import { Topics, type WhenAnswered } from './topics';
 import { Transactions } from './transactions';
 
@@ -13,6 +16,8 @@ const PULSE_MS = 500;
 const SILENT_TICKS_UNTIL_LOST = 5;
 const PULSE_INPUT = {
   tables: TABLES,
+  /** A process counts as being there for this long after its pulse. */
+  presenceMs: 4 * PULSE_MS,
   /** After longer than this with no process to take reports, the service cannot vouch for the time before. */
   longestGapMs: MINUTE_MS,
   /** The salt must outlive every record that it names. */
@@ -21,7 +26,7 @@ const PULSE_INPUT = {
 
 export interface LinkOptions {
   readonly url: string;
-  readonly now: () => number;
+  readonly secret: string;
   readonly caps?: Partial<StoreCaps>;
 }
 
@@ -35,17 +40,6 @@ export interface LinkEvents {
 const usageOf = (totals: readonly number[]): StoreCaps =>
   Object.fromEntries(TABLES.map((table, at) => [table, totals[at] ?? 0])) as StoreCaps;
 
-function newClient(url: string): Valkey & Scripts {
-  // It never reconnects or resends: after a gap this process may have missed news, and has to start afresh.
-  const options = {
-    lazyConnect: true,
-    retryStrategy: () => null,
-    enableOfflineQueue: false,
-    disconnectTimeout: 0,
-  };
-  return new Valkey(url, { ...options, scripts: SCRIPTS }) as Valkey & Scripts;
-}
-
 /** One process's two connections to Valkey, from opening them until anything goes wrong. */
 export class Link {
   salt = newSalt();
@@ -53,11 +47,12 @@ export class Link {
   caps = capsForValkey(0);
   usage = usageOf([]);
   isReady = false;
-  readonly client: Valkey & Scripts;
+  readonly client: Client;
+  readonly clock: ValkeyClock;
+  readonly secrecy: Secrecy;
   readonly topics: Topics;
   readonly transactions = new Transactions(this);
-  readonly now: () => number;
-  private readonly listener: Valkey;
+  private readonly listener: Client;
   private readonly ticker = setInterval(() => this.tick(), PULSE_MS);
   private isOver = false;
   /** How long an answer has been awaited. 0 when none is. */
@@ -65,10 +60,12 @@ export class Link {
 
   constructor(
     private readonly options: LinkOptions,
+    private readonly distance: Distance,
     private readonly events: LinkEvents,
   ) {
-    this.now = options.now;
+    this.secrecy = new Secrecy(options.secret);
     this.client = newClient(options.url);
+    this.clock = new ValkeyClock(this.client);
     this.listener = newClient(options.url);
     this.topics = new Topics(this.listener, this.whenAnswered, (news) => this.isOver || events.onNews(news));
     const clients = [this.client, this.listener];
@@ -87,11 +84,12 @@ export class Link {
     return this.topics.prefix;
   }
 
-  readonly whenAnswered: WhenAnswered = (promise, then) =>
-    void promise.then(
+  readonly whenAnswered: WhenAnswered = (promise, then) => {
+    promise.then(
       (value) => this.isOver || then(value),
       (error) => this.fail(error),
     );
+  };
 
   onCommitted(totals: readonly number[], evictedFrom: readonly Table[]): void {
     this.usage = usageOf(totals);
@@ -111,25 +109,34 @@ export class Link {
     else if (this.silentTicks++ >= SILENT_TICKS_UNTIL_LOST) this.fail(new Error('it does not answer'));
   }
 
-  /** Checks that Valkey is there, fit and the same as before, and sweeps its indexes. */
+  /** Checks that Valkey is there, fit, near enough and the same as before, and sweeps its indexes. */
   private pulse(): void {
+    const { client, listener, clock, distance, secrecy } = this;
     this.silentTicks = 1;
+    const checks = Promise.all([distance.measure(clock.correct()), listener.ping(), inspect(client)]);
     // Nothing is written before Valkey has passed, not even the salt.
-    this.whenAnswered(Promise.all([inspect(this.client), this.listener.ping()]), ([{ maxMemory, runId }]) => {
-      const input = { ...PULSE_INPUT, runId, salt: newSalt(), now: String(this.now()) };
+    this.whenAnswered(checks, ([, , { maxMemory, runId }]) => {
+      const own = { runId, salt: newSalt(), fingerprint: secrecy.fingerprint, isNear: distance.isNear };
       this.caps = { ...capsForValkey(maxMemory), ...this.options.caps };
-      this.whenAnswered(this.client.pulse(JSON.stringify(input)), ([salt, knownSince, isSwept, totals]) => {
-        if (this.isReady && salt !== this.salt) return this.fail(new Error('it was emptied'));
-        this.salt = salt;
-        this.knownSince = Number(knownSince);
-        this.usage = usageOf(totals);
-        this.silentTicks = 0;
-        if (!isSwept) return this.pulse();
-        if (this.isReady) return;
-        this.isReady = true;
-        this.events.onReady();
-      });
+      this.whenAnswered(client.pulse(JSON.stringify({ ...PULSE_INPUT, ...own })), (pulse) =>
+        this.onPulse(pulse),
+      );
     });
+  }
+
+  private onPulse([salt, knownSince, isSwept, isAnyNear, totals]: Pulse): void {
+    if (this.isReady && salt !== this.salt) return this.fail(new Error('it was emptied'));
+    // When no process is near, the far ones go on, since a slow service is better than none.
+    if (isAnyNear && this.distance.isFar) return this.fail(new TooFarError());
+    this.salt = salt;
+    this.knownSince = Number(knownSince);
+    this.usage = usageOf(totals);
+    this.silentTicks = 0;
+    if (!isSwept) return this.pulse();
+    if (this.isReady) return;
+    if (isAnyNear && !this.distance.hadQuickTrip) return this.pulse();
+    this.isReady = true;
+    this.events.onReady();
   }
 
   private fail(cause: unknown): void {

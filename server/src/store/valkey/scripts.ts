@@ -8,9 +8,11 @@
 import { FLOODED_PART } from '../store';
 
 export const KEY_PREFIX = 'cwm1:';
+/** The error that a process gets whose secret is not that of the others. */
+export const OTHER_SECRET = 'OTHERSECRET';
 
 const SHARED = `
-local PREFIX, SWEEP_LIMIT, INDEX_MARGIN_MS, CLAIM_MS = '${KEY_PREFIX}', 1000, 60000, 250
+local PREFIX, SWEEP_LIMIT, INDEX_MARGIN_MS = '${KEY_PREFIX}', 1000, 60000
 local SERVICE = PREFIX .. 'service'
 local time = redis.call('TIME')
 local now = time[1] * 1000 + math.floor(time[2] / 1000)
@@ -57,23 +59,34 @@ local function totalsOf(names)
 end
 `;
 
-/** Takes {tables, runId, salt, now, longestGapMs, lifetimeMs}. The salt is used only for a new service. Gives a `Pulse`. */
+/**
+ * Takes {tables, runId, salt, fingerprint, isNear, presenceMs, longestGapMs, lifetimeMs}. The salt is used only
+ * for a new service. Gives a `Pulse`.
+ */
 const pulse = `${SHARED}
 local input = cjson.decode(ARGV[1])
+-- Two keys that last only while a process renews them: the processes' secret's fingerprint, and that one of them is near.
+local FINGERPRINT, NEAR = PREFIX .. 'fingerprint', PREFIX .. 'near'
+if (redis.call('GET', FINGERPRINT) or input.fingerprint) ~= input.fingerprint then
+  return redis.error_reply('${OTHER_SECRET} is in use')
+end
+redis.call('SET', FINGERPRINT, input.fingerprint, 'PX', input.presenceMs)
+if input.isNear then redis.call('SET', NEAR, 1, 'PX', input.presenceMs) end
+
 local runId, pulsedAt = unpack(redis.call('HMGET', SERVICE, 'runId', 'pulsedAt'))
 -- A Valkey that has restarted knows nothing, or only what some old file of its own held.
 local isNew = runId ~= input.runId
 if isNew then redis.call('HSET', SERVICE, 'runId', input.runId, 'salt', input.salt) end
-if isNew or now - pulsedAt > input.longestGapMs then redis.call('HSET', SERVICE, 'knownSince', input.now) end
+if isNew or now - pulsedAt > input.longestGapMs then redis.call('HSET', SERVICE, 'knownSince', now) end
 redis.call('HSET', SERVICE, 'pulsedAt', now)
 redis.call('PEXPIRE', SERVICE, input.lifetimeMs)
 local isSwept = 1
 for _, name in ipairs(input.tables) do if not sweep(name) then isSwept = 0 end end
 local service = redis.call('HMGET', SERVICE, 'salt', 'knownSince')
-return { service[1], service[2], isSwept, totalsOf(input.tables) }
+return { service[1], service[2], isSwept, redis.call('EXISTS', NEAR), totalsOf(input.tables) }
 `;
 
-/** Takes {tables, salt, process, commits}, and applies each commit whose reads still hold. Gives a `Receipt`. */
+/** Takes {tables, salt, process, claimMs, commits}, and applies each commit whose reads still hold. Gives a `Receipt`. */
 const commit = `${SHARED}
 local input = cjson.decode(ARGV[1])
 if redis.call('HGET', SERVICE, 'salt') ~= input.salt then return redis.error_reply('it was emptied') end
@@ -151,7 +164,7 @@ local function apply(commit)
   for _, read in ipairs(commit.reads) do
     if (redis.call('GET', read[1]) or cjson.null) ~= read[2] then
       isCurrent = false
-      if not olderClaim(read[1], ticket) then redis.call('SET', claimOf(read[1]), ticket, 'PX', CLAIM_MS) end
+      if not olderClaim(read[1], ticket) then redis.call('SET', claimOf(read[1]), ticket, 'PX', input.claimMs) end
     end
   end
   if not (isCurrent and mayWrite(commit.puts, ticket) and mayWrite(commit.deletes, ticket)) then return -1 end
@@ -185,7 +198,7 @@ export const SCRIPTS = {
   list: { lua: list, numberOfKeys: 0 },
 };
 
-export type Pulse = [salt: string, knownSince: string, isSwept: 0 | 1, totals: number[]];
+export type Pulse = [salt: string, knownSince: string, isSwept: 0 | 1, isAnyNear: 0 | 1, totals: number[]];
 /** For each commit, how many processes heard its news, or -1 when it was not applied. */
 export type Receipt = [listeners: number[], evictedFrom: string[], totals: number[]];
 

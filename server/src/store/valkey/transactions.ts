@@ -1,4 +1,3 @@
-import type { Valkey } from 'iovalkey';
 import type { StoreCaps } from '../../caps';
 import { newSalt } from '../../secureRandomness';
 import {
@@ -10,28 +9,25 @@ import {
   type Table,
   type Transaction,
 } from '../store';
-import { KEY_PREFIX, type Scripts } from './scripts';
+import { Backlog, placesOf, type Job } from './backlog';
+import type { Client } from './client';
+import type { ValkeyClock } from './clock';
+import { KEY_PREFIX } from './scripts';
+import type { Secrecy } from './secrecy';
 import type { WhenAnswered } from './topics';
 
-/** Valkey serves nobody else while it applies a batch. */
-const BATCH = { transactions: 128, reads: 2048 };
-/** A trip wakes Valkey and every listening process, which costs several times what a transaction in it does. */
-export const SERIES_GAP_MS = 80;
+/** A claim lasts for the two round trips of the next try and this margin, but never longer than this. */
+const CLAIM = { marginMs: 250, longestMs: 1500 };
 
 export interface TransactionHost {
-  readonly client: Valkey & Scripts;
+  readonly client: Client;
   readonly whenAnswered: WhenAnswered;
-  readonly now: () => number;
+  readonly clock: ValkeyClock;
+  readonly secrecy: Secrecy;
   readonly topicPrefix: string;
   readonly salt: string;
   readonly caps: StoreCaps;
   onCommitted(totals: readonly number[], evictedFrom: readonly Table[]): void;
-}
-
-interface Job {
-  readonly transaction: Transaction<unknown>;
-  /** When it was first asked for, as text that sorts. */
-  readonly since: string;
 }
 
 interface Attempt extends Job {
@@ -41,60 +37,40 @@ interface Attempt extends Job {
 }
 
 const keyOf = ({ table, key }: Place): string => `${KEY_PREFIX}${table}:${key}`;
-const placesOf = ({ reads, peeks = [] }: Transaction<unknown>): Place[] => [...reads, ...peeks];
 
 /**
  * Runs transactions optimistically, a batch at a time: read, decide, and write only if nothing that was read
  * has changed. Each sees the writes of those before it, so only another process can make it try again.
  */
 export class Transactions {
-  private readonly queue: Job[] = [];
-  /** For each series that has just had a trip, what waits for its next. */
-  private readonly held = new Map<string, Job[]>();
+  private readonly backlog = new Backlog(() => this.schedule());
   private readonly process = newSalt();
   private isBusy = false;
 
   constructor(private readonly host: TransactionHost) {}
 
   add(transaction: Transaction<unknown>): void {
-    const job = { transaction, since: String(this.host.now()).padStart(16, '0') };
-    const { series } = transaction;
-    if (series === undefined) this.enqueue([job]);
-    else if (!this.held.get(series)?.push(job)) this.release(series, [job]);
-  }
-
-  private release(series: string, jobs: readonly Job[]): void {
-    if (jobs.length === 0) return void this.held.delete(series);
-    const next: Job[] = [];
-    this.held.set(series, next);
-    setTimeout(() => this.release(series, next), SERIES_GAP_MS).unref();
-    this.enqueue(jobs);
-  }
-
-  private enqueue(jobs: readonly Job[]): void {
-    for (const job of jobs) this.queue.push(job);
-    this.schedule();
+    this.backlog.add({ transaction, since: String(this.host.clock.now()).padStart(16, '0') });
   }
 
   private schedule(): void {
-    if (this.isBusy || this.queue.length === 0) return;
+    if (this.isBusy || !this.backlog.isDue) return;
     this.isBusy = true;
     setImmediate(() => this.readBatch());
   }
 
   private readBatch(): void {
-    const { client, whenAnswered } = this.host;
-    let reads = 0;
-    const end = this.queue.findIndex(
-      ({ transaction }, at) =>
-        (reads += placesOf(transaction).length) > BATCH.reads || at >= BATCH.transactions,
-    );
-    const batch = this.queue.splice(0, end < 0 ? this.queue.length : Math.max(1, end));
-    const keys = [...new Set(batch.flatMap(({ transaction }) => placesOf(transaction).map(keyOf)))];
-    whenAnswered(keys.length > 0 ? client.mget(keys) : Promise.resolve([]), (values) => {
+    const { client, clock, whenAnswered } = this.host;
+    const batch = this.backlog.takeBatch();
+    const keys = [...new Set(batch.flatMap(placesOf).map(keyOf))];
+    const askedAt = performance.now();
+    // The time is asked for too, since a machine that was paused would stamp its reports in the past.
+    whenAnswered(Promise.all([keys.length > 0 ? client.mget(keys) : [], clock.correct()]), ([values]) => {
+      const claimMs = Math.min(CLAIM.longestMs, CLAIM.marginMs + 2 * Math.ceil(performance.now() - askedAt));
       const stored = new Map(keys.map((key, at) => [key, values[at] ?? null]));
       const written = new Map<string, string | null>();
-      this.commit(batch.map((job) => this.attempt(job, stored, written)));
+      const attempts = batch.map((job) => this.attempt(job, stored, written));
+      this.commit(attempts, claimMs);
     });
   }
 
@@ -103,16 +79,16 @@ export class Transactions {
     stored: ReadonlyMap<string, string | null>,
     written: Map<string, string | null>,
   ): Attempt {
-    const now = this.host.now();
+    const now = this.host.clock.now();
     const reads = new Map<string, string | null>();
     const guarded = new Set(transaction.reads.map(keyOf));
-    const read: Read = (table, key) => {
+    const read = ((table, key) => {
       const name = keyOf({ table, key });
       const text = written.has(name) ? written.get(name) : stored.get(name);
       if (text === undefined) throw new Error(`A transaction read from ${table} without naming the key.`);
       if (guarded.has(name)) reads.set(name, text);
-      return text === null ? undefined : JSON.parse(text);
-    };
+      return text === null ? undefined : this.host.secrecy.decode(table, text);
+    }) as Read;
     const decision = transaction.decide(read, now);
     const { result, deletes = [], puts = [], news } = decision;
     const isSettled =
@@ -132,7 +108,7 @@ export class Transactions {
     return {
       deletes,
       puts: puts.map(({ expiresAt, staleAt, ...put }) => {
-        const value = JSON.stringify(put.value);
+        const value = this.host.secrecy.encode(put.table, put.value);
         written.set(keyOf(put), value);
         const cap = EVICTING_TABLES.includes(put.table) ? this.host.caps[put.table] : undefined;
         const freshMs = staleAt === undefined ? undefined : staleAt - now;
@@ -142,7 +118,7 @@ export class Transactions {
     };
   }
 
-  private commit(attempts: readonly Attempt[]): void {
+  private commit(attempts: readonly Attempt[], claimMs: number): void {
     const { client, whenAnswered, salt } = this.host;
     const committing = attempts.filter(({ commit }) => commit);
     for (const { transaction, result, commit } of attempts) if (!commit) transaction.done?.(result, false);
@@ -152,6 +128,7 @@ export class Transactions {
       tables: TABLES,
       salt,
       process: this.process,
+      claimMs,
       commits: committing.map(({ commit }) => commit),
     });
     whenAnswered(client.commit(input), ([listeners, evictedFrom, totals]) => {
@@ -159,7 +136,7 @@ export class Transactions {
       committing.forEach(({ transaction, since, result }, at) => {
         const heard = listeners[at] ?? -1;
         // At the back, or a busy record could fill every batch.
-        if (heard < 0) this.queue.push({ transaction, since });
+        if (heard < 0) this.backlog.enqueue({ transaction, since });
         else transaction.done?.(result, heard > 0);
       });
       this.endBatch();

@@ -1,7 +1,8 @@
-import { SECOND_MS } from '@cwm/core';
+import { CLOCK_SLACK_MS, SECOND_MS } from '@cwm/core';
 import type { StoreCaps } from '../../caps';
 import { StartError } from '../../startError';
 import type { AreaState, Store, StoreEvents, Transaction } from '../store';
+import { Distance, TooFarError } from './distance';
 import { Link, type LinkOptions } from './link';
 
 const RETRY_MS = SECOND_MS / 2;
@@ -12,6 +13,7 @@ export interface ValkeyStoreOptions extends LinkOptions {
 
 /** The store of a service of several processes. It outlasts Valkey's absences, and comes back by itself. */
 export class ValkeyStore implements Store {
+  private readonly distance = new Distance();
   private link: Link;
   private events: StoreEvents | undefined;
   private retry: NodeJS.Timeout | undefined;
@@ -41,6 +43,10 @@ export class ValkeyStore implements Store {
     return this.link.salt;
   }
 
+  get secretSalt(): string {
+    return this.link.secrecy.salt + this.link.salt;
+  }
+
   get knownSince(): number {
     return this.link.knownSince;
   }
@@ -55,6 +61,10 @@ export class ValkeyStore implements Store {
 
   private get ready(): Link | undefined {
     return this.link.isReady ? this.link : undefined;
+  }
+
+  now(): number {
+    return this.link.clock.now();
   }
 
   attach(events: StoreEvents): void {
@@ -91,10 +101,11 @@ export class ValkeyStore implements Store {
   }
 
   private connect(): Link {
-    return new Link(this.options, {
+    return new Link(this.options, this.distance, {
       onReady: () => {
         if (this.complaint) this.options.warn('Valkey is ready, and so is this process.');
         this.complaint = undefined;
+        this.compareClocks();
         this.endAttempt();
       },
       onNews: (news) => this.events?.onNews(news),
@@ -103,12 +114,20 @@ export class ValkeyStore implements Store {
     });
   }
 
+  /** Either clock can be the wrong one, and only the operator can tell which. */
+  private compareClocks(): void {
+    const aheadMs = Date.now() - this.now();
+    if (Math.abs(aheadMs) <= CLOCK_SLACK_MS) return;
+    const gap = `${Math.round(Math.abs(aheadMs) / SECOND_MS)} s ${aheadMs > 0 ? 'ahead of' : 'behind'}`;
+    this.options.warn(`This machine's clock is ${gap} Valkey's. The service goes by Valkey's.`);
+  }
+
   private recover(cause: Error): void {
     const isUnfit = cause instanceof StartError;
     if (isUnfit && this.onFirstAttempt) return this.onFirstAttempt(cause);
     // Valkey's errors can quote a command, and with it a cell, so only their first words are logged.
     const reason = (cause as NodeJS.ErrnoException).code ?? cause.message.split(/[:.,'\n]/)[0];
-    const complaint = isUnfit ? cause.message : `Valkey is away (${reason}).`;
+    const complaint = isUnfit || cause instanceof TooFarError ? cause.message : `Valkey is away (${reason}).`;
     if (complaint !== this.complaint)
       this.options.warn(`${complaint} Taking no connections until that changes.`);
     this.complaint = complaint;
