@@ -65,6 +65,20 @@ for (const [size, options] of Object.entries({ usual: {}, cramped: CRAMPED })) {
   }
 }
 
+for (const locale of ['es-ES', 'fr-FR', 'pt-BR']) {
+  test(`on a cramped screen in ${locale}, the bell is whole and a banner leaves the card in sight`, async ({
+    town,
+  }) => {
+    const { page, words, button } = await town.phone({ ...CRAMPED, locale });
+    await inspect(page, `bell-off-${locale}`);
+    await button(words.map.turnOnAlerts).click();
+    await town.reportAt(0, 0);
+    await page.getByTestId('alert-banner').waitFor();
+    await expect(page.getByTestId('status-card')).toBeInViewport({ ratio: 1, timeout: 2000 });
+    await inspect(page, `bell-on-${locale}`);
+  });
+}
+
 test('at 200% text on a small phone, the answers of the store and of a failed reset are in sight', async ({
   town,
 }) => {

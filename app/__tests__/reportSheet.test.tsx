@@ -142,6 +142,21 @@ describe('a report that fails', () => {
     ]);
   });
 
+  test.each(['unanswered', 'notSent'])(
+    'as %s asks for a second try only once one can be made',
+    async (kind) => {
+      const app = await openSheet();
+      app.phone.setNetwork('silent');
+      app.phone.services.network.report = async () => ({ kind });
+      await app.tap(FIGHT);
+      expect(app.button(FIGHT)).toBeDisabled();
+      expect([app.shows(/again once/), app.shows(/again now/)]).toEqual([true, false]);
+      await happen(() => app.phone.setNetwork('up'));
+      expect(app.button(FIGHT)).toBeEnabled();
+      expect([app.shows(/again once/), app.shows(/again now/)]).toEqual([false, true]);
+    },
+  );
+
   test('says so on another screen', async () => {
     const app = await reportIntoSilence();
     await app.tap('Contacts');

@@ -17,14 +17,19 @@ export function selectOwnCell(state: State): CellId | null {
   return fix && cellOf(fix);
 }
 
-/** `causeGone`: what stopped the report has passed. `longUnanswered`: a second try would now count as new. */
-export type ShownFailure = ReportFailure | 'causeGone' | 'longUnanswered';
+/**
+ * `causeGone`: what stopped the report has passed. `stillUnanswered`: a second try has to wait for the server.
+ * `longUnanswered`: a second try would now count as new.
+ */
+export type ShownFailure = ReportFailure | 'causeGone' | 'stillUnanswered' | 'longUnanswered';
 
 /** Why the last tap warned nobody, in terms that still hold. */
 export function selectReportFailure(state: State): ShownFailure | null {
   const { failure, unansweredAt } = state.reports;
   if (failure === 'unanswered' && unansweredAt === null) return 'longUnanswered';
+  if (failure === 'unanswered' && state.link.status === 'offline') return 'stillUnanswered';
   const wasForPosition = failure === 'noFix' || failure === 'impreciseFix';
   if (wasForPosition && selectOwnCell(state)) return 'causeGone';
-  return failure === 'unavailable' && selectCanReport(state) ? 'causeGone' : failure;
+  const wasForLink = failure === 'unavailable' || failure === 'notSent';
+  return wasForLink && selectCanReport(state) ? 'causeGone' : failure;
 }

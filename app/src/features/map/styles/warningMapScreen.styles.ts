@@ -7,7 +7,7 @@ export const useMapScreenStyles = themed((theme) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: theme.page },
     controls: { ...passThrough, flex: 1, width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
-    // Where room is short, the notices give way long before a sheet does.
+    // Where room is short, the notices give way long before the open map or a sheet does.
     top: { ...passThrough, flexShrink: 100, paddingHorizontal: 12 },
     rigid: { flexShrink: 0 },
     underBanner: { pointerEvents: 'none' },
@@ -17,8 +17,9 @@ export const useMapScreenStyles = themed((theme) =>
     offerPlace: { ...passThrough, marginBottom: 6 },
     offer: { ...passThrough, flexDirection: 'row', alignItems: 'center', gap: 8 },
     offerYes: { flex: 1, boxShadow: theme.shadow },
-    gap: { ...passThrough, flexGrow: 1, minHeight: 48, paddingHorizontal: 12 },
-    noGap: { minHeight: 0 },
+    gap: { ...passThrough, flexGrow: 1, flexShrink: 1, paddingHorizontal: 12 },
+    gapContent: passThrough,
+    walkerRoom: { minHeight: 48 },
     // Narrow enough to leave the middle of the map to the walker. More buttons scroll.
     sharers: { flexGrow: 0, maxWidth: '45%', alignSelf: 'flex-end' },
     sharerList: { gap: 6, paddingVertical: 4 },
@@ -47,7 +48,7 @@ export const useMapScreenStyles = themed((theme) =>
       minHeight: 50,
       alignItems: 'center',
       justifyContent: 'center',
-      paddingHorizontal: 10,
+      paddingHorizontal: 6,
       paddingVertical: 4,
       borderRadius: 20,
       borderWidth: 1.5,

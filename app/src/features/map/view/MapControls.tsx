@@ -130,14 +130,16 @@ export const MapControls = memo(function MapControls(props: Props): ReactElement
           </TextScaleLimit>
         )}
       </View>
-      <View style={[styles.gap, mayCoverMap && styles.noGap]}>
-        {!mayCoverMap && (
-          <SharerButtons
-            sharers={sharersOutOfSight}
-            onPress={(pairingId) => model.sheets.open({ kind: 'contact', pairingId })}
-          />
-        )}
-        <TextScaleLimit value={MAX_SCALE_BESIDE_MAP}>{isFocused && <AppToast />}</TextScaleLimit>
+      <View style={styles.gap}>
+        <View style={[styles.gapContent, !mayCoverMap && styles.walkerRoom]}>
+          {!mayCoverMap && (
+            <SharerButtons
+              sharers={sharersOutOfSight}
+              onPress={(pairingId) => model.sheets.open({ kind: 'contact', pairingId })}
+            />
+          )}
+          <TextScaleLimit value={MAX_SCALE_BESIDE_MAP}>{isFocused && <AppToast />}</TextScaleLimit>
+        </View>
       </View>
       <View
         style={[styles.bottom, sheet && [styles.yielding, !mayCoverMap && besideMap]]}
