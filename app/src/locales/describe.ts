@@ -1,12 +1,15 @@
 import {
   compassPointOf,
+  extentOf,
   heaviestCategoryOf,
   isInside,
   MINUTE_MS,
   sideOf,
+  summaryOf,
   type Approach,
   type Category,
   type WarningArea,
+  type WarningEvent,
   type WayOut,
 } from '@cwm/core';
 import { t } from './i18n';
@@ -60,6 +63,15 @@ export function describeArea(area: Pick<WarningArea, 'category' | 'otherCategori
   return t('area.summary', { category: describeCategories([...named]), level: area.level });
 }
 
+/** "Gathering, fight, police · up to level 3". One area is described as it is everywhere. */
+export function describeAreas(areas: readonly WarningArea[]): string {
+  const [only] = areas;
+  if (only && areas.length === 1) return describeArea(only);
+  const { categories, level } = summaryOf(areas);
+  const key = areas.every((area) => area.level === level) ? 'area.summary' : 'area.summaryUpTo';
+  return t(key, { category: describeCategories(categories), level });
+}
+
 /** "250 m north-east"; for a walker on a course, "250 m ahead"; or "You are inside this area" */
 export function describeWhere(approach: Approach, courseDeg: number | null = null): string {
   if (isInside(approach)) return t('area.insideThis');
@@ -89,8 +101,19 @@ export function describeWayOut({ metres, direction, level, leavesEveryArea }: Wa
 }
 
 /** "2 reports · 4 min ago" */
-export function describeFreshness({ reportCount, updatedAt }: WarningArea, now: number): string {
+export function describeFreshness(
+  { reportCount, updatedAt }: Pick<WarningArea, 'reportCount' | 'updatedAt'>,
+  now: number,
+): string {
   const minutes = Math.floor((now - updatedAt) / MINUTE_MS);
   const ago = minutes < 1 ? t('time.justNow') : t('area.minutesAgo', { minutes });
   return t('area.freshness', { count: reportCount, ago });
+}
+
+/** "About 2 km long · 84 reports · just now". One area has no length worth saying. */
+export function describeSize(event: WarningEvent, now: number): string {
+  const freshness = describeFreshness(event, now);
+  if (event.areas.length === 1) return freshness;
+  const distance = describeDistance(2 * extentOf(event.areas).radiusM, (steps) => 5 * Math.round(steps / 5));
+  return `${t('area.length', { distance })} · ${freshness}`;
 }

@@ -9,7 +9,7 @@ import {
 import { memo, useCallback, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ZOOM, type Camera } from './geometry/viewport';
-import { Rims, Shapes } from './maplibre/layers';
+import { Shapes } from './maplibre/layers';
 import { MapLibreAnchor } from './maplibre/MapLibreAnchor';
 import { Ground, Streets } from './maplibre/Streets';
 import type { WarningMapProps } from './mapProps';
@@ -62,7 +62,6 @@ export const WarningMap = memo(function WarningMap(props: WarningMapProps): Reac
         <Ground />
         <Streets source={streetSource} layers={streetLayers} />
         {/* Layers stack in the order of their mounting, so each stays mounted even when it is empty. */}
-        <Rims areas={scene.rims} />
         {scene.drawings.map((drawing) => (
           <Shapes key={drawing.name} {...drawing} />
         ))}

@@ -4,7 +4,7 @@ import MapView, { type MapPressEvent, type Region } from 'react-native-maps';
 import { useTheme } from '../../theme/theme';
 import type { Camera } from './geometry/viewport';
 import { MapKitAnchor } from './mapkit/MapKitAnchor';
-import { Rim, Shapes } from './mapkit/overlays';
+import { Shapes } from './mapkit/overlays';
 import { NoAppleMap, Shade, Streets } from './mapkit/Streets';
 import { cameraOf, fromCoordinate, regionOf, toCoordinate } from './mapkit/region';
 import type { WarningMapProps } from './mapProps';
@@ -81,9 +81,6 @@ export const WarningMap = memo(function WarningMap(props: WarningMapProps): Reac
         {/* Overlays stack in the order of their mounting, so new streets need new shapes above them. */}
         <Fragment key={`${layerSets.at(-1)?.id} ${dark}`}>
           <Shade source={streetSource} layers={streetLayers} />
-          {scene.rims.map((area) => (
-            <Rim key={area.id} area={area} />
-          ))}
           {scene.drawings.map((drawing) => (
             <Shapes key={drawing.name} {...drawing} />
           ))}

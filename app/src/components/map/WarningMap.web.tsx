@@ -3,7 +3,7 @@ import './leaflet/leafletMap.css';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { roughLng } from './geometry/viewport';
-import { Rim, Shapes } from './leaflet/layers';
+import { AreaTarget, Shapes } from './leaflet/layers';
 import { LeafletAnchor } from './leaflet/LeafletAnchor';
 import { LeafletMapContext, ViewLngContext } from './leaflet/leafletContext';
 import { NightFilter } from './leaflet/NightFilter';
@@ -12,6 +12,7 @@ import { useLeafletMap } from './leaflet/useLeafletMap';
 import type { WarningMapProps } from './mapProps';
 import { MapMarkers } from './markers/MapMarkers';
 import { OverMap } from './OverMap';
+import { OUTLINE_ZOOM } from './useDrawings';
 import { useMapStyles } from './warningMap.styles';
 
 /** The browser's map, on Leaflet. */
@@ -30,9 +31,8 @@ export const WarningMap = memo(function WarningMap(props: WarningMapProps): Reac
             {scene.drawings.map((drawing) => (
               <Shapes key={drawing.name} {...drawing} />
             ))}
-            {scene.rims.map((area) => (
-              <Rim key={area.id} area={area} />
-            ))}
+            {scene.view.zoom >= OUTLINE_ZOOM &&
+              scene.circles.map((area) => <AreaTarget key={area.id} area={area} />)}
             <MapMarkers Anchor={LeafletAnchor} map={props} scene={scene} />
           </ViewLngContext>
         </LeafletMapContext>

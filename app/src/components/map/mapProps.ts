@@ -1,4 +1,4 @@
-import type { CellId, LatLng, MapView, TileId, WarningArea } from '@cwm/core';
+import type { CellId, LatLng, MapView, TileId, WarningArea, WayOut } from '@cwm/core';
 import type { StreetSource } from '../../services/streetsTypes';
 import type { StreetLayer } from '../../store/streets/streetCopy';
 
@@ -45,6 +45,8 @@ export interface WarningMapProps {
   readonly walker: (LatLng & { readonly accuracyM: number }) | null;
   /** Which way the walker faces, in degrees clockwise from north. Null draws a plain dot. */
   readonly headingDeg?: number | null;
+  /** Drawn as a straight arrow from the walker. */
+  readonly wayOut?: WayOut | null;
   /** The scale is in feet and miles. */
   readonly usesFeet?: boolean;
   readonly contacts: readonly ContactPin[];
@@ -58,7 +60,9 @@ export interface WarningMapProps {
    */
   readonly offeredCellIds?: readonly CellId[];
   readonly onCellPress?: (cellId: CellId) => void;
-  readonly describeArea: (area: WarningArea) => string;
+  /** What a screen reader says for a badge that stands for these areas, or for this area's whole event. */
+  readonly describeAreas: (areas: readonly WarningArea[]) => string;
+  readonly describeEventOf: (area: WarningArea) => string;
   /** Every area under the finger, most urgent first; never empty. */
   readonly onAreasPress: (areas: readonly WarningArea[]) => void;
   readonly onContactPress: (id: string) => void;

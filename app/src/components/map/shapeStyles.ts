@@ -38,7 +38,7 @@ const VEIL_GREY = '#808080';
 
 /** How every shape is drawn, in terms that each map library can follow. */
 export const useShapeStyles = themed((theme) => {
-  const level = (of: Level): Record<'zone' | 'distantZone' | 'edge' | 'rim', ShapeStyle> => {
+  const level = (of: Level): Record<'zone' | 'distantZone' | 'edge', ShapeStyle> => {
     const { fill, outline: dayOutline } = LEVEL_COLOURS[of];
     const nightOutline = of === 3 ? NIGHT_RED_OUTLINE : fill;
     const outline = theme.dark ? nightOutline : dayOutline;
@@ -46,7 +46,6 @@ export const useShapeStyles = themed((theme) => {
       zone: filled(translucent(fill, (theme.dark ? NIGHT_OPACITY : DAY_OPACITY)[of])),
       distantZone: filled(translucent(fill, 0.8)),
       edge: { fill: 'transparent', outline, ...LEVEL_OUTLINES[of] },
-      rim: line(translucent(outline, 0.35), 1),
     };
   };
   const accented = (fillOpacity: number, outlineOpacity: number, outlineWidth: number): ShapeStyle => ({
@@ -62,6 +61,7 @@ export const useShapeStyles = themed((theme) => {
     cell: accented(0.45, 1, 5),
     markCasing: line(theme.card, 9),
     mark: line(theme.text, 4),
+    wayOut: { fill: theme.accent, outline: theme.markerRing, outlineWidth: 2 },
     leader: line(theme.accent, 2.5),
     standingAt: { fill: theme.accent, outline: theme.markerRing, outlineWidth: 1.5 },
   };

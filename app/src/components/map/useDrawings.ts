@@ -1,5 +1,6 @@
 import { areaCentre, cellBounds, type CellId, type LatLng, type WarningArea } from '@cwm/core';
 import { useMemo } from 'react';
+import { arrowCorners } from './geometry/arrow';
 import type { PlacedPin } from './geometry/pins';
 import { circleRing, cornersOf } from './geometry/rings';
 import { veilAround } from './geometry/veil';
@@ -10,7 +11,7 @@ import { useShapeStyles, type ShapeStyle } from './shapeStyles';
 import { useSameItems } from './useSameItems';
 
 /** Below this zoom a circle is a dot, too small for an outline. */
-const OUTLINE_ZOOM = 12.5;
+export const OUTLINE_ZOOM = 12.5;
 const CLOSE_ZOOM = 15.5;
 /** Enough for a circle to look round. */
 const SIDES = { distant: 12, usual: 48, close: 128 };
@@ -21,13 +22,6 @@ const NONE: readonly never[] = [];
 export type Drawing = { readonly name: string; readonly style: ShapeStyle } & (
   { readonly polygons: readonly Polygon[] } | { readonly lines: readonly (readonly LatLng[])[] }
 );
-
-export interface Drawings {
-  /** Always the same names, from the bottom up. */
-  readonly drawings: readonly Drawing[];
-  /** The areas whose own circle is traced, thinly, through the zones. */
-  readonly rims: readonly WarningArea[];
-}
 
 function useSquares(cellIds: readonly CellId[]): readonly Polygon[] {
   const same = useSameItems(cellIds);
@@ -43,14 +37,14 @@ function useDisc(centre: LatLng | null | undefined, radiusM = Infinity): readonl
   );
 }
 
-/** Everything that is drawn between the streets and the markers. */
+/** Everything that is drawn between the streets and the markers: always the same names, from the bottom up. */
 export function useDrawings(
   props: WarningMapProps,
   view: Viewport | null,
   circles: readonly WarningArea[],
   pins: readonly PlacedPin[],
-): Drawings {
-  const { loadedTileIds, walker, outlinedCellId, offeredCellIds = NONE, markedCellId } = props;
+): readonly Drawing[] {
+  const { loadedTileIds, walker, wayOut, outlinedCellId, offeredCellIds = NONE, markedCellId } = props;
   const styles = useShapeStyles();
   const zoom = view?.zoom ?? 0;
   const isDistant = zoom < OUTLINE_ZOOM;
@@ -62,6 +56,10 @@ export function useDrawings(
   const offered = useSquares(offeredCellIds);
   const cell = useSquares(outlinedCellId ? [outlinedCellId] : NONE);
   const halo = useDisc(walker, walker?.accuracyM);
+  const arrow = useMemo(
+    () => (walker && wayOut && !isDistant ? [[arrowCorners(walker, wayOut, zoom)]] : NONE),
+    [walker, wayOut, isDistant, zoom],
+  );
   const marked = circles.find(({ cellId }) => cellId === markedCellId);
   const mark = useDisc(marked && areaCentre(marked), marked?.radiusM);
   const moved = useSameItems(pins.filter(({ pin, place }) => place !== pin));
@@ -76,7 +74,7 @@ export function useDrawings(
     [moved, zoom],
   );
 
-  const drawings: Drawing[] = [
+  return [
     { name: 'veil', style: styles.veil, polygons: veil },
     ...zones.map(({ level, polygons }) => ({
       name: `zone-${level}`,
@@ -93,8 +91,8 @@ export function useDrawings(
     { name: 'offered-cells', style: styles.offeredCell, polygons: offered },
     { name: 'outlined-cell', style: styles.cell, polygons: cell },
     { name: 'accuracy-halo', style: styles.halo, polygons: halo },
+    { name: 'way-out', style: styles.wayOut, polygons: arrow },
     { name: 'leaders', style: styles.leader, lines: leaders },
     { name: 'standing-at', style: styles.standingAt, polygons: standingAt },
   ];
-  return { drawings, rims: isDistant ? NONE : circles };
 }

@@ -1,18 +1,21 @@
-import { cellOf, type LatLng } from '@cwm/core';
+import { cellOf, type LatLng, type WarningArea } from '@cwm/core';
 import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
 import { TOUCH_TARGET } from '../../theme/theme';
 import { areasInView } from './geometry/areasInView';
 import { areasUnder, markerUnder } from './geometry/underFinger';
 import type { WarningMapProps } from './mapProps';
-import { BADGE_SIZE, PIN_TARGET } from './markers/markers.styles';
+import { PIN_TARGET } from './markers/markers.styles';
 import { useMarkerPlaces, type MarkerPlaces } from './markers/useMarkerPlaces';
 import { useCamera, type CameraTracking, type JumpTo } from './useCamera';
-import { useDrawings, type Drawings } from './useDrawings';
+import { useDrawings, type Drawing } from './useDrawings';
 import { useSameItems } from './useSameItems';
 
-const BADGE_TARGET = { width: BADGE_SIZE.width, height: TOUCH_TARGET };
+const BADGE_TARGET = { width: 2 * TOUCH_TARGET, height: TOUCH_TARGET };
 
-export interface MapScene extends CameraTracking, Drawings, MarkerPlaces {
+export interface MapScene extends CameraTracking, MarkerPlaces {
+  /** The areas in view or just outside it. */
+  readonly circles: readonly WarningArea[];
+  readonly drawings: readonly Drawing[];
   /** A tap, which an offered square takes, or else a contact's pin, or else the areas beneath it. */
   readonly pressAt: (finger: LatLng) => void;
   readonly pressAreasAt: (finger: LatLng) => void;
@@ -37,7 +40,8 @@ export function useMapScene(props: WarningMapProps, jumpTo: JumpTo | null): MapS
     const now = current.current;
     if (!now.view) return;
     const badge = markerUnder(finger, now.places.badges, now.view.zoom, BADGE_TARGET);
-    const found = areasUnder(finger, now.props.areas, now.view.zoom, badge?.area);
+    const badged = badge?.isForEvent ? [badge.area] : badge?.areas;
+    const found = areasUnder(finger, now.props.areas, now.view.zoom, badged);
     if (found.length > 0) now.props.onAreasPress(found);
   }, []);
 
@@ -53,5 +57,5 @@ export function useMapScene(props: WarningMapProps, jumpTo: JumpTo | null): MapS
     [pressAreasAt],
   );
 
-  return { ...camera, ...places, ...drawings, pressAt, pressAreasAt };
+  return { ...camera, ...places, circles, drawings, pressAt, pressAreasAt };
 }

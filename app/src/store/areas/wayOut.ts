@@ -1,4 +1,5 @@
 import { ALERT_RADIUS_M, areasWithin, isInside, wayOut, type WayOut } from '@cwm/core';
+import { changeWatcher } from '../changes';
 import { selectFix } from '../position/selectors';
 import type { Effect, Runtime } from '../runtime';
 import type { State } from '../state';
@@ -10,13 +11,12 @@ export const selectWayOut = (state: State): WayOut | null => state.wayOut.way;
 
 /** Works out each way out from the one before, which is what keeps it steady. */
 export function findWayOut({ getState, dispatch }: Runtime): Effect {
-  let seen: { position: unknown; areas: unknown } | null = null;
+  const hasChanged = changeWatcher();
   return () => {
     const state = getState();
     const position = selectFix(state, 'alert');
     const areas = selectAreas(state);
-    if (seen?.position === position && seen.areas === areas) return;
-    seen = { position, areas };
+    if (!hasChanged(position, areas)) return;
 
     const before = state.wayOut;
     const close = position ? areasWithin(position, areas, ALERT_RADIUS_M.default) : [];

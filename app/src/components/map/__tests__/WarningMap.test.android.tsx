@@ -49,7 +49,6 @@ const library = {
   move: (place, zoom) => report('onRegionIsChanging', place, zoom),
   rest: (place, zoom) => report('onRegionDidChange', place, zoom),
   tap: ({ lat, lng }) => emit('onPress', { nativeEvent: { lngLat: [lng, lat] } }),
-  circleCount: () => LEVELS.flatMap((level) => rings(`rim-${level}`)).length,
   polygons: (name) => shapes(name).map((polygon) => polygon.map((ring) => ring.map(place))),
   markerPlaces: () => all('Marker').map(({ lngLat }) => place(lngLat)),
   outlines: () =>
@@ -109,7 +108,7 @@ test('shapes are closed rings with longitude first', async () => {
   expect(rings('veil').flat()).toContainEqual([expect.closeTo(west, 5), expect.closeTo(south, 5)]);
 });
 
-test('an update out of view sends no shapes, and one in view sends only zones and its own rims', async () => {
+test('an update out of view sends no shapes, and one in view sends only zones', async () => {
   const areas = crowd(2000);
   const { update } = await open({ areas });
   const sentAfter = (changed) => {
@@ -122,7 +121,7 @@ test('an update out of view sends no shapes, and one in view sends only zones an
   expect(sentAfter({ ...areas[1999], radiusM: 150 })).toEqual([]);
   const sent = sentAfter({ ...areas[0], radiusM: 150 });
   expect(sent).toContain('zone-1');
-  expect(sent.filter((id) => !/^(zone|edge)-/.test(id))).toEqual(['rim-1']);
+  expect(sent.filter((id) => !/^(zone|edge)-/.test(id))).toEqual([]);
 });
 
 test.each(['light', 'dark'])("the %s layers are valid by MapLibre's style specification", async (scheme) => {
@@ -138,7 +137,7 @@ test.each(['light', 'dark'])("the %s layers are valid by MapLibre's style specif
     paint,
     ...(type !== 'background' && { source: type === 'raster' ? 'raster' : 'shapes' }),
   }));
-  expect(layers).toHaveLength(29);
+  expect(layers).toHaveLength(28);
   expect(validateStyleMin({ version: 8, sources, layers })).toEqual([]);
 });
 

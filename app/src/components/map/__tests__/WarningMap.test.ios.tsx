@@ -27,7 +27,6 @@ jest.mock('react-native-maps', () => {
     __esModule: true,
     default: MapView,
     UrlTile,
-    Circle: 'Circle',
     Polygon: 'Polygon',
     Polyline: 'Polyline',
     Marker: 'Marker',
@@ -37,7 +36,6 @@ jest.mock('react-native-maps', () => {
 const WORLD_SPAN = (360 * SIZE.width) / 256;
 const coordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 const place = ({ latitude, longitude }) => ({ lat: latitude, lng: longitude });
-const areaCircles = () => all('Circle');
 const drawn = (name, type) =>
   screen
     .UNSAFE_getAllByProps({ name })[0]
@@ -61,7 +59,6 @@ const library = {
   move: (place, zoom) => report('onRegionChange', place, zoom),
   rest: (place, zoom) => report('onRegionChangeComplete', place, zoom),
   tap: (place) => emit('onPress', { nativeEvent: { action: 'press', coordinate: coordinate(place) } }),
-  circleCount: () => areaCircles().length,
   polygons: (name) =>
     drawn(name, 'Polygon').map(({ coordinates, holes }) =>
       [coordinates, ...holes].map((ring) => ring.map(place)),
@@ -153,11 +150,12 @@ test('a tap inside a polygon counts once, though the polygon hears it too', asyn
 });
 
 test('one update redraws one circle', async () => {
-  const [first, ...others] = crowd(2000);
-  const { update } = await open({ areas: [first, ...others] });
-  const before = new Set(areaCircles());
-  update({ areas: [{ ...first, level: 3, radiusM: 400 }, ...others] });
-  expect(areaCircles().filter((circle) => !before.has(circle))).toMatchObject([{ radius: 400 }]);
+  const [first, second] = [areaAt('a', HOME), areaAt('b', destination(HOME, 0, 1000))];
+  const { update } = await open({ areas: [first, second] });
+  const before = new Set(all('Polygon'));
+  update({ areas: [{ ...first, level: 3, radiusM: 400 }, second] });
+  expect(drawn('zone-3', 'Polygon')).toHaveLength(1);
+  expect(all('Polygon').filter((shape) => !before.has(shape))).toEqual(drawn('zone-3', 'Polygon'));
 });
 
 test('a fix or a new heading redraws no zone', async () => {

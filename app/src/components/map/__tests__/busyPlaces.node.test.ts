@@ -1,10 +1,9 @@
 import { areaCentre, destination, distanceM } from '@cwm/core';
 import fc from 'fast-check';
 import { anywhere, between } from '../../../../../core/src/geo/__tests__/arbitraries';
-import { MAX_BADGES, placeBadges } from '../geometry/badges';
 import { holds, overlaps } from '../geometry/boxes';
 import { placePins } from '../geometry/pins';
-import { lngNear, offsetOf, placeAt, roughLng } from '../geometry/viewport';
+import { lngNear, roughLng } from '../geometry/viewport';
 import { zonesOf } from '../geometry/zones';
 import { areaAt, crowd, HOME, pinAt, SIZE } from './fixtures';
 
@@ -77,62 +76,6 @@ describe('zones', () => {
         expect(strays).toEqual([]);
       }
     });
-  });
-});
-
-describe('badges', () => {
-  const size = { width: 96, height: 32 };
-  const dot = { x: 0, y: -60, width: 44, height: 44 };
-  const window = { x: 0, y: -60, width: SIZE.width, height: 480 };
-  const room = { size, window, obstacles: [dot], walker: HOME, markedCellId: null };
-  const boxesOf = (badges, view) => badges.map(({ place }) => ({ ...offsetOf(view, place), ...size }));
-  const atZoom = (zoom) => ({ centre: HOME, zoom, ...SIZE });
-
-  test('none is under another, a marker or a control, and the most urgent on screen always has one', () => {
-    check(streets, between(9, 18), (street, zoom) => {
-      const [view, areas] = [atZoom(zoom), areasOn(HOME, street)];
-      const badges = placeBadges(areas, view, room);
-      const boxes = boxesOf(badges, view).filter((box) => overlaps({ x: 0, y: 0, ...SIZE }, box));
-      expect(
-        boxes.filter(
-          (box) =>
-            !holds(window, box) ||
-            [dot, ...boxes].some((other) => other !== box && overlaps(box, other, 0.999)),
-        ),
-      ).toEqual([]);
-      const seen = areas.filter((area) =>
-        holds({ x: 0, y: 0, ...SIZE }, { ...offsetOf(view, areaCentre(area)), width: 0, height: 0 }),
-      );
-      if (seen.length > 0)
-        expect(badges[0].area.level).toBeGreaterThanOrEqual(Math.max(...seen.map(({ level }) => level)));
-      expect(placeBadges([...areas].reverse(), view, room)).toEqual(badges);
-    });
-  });
-
-  test.each([9, 12, 14])('are few among 2,000 areas at zoom %i', (zoom) => {
-    const badges = placeBadges(crowd(2000), atZoom(zoom), room);
-    expect(badges.length).toBeLessThanOrEqual(MAX_BADGES);
-    expect(badges[0].area.level).toBe(3);
-  });
-
-  test("a badge steps out from under the walker's dot and stays in its circle", () => {
-    const area = areaAt('a', placeAt(atZoom(15), dot), 3);
-    const [{ place }] = placeBadges([area], atZoom(15), room);
-    expect(distanceM(place, areaCentre(area))).toBeGreaterThan(140);
-    expect(edgeM(area, place)).toBeLessThan(0);
-  });
-
-  test('a yellow badge stands on yellow ground, not on the red that covers its centre', () => {
-    const [red, yellow] = [areaAt('red', HOME, 3), areaAt('yellow', destination(HOME, 0, 330), 1)];
-    const { place } = placeBadges([red, yellow], atZoom(15), { ...room, obstacles: [] })[1];
-    expect(edgeM(red, place)).toBeGreaterThan(0);
-    expect(edgeM(yellow, place)).toBeLessThan(0);
-  });
-
-  test('a marked area has a badge, and the most urgent keeps its own', () => {
-    const areas = [...crowd(200), areaAt('chosen', destination(HOME, 0, 300), 1)];
-    const [first, second] = placeBadges(areas, atZoom(11), { ...room, markedCellId: areas[200].cellId });
-    expect([first.area.id, second.area.level]).toEqual(['chosen', 3]);
   });
 });
 

@@ -3,7 +3,7 @@ import { screen, within } from '@testing-library/react-native';
 import { useColorScheme } from 'react-native';
 import { lightTheme } from '../../../theme/theme';
 import { areaAt, crowd, FILES, HOME, NIGHT_FILES, pinAt } from './fixtures';
-import { mountMap, wait } from './phoneMap';
+import { all, mountMap, wait } from './phoneMap';
 
 const ELSEWHERE = destination(HOME, 90, 8000);
 const onWalker = (place, zoom = null) => ({ ...place, zoom, isFollowed: true });
@@ -66,25 +66,57 @@ export function behavesLikeAWarningMap(library) {
   test('of 2,000 areas it mounts those in view, and others before a drag ends', async () => {
     const areas = [...crowd(2000), areaAt('there', ELSEWHERE, 3)];
     await open({ areas });
-    expect(library.circleCount()).toBeGreaterThan(15);
-    expect(library.circleCount()).toBeLessThan(70);
+    const furthestDrawnM = () =>
+      library
+        .polygons('zone-3')
+        .flat(2)
+        .reduce((most, corner) => Math.max(most, distanceM(HOME, corner)), 0);
+    expect(furthestDrawnM()).toBeGreaterThan(1600);
+    expect(furthestDrawnM()).toBeLessThan(3600);
     expect(screen.getByLabelText('Area crowd-2')).toBeTruthy();
     library.drag();
     library.move(ELSEWHERE, 15);
     expect(screen.queryByLabelText('Area crowd-2')).toBeNull();
     library.rest(HOME, 9);
-    expect(library.circleCount()).toBe(0);
-    expect(library.polygons('zone-3').length).toBeGreaterThan(0);
+    expect(furthestDrawnM()).toBeGreaterThan(13_000);
     expect(screen.getAllByTestId('area-badge').length).toBeLessThan(20);
   });
 
   test('one update redraws one badge', async () => {
-    const areas = crowd(2000);
-    const { props, update } = await open({ areas });
-    props.describeArea.mockClear();
-    const changed = { ...areas[2], category: 'police' };
-    update({ areas: areas.map((area) => (area.id === changed.id ? changed : area)) });
-    expect(props.describeArea.mock.calls).toEqual([[changed]]);
+    const [first, ...others] = [-1000, 0, 1000].map((metres) =>
+      areaAt(`${metres}`, destination(HOME, 0, metres)),
+    );
+    const { update } = await open({ areas: [first, ...others], walker: null });
+    const before = new Set(all('Marker'));
+    update({ areas: [{ ...first, category: 'police' }, ...others] });
+    expect([before.size, all('Marker').filter((marker) => !before.has(marker)).length]).toEqual([3, 1]);
+  });
+
+  test('a march is one shape with one badge, and a fight that it outnumbers has a badge of its own', async () => {
+    const areas = [-500, -250, 0, 250, 500].map((metres) => ({
+      ...areaAt(`${metres}`, destination(HOME, 0, metres), 3),
+      category: 'gathering',
+      ...(metres === 250 && { otherCategories: ['fight'] }),
+    }));
+    await open({ areas });
+    expect(library.polygons('zone-3')).toHaveLength(1);
+    const [fight, march, ...others] = screen.getAllByTestId('area-badge');
+    expect([
+      within(fight).queryAllByText('Fight'),
+      within(march).queryAllByText('Level 3'),
+      others,
+    ]).toMatchObject([{ length: 1 }, { length: 1 }, []]);
+    expect(fight).toHaveAccessibleName('Area 250');
+    expect(march).toHaveAccessibleName(/^Event of/);
+  });
+
+  test('the way out is a straight arrow from the walker to its end', async () => {
+    const { update } = await open({ wayOut: { metres: 300, direction: 'sw' } });
+    const [[[tip, ...corners]]] = library.polygons('way-out');
+    expect(distanceM(tip, destination(HOME, 225, 300))).toBeLessThan(1);
+    expect(Math.min(...corners.map((corner) => distanceM(corner, HOME)))).toBeLessThan(15);
+    update({ wayOut: null });
+    expect(library.polygons('way-out')).toEqual([]);
   });
 
   test('A9: the levels differ by numeral and by outline', async () => {
@@ -132,7 +164,7 @@ export function behavesLikeAWarningMap(library) {
   test('it draws the streets from files, finer over coarser, and reads them again when there are more', async () => {
     const { update } = await open({ streetLayers: [], areas: [areaAt('a', HOME)] });
     expect(library.streets()).toEqual([]);
-    expect(library.circleCount()).toBe(1);
+    expect(library.polygons('zone-2')).toHaveLength(1);
     const layers = (revision) => [
       { zoom: 13, revision: 1 },
       { zoom: 15, revision },

@@ -1,4 +1,4 @@
-import type { Offset, Size } from './viewport';
+import { clamp, type Offset, type Size } from './viewport';
 
 /** A rectangle on screen, given by its middle, which is measured from the middle of the map. */
 export interface Box extends Offset, Size {}
@@ -16,6 +16,13 @@ export function holds(outer: Box, inner: Box): boolean {
     Math.abs(outer.x - inner.x) <= (outer.width - inner.width) / 2 &&
     Math.abs(outer.y - inner.y) <= (outer.height - inner.height) / 2
   );
+}
+
+/** The spot nearest to the given one at which a thing of this size lies within the box. */
+export function pullInto(box: Box, { x, y }: Offset, size: Size): Offset {
+  const across = Math.max(0, (box.width - size.width) / 2 - 1);
+  const down = Math.max(0, (box.height - size.height) / 2 - 1);
+  return { x: clamp(x, box.x - across, box.x + across), y: clamp(y, box.y - down, box.y + down) };
 }
 
 export function pointsApart(a: Offset, b: Offset): number {

@@ -4,17 +4,18 @@ import { metresPerPoint, offsetOf, type Size } from './viewport';
 /** Points from an area's centre that always count as the area, however small it is drawn. */
 const AREA_REACH = 30;
 
-/** Most urgent first. `badged` is the area whose badge was hit, which may stand outside its circle. */
+/** Most urgent first. `badged` are the areas whose badge was hit, which may stand outside them. */
 export function areasUnder(
   finger: LatLng,
   areas: readonly WarningArea[],
   zoom: number,
-  badged?: WarningArea,
+  badged: readonly WarningArea[] = [],
 ): WarningArea[] {
   const reachM = AREA_REACH * metresPerPoint(finger.lat, zoom);
   return areas
     .filter(
-      (area) => area === badged || distanceM(finger, areaCentre(area)) <= Math.max(area.radiusM, reachM),
+      (area) =>
+        badged.includes(area) || distanceM(finger, areaCentre(area)) <= Math.max(area.radiusM, reachM),
     )
     .map((area) => approachTo(finger, area))
     .sort(byUrgency)

@@ -2,7 +2,7 @@ import type { LatLng, WarningArea } from '@cwm/core';
 import { circle, polygon, polyline, type PathOptions } from 'leaflet';
 import { memo, use, useEffect, useMemo, useState } from 'react';
 import { lngNear } from '../geometry/viewport';
-import { useShapeStyles, type ShapeStyle } from '../shapeStyles';
+import type { ShapeStyle } from '../shapeStyles';
 import type { Drawing } from '../useDrawings';
 import { useLayer, useLngInView, ViewLngContext } from './leafletContext';
 
@@ -42,14 +42,13 @@ export const Shapes = memo(function Shapes(drawing: Drawing): null {
   return null;
 });
 
-export const Rim = memo(function Rim({ area }: { area: WarningArea }): null {
+/** Unpainted: it gives a mouse the pointing hand over an area. */
+export const AreaTarget = memo(function AreaTarget({ area }: { area: WarningArea }): null {
   const { centerLat: lat, radiusM: radius, level } = area;
   const lng = useLngInView(area.centerLng);
-  const style = useShapeStyles().levels[level].rim;
   const layer = useMemo(
-    () =>
-      circle({ lat, lng }, { ...pathOptions(style), className: 'warning-circle', radius, interactive: true }),
-    [lat, lng, radius, style],
+    () => circle({ lat, lng }, { className: 'warning-circle', radius, stroke: false, fillOpacity: 0 }),
+    [lat, lng, radius],
   );
   useLayer(layer);
   useEffect(() => layer.getElement()?.setAttribute('data-level', String(level)), [layer, level]);

@@ -1,8 +1,8 @@
-import { areaCentre, type LatLng, type WarningArea } from '@cwm/core';
+import type { LatLng } from '@cwm/core';
 import { memo, type ReactElement } from 'react';
-import { Circle, Polygon, Polyline } from 'react-native-maps';
+import { Polygon, Polyline } from 'react-native-maps';
 import type { Polygon as Rings } from '../geometry/zones';
-import { useShapeStyles, type ShapeStyle } from '../shapeStyles';
+import type { ShapeStyle } from '../shapeStyles';
 import type { Drawing } from '../useDrawings';
 import { toCoordinate } from './region';
 
@@ -54,17 +54,4 @@ export const Shapes = memo(function Shapes(drawing: Drawing): ReactElement[] {
       : drawing.polygons.map((rings) => <Patch key={keyOf(rings.flat())} rings={rings} style={style} />);
   // Two people at one place give the same shape twice.
   return [...new Map(shapes.map((shape) => [shape.key, shape])).values()];
-});
-
-export const Rim = memo(function Rim({ area }: { area: WarningArea }): ReactElement {
-  const { fill, outline, outlineWidth } = useShapeStyles().levels[area.level].rim;
-  return (
-    <Circle
-      center={toCoordinate(areaCentre(area))}
-      radius={area.radiusM}
-      fillColor={fill}
-      strokeColor={outline}
-      strokeWidth={outlineWidth}
-    />
-  );
 });

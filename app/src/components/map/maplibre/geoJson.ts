@@ -1,9 +1,5 @@
-import { areaCentre, type LatLng, type WarningArea } from '@cwm/core';
-import { circleRing } from '../geometry/rings';
+import type { LatLng } from '@cwm/core';
 import type { Polygon } from '../geometry/zones';
-
-// MapLibre takes its shapes as text, so they are kept as text and an unchanged area is never written twice.
-const rimFeatures = new WeakMap<WarningArea, string>();
 
 /** Six decimals are a tenth of a metre. */
 function position({ lat, lng }: LatLng): number[] {
@@ -23,12 +19,6 @@ export function polygonFeature(rings: Polygon): string {
 
 export function lineFeature(line: readonly LatLng[]): string {
   return feature('LineString', line.map(position));
-}
-
-export function rimFeature(area: WarningArea): string {
-  const rim = rimFeatures.get(area) ?? polygonFeature([circleRing(areaCentre(area), area.radiusM)]);
-  rimFeatures.set(area, rim);
-  return rim;
 }
 
 export function featureCollection(features: readonly string[]): string {

@@ -1,11 +1,10 @@
-import { LEVELS, type WarningArea } from '@cwm/core';
 import { GeoJSONSource, Layer } from '@maplibre/maplibre-react-native';
 import { memo, type ReactElement } from 'react';
-import { useShapeStyles, type ShapeStyle } from '../shapeStyles';
+import type { ShapeStyle } from '../shapeStyles';
 import type { Drawing } from '../useDrawings';
-import { featureCollection, lineFeature, polygonFeature, rimFeature } from './geoJson';
+import { featureCollection, lineFeature, polygonFeature } from './geoJson';
 
-export const LOWEST_SHAPE_LAYER = 'rim-1-outline';
+export const LOWEST_SHAPE_LAYER = 'veil-fill';
 
 interface SourceProps {
   readonly id: string;
@@ -43,17 +42,4 @@ export const Shapes = memo(function Shapes(drawing: Drawing): ReactElement {
       isFilled={'polygons' in drawing}
     />
   );
-});
-
-export const Rims = memo(function Rims({ areas }: { areas: readonly WarningArea[] }): ReactElement[] {
-  const { levels } = useShapeStyles();
-  return LEVELS.map((level) => (
-    <Source
-      key={level}
-      id={`rim-${level}`}
-      data={featureCollection(areas.filter((area) => area.level === level).map(rimFeature))}
-      style={levels[level].rim}
-      isFilled={false}
-    />
-  ));
 });

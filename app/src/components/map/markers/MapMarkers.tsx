@@ -1,10 +1,13 @@
-import { type LatLng, type WarningArea } from '@cwm/core';
+import type { LatLng } from '@cwm/core';
 import { memo, type ComponentType, type ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
+import { withTail } from '../geometry/badgePlaces';
 import type { Size } from '../geometry/viewport';
 import type { WarningMapProps } from '../mapProps';
 import type { MapScene } from '../useMapScene';
-import { BADGE_SIZE, PIN_DROP, PIN_SIZE, WALKER_SIZE } from './markers.styles';
-import { AreaBadge, ContactDisc, WalkerDot } from './markerViews';
+import { AreaBadge, type AreaBadgeProps } from './AreaBadge';
+import { badgeRoom, PIN_DROP, PIN_SIZE, WALKER_SIZE } from './markers.styles';
+import { ContactDisc, WalkerDot } from './markerViews';
 
 /** Holds a view at a place. Each map library has its own. */
 export interface AnchorProps {
@@ -21,21 +24,29 @@ export interface AnchorProps {
 // Badges stack by their level, 1 to 3.
 const Z_INDEX = { contact: 4, walker: 5 };
 
-interface BadgeProps extends LatLng, Pick<WarningMapProps, 'describeArea'>, Pick<MapScene, 'pressAreasAt'> {
+interface BadgeProps extends LatLng, AreaBadgeProps, Pick<MapScene, 'pressAreasAt'> {
   readonly Anchor: ComponentType<AnchorProps>;
-  readonly area: WarningArea;
-  readonly isMarked: boolean;
 }
 
-const BadgeMarker = memo(function BadgeMarker(props: BadgeProps) {
-  const { Anchor, area, lat, lng, isMarked, describeArea, pressAreasAt } = props;
+const isSameBadge = (
+  { categories, ...one }: BadgeProps,
+  { categories: others, ...other }: BadgeProps,
+): boolean => shallowEqual(categories, others) && shallowEqual(one, other);
+
+const BadgeMarker = memo(function BadgeMarker({ Anchor, lat, lng, pressAreasAt, ...badge }: BadgeProps) {
   const place = { lat, lng };
   return (
-    <Anchor place={place} size={BADGE_SIZE} drop={0} zIndex={area.level} onPress={() => pressAreasAt(place)}>
-      <AreaBadge area={area} label={describeArea(area)} isMarked={isMarked} />
+    <Anchor
+      place={place}
+      size={withTail(badgeRoom(badge))}
+      drop={0}
+      zIndex={badge.level}
+      onPress={() => pressAreasAt(place)}
+    >
+      <AreaBadge {...badge} />
     </Anchor>
   );
-});
+}, isSameBadge);
 
 /** To a tenth of a metre, so that a badge which has not moved is not drawn again. */
 function rounded({ lat, lng }: LatLng): LatLng {
@@ -49,18 +60,23 @@ interface Props {
 }
 
 export function MapMarkers({ Anchor, map, scene }: Props): ReactElement {
-  const { walker, headingDeg = null, markedCellId, describeArea, onContactPress } = map;
+  const { walker, headingDeg = null, markedCellId, describeAreas, describeEventOf, onContactPress } = map;
   const { badges, pins, pressAt, pressAreasAt } = scene;
   return (
     <>
-      {badges.map(({ area, place }) => (
+      {badges.map(({ area, areas, isForEvent, look, categories, pointsTo, place }) => (
         <BadgeMarker
-          key={area.id}
+          // An area can have two badges, and a marker cannot change its size.
+          key={`${area.id} ${look} ${categories.join()}`}
           Anchor={Anchor}
-          area={area}
           {...rounded(place)}
+          look={look}
+          categories={categories}
+          level={area.level}
+          fightCount={isForEvent ? 0 : areas.length}
+          pointsTo={pointsTo}
+          label={isForEvent ? describeEventOf(area) : describeAreas(areas)}
           isMarked={area.cellId === markedCellId}
-          describeArea={describeArea}
           pressAreasAt={pressAreasAt}
         />
       ))}

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { themed, TOUCH_TARGET } from '../../../theme/theme';
+import { TAIL_POINTS, type BadgeRoom } from '../geometry/badgePlaces';
 import type { PinRoom } from '../geometry/pins';
 import { clamp } from '../geometry/viewport';
 
 // The phones' map libraries place a marker by its size, so each has a fixed one.
-export const BADGE_SIZE = { width: 96, height: 32 } as const;
 export const WALKER_SIZE = { width: 52, height: 52 } as const;
 /** What no other marker may cover of it. */
 export const WALKER_ROOM = { width: 44, height: 44 } as const;
@@ -21,6 +21,17 @@ export const PIN_TARGET = { width: TOUCH_TARGET, height: TOUCH_TARGET + 20, drop
 export const MAX_FONT_SCALE = 1.25;
 /** A generous width for a letter of a pin's label. */
 const LETTER_WIDTH = 8;
+
+export const BADGE_ICON_SIZE = 15;
+const BADGE_HEIGHT = 28;
+const BADGE_GAP = 3;
+/** Room for the longest of the four languages, and for a count of three digits. */
+const BADGE_TEXT_WIDTH = { level: 58, fight: 54, fightIcon: 32 } as const;
+
+export const badgeRoom: BadgeRoom['sizeOf'] = ({ look, categories }) => ({
+  width: 16 + (BADGE_ICON_SIZE + BADGE_GAP) * categories.length + BADGE_TEXT_WIDTH[look],
+  height: BADGE_HEIGHT,
+});
 
 /** A pin takes only as much of its fixed size as its label needs. */
 export const pinRoom: PinRoom = ({ age }) => {
@@ -40,23 +51,23 @@ export const useMarkerStyles = themed((theme) => {
     boxShadow: theme.shadow,
   } as const;
   return StyleSheet.create({
-    badge: { ...BADGE_SIZE, alignItems: 'center', justifyContent: 'center' },
+    tail: { position: 'absolute', margin: -TAIL_POINTS },
+    badge: { alignItems: 'center', justifyContent: 'center' },
     badgePill: {
       ...disc,
-      height: 30,
+      height: 25,
       maxWidth: '100%',
       flexDirection: 'row',
-      gap: 4,
-      paddingHorizontal: 7,
-      borderWidth: 2,
+      gap: BADGE_GAP,
+      paddingHorizontal: 5,
+      borderWidth: 1.5,
     },
     markedBadgePill: {
-      height: BADGE_SIZE.height,
-      paddingHorizontal: 6,
-      borderWidth: 3.5,
+      height: BADGE_HEIGHT,
+      borderWidth: 3,
       borderColor: theme.text,
     },
-    level: { flexShrink: 1, fontSize: 13, fontWeight: '800' },
+    badgeText: { flexShrink: 1, fontSize: 12, fontWeight: '800' },
     walker: { ...WALKER_SIZE, alignItems: 'center', justifyContent: 'center' },
     walkerDot: { ...disc, width: 24, height: 24, borderWidth: 3.5, backgroundColor: theme.accent },
     heading: { position: 'absolute', inset: 0 },

@@ -1,10 +1,11 @@
 import type { WarningArea } from '@cwm/core';
 import { useMemo } from 'react';
-import { placeBadges, type PlacedBadge } from '../geometry/badges';
+import { arrowBoxes } from '../geometry/arrow';
+import { placeBadges, type PlacedBadge } from '../geometry/badgePlaces';
 import { placePins, type PlacedPin } from '../geometry/pins';
 import { offsetOf, type Viewport } from '../geometry/viewport';
 import type { WarningMapProps } from '../mapProps';
-import { BADGE_SIZE, pinRoom, SCALE_BOX, WALKER_ROOM } from './markers.styles';
+import { badgeRoom, pinRoom, SCALE_BOX, WALKER_ROOM } from './markers.styles';
 
 export interface MarkerPlaces {
   readonly badges: readonly PlacedBadge[];
@@ -17,7 +18,7 @@ export function useMarkerPlaces(
   view: Viewport | null,
   circles: readonly WarningArea[],
 ): MarkerPlaces {
-  const { walker, contacts, markedCellId = null } = props;
+  const { walker, wayOut, contacts, markedCellId = null } = props;
   const { top, bottom } = props.insets;
   // A marker would take the tap that is meant for a square.
   const isChoosingSquare = (props.offeredCellIds?.length ?? 0) > 0;
@@ -32,13 +33,13 @@ export function useMarkerPlaces(
       x: SCALE_BOX.left + (SCALE_BOX.width - view.width) / 2,
       y: top + SCALE_BOX.top + (SCALE_BOX.height - view.height) / 2,
     };
+    const arrow = walker && wayOut ? arrowBoxes(walker, wayOut, view) : [];
     const badges = placeBadges(circles, view, {
-      size: BADGE_SIZE,
+      sizeOf: badgeRoom,
       window,
-      obstacles: [scale, ...(dot ? [dot] : []), ...pins.map(({ box }) => box)],
-      walker,
+      obstacles: [scale, ...(dot ? [dot] : []), ...arrow, ...pins.map(({ box }) => box)],
       markedCellId,
     });
     return { badges, pins };
-  }, [view, isChoosingSquare, walker, contacts, circles, top, bottom, markedCellId]);
+  }, [view, isChoosingSquare, walker, wayOut, contacts, circles, top, bottom, markedCellId]);
 }

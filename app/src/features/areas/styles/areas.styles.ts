@@ -32,7 +32,21 @@ export const useAreaStyles = themed((theme) =>
     },
     shortWayOut: { gap: 8, padding: 3, paddingRight: 6 },
     arrow: { padding: 6, borderRadius: 13, backgroundColor: theme.accent },
-    whereYouAre: {
+    row: { justifyContent: 'center' },
+    besideDisc: { paddingLeft: 56 },
+    places: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, paddingTop: 4 },
+    place: {
+      maxWidth: '100%',
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 4,
+      paddingHorizontal: 8,
+      paddingVertical: 2,
+      borderRadius: 14,
+      borderWidth: 1.5,
+      borderColor: theme.markerRing,
+    },
+    tag: {
       alignSelf: 'flex-start',
       flexDirection: 'row',
       alignItems: 'center',
@@ -43,6 +57,6 @@ export const useAreaStyles = themed((theme) =>
       backgroundColor: theme.accent,
     },
     walkerDot: { width: 11, height: 11, borderRadius: 6, borderWidth: 2, borderColor: theme.onAccent },
-    tag: { fontWeight: '700' },
+    tagText: { fontWeight: '700' },
   }),
 );

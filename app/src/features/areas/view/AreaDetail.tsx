@@ -1,3 +1,4 @@
+import type { CellId } from '@cwm/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Badges } from '../../../components/ui/Badge';
@@ -12,10 +13,10 @@ import { useAreaDetail } from '../viewModel/useAreaDetail';
 import { AreaDisc } from './AreaDisc';
 import { WayOutStrip } from './WayOutStrip';
 
-export function AreaDetail({ areaId }: { readonly areaId: string }): ReactElement {
+export function AreaDetail({ cellId }: { readonly cellId: CellId | null }): ReactElement {
   const { t } = useTranslation();
   const isCramped = useIsCramped();
-  const detail = useAreaDetail(areaId);
+  const detail = useAreaDetail(cellId);
   if (detail === 'loading') return <Spinner />;
   if (detail === 'ended') return <Notice icon="history" text={t('area.ended')} />;
   const { area, where, wayOut, now } = detail;
@@ -23,7 +24,7 @@ export function AreaDetail({ areaId }: { readonly areaId: string }): ReactElemen
   return (
     <>
       <Row
-        lead={<AreaDisc area={area} size={isCramped ? 40 : 56} />}
+        lead={<AreaDisc category={area.category} level={area.level} size={isCramped ? 40 : 56} />}
         title={t(`categories.${area.category}.full`)}
         detail={t('area.level', { level: area.level, advice: t(`levels.${area.level}`) })}
       />

@@ -4,13 +4,11 @@ import { Disc } from '../../../components/ui/Disc';
 import { CATEGORY_ICONS } from '../../../components/ui/Icon';
 import { LEVEL_COLOURS } from '../../../theme/theme';
 
-export function AreaDisc({
-  area,
-  size,
-}: {
-  readonly area: WarningArea;
+interface Props extends Pick<WarningArea, 'category' | 'level'> {
   readonly size?: number;
-}): ReactElement {
-  const { fill, onFill } = LEVEL_COLOURS[area.level];
-  return <Disc icon={CATEGORY_ICONS[area.category]} fill={fill} color={onFill} size={size} />;
+}
+
+export function AreaDisc({ category, level, size }: Props): ReactElement {
+  const { fill, onFill } = LEVEL_COLOURS[level];
+  return <Disc icon={CATEGORY_ICONS[category]} fill={fill} color={onFill} size={size} />;
 }

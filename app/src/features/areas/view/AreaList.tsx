@@ -1,70 +1,125 @@
 import type { Bounds, CellId, WarningArea } from '@cwm/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '../../../components/ui/Icon';
 import { Notice } from '../../../components/ui/Notice';
-import { LinkRow } from '../../../components/ui/Row';
+import { Row } from '../../../components/ui/Row';
+import { Tappable } from '../../../components/ui/Tappable';
 import { Text } from '../../../components/ui/Text';
+import { useTheme } from '../../../theme/theme';
 import { useIsCramped } from '../../../theme/useIsCramped';
-import { useAreaRows, useAreasOfCells, useAreasOnScreen } from '../viewModel/useAreaRows';
+import { useAreaStyles } from '../styles/areas.styles';
+import {
+  fightsFirst,
+  useAreaRows,
+  useAreasOfCells,
+  useAreasOfEvent,
+  useAreasOnScreen,
+} from '../viewModel/useAreaRows';
+import type { StatusSubject } from '../viewModel/useStatus';
 import { useSurroundings } from '../viewModel/useSurroundings';
 import { AreaDisc } from './AreaDisc';
-
-// Zoomed far out, the screen holds a whole city.
-const MAX_LISTED = 50;
+import { WorstPlaces } from './WorstPlaces';
 
 interface Props {
-  readonly onOpen: (area: WarningArea) => void;
+  readonly openArea: (area: WarningArea) => void;
+  readonly openEvent: (areas: readonly WarningArea[]) => void;
 }
 
-function Rows({ areas, onOpen }: Props & { readonly areas: readonly WarningArea[] }): ReactElement {
+interface RowsProps extends Props {
+  readonly areas: readonly WarningArea[];
+  readonly rowPer: 'area' | 'event';
+}
+
+function Rows({ areas, rowPer, openArea, openEvent }: RowsProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useAreaStyles();
+  const theme = useTheme();
   const isCramped = useIsCramped();
+  const { rows, unlistedCount } = useAreaRows(areas, rowPer);
   return (
     <>
-      {useAreaRows(areas.slice(0, MAX_LISTED)).map(({ area, ...words }) => (
-        <LinkRow
-          key={area.cellId}
-          {...words}
-          lead={<AreaDisc area={area} size={isCramped ? 32 : undefined} />}
-          onPress={() => onOpen(area)}
-        />
-      ))}
-      {areas.length > MAX_LISTED && (
-        <Text variant="detail">{t('area.unlisted', { more: areas.length - MAX_LISTED })}</Text>
-      )}
+      {rows.map(({ event, areas: own, places, ...words }) => {
+        const [first] = event.areas;
+        const only = event.areas.length === 1 ? first : undefined;
+        const disc = (
+          <AreaDisc category={event.categories[0]} level={event.level} size={isCramped ? 32 : undefined} />
+        );
+        return (
+          <Tappable
+            key={first?.cellId}
+            accessibilityHint={only ? undefined : t('area.openEvent')}
+            onPress={() => (only ? openArea(only) : openEvent(own))}
+            style={styles.row}
+          >
+            <Row {...words} lead={disc}>
+              <Icon name="chevron-right" color={theme.secondaryText} />
+            </Row>
+            <View style={!isCramped && styles.besideDisc}>
+              <WorstPlaces places={places} />
+            </View>
+          </Tappable>
+        );
+      })}
+      {unlistedCount > 0 && <Text variant="detail">{t('area.unlisted', { more: unlistedCount })}</Text>}
     </>
   );
 }
 
-/** The overlapping areas under a finger. */
-export function AreaList({ cellIds, onOpen }: Props & { readonly cellIds: readonly CellId[] }): ReactElement {
+function LiveAreas(props: Omit<RowsProps, 'rowPer'>): ReactElement {
   const { t } = useTranslation();
-  const areas = useAreasOfCells(cellIds);
-  return areas.length > 0 ? (
-    <Rows areas={areas} onOpen={onOpen} />
+  return props.areas.length > 0 ? (
+    <Rows {...props} rowPer="area" />
   ) : (
     <Notice icon="history" text={t('area.allEnded')} />
   );
 }
 
-/** The map in words: the areas near the walker, and then the others that `view` shows. */
-export function NearbyList({ view, onOpen }: Props & { readonly view: Bounds | null }): ReactElement {
+type CellsProps = Props & { readonly cellIds: readonly CellId[] };
+
+/** The overlapping areas under a finger. */
+export function AreaList({ cellIds, ...open }: CellsProps): ReactElement {
+  return <LiveAreas {...open} areas={fightsFirst(useAreasOfCells(cellIds))} />;
+}
+
+/** The areas of the event that these cells belong to. */
+export function EventList({ cellIds, ...open }: CellsProps): ReactElement {
+  return <LiveAreas {...open} areas={useAreasOfEvent(cellIds)} />;
+}
+
+interface NearbyProps extends Props {
+  readonly view: Bounds | null;
+  /** What the card spoke of, which comes first. */
+  readonly first: StatusSubject;
+}
+
+/** The map in words: the events near the walker, and those that `view` shows. Each is listed once. */
+export function NearbyList({ view, first, ...open }: NearbyProps): ReactElement {
   const { t } = useTranslation();
-  const { nearby, doubt, knownOnlySince: time } = useSurroundings();
-  const nearbyCellIds = new Set(nearby.map(({ area }) => area.cellId));
-  const others = useAreasOnScreen(view).filter(({ cellId }) => !nearbyCellIds.has(cellId));
+  const { nearby, eventOf, doubt, knownOnlySince } = useSurroundings();
+  const nearWalker = nearby.map(({ area }) => area);
+  const inView = useAreasOnScreen(view);
+  const isViewFirst = first === 'view';
+  const [leading, following] = isViewFirst ? [inView, nearWalker] : [nearWalker, inView];
+  const listed = new Set(leading.map(eventOf));
+  const others = following.filter((area) => !listed.has(eventOf(area)));
   return (
     <>
-      {doubt && <Notice icon="info" text={t(`status.${doubt}`)} />}
-      {!doubt && nearby.length === 0 && <Text variant="label">{t('status.clear')}</Text>}
-      <Rows areas={nearby.map(({ area }) => area)} onOpen={onOpen} />
+      {!isViewFirst && doubt && <Notice icon="info" text={t(`status.${doubt}`)} />}
+      {leading.length === 0 && (isViewFirst || !doubt) && (
+        <Text variant="label">{t(isViewFirst ? 'view.noneShown' : 'status.clear')}</Text>
+      )}
+      <Rows {...open} areas={leading} rowPer="event" />
       {others.length > 0 && (
         <Text role="heading" variant="heading">
-          {t('area.inViewTitle')}
+          {t(isViewFirst ? 'area.nearbyTitle' : 'area.inViewTitle')}
         </Text>
       )}
-      <Rows areas={others} onOpen={onOpen} />
-      {time !== null && <Text variant="detail">{t('status.knownOnlySince', { time })}</Text>}
+      <Rows {...open} areas={others} rowPer="event" />
+      {knownOnlySince !== null && (
+        <Text variant="detail">{t('status.knownOnlySince', { time: knownOnlySince })}</Text>
+      )}
       <Text variant="detail">{t('disclaimer.hints')}</Text>
     </>
   );

@@ -9,9 +9,11 @@ import { Text, TextScaleLimit } from '../../../components/ui/Text';
 import { LEVEL_COLOURS, useTheme } from '../../../theme/theme';
 import { useIsCramped, useIsShort } from '../../../theme/useIsCramped';
 import { useAreaStyles } from '../styles/areas.styles';
-import { useStatus, type AreaStatus, type QuietStatus } from '../viewModel/useStatus';
+import type { AreaStatus, QuietStatus } from '../viewModel/status';
+import { useStatus, type LookAhead, type StatusSubject } from '../viewModel/useStatus';
 import { AreaDisc } from './AreaDisc';
 import { WayOutStrip } from './WayOutStrip';
+import { WorstPlaces } from './WorstPlaces';
 
 // The card has up to five lines, and the list that it opens gives them at the user's full text size.
 const MAX_SCALE = 1.3;
@@ -23,6 +25,7 @@ const QUIET_ICONS: Record<QuietStatus['face'], IconName> = {
   locating: 'location-searching',
   offline: 'cloud-off',
   loading: 'hourglass-top',
+  notLoaded: 'zoom-in',
 };
 
 function QuietFace({ face, headline, detail, shortDetail }: QuietStatus): ReactElement {
@@ -35,82 +38,115 @@ function QuietFace({ face, headline, detail, shortDetail }: QuietStatus): ReactE
   );
 }
 
-function AreaFace({ face, area, headline, what, detail, wayOut, otherCount }: AreaStatus): ReactElement {
+function AreaFace(status: AreaStatus): ReactElement {
+  const { face, category, level, headline, what, detail, places, wayOut, otherCount } = status;
   const { t } = useTranslation();
   const styles = useAreaStyles();
   const theme = useTheme();
   const [isCramped, isShort] = [useIsCramped(), useIsShort()];
-  const { fill, onFill } = LEVEL_COLOURS[area.level];
+  const { fill, onFill } = LEVEL_COLOURS[level];
   const ink = face === 'inside' ? onFill : undefined;
   const disc = ink ? (
-    <Disc icon={CATEGORY_ICONS[area.category]} fill={ink} color={fill} />
+    <Disc icon={CATEGORY_ICONS[category]} fill={ink} color={fill} />
   ) : (
-    <AreaDisc area={area} />
+    <AreaDisc category={category} level={level} />
   );
   return (
     <>
-      <View style={styles.face}>
-        {!isCramped && disc}
-        <View style={styles.words}>
-          <View style={styles.headRow}>
-            <Text variant="heading" color={ink} style={[styles.grow, !isShort && styles.headline]}>
-              {headline}
+      <View>
+        <View style={styles.face}>
+          {!isCramped && disc}
+          <View style={styles.words}>
+            <View style={styles.headRow}>
+              <Text variant="heading" color={ink} style={[styles.grow, !isShort && styles.headline]}>
+                {headline}
+              </Text>
+              {otherCount > 0 && !isShort && (
+                <Text variant="detail" color={ink} style={styles.more}>
+                  {t('status.more', { more: otherCount })}
+                </Text>
+              )}
+              <Icon name="chevron-right" color={ink ?? theme.secondaryText} />
+            </View>
+            <Text variant="label" color={ink}>
+              {what}
             </Text>
-            {otherCount > 0 && !isShort && (
-              <Text variant="detail" color={ink} style={styles.more}>
-                {t('status.more', { more: otherCount })}
+            {/* Where the worst is matters more than how old it is, and the list has both. */}
+            {!(isShort && places.length > 0) && (
+              <Text variant="detail" color={ink}>
+                {detail}
               </Text>
             )}
-            <Icon name="chevron-right" color={ink ?? theme.secondaryText} />
           </View>
-          <Text variant="label" color={ink}>
-            {what}
-          </Text>
-          <Text variant="detail" color={ink}>
-            {detail}
-          </Text>
         </View>
+        <WorstPlaces
+          places={isShort ? places.slice(0, 1) : places}
+          onLevel={face === 'inside' ? level : undefined}
+        />
       </View>
-      {wayOut && <WayOutStrip wayOut={wayOut} />}
+      {typeof wayOut === 'string' ? (
+        <Text variant="label" color={ink}>
+          {t(`area.${wayOut}`)}
+        </Text>
+      ) : (
+        wayOut && <WayOutStrip wayOut={wayOut} />
+      )}
     </>
   );
 }
 
-interface Props {
-  /** The map shows some other place, so the card has to say whom it speaks of. */
-  readonly isMapElsewhere: boolean;
-  readonly onPress: () => void;
+function SubjectTag({
+  subject,
+  text,
+}: {
+  readonly subject: StatusSubject;
+  readonly text: string;
+}): ReactElement {
+  const styles = useAreaStyles();
+  const { onAccent } = useTheme();
+  return (
+    <View style={styles.tag}>
+      {subject === 'view' ? (
+        <Icon name="crop-free" color={onAccent} size={14} />
+      ) : (
+        <View style={styles.walkerDot} />
+      )}
+      <Text variant="detail" color={onAccent} style={styles.tagText}>
+        {text}
+      </Text>
+    </View>
+  );
 }
 
-export function StatusCard({ isMapElsewhere, onPress }: Props): ReactElement {
+interface Props {
+  /** Set while the map shows some other place, so that the card has to say what it speaks of. */
+  readonly lookAhead: LookAhead | null;
+  readonly onPress: (subject: StatusSubject) => void;
+}
+
+export function StatusCard({ lookAhead, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useAreaStyles();
   const theme = useTheme();
-  const status = useStatus();
-  const fill = 'area' in status ? LEVEL_COLOURS[status.area.level].fill : undefined;
-  const spoken = 'area' in status ? status.spoken : `${status.headline}. ${status.detail}`;
+  const { subject, status } = useStatus(lookAhead);
+  const tag = lookAhead && t(subject === 'view' ? 'view.tag' : 'status.whereYouAre');
+  const fill = 'level' in status ? LEVEL_COLOURS[status.level].fill : undefined;
+  const spoken = 'level' in status ? status.spoken : `${status.headline}. ${status.detail}`;
   return (
     <TextScaleLimit value={MAX_SCALE}>
       <Tappable
         testID="status-card"
-        aria-label={isMapElsewhere ? `${t('status.whereYouAre')}: ${spoken}` : spoken}
-        accessibilityHint={t('status.openList')}
-        onPress={onPress}
+        aria-label={tag ? `${tag}: ${spoken}` : spoken}
+        accessibilityHint={t(subject === 'view' ? 'view.openList' : 'status.openList')}
+        onPress={() => onPress(subject)}
         style={[
           styles.status,
           status.face === 'close' && { borderColor: fill },
           status.face === 'inside' && { borderColor: theme.markerRing, backgroundColor: fill },
         ]}
       >
-        {isMapElsewhere && (
-          <View style={styles.whereYouAre}>
-            <View style={styles.walkerDot} />
-            <Text variant="detail" color={theme.onAccent} style={styles.tag}>
-              {t('status.whereYouAre')}
-            </Text>
-          </View>
-        )}
-        {'area' in status ? <AreaFace {...status} /> : <QuietFace {...status} />}
+        {tag !== null && <SubjectTag subject={subject} text={tag} />}
+        {'level' in status ? <AreaFace {...status} /> : <QuietFace {...status} />}
       </Tappable>
     </TextScaleLimit>
   );

@@ -18,8 +18,8 @@ export function WayOutStrip({ wayOut }: { readonly wayOut: WayOut }): ReactEleme
         <DirectionArrow direction={wayOut.direction} color={theme.onAccent} size={22} />
       </View>
       <Text variant={isShort ? 'label' : 'heading'} style={!isShort && styles.headline}>
-        {/* The word joiner keeps "south-east" on one line. */}
-        {describeWayOut(wayOut).replace('-', '-\u2060')}
+        {/* The word joiner keeps "south-east" on one line, and the break keeps it with its distance. */}
+        {describeWayOut(wayOut).replace('-', '-\u2060').replace(': ', ':\n')}
       </Text>
     </View>
   );

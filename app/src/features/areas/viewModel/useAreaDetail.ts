@@ -1,11 +1,10 @@
-import { approachTo, isInside, type WarningArea, type WayOut } from '@cwm/core';
+import { approachTo, isInside, type CellId, type WarningArea, type WayOut } from '@cwm/core';
 import { useNow } from '../../../hooks/useNow';
 import { useAppSelector } from '../../../hooks/useRuntime';
 import { describeWhere } from '../../../locales/describe';
 import { selectAreas } from '../../../store/areas/selectors';
 import { selectCourse, selectFix } from '../../../store/position/selectors';
-import type { State } from '../../../store/state';
-import { selectWayOut } from './useSurroundings';
+import { selectShownWayOut } from './useSurroundings';
 
 interface AreaDetail {
   readonly area: WarningArea;
@@ -16,19 +15,14 @@ interface AreaDetail {
   readonly now: number;
 }
 
-/** The area as the map draws it, which after a server restart may be its cell's other one. */
-export function selectDrawnArea(state: State, areaId: string): WarningArea | undefined {
-  const cellId = state.areas.find(({ id }) => id === areaId)?.cellId;
-  return selectAreas(state).find((area) => area.cellId === cellId);
-}
-
-export function useAreaDetail(areaId: string): AreaDetail | 'loading' | 'ended' {
-  const area = useAppSelector((state) => selectDrawnArea(state, areaId));
+/** It goes by the cell, since after a server restart the cell's warning lives on under another id. */
+export function useAreaDetail(cellId: CellId | null): AreaDetail | 'loading' | 'ended' {
+  const area = useAppSelector((state) => selectAreas(state).find((each) => each.cellId === cellId));
   // After a cold start the area may still be on its way.
   const isLoading = useAppSelector(({ link }) => link.status === 'idle' || link.status === 'connecting');
   const position = useAppSelector((state) => selectFix(state, 'screen'));
   const courseDeg = useAppSelector(selectCourse);
-  const wayOut = useAppSelector(selectWayOut);
+  const wayOut = useAppSelector(selectShownWayOut);
   const now = useNow();
   if (!area) return isLoading ? 'loading' : 'ended';
   const approach = position && approachTo(position, area);

@@ -1,14 +1,25 @@
-import { nearbyAreas, SECOND_MS, wayOut, type Approach, type WayOut } from '@cwm/core';
+import {
+  areasWithin,
+  certainLevel,
+  nearbyAreas,
+  SECOND_MS,
+  type Approach,
+  type Level,
+  type WarningArea,
+  type WayOut,
+} from '@cwm/core';
 import { createSelector } from '@reduxjs/toolkit';
 import { useNow } from '../../../hooks/useNow';
 import { useAppSelector } from '../../../hooks/useRuntime';
 import { formatClock } from '../../../locales/times';
 import { selectAreas, selectIsUpToDate, selectKnownOnlySince } from '../../../store/areas/selectors';
+import { selectWayOut } from '../../../store/areas/wayOut';
 import { toPhoneTime } from '../../../store/clock/clock';
 import { selectLocationProblem } from '../../../store/device/selectors';
 import { selectAreasOutage } from '../../../store/link/selectors';
 import { selectCourse, selectFix, selectPositionQuality } from '../../../store/position/selectors';
 import type { State } from '../../../store/state';
+import { selectEventOf, type EventOf } from './selectEvents';
 
 /** Ages are given in minutes. */
 export const AGE_TICK_MS = 5 * SECOND_MS;
@@ -19,7 +30,11 @@ export type Doubt = 'noLocation' | 'weak' | 'locating' | 'offline' | 'loading';
 export interface Surroundings {
   /** Most pressing first. Empty without a good position. */
   readonly nearby: readonly Approach[];
+  /** With a poor position: an area at its middle, and the level that holds all of its accuracy ring. */
+  readonly surelyInside: { readonly area: WarningArea; readonly level: Level } | null;
+  readonly eventOf: EventOf;
   readonly wayOut: WayOut | null;
+  readonly hasBeenInside: boolean;
   readonly courseDeg: number | null;
   readonly doubt: Doubt | null;
   /** The clock time before which a freshly started server knows of no report. */
@@ -34,10 +49,19 @@ const selectNearby = createSelector(
   (position, areas, courseDeg) => (position ? nearbyAreas(position, areas, courseDeg) : []),
 );
 
-export const selectWayOut = createSelector(
-  [selectPosition, selectAreas],
-  (position, areas) => position && wayOut(position, areas),
+const selectSurelyInside = createSelector(
+  [(state: State) => (selectPosition(state) ? null : selectFix(state, 'any')), selectAreas],
+  (poorFix, areas): Surroundings['surelyInside'] => {
+    if (!poorFix) return null;
+    const [holding] = areasWithin(poorFix, areas, 0);
+    const level = certainLevel(poorFix, poorFix.accuracyM, areas);
+    return holding && level ? { area: holding.area, level } : null;
+  },
 );
+
+/** The screens ask for a more recent fix than alerts do. */
+export const selectShownWayOut = (state: State): WayOut | null =>
+  selectPosition(state) && selectWayOut(state);
 
 function selectDoubt(state: State): Doubt | null {
   const problem = selectLocationProblem(state);
@@ -52,7 +76,10 @@ export function useSurroundings(): Surroundings {
   const now = useNow(AGE_TICK_MS);
   return {
     nearby: useAppSelector(selectNearby),
-    wayOut: useAppSelector(selectWayOut),
+    surelyInside: useAppSelector(selectSurelyInside),
+    eventOf: useAppSelector(selectEventOf),
+    wayOut: useAppSelector(selectShownWayOut),
+    hasBeenInside: useAppSelector((state) => state.wayOut.hasBeenInside),
     courseDeg: useAppSelector(selectCourse),
     doubt: useAppSelector(selectDoubt),
     knownOnlySince: useAppSelector((state) => {

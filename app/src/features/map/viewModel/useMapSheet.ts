@@ -1,18 +1,36 @@
 import type { Bounds, CellId, WarningArea } from '@cwm/core';
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
+import { useAppSelector } from '../../../hooks/useRuntime';
 import { useAppNavigation, type Routes } from '../../../navigation/routes';
+import type { StatusSubject } from '../../areas/viewModel/useStatus';
+
+/** `view` is what the map showed when the list opened, so that the list is the same on coming back to it. */
+interface NearbySheet {
+  readonly kind: 'nearby';
+  readonly view: Bounds | null;
+  readonly first: StatusSubject;
+}
 
 type ListSheet =
-  /** `view` is what the map showed when the list opened, so that the list is the same on coming back to it. */
-  | { readonly kind: 'nearby'; readonly view: Bounds | null }
-  | { readonly kind: 'here'; readonly cellIds: readonly CellId[] };
+  | NearbySheet
+  | { readonly kind: 'here'; readonly cellIds: readonly CellId[] }
+  | { readonly kind: 'event'; readonly cellIds: readonly CellId[]; readonly from?: ListSheet };
 
-export type AreaSheet =
-  ListSheet | { readonly kind: 'detail'; readonly areaId: string; readonly from?: ListSheet };
+interface DetailSheet {
+  readonly kind: 'detail';
+  readonly areaId: string;
+  /** Null until the area of a tapped alert has arrived. */
+  readonly cellId: CellId | null;
+  readonly from?: ListSheet;
+}
 
 export type MapSheet =
-  AreaSheet | { readonly kind: 'report' } | { readonly kind: 'contact'; readonly pairingId: string };
+  | ListSheet
+  | DetailSheet
+  | { readonly kind: 'legend' }
+  | { readonly kind: 'report' }
+  | { readonly kind: 'contact'; readonly pairingId: string };
 
 export interface MapSheetActions {
   readonly open: (sheet: MapSheet) => void;
@@ -20,6 +38,7 @@ export interface MapSheetActions {
   readonly openAreas: (areas: readonly WarningArea[]) => void;
   /** From a list, to which closing returns. */
   readonly openArea: (area: WarningArea) => void;
+  readonly openEvent: (areas: readonly WarningArea[]) => void;
   readonly close: () => void;
   /** Leaves any other sheet open, since a report can end long after its own has gone. */
   readonly closeReport: () => void;
@@ -33,7 +52,10 @@ interface MapSheets {
 }
 
 export const isList = (sheet: MapSheet | null): sheet is ListSheet =>
-  sheet?.kind === 'nearby' || sheet?.kind === 'here';
+  sheet?.kind === 'nearby' || sheet?.kind === 'here' || sheet?.kind === 'event';
+
+const cellsOf = (areas: readonly WarningArea[]): CellId[] => areas.map(({ cellId }) => cellId);
+const listOrNone = (sheet: MapSheet | null): ListSheet | undefined => (isList(sheet) ? sheet : undefined);
 
 export function useMapSheet(): MapSheets {
   const navigation = useAppNavigation();
@@ -44,12 +66,19 @@ export function useMapSheet(): MapSheets {
   const [request, setRequest] = useState<{ show: typeof show; count: number }>({ show: undefined, count: 0 });
   if (show !== request.show) {
     setRequest({ show, count: request.count + Number(show !== undefined) });
-    if (show) setSheet('areaId' in show ? { kind: 'detail', ...show } : { kind: 'contact', ...show });
+    if (show)
+      setSheet('areaId' in show ? { kind: 'detail', cellId: null, ...show } : { kind: 'contact', ...show });
   }
   useEffect(() => {
     // The route outlives the map, which would show this again after a renewal.
     if (show) navigation.setParams({ show: undefined });
   }, [show, navigation]);
+
+  const awaited = sheet?.kind === 'detail' && sheet.cellId === null ? sheet : null;
+  const arrivedCellId = useAppSelector(
+    ({ areas }) => awaited && areas.find(({ id }) => id === awaited.areaId)?.cellId,
+  );
+  if (awaited && arrivedCellId && show === request.show) setSheet({ ...awaited, cellId: arrivedCellId });
 
   const actions = useMemo(
     (): MapSheetActions => ({
@@ -58,14 +87,16 @@ export function useMapSheet(): MapSheets {
         const [only] = areas;
         const next: MapSheet =
           only && areas.length === 1
-            ? { kind: 'detail', areaId: only.id }
-            : { kind: 'here', cellIds: areas.map(({ cellId }) => cellId) };
+            ? { kind: 'detail', areaId: only.id, cellId: only.cellId }
+            : { kind: 'here', cellIds: cellsOf(areas) };
         // The map is live beside the Report Sheet, and a stray tap on it must not cost the report.
         setSheet((open) => (open?.kind === 'report' ? open : next));
       },
-      openArea: ({ id }) =>
-        setSheet((open) => ({ kind: 'detail', areaId: id, from: isList(open) ? open : undefined })),
-      close: () => setSheet((open) => (open?.kind === 'detail' && open.from) || null),
+      openArea: ({ id, cellId }) =>
+        setSheet((open) => ({ kind: 'detail', areaId: id, cellId, from: listOrNone(open) })),
+      openEvent: (areas) =>
+        setSheet((open) => ({ kind: 'event', cellIds: cellsOf(areas), from: listOrNone(open) })),
+      close: () => setSheet((open) => (open && 'from' in open && open.from) || null),
       closeReport: () => setSheet((open) => (open?.kind === 'report' ? null : open)),
     }),
     [],

@@ -1,15 +1,18 @@
-import { areaCentre, type MapView } from '@cwm/core';
+import { extentOf, type MapView, type WarningArea } from '@cwm/core';
 import { useIsFocused } from '@react-navigation/native';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import type { WarningMapProps } from '../../../components/map/mapProps';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
-import { describeArea } from '../../../locales/describe';
+import { describeAreas } from '../../../locales/describe';
 import { useAppNavigation } from '../../../navigation/routes';
 import { selectAreas } from '../../../store/areas/selectors';
 import { selectPairing } from '../../../store/contacts/selectors';
 import { selectHeading, selectWalker } from '../../../store/position/selectors';
 import { selectCanReport } from '../../../store/reports/selectors';
-import { selectDrawnArea } from '../../areas/viewModel/useAreaDetail';
+import { selectEventOf } from '../../areas/viewModel/selectEvents';
+import type { LookAhead, StatusSubject } from '../../areas/viewModel/useStatus';
+import { selectShownWayOut } from '../../areas/viewModel/useSurroundings';
 import { useReportSquares, type ReportSquares } from '../../report/viewModel/useReportSquares';
 import { useStreets } from '../../streets/viewModel/useStreets';
 import { useContactPins } from './useContactPins';
@@ -26,10 +29,10 @@ export interface MapControlsModel {
   readonly hasWalker: boolean;
   readonly canReport: boolean;
   readonly following: boolean;
-  readonly isMovedByUser: boolean;
+  readonly lookAhead: LookAhead | null;
   readonly recentre: () => void;
   readonly openReport: () => void;
-  readonly openNearby: () => void;
+  readonly openNearby: (first: StatusSubject) => void;
 }
 
 interface WarningMapModel {
@@ -48,9 +51,7 @@ export function useWarningMap(): WarningMapModel {
   const isFocused = useIsFocused();
   const onScreen = useAppSelector((state) => state.device.inFront) && isFocused;
   const squares = useReportSquares(sheet?.kind === 'report');
-  const markedCellId = useAppSelector(
-    (state) => (sheet?.kind === 'detail' && selectDrawnArea(state, sheet.areaId)?.cellId) || null,
-  );
+  const markedCellId = sheet?.kind === 'detail' ? sheet.cellId : null;
 
   const hasLostContact = useAppSelector(
     (state) => sheet?.kind === 'contact' && !selectPairing(state, sheet.pairingId),
@@ -60,8 +61,9 @@ export function useWarningMap(): WarningMapModel {
   // The map goes to what a sheet speaks of. After a cold start, an area arrives later than its sheet opens.
   const subject = useMemo((): MapSubject | null => {
     if (sheet?.kind === 'contact') return sheet;
-    const area = markedCellId && selectAreas(getState()).find(({ cellId }) => cellId === markedCellId);
-    return area ? { kind: 'circle', centre: areaCentre(area), radiusM: area.radiusM } : null;
+    const cellIds = new Set(sheet?.kind === 'event' ? sheet.cellIds : [markedCellId]);
+    const areas = selectAreas(getState()).filter(({ cellId }) => cellIds.has(cellId));
+    return areas.length > 0 ? { kind: 'circle', ...extentOf(areas) } : null;
   }, [sheet, markedCellId, getState]);
   const { focus, following, isMovedByUser, follow, letGo } = useMapFocus(subject);
   const { view, setView, shownTileIds, partlyUnloaded } = useViewedRegion(following);
@@ -75,6 +77,7 @@ export function useWarningMap(): WarningMapModel {
   const walker = useAppSelector(selectWalker);
   const hasWalker = walker !== null;
   const canReport = useAppSelector(selectCanReport);
+  const chosenView = isMovedByUser ? view : null;
   const controls = useMemo(
     (): MapControlsModel => ({
       conditions: { streetNotices: streets.notices, partlyUnloaded },
@@ -84,14 +87,14 @@ export function useWarningMap(): WarningMapModel {
       hasWalker,
       canReport,
       following,
-      isMovedByUser,
+      lookAhead: chosenView && { view: chosenView, partlyUnloaded },
       recentre: follow,
       openReport() {
         // The report is about where the walker is, wherever the map was.
         follow();
         sheets.open({ kind: 'report' });
       },
-      openNearby: () => sheets.open({ kind: 'nearby', view: latestView.current }),
+      openNearby: (first) => sheets.open({ kind: 'nearby', view: latestView.current, first }),
     }),
     [
       streets.notices,
@@ -103,11 +106,12 @@ export function useWarningMap(): WarningMapModel {
       hasWalker,
       canReport,
       following,
-      isMovedByUser,
+      chosenView,
       follow,
     ],
   );
 
+  const eventOf = useAppSelector(selectEventOf);
   return {
     map: {
       ...streets.map,
@@ -118,10 +122,15 @@ export function useWarningMap(): WarningMapModel {
       loadedTileIds: shownTileIds,
       walker,
       headingDeg: useAppSelector(selectHeading),
+      wayOut: useAppSelector(selectShownWayOut),
       usesFeet: useAppSelector((state) => state.device.locale.usesFeet),
       contacts: useContactPins(),
       markedCellId,
-      describeArea,
+      describeAreas,
+      describeEventOf: useMemo(
+        () => weakMapMemoize((area: WarningArea) => describeAreas(eventOf(area).areas)),
+        [eventOf],
+      ),
       onAreasPress: sheets.openAreas,
       onContactPress: useCallback(
         (pairingId) => navigation.navigate('ContactDetail', { pairingId }),
