@@ -5,7 +5,6 @@ import {
   isInside,
   MINUTE_MS,
   sideOf,
-  summaryOf,
   type Approach,
   type Category,
   type WarningArea,
@@ -64,10 +63,9 @@ export function describeArea(area: Pick<WarningArea, 'category' | 'otherCategori
 }
 
 /** "Gathering, fight, police · up to level 3". One area is described as it is everywhere. */
-export function describeAreas(areas: readonly WarningArea[]): string {
+export function describeEvent({ areas, categories, level }: WarningEvent): string {
   const [only] = areas;
   if (only && areas.length === 1) return describeArea(only);
-  const { categories, level } = summaryOf(areas);
   const key = areas.every((area) => area.level === level) ? 'area.summary' : 'area.summaryUpTo';
   return t(key, { category: describeCategories(categories), level });
 }

@@ -1,8 +1,9 @@
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, wrapLng, type LatLng } from '../geo/distance';
 import { CATEGORIES, categoriesOf, type Category, type Level, type WarningArea } from './warningArea';
 
-/** What several areas come to when they are read as one. */
-export interface AreaSummary {
+/** Areas that overlap, directly or through others. One march is dozens of cells. */
+export interface WarningEvent {
+  readonly areas: readonly WarningArea[];
   /** The highest. */
   readonly level: Level;
   /** All that were reported: the most reported first, then the heaviest, so that a fight is first or second. */
@@ -11,12 +12,8 @@ export interface AreaSummary {
   readonly updatedAt: number;
 }
 
-/** Areas that overlap, directly or through others. One march is dozens of cells. */
-export interface WarningEvent extends AreaSummary {
-  readonly areas: readonly WarningArea[];
-}
-
-export function summaryOf(areas: readonly WarningArea[]): AreaSummary {
+/** Reads these areas as one, whether or not they overlap. */
+export function asOneEvent(areas: readonly WarningArea[]): WarningEvent {
   const reportsOf = new Map<Category, number>();
   let level: Level = 1;
   let reportCount = 0;
@@ -35,7 +32,7 @@ export function summaryOf(areas: readonly WarningArea[]): AreaSummary {
   const count = (category: Category): number => reportsOf.get(category) ?? 0;
   const main = CATEGORIES.reduce((most, category) => (count(category) > count(most) ? category : most));
   const others = CATEGORIES.filter((category) => category !== main && reportsOf.has(category));
-  return { level, categories: [main, ...others], reportCount, updatedAt };
+  return { areas, level, categories: [main, ...others], reportCount, updatedAt };
 }
 
 interface Member {
@@ -50,9 +47,10 @@ interface Member {
 
 const EARTH_RADIUS_M = METRES_PER_DEGREE / RADIANS_PER_DEGREE;
 
-function memberOf(area: WarningArea): Member {
+/** At `nearLng`, `y` runs east. */
+function memberOf(area: WarningArea, nearLng: number): Member {
   const lat = area.centerLat * RADIANS_PER_DEGREE;
-  const lng = area.centerLng * RADIANS_PER_DEGREE;
+  const lng = (area.centerLng - nearLng) * RADIANS_PER_DEGREE;
   const fromAxis = EARTH_RADIUS_M * Math.cos(lat);
   const z = EARTH_RADIUS_M * Math.sin(lat);
   return { area, x: fromAxis * Math.cos(lng), y: fromAxis * Math.sin(lng), z, joined: null };
@@ -65,9 +63,12 @@ function headOf(member: Member): Member {
   return head;
 }
 
-function joinOverlapping(member: Member, others: readonly Member[] = []): void {
+/** `others` lie to its west, the nearest last. */
+function joinOverlapping(member: Member, maxApartM: number, others: readonly Member[] = []): void {
   const { x, y, z, area } = member;
-  for (const other of others) {
+  for (let index = others.length - 1; index >= 0; index--) {
+    const other = others[index];
+    if (!other || y - other.y > maxApartM) return;
     const reachM = area.radiusM + other.area.radiusM;
     const dx = x - other.x;
     const dy = y - other.y;
@@ -81,18 +82,18 @@ function joinOverlapping(member: Member, others: readonly Member[] = []): void {
 
 /** Groups the areas that overlap. Events, and the areas in each, keep the order of `areas`. */
 export function eventsOf(areas: readonly WarningArea[]): WarningEvent[] {
-  const members = areas.map(memberOf);
+  const members = areas.map((area) => memberOf(area, areas[0]?.centerLng ?? 0));
   // Only areas in the same band of latitude, or the next, can overlap.
   const bandM = 2 * areas.reduce((most, { radiusM }) => Math.max(most, radiusM), 0);
   const bands = new Map<number, Member[]>();
-  for (const member of members) {
+  for (const member of [...members].sort((a, b) => a.y - b.y)) {
     const band = Math.floor((member.area.centerLat * METRES_PER_DEGREE) / bandM);
-    for (let each = band - 1; each <= band + 1; each++) joinOverlapping(member, bands.get(each));
+    for (let each = band - 1; each <= band + 1; each++) joinOverlapping(member, bandM, bands.get(each));
     addTo(bands, band, member);
   }
   const groups = new Map<Member, WarningArea[]>();
   for (const member of members) addTo(groups, headOf(member), member.area);
-  return [...groups.values()].map((group) => ({ ...summaryOf(group), areas: group }));
+  return [...groups.values()].map(asOneEvent);
 }
 
 function addTo<Key, Item>(lists: Map<Key, Item[]>, key: Key, item: Item): void {

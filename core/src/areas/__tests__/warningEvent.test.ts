@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {
   areaCentre,
+  asOneEvent,
   destination,
   distanceM,
   eventsOf,
@@ -8,7 +9,6 @@ import {
   frontOf,
   hasFight,
   nearbyAreas,
-  summaryOf,
 } from '../../index';
 import { areaAt, HERE, layouts } from './layouts';
 
@@ -29,12 +29,13 @@ test('an event is all the areas that overlap, directly or through others', () =>
   );
 });
 
-test('a summary names the most reported category first, and the others by weight', () => {
+test('an event names the most reported category first, and the others by weight', () => {
   const areas = [
     areaAt(HERE, 0, 0, 400, 3, { reportCount: 11, otherCategories: ['fight'], updatedAt: 5 }),
     areaAt(HERE, 90, 250, 340, 2, { category: 'police', reportCount: 2, updatedAt: 9 }),
   ];
-  expect(summaryOf(areas)).toEqual({
+  expect(asOneEvent(areas)).toEqual({
+    areas,
     level: 3,
     categories: ['gathering', 'fight', 'police'],
     reportCount: 13,

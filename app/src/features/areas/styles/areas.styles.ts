@@ -33,6 +33,7 @@ export const useAreaStyles = themed((theme) =>
     shortWayOut: { gap: 8, padding: 3, paddingRight: 6 },
     arrow: { padding: 6, borderRadius: 13, backgroundColor: theme.accent },
     row: { justifyContent: 'center' },
+    barredRow: { paddingLeft: 10, borderLeftWidth: 6 },
     besideDisc: { paddingLeft: 56 },
     places: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, paddingTop: 4 },
     place: {

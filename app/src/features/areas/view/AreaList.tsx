@@ -7,7 +7,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Row';
 import { Tappable } from '../../../components/ui/Tappable';
 import { Text } from '../../../components/ui/Text';
-import { useTheme } from '../../../theme/theme';
+import { LEVEL_COLOURS, useTheme } from '../../../theme/theme';
 import { useIsCramped } from '../../../theme/useIsCramped';
 import { useAreaStyles } from '../styles/areas.styles';
 import {
@@ -43,19 +43,24 @@ function Rows({ areas, rowPer, openArea, openEvent }: RowsProps): ReactElement {
       {rows.map(({ event, areas: own, places, ...words }) => {
         const [first] = event.areas;
         const only = event.areas.length === 1 ? first : undefined;
-        const disc = (
-          <AreaDisc category={event.categories[0]} level={event.level} size={isCramped ? 32 : undefined} />
-        );
         return (
           <Tappable
             key={first?.cellId}
             accessibilityHint={only ? undefined : t('area.openEvent')}
             onPress={() => (only ? openArea(only) : openEvent(own))}
-            style={styles.row}
+            style={[
+              styles.row,
+              isCramped && [styles.barredRow, { borderColor: LEVEL_COLOURS[event.level].fill }],
+            ]}
           >
-            <Row {...words} lead={disc}>
-              <Icon name="chevron-right" color={theme.secondaryText} />
-            </Row>
+            {/* Under large text a bar gives the level, since a disc would break the longer words. */}
+            {isCramped ? (
+              <Row {...words} />
+            ) : (
+              <Row {...words} lead={<AreaDisc category={event.categories[0]} level={event.level} />}>
+                <Icon name="chevron-right" color={theme.secondaryText} />
+              </Row>
+            )}
             <View style={!isCramped && styles.besideDisc}>
               <WorstPlaces places={places} />
             </View>

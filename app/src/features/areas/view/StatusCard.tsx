@@ -17,6 +17,8 @@ import { WorstPlaces } from './WorstPlaces';
 
 // The card has up to five lines, and the list that it opens gives them at the user's full text size.
 const MAX_SCALE = 1.3;
+// With an event's longer words and its pills, it would leave a short screen no map.
+const MAX_CROWDED_SCALE = 1.1;
 
 const QUIET_ICONS: Record<QuietStatus['face'], IconName> = {
   clear: 'radar',
@@ -46,6 +48,8 @@ function AreaFace(status: AreaStatus): ReactElement {
   const [isCramped, isShort] = [useIsCramped(), useIsShort()];
   const { fill, onFill } = LEVEL_COLOURS[level];
   const ink = face === 'inside' ? onFill : undefined;
+  const isCrowded = isShort && places.length > 0;
+  const maxScale = isCrowded ? MAX_CROWDED_SCALE : MAX_SCALE;
   const disc = ink ? (
     <Disc icon={CATEGORY_ICONS[category]} fill={ink} color={fill} />
   ) : (
@@ -68,21 +72,23 @@ function AreaFace(status: AreaStatus): ReactElement {
               )}
               <Icon name="chevron-right" color={ink ?? theme.secondaryText} />
             </View>
-            <Text variant="label" color={ink}>
+            <Text variant="label" color={ink} maxFontSizeMultiplier={maxScale}>
               {what}
             </Text>
             {/* Where the worst is matters more than how old it is, and the list has both. */}
-            {!(isShort && places.length > 0) && (
+            {!isCrowded && (
               <Text variant="detail" color={ink}>
                 {detail}
               </Text>
             )}
           </View>
         </View>
-        <WorstPlaces
-          places={isShort ? places.slice(0, 1) : places}
-          onLevel={face === 'inside' ? level : undefined}
-        />
+        <TextScaleLimit value={maxScale}>
+          <WorstPlaces
+            places={isCrowded ? places.slice(0, 1) : places}
+            onLevel={face === 'inside' ? level : undefined}
+          />
+        </TextScaleLimit>
       </View>
       {typeof wayOut === 'string' ? (
         <Text variant="label" color={ink}>

@@ -1,10 +1,10 @@
-import { eventsOf, summaryOf, type WarningArea, type WarningEvent } from '@cwm/core';
+import { asOneEvent, eventsOf, type WarningArea, type WarningEvent } from '@cwm/core';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectAreas } from '../../../store/areas/selectors';
 
 export type EventOf = (area: WarningArea) => WarningEvent;
 
-export const byItself: EventOf = (area) => ({ ...summaryOf([area]), areas: [area] });
+export const byItself: EventOf = (area) => asOneEvent([area]);
 
 /** Finds an area's event. Areas of one event get the same object. */
 export const selectEventOf = createSelector([selectAreas], (areas): EventOf => {

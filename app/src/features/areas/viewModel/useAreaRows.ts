@@ -15,7 +15,7 @@ import {
 import { useMemo } from 'react';
 import { useNow } from '../../../hooks/useNow';
 import { useAppSelector } from '../../../hooks/useRuntime';
-import { describeAreas, describeSize, describeWhere } from '../../../locales/describe';
+import { describeEvent, describeSize, describeWhere } from '../../../locales/describe';
 import { t } from '../../../locales/i18n';
 import { selectAreas } from '../../../store/areas/selectors';
 import { selectCourse, selectFix } from '../../../store/position/selectors';
@@ -57,7 +57,7 @@ export function useAreaRows(
     const row = {
       event,
       areas: own,
-      title: describeAreas(event.areas),
+      title: describeEvent(event),
       detail: describeSize(event, now),
       places: [],
     };

@@ -1,4 +1,4 @@
-import { summaryOf, type WarningArea } from '@cwm/core';
+import { asOneEvent, type WarningArea } from '@cwm/core';
 import { describeCategories, describeFreshness, describeSize } from '../../../locales/describe';
 import { t } from '../../../locales/i18n';
 import { asSentences, clearStatus, type AreaStatus, type Status } from './status';
@@ -8,7 +8,7 @@ import type { Surroundings } from './useSurroundings';
 export type ViewDoubt = 'offline' | 'loading' | 'notLoaded';
 
 function summaryStatus(areas: readonly WarningArea[], { eventOf, now }: Surroundings): AreaStatus {
-  const summary = summaryOf(areas);
+  const summary = asOneEvent(areas);
   const { level, categories } = summary;
   const headline = areas.every((area) => area.level === level)
     ? t('area.level', { level, advice: t(`levels.${level}`) })

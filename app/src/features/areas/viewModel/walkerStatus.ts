@@ -12,7 +12,7 @@ import {
   type WarningEvent,
 } from '@cwm/core';
 import {
-  describeAreas,
+  describeEvent,
   describeDistance,
   describeFreshness,
   describeSize,
@@ -32,7 +32,7 @@ function insideFace(
   wayOut: NonNullable<AreaStatus['wayOut']>,
   now: number,
 ): Face {
-  const what = describeAreas(event.areas);
+  const what = describeEvent(event);
   // Several areas have no one advice: "Take care" must not stand beside "up to level 3".
   const advice = event.areas.length === 1 && t(`levels.${level}`);
   const way = typeof wayOut === 'string' ? t(`area.${wayOut}`) : describeWayOut(wayOut);
@@ -49,7 +49,7 @@ function insideFace(
 
 function outsideFace(event: WarningEvent, level: Level, front: Approach, around: Surroundings): Face {
   const { courseDeg, hasBeenInside, now } = around;
-  const what = describeAreas(event.areas);
+  const what = describeEvent(event);
   const where = describeWhere(front, courseDeg);
   const common = { face: isClose(front) ? 'close' : 'far', level, what, wayOut: null } as const;
   const isAhead = courseDeg !== null && sideOf(front.bearingDeg, courseDeg) === 'ahead';

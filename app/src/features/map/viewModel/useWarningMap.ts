@@ -1,10 +1,9 @@
-import { extentOf, type MapView, type WarningArea } from '@cwm/core';
+import { asOneEvent, extentOf, type MapView, type WarningArea } from '@cwm/core';
 import { useIsFocused } from '@react-navigation/native';
-import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import type { WarningMapProps } from '../../../components/map/mapProps';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
-import { describeAreas } from '../../../locales/describe';
+import { describeEvent } from '../../../locales/describe';
 import { useAppNavigation } from '../../../navigation/routes';
 import { selectAreas } from '../../../store/areas/selectors';
 import { selectPairing } from '../../../store/contacts/selectors';
@@ -43,6 +42,8 @@ interface WarningMapModel {
   /** Changes when a tapped alert needs the map's dialogs out of the way. */
   readonly controlsKey: number;
 }
+
+const describeAreas = (areas: readonly WarningArea[]): string => describeEvent(asOneEvent(areas));
 
 export function useWarningMap(): WarningMapModel {
   const { getState } = useRuntime();
@@ -127,10 +128,7 @@ export function useWarningMap(): WarningMapModel {
       contacts: useContactPins(),
       markedCellId,
       describeAreas,
-      describeEventOf: useMemo(
-        () => weakMapMemoize((area: WarningArea) => describeAreas(eventOf(area).areas)),
-        [eventOf],
-      ),
+      describeEventOf: useCallback((area) => describeEvent(eventOf(area)), [eventOf]),
       onAreasPress: sheets.openAreas,
       onContactPress: useCallback(
         (pairingId) => navigation.navigate('ContactDetail', { pairingId }),
