@@ -45,7 +45,10 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await see('04-areas');
     await page.getByTestId('status-card').click();
     await see('05-nearby');
-    await page.getByTestId('sheet').getByRole('button', { name: words.categories.fight.short }).click();
+    await page
+      .getByTestId('sheet')
+      .getByRole('button', { name: startingWith(words.categories.fight.short) })
+      .click();
     await see('06-detail');
     await close();
     await close();
@@ -62,9 +65,9 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await close();
 
     // Inside a level 1 by now, the walker meets the card and the banner in the other two colours.
-    for (const level of [2, 3]) {
+    for (const [level, colour] of Object.entries({ 2: 'rgb(255, 138, 0)', 3: 'rgb(217, 32, 32)' })) {
       await town.reportAt(0, 0);
-      await page.getByTestId('status-card').getByText(`${level} · ${words.levels[level]}`).waitFor();
+      await expect(page.getByTestId('status-card')).toHaveCSS('background-color', colour);
       await see(`09-inside-${level}`);
     }
 

@@ -148,7 +148,7 @@ describe('list and detail', () => {
     );
   });
 
-  test('after a server restart, a weather report does not make an old fight look fresh', async () => {
+  test('after a server restart, a cell’s two areas read as one, with the newer times', async () => {
     world.reportAt(0, 0);
     const app = await subscribedApp(world);
     await wait(19 * MINUTE_MS);
@@ -159,8 +159,8 @@ describe('list and detail', () => {
       expect.arrayContaining([
         'Fight or altercation',
         'Also reported here: Weather or obstacle',
-        '1 report · 20 min ago',
-        'Expires in 10:00',
+        '2 reports · just now',
+        'Expires in 30:00',
       ]),
     );
   });

@@ -7,6 +7,8 @@ export * from './areaRules';
 export * from './coverage';
 export * from './rateLimit';
 export * from './reportMemory';
+export * from './nearbyEvents';
 export * from './warningArea';
+export * from './warningEvent';
 export * from './ownReports';
 export * from './wayOut';

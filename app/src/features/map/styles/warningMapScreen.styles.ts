@@ -42,7 +42,7 @@ export const useMapScreenStyles = themed((theme) =>
     hidden: { display: 'none' },
     buttons: { ...passThrough, flexDirection: 'row', alignItems: 'flex-end', gap: 6, marginBottom: 2 },
     side: { ...passThrough, flex: 1, alignItems: 'flex-start' },
-    rightSide: { alignItems: 'flex-end' },
+    rightSide: { alignItems: 'flex-end', gap: 4 },
     bell: {
       maxWidth: '100%',
       minHeight: 50,

@@ -74,6 +74,11 @@ function MainControls({ model, alerts }: PartProps): ReactElement {
         </View>
         <ReportButton disabled={!model.canReport} onPress={model.openReport} />
         <View style={[styles.side, styles.rightSide]}>
+          <RoundButton
+            icon="info-outline"
+            label={t('legend.title')}
+            onPress={() => model.sheets.open({ kind: 'legend' })}
+          />
           {hasWalker && (
             <RoundButton
               icon={model.following ? 'my-location' : 'location-searching'}
@@ -83,7 +88,7 @@ function MainControls({ model, alerts }: PartProps): ReactElement {
           )}
         </View>
       </View>
-      <StatusCard isMapElsewhere={hasWalker && !model.following} onPress={model.openNearby} />
+      <StatusCard lookAhead={model.lookAhead} onPress={model.openNearby} />
       <MapCredit />
     </View>
   );
