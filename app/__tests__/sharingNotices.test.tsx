@@ -63,6 +63,8 @@ test.each([
     expect(shown()).toEqual([true, false, false]);
     await happen(() => breakIt(ana.phone), afterMs);
     expect(shown()).toEqual([false, true, true]);
+    // The Paywall asks the store again.
+    ana.os.storage.items.delete('test-purchase');
     await happen(() => ana.phone.runtime.dispatch(storeAnswered({ entitlement: null, now: Date.now() })));
     expect([ana.queryByTestId('map'), ...shown()]).toEqual([null, false, true, true]);
   },
