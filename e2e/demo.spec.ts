@@ -24,3 +24,23 @@ test('the demo is labelled, needs no real position, and the arrow keys walk into
     tiles.close();
   }
 });
+
+test('the demo’s march sounds when the walker meets it, and again for the fight in it', async ({
+  browser,
+}) => {
+  const tiles = await startTileHost();
+  const demo = await startServerProcess(tiles.url, '0', ['demo/main.ts', '--march']);
+  try {
+    const phone = await openPhone(browser, demo.url, { permissions: ['notifications'] });
+    await phone.subscribe();
+    await phone.button('Turn on alerts').click();
+    for (let step = 0; step < 55; step++) await phone.page.keyboard.press('ArrowUp');
+    await expect.poll(phone.notifications).not.toEqual([]);
+    expect((await phone.notifications()).join()).not.toMatch(/fight/i);
+    for (let step = 0; step < 55; step++) await phone.page.keyboard.press('ArrowRight');
+    await expect.poll(phone.notifications).toContainEqual(expect.stringMatching(/fight/i));
+  } finally {
+    await demo.kill();
+    tiles.close();
+  }
+});

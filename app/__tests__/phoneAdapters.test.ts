@@ -121,7 +121,8 @@ test('acceptance 7: through the background task, walking towards an area brings 
     identifier: 'approach',
     content: {
       title: 'Fight · level 2 · 190\u00a0m north',
-      body: 'Avoid if you can\n1 report · 2\u00a0min ago',
+      subtitle: isAndroid ? undefined : 'As of 22:02',
+      body: `Avoid if you can\n1 report · ${isAndroid ? '2\u00a0min ago' : 'last at 22:00'}`,
       data: { areaId: area.id },
       sound: true,
       interruptionLevel: 'timeSensitive',
@@ -133,7 +134,10 @@ test('acceptance 7: through the background task, walking towards an area brings 
       identifier: 'approach',
       content: {
         title: 'You are inside: Fight · level 2',
-        body: expect.stringMatching(/^Avoid if you can · Way out 1[01]0\sm south\n1 report · 22\smin ago$/),
+        subtitle: isAndroid ? undefined : 'As of 22:20',
+        body: expect.stringMatching(
+          `^Avoid if you can · Way out 1[01]0\\sm south\n1 report · ${isAndroid ? '22\\smin ago' : 'last at 22:00'}$`,
+        ),
         data: { areaId: area.id },
         sound: false,
         interruptionLevel: 'timeSensitive',

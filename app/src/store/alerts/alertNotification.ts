@@ -1,4 +1,4 @@
-import { hasFight, type ShownArea, type Situation, type WayOut } from '@cwm/core';
+import { hasFight, type ShownArea, type Situation, type WarningArea, type WayOut } from '@cwm/core';
 import { describeApproach, describeArea, describeFreshness, describeWayOut } from '../../locales/describe';
 import { t } from '../../locales/i18n';
 import type { LocalNotification } from '../../services/types';
@@ -12,6 +12,7 @@ export function alertNotificationOf(
   news: ShownArea | null,
   way: WayOut | null,
   { position, courseDeg, audibleLevels, now }: Situation,
+  describeAge = (area: WarningArea): string => describeFreshness(area, now),
 ): LocalNotification | null {
   const describe = ({ area, approach }: ShownArea): string =>
     approach ? describeApproach(approach, courseDeg) : describeArea(area);
@@ -27,8 +28,8 @@ export function alertNotificationOf(
   // "Take care" must not be the first thing read while something worse is in range.
   const head =
     worst === lead
-      ? [[advice, ...where], [describeFreshness(lead.area, now)]]
-      : [[describe(worst), advice], [describeFreshness(worst.area, now)], where];
+      ? [[advice, ...where], [describeAge(lead.area)]]
+      : [[describe(worst), advice], [describeAge(worst.area)], where];
   const lines = [
     ...head.map((parts) => parts.filter(Boolean).join(' · ')),
     ...rest.slice(0, MAX_OTHERS).map(describe),

@@ -1,8 +1,16 @@
-import { nextDelivery, type AlertDecision, type PostedAlert, type Situation } from '@cwm/core';
+import {
+  nextDelivery,
+  type AlertDecision,
+  type PostedAlert,
+  type Situation,
+  type WarningArea,
+} from '@cwm/core';
+import type { LocalNotification } from '../../services/types';
 import { selectWayOut } from '../areas/wayOut';
 import { notify, showBanner, withdraw } from '../device/notifications';
 import type { Runtime } from '../runtime';
 import { alertNotificationOf } from './alertNotification';
+import { datedWords } from './datedWords';
 import { selectCanNotify } from './selectors';
 
 const ID = 'approach';
@@ -27,12 +35,13 @@ export function standingNotification(
     const next = nextDelivery(posted, decision, situation, runtime.services.system.now());
     const { delivery } = next;
     posted = next.posted;
-    const words =
-      delivery && alertNotificationOf(shown, next.news, selectWayOut(runtime.getState()), situation);
+    const wordsWith = (describeAge?: (area: WarningArea) => string): LocalNotification | null =>
+      alertNotificationOf(shown, next.news, selectWayOut(runtime.getState()), situation, describeAge);
+    const words = delivery && wordsWith();
     if (!words || (delivery === 'refresh' && words.title + words.body === postedText)) return true;
     postedText = words.title + words.body;
 
-    const notification = { ...words, id: ID, delivery };
+    const notification = { ...words, id: ID, delivery, dated: datedWords(runtime, shown, posted, wordsWith) };
     // It cannot be rewritten on a channel that is switched off, and must not go on saying what it did.
     if (!selectCanNotify(runtime.getState(), [words.channel])) {
       if (mayBeOnShow) withdraw(runtime, ID);

@@ -116,6 +116,15 @@ describe('during a rest', () => {
     expect([onShow(phone), sounded(phone)]).toEqual([[NOT_WORKING], []]);
   });
 
+  test('a restart of the app does not make it sound', async () => {
+    const phone = await restingPhone();
+    phone.setNetwork('down');
+    await rest(phone, 20 * MINUTE_MS);
+    await restart(phone);
+    await rest(phone, 20 * MINUTE_MS);
+    expect([onShow(phone), sounded(phone)]).toEqual([[OUTDATED], []]);
+  });
+
   test('an outage that showed silently sounds when the user sets off', async () => {
     const phone = await restingPhone();
     phone.setNetwork('down');
