@@ -1,5 +1,5 @@
 import { chromium } from '@playwright/test';
-import { launchOptions } from './support/chromium';
+import { launchOptions } from '../scripts/chromium';
 import { expect, test } from './support/fixtures';
 
 test('opened by a name over plain HTTP, the page says that it needs HTTPS', async ({ town }) => {
@@ -40,5 +40,21 @@ test("the Paywall opens the server's terms and privacy policy beside the app", a
     await phone.text(title).click();
     await expect((await opened).getByRole('heading', { level: 1 })).toHaveText(title);
     await (await opened).close();
+  }
+});
+
+test('a browser too busy to grant the storage lock in time still opens its first tab, and no second', async ({
+  town,
+  context,
+}) => {
+  await context.addInitScript(`{
+    const request = navigator.locks.request.bind(navigator.locks);
+    navigator.locks.request = (name, options, hold) =>
+      request(name, options.signal ? { signal: AbortSignal.abort() } : options, hold);
+  }`);
+  for (const text of [/16/, 'Already open in another tab']) {
+    const tab = await context.newPage();
+    await tab.goto(town.server.url);
+    await expect(tab.getByText(text).first()).toBeVisible();
   }
 });

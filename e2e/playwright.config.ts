@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { launchOptions } from './support/chromium';
+import { launchOptions } from '../scripts/chromium';
 
 export default defineConfig({
   outputDir: '../test-results',

@@ -1,10 +1,10 @@
 // Draws every picture in app/assets and app/public from mark.svg: npx tsx scripts/drawIcons.ts
 import { chromium } from '@playwright/test';
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import colours from '../app/config/colours.json';
+import { launchOptions } from './chromium';
 
 interface Picture {
   readonly pixels: number;
@@ -42,9 +42,7 @@ function pageOf({ mark, css = '' }: Picture): string {
 }
 
 async function draw(): Promise<void> {
-  const executablePath =
-    process.env.CHROMIUM ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch(launchOptions());
   try {
     const page = await browser.newPage();
     for (const [name, picture] of Object.entries(PICTURES)) {

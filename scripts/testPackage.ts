@@ -75,6 +75,7 @@ async function checkCommand(folder: string): Promise<void> {
     assert.ok(url, 'The server printed no address.');
     await checkReport(url);
     await checkWeb(url);
+    assert.match(await (await fetch(`${url}/privacy`)).text(), /<h1>Privacy policy/);
   } finally {
     server.kill('SIGTERM');
   }
@@ -90,6 +91,7 @@ async function main(): Promise<void> {
     const installed = readdirSync(join(folder, 'node_modules')).filter((entry) => !entry.startsWith('.'));
     assert.deepEqual(installed, [name]);
     assert.ok(!readdirSync(join(folder, 'node_modules', name)).includes('node_modules'));
+    assert.ok(readdirSync(join(folder, 'node_modules', name, 'deploy')).includes('Caddyfile'));
     await checkCommand(folder);
     console.log('The installed command answers --help and --version, delivers a report and serves --web.');
   } finally {

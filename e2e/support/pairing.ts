@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { chromium, type Browser } from '@playwright/test';
 import type { BrowserPhone } from './browserPhone';
-import { launchOptions } from './chromium';
+import { launchOptions } from '../../scripts/chromium';
 
 export const WITH_CAMERA = { permissions: ['geolocation', 'notifications', 'camera'] };
 

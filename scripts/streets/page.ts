@@ -1,6 +1,12 @@
 // Runs in Chromium, where MapLibre draws one sheet after the other.
 import type { MultiPoint, Polygon } from 'geojson';
-import { addProtocol, Map as MapLibre, MercatorCoordinate, type GeoJSONSource } from 'maplibre-gl';
+import {
+  addProtocol,
+  Map as MapLibre,
+  MercatorCoordinate,
+  setRTLTextPlugin,
+  type GeoJSONSource,
+} from 'maplibre-gl';
 import type { Bounds, StreetTile, TileRange } from '@cwm/core';
 import { HATCH_PIXELS, hatchingAt, indexOfInk, PALETTE } from '@cwm/server/streets/palette';
 import { GROUND_LAYERS, NAME_LAYERS } from './style';
@@ -15,7 +21,11 @@ declare global {
   interface Window {
     /** In base64. */
     readVectorTile(tile: StreetTile): Promise<string>;
-    createSheetPainter(town: Bounds, tilePixels: number): Promise<SheetPainter>;
+    createSheetPainter(options: {
+      town: Bounds;
+      tilePixels: number;
+      rtlPluginUrl: string;
+    }): Promise<SheetPainter>;
   }
 }
 
@@ -145,7 +155,8 @@ function drawnOrFailed(map: MapLibre, event: 'style.load' | 'idle'): Promise<voi
   });
 }
 
-window.createSheetPainter = async (town, tilePixels) => {
+window.createSheetPainter = async ({ town, tilePixels, rtlPluginUrl }) => {
+  await setRTLTextPlugin(rtlPluginUrl, false);
   const map = await createMap(town, tilePixels / TILE_POINTS);
   const copy = new OffscreenCanvas(0, 0).getContext('2d', { willReadFrequently: true });
   if (!copy) throw new Error('This browser has no canvas.');

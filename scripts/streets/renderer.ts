@@ -1,9 +1,10 @@
+import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { chromium, type Browser } from '@playwright/test';
 import { buildSync } from 'esbuild';
 import { tilesIn, type StreetTile, type TileRange } from '@cwm/core';
 import { streetPicture, TILE_PIXELS } from '@cwm/server/streets/picture';
-import { launchOptions } from '../../e2e/support/chromium';
+import { launchOptions } from '../chromium';
 import { DrawError } from './drawError';
 import type { TownFile } from './townFile';
 
@@ -12,6 +13,12 @@ export interface Renderer {
   draw(sheet: TileRange): AsyncGenerator<[StreetTile, Buffer]>;
   close(): Promise<void>;
 }
+
+// MapLibre's plugin for Arabic and Hebrew. Its package does not export the built script.
+const RTL_PLUGIN = new URL(
+  '../../node_modules/@mapbox/mapbox-gl-rtl-text/dist/mapbox-gl-rtl-text.js',
+  import.meta.url,
+);
 
 async function launch(): Promise<Browser> {
   try {
@@ -32,9 +39,10 @@ export async function startRenderer(file: TownFile): Promise<Renderer> {
     Buffer.from((await file.vectorTile(tile)) ?? new ArrayBuffer()).toString('base64'),
   );
   await page.addScriptTag({ content: script?.text });
-  const painter = await page.evaluateHandle(({ town, pixels }) => window.createSheetPainter(town, pixels), {
+  const painter = await page.evaluateHandle((options) => window.createSheetPainter(options), {
     town: file.bounds,
-    pixels: TILE_PIXELS,
+    tilePixels: TILE_PIXELS,
+    rtlPluginUrl: `data:text/javascript;base64,${readFileSync(RTL_PLUGIN, 'base64')}`,
   });
 
   return {

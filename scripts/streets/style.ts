@@ -26,13 +26,14 @@ const byZoom = (sizes: Record<number, number>): Expression => [
 // MapLibre takes the weight from the first name, and the browser takes the first family that it has.
 const font = (weight: string): string[] => [`Noto Sans ${weight}`, 'Noto Sans', 'Helvetica', 'sans-serif'];
 
-/** As on the street's own sign, unless MapLibre cannot shape that script. */
-const NAME: Expression = [
+const ifLegible = (field: string, otherwise: Expression | ''): Expression => [
   'case',
-  ['all', ['has', 'name'], ['is-supported-script', ['to-string', ['get', 'name']]]],
-  ['get', 'name'],
-  ['coalesce', ['get', 'name:latin'], ['get', 'name_en'], ''],
+  ['all', ['has', field], ['is-supported-script', ['to-string', ['get', field]]]],
+  ['get', field],
+  otherwise,
 ];
+/** As on the street's own sign, unless MapLibre cannot shape that script. tilemaker calls that name `name:latin`. */
+const NAME = ifLegible('name', ifLegible('name:latin', ifLegible('name_en', '')));
 const MAIN_ROADS = ofClass('motorway', 'trunk', 'primary');
 const THROUGH_ROADS = ofClass('secondary', 'tertiary');
 const SIDE_STREETS: Expression = ['any', ofClass('minor', 'busway'), oneOf('subclass', 'pedestrian')];

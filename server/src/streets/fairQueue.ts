@@ -1,6 +1,6 @@
 type Job = () => Promise<void>;
 
-/** So few that a warning which comes meanwhile waits about a millisecond. */
+/** A warning that comes meanwhile waits for this many at most. */
 const JOBS_PER_ROUND = 8;
 
 /**

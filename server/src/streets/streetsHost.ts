@@ -9,7 +9,7 @@ import { readTown, tilePath } from './folder';
 import { hatchingAt } from './palette';
 import { streetPicture } from './picture';
 
-/** About 200 Mbit/s of a town's centre, for which a process needs well under half of its time. */
+/** About 200 Mbit/s of a town's centre. */
 const TILES_PER_SECOND = 2000;
 const TILE_PATH = /^\/streets\/(\d{1,2})\/(\d{1,7})\/(\d{1,7})\.png$/;
 const ANY_PAGE = { 'Access-Control-Allow-Origin': '*' };
