@@ -1,6 +1,6 @@
-import type { TileId, WarningArea } from '@cwm/core';
+import type { TileId } from '@cwm/core';
 import type { Connection } from './connection';
-import { frameOf, type Frame } from './frames';
+import { areasFrameOf, type Frame } from './frames';
 import type { Rota } from './rota';
 
 /** After an audience has been served, further changes are gathered for this long and then sent as one frame. */
@@ -17,7 +17,8 @@ export class Audience {
   /** Neither on the rota nor in a window. */
   private isIdle = true;
   private window: ReturnType<typeof setTimeout> | undefined;
-  private updates: Map<string, WarningArea> | undefined;
+  /** Each changed area as JSON, by its id. */
+  private updates: Map<string, string> | undefined;
   private updatesFrame: Frame | undefined;
   private removals: Map<string, Frame> | undefined;
 
@@ -39,10 +40,10 @@ export class Audience {
     if (this.size === 0) clearTimeout(this.window);
   }
 
-  update(area: WarningArea): void {
+  update(id: string, areaText: string): void {
     // Another process can renew an area in its last moment, after this one has seen it end.
-    this.removals?.delete(area.id);
-    (this.updates ??= new Map()).set(area.id, area);
+    this.removals?.delete(id);
+    (this.updates ??= new Map()).set(id, areaText);
     this.updatesFrame = undefined;
     this.joinRota();
   }
@@ -87,7 +88,7 @@ export class Audience {
   private gathered(maxRemovals: number): Frame[] {
     const removals = [...(this.removals?.values() ?? [])].slice(0, maxRemovals);
     if (!this.updates?.size) return removals;
-    this.updatesFrame ??= frameOf({ kind: 'areas', tileId: this.tileId, areas: [...this.updates.values()] });
+    this.updatesFrame ??= areasFrameOf(this.tileId, this.updates.values());
     return [this.updatesFrame, ...removals];
   }
 }

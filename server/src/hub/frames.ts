@@ -1,4 +1,4 @@
-import { numberedSchema, parseJson, WIRE_LIMITS, type ServerMessage } from '@cwm/core';
+import { numberedSchema, parseJson, WIRE_LIMITS, type ServerMessage, type TileId } from '@cwm/core';
 
 /** A message serialised once, however many connections get it. */
 export interface Frame {
@@ -9,6 +9,14 @@ export interface Frame {
 
 export function frameOf(message: ServerMessage): Frame {
   return { text: JSON.stringify(message), bytes: undefined };
+}
+
+/** An `areas` message from areas that are JSON already, so that each is serialised once for a whole crowd. */
+export function areasFrameOf(tileId: TileId, areaTexts: Iterable<string>): Frame {
+  return {
+    text: `{"kind":"areas","tileId":"${tileId}","areas":[${[...areaTexts].join()}]}`,
+    bytes: undefined,
+  };
 }
 
 /** The number of a frame that is refused before it is understood, if it can be read. */

@@ -43,7 +43,8 @@ export class TileFeed {
   }
 
   update(area: WarningArea): void {
-    for (const audience of this.audiences) audience.update(area);
+    const text = JSON.stringify(area);
+    for (const audience of this.audiences) audience.update(area.id, text);
   }
 
   remove(areaIds: readonly string[]): void {
