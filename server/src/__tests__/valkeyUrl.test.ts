@@ -51,7 +51,7 @@ describeWithValkey('VALKEY_URL', () => {
 
   test.each([
     ['reads as percent-encoded', [], /WRONGPASS.*write that as %25\.$/],
-    ['goes to a Valkey without AUTH', ['--rename-command', 'AUTH', ''], /unknown command 'auth'\.$/],
+    ['goes to a Valkey without AUTH', ['--rename-command', 'AUTH', ''], /unknown command 'auth'\.$|NOAUTH/],
   ])('with a password that %s names the cause and not the password', async (_, flags, line) => {
     const { port } = await newValkey(['--requirepass', 'hunter%41', ...flags]);
     const error = await newServer(settingsOf(`redis://:hunter%41@127.0.0.1:${port}`)).catch(

@@ -75,7 +75,8 @@ describeWithValkey('beside a good process', () => {
   test('those that start 150 ms from Valkey serve only once no nearer one does', async () => {
     const valkey = await newValkey();
     const good = await newServer(valkey);
-    const wire = await slowWireTo(valkey, 150);
+    const [wire, admin] = [await slowWireTo(valkey, 150), adminOf(valkey)];
+    await until(async () => (await admin.exists('cwm1:near')) === 1);
     const far = await Promise.all(times(2, () => newServer(wire)));
     expect(await Promise.all(far.map(healthOf))).toEqual([503, 503]);
     await good.close();

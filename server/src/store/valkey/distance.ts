@@ -19,7 +19,9 @@ export class Distance {
   private wereSlow: readonly boolean[] = [];
 
   get isNear(): boolean {
-    return !this.wereSlow.includes(true);
+    return (
+      this.wereSlow.at(-1) === false && this.wereSlow.filter(Boolean).length < TRIPS_JUDGED / 2 && !this.isFar
+    );
   }
 
   get hadQuickTrip(): boolean {
