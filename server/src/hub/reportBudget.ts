@@ -8,6 +8,10 @@ export type Spending = Tables['networks'];
 /** What an IPv4 address or a /56 may spend within an area's lifetime. */
 const BUDGET = 30 * FULL_COST;
 const BUDGET_OF_A_48 = 10 * BUDGET;
+/** Lets 500 people report five cells, and bounds how many devices a network can invent. */
+const LEAST_COST = FULL_COST / 150;
+/** Holds the devices that a /48 can invent in an hour to under half of their table, where no budget shrinks yet. */
+const LEAST_COST_FOR_A_48 = 2 * LEAST_COST;
 const BUSY_ABOVE = 4 * FULL_COST;
 const KEPT_FOR_NEWS = 3 * FULL_COST;
 
@@ -15,15 +19,20 @@ export interface Account {
   /** The prefix, salted once more, or the start of it would tie the account to the network's held messages. */
   readonly key: string;
   readonly budget: number;
+  /** What it pays for a report at the least. */
+  readonly leastCost: number;
 }
 
 /** The budgets that a report is paid from. A /64 needs none of its own, since its /56 has no more than one address. */
 export function accountsOf(salt: string, network: Network): Account[] {
   if (network === LOOPBACK) return [];
-  return network.slice(0, 2).map((prefix, at) => ({
-    key: salted(salt, prefix),
-    budget: at === 0 && network.length > 1 ? BUDGET_OF_A_48 : BUDGET,
-  }));
+  return network.slice(0, 2).map((prefix, at) => {
+    const key = salted(salt, prefix);
+    const isA48 = at === 0 && network.length > 1;
+    return isA48
+      ? { key, budget: BUDGET_OF_A_48, leastCost: LEAST_COST_FOR_A_48 }
+      : { key, budget: BUDGET, leastCost: LEAST_COST };
+  });
 }
 
 /** The end of a budget that this report may not use, so that a long march cannot shut out a fight or a new place. */

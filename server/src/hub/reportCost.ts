@@ -3,8 +3,6 @@ import type { Tables } from '../store/store';
 
 /** What it costs to open an area that stands alone. Costs are whole numbers, so that sums are exact. */
 export const FULL_COST = 1800;
-/** Lets 500 people report five cells, and bounds how many devices a network can invent. */
-const LEAST_COST = FULL_COST / 150;
 const PART_PAID_BESIDE_AN_AREA = 1 / 5;
 
 export interface Price {
@@ -41,7 +39,7 @@ export function priceOf(
   // Outliving the neighbours is never cheap, or stepping from cell to cell would keep a place alive at the low price.
   const beside = Math.max(PART_PAID_BESIDE_AN_AREA * alone, lifeBeyond(neighboursEndAt));
   return {
-    cost: Math.max(LEAST_COST, Math.ceil(Math.min(alone, beside))),
+    cost: Math.ceil(Math.min(alone, beside)),
     isWhole: !changesLittle,
     isBesideArea: neighboursEndAt > now,
   };

@@ -22,6 +22,7 @@ import {
   paysForOthers,
   spend,
   spendingCeiling,
+  type Account,
   type Spending,
 } from './reportBudget';
 import { forgottenAt, priceOf } from './reportCost';
@@ -68,10 +69,13 @@ export function reportTransaction(
     const { area, minutes } = foldReport(previous, { cellId, category, receivedAt: now }, randomness);
     const neighbours = around.flatMap((key) => read('areas', key)?.area ?? []);
     const price = priceOf(previous, area, neighbours);
-    const needed = price.cost + keptFrom(price, category);
+    const costFor = ({ leastCost }: Account): number => Math.max(leastCost, price.cost);
+    const reserve = keptFrom(price, category);
     const spendingOf = (key: string): Spending => read('networks', key) ?? NONE;
     const networkFreeAt = Math.max(
-      ...accounts.map(({ key, budget }) => affordableAt(spendingOf(key), needed, Math.min(budget, ceiling))),
+      ...accounts.map((account) =>
+        affordableAt(spendingOf(account.key), costFor(account) + reserve, Math.min(account.budget, ceiling)),
+      ),
     );
     if (networkFreeAt > now) return { result: rateLimited('network', networkFreeAt, now) };
 
@@ -96,8 +100,9 @@ export function reportTransaction(
         weight: 1,
         shelf: NONE,
       },
-      ...accounts.map(({ key }): Put => {
-        const value = spend(spendingOf(key), price.cost, minute);
+      ...accounts.map((account): Put => {
+        const { key } = account;
+        const value = spend(spendingOf(key), costFor(account), minute);
         return { table: 'networks', key, value, expiresAt: forgottenAt(minute), weight: 1, shelf: NONE };
       }),
     ];
