@@ -86,6 +86,17 @@ describeWithValkey('beside a good process', () => {
     expect(kindsOf(answers)).toEqual(times(40, () => 'reported'));
   });
 
+  test('one that is alone keeps its phones when Valkey slows down during a mass expiry', async () => {
+    const valkey = await newValkey();
+    const [wire, admin] = [await slowWireTo(valkey, 0), adminOf(valkey)];
+    const server = await newServer(wire);
+    await until(async () => (await admin.pttl('cwm1:near')) > 1500);
+    wire.delayMs = 105;
+    await admin.zadd('cwm1:due:devices', ...times(8000, (at) => [0, `expired-${at}`]).flat());
+    await until(async () => (await admin.exists('cwm1:due:devices')) === 0);
+    expect([await healthOf(server), log]).toEqual([200, []]);
+  });
+
   test('one that is only busy does not take itself for far', async () => {
     const admin = adminOf(await newValkey());
     await admin.ping();

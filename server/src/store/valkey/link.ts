@@ -109,22 +109,29 @@ export class Link {
     else if (this.silentTicks++ >= SILENT_TICKS_UNTIL_LOST) this.fail(new Error('it does not answer'));
   }
 
-  /** Checks that Valkey is there, fit, near enough and the same as before, and sweeps its indexes. */
+  /** The regular check that Valkey is there, safely set up and near enough. */
   private pulse(): void {
-    const { client, listener, clock, distance, secrecy } = this;
+    const { client, listener, clock, distance } = this;
     this.silentTicks = 1;
     const checks = Promise.all([distance.measure(clock.correct()), listener.ping(), inspect(client)]);
     // Nothing is written before Valkey has passed, not even the salt.
     this.whenAnswered(checks, ([, , { maxMemory, runId }]) => {
-      const own = { runId, salt: newSalt(), fingerprint: secrecy.fingerprint, isNear: distance.isNear };
       this.caps = { ...capsForValkey(maxMemory), ...this.options.caps };
-      this.whenAnswered(client.pulse(JSON.stringify({ ...PULSE_INPUT, ...own })), (pulse) =>
-        this.onPulse(pulse),
-      );
+      this.runPulseScript(runId);
     });
   }
 
-  private onPulse([salt, knownSince, isSwept, isAnyNear, totals]: Pulse): void {
+  /** Tells Valkey that this process is there, and sweeps some expired records out of its indexes. */
+  private runPulseScript(runId: string): void {
+    const { client, distance, secrecy } = this;
+    this.silentTicks = 1;
+    const own = { runId, salt: newSalt(), fingerprint: secrecy.fingerprint, isNear: distance.isNear };
+    this.whenAnswered(client.pulse(JSON.stringify({ ...PULSE_INPUT, ...own })), (pulse) =>
+      this.onPulse(pulse, runId),
+    );
+  }
+
+  private onPulse([salt, knownSince, isSwept, isAnyNear, totals]: Pulse, runId: string): void {
     if (this.isReady && salt !== this.salt) return this.fail(new Error('it was emptied'));
     // When no process is near, the far ones go on, since a slow service is better than none.
     if (isAnyNear && this.distance.isFar) return this.fail(new TooFarError());
@@ -132,7 +139,9 @@ export class Link {
     this.knownSince = Number(knownSince);
     this.usage = usageOf(totals);
     this.silentTicks = 0;
-    if (!isSwept) return this.pulse();
+    // The distance is not measured again here. Several slow trips in quick succession would make this process
+    // far while Valkey still remembers it as near, and it would give way to itself.
+    if (!isSwept) return this.runPulseScript(runId);
     if (this.isReady) return;
     if (isAnyNear && !this.distance.hadQuickTrip) return this.pulse();
     this.isReady = true;
