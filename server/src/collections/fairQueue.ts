@@ -13,6 +13,13 @@ export class FairQueue<Item> {
     this.byOwner.set(owner, items);
   }
 
+  delete(owner: string, item: Item): void {
+    const items = this.byOwner.get(owner) ?? [];
+    const at = items.indexOf(item);
+    if (at >= 0) items.splice(at, 1);
+    if (items.length === 0) this.byOwner.delete(owner);
+  }
+
   take(): Item | undefined {
     const [next] = this.byOwner;
     if (!next) return undefined;

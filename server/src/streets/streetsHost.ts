@@ -4,7 +4,7 @@ import type { ServerResponse } from 'node:http';
 import { FINEST_STREET_ZOOM, rangeOver, type Bounds, type StreetTile } from '@cwm/core';
 import { networkOf } from '../hub/network';
 import { StartError } from '../startError';
-import { FairQueue } from './fairQueue';
+import { ThrottledQueue } from './throttledQueue';
 import { readTown, tilePath } from './folder';
 import { hatchingAt } from './palette';
 import { streetPicture } from './picture';
@@ -50,7 +50,7 @@ function touches({ z, x, y }: StreetTile, bounds: Bounds): boolean {
 export function createStreetsHost(folder: string): StreetsHost {
   const townBounds = readBounds(folder);
   const emptyGround = streetPicture(hatchingAt);
-  const queue = new FairQueue(TILES_PER_SECOND);
+  const queue = new ThrottledQueue(TILES_PER_SECOND);
 
   /** Null for a tile that the town should have, as while it is being drawn or copied. The app asks again. */
   async function pictureOf(tile: StreetTile): Promise<Buffer | null> {

@@ -1,10 +1,10 @@
-import { FairQueue } from '../fairQueue';
+import { ThrottledQueue } from '../throttledQueue';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 function setup() {
-  const queue = new FairQueue(1000);
+  const queue = new ThrottledQueue(1000);
   const served: string[] = [];
   const add = (owner: string, length = 1) =>
     Array.from({ length }, () =>
