@@ -25,8 +25,8 @@ interface Stay {
   readonly fixes: number;
   readonly arrivedAt: number;
   readonly durationMs: number;
-  /** For how long the fixes have been elsewhere, which may be drift. Null when the last one was here. */
-  readonly awayMs: number | null;
+  /** Where and for how long the fixes have been elsewhere, which may be drift. Null when the last one was here. */
+  readonly away: { readonly place: LatLng; readonly durationMs: number } | null;
 }
 
 /** What the fixes so far say of the walker's movement. It holds places, so it is never stored. */
@@ -40,7 +40,7 @@ export interface Motion {
 }
 
 function stayAt(fix: PrecisePosition): Stay {
-  return { centre: fix, fixes: 1, arrivedAt: fix.takenAt, durationMs: 0, awayMs: null };
+  return { centre: fix, fixes: 1, arrivedAt: fix.takenAt, durationMs: 0, away: null };
 }
 
 /** Scatter alone puts a fix this far out less than once in a night. */
@@ -49,9 +49,11 @@ const scatterOf = (fix: PrecisePosition): number => 20 + 1.5 * errorOf(fix);
 function nextStay(stay: Stay, withinM: number, fix: PrecisePosition, sinceLastMs: number): Stay {
   const metres = distanceM(stay.centre, fix);
   if (metres > Math.max(withinM, errorOf(fix))) {
-    const awayMs = stay.awayMs === null ? 0 : stay.awayMs + sinceLastMs;
+    // Scatter falls on all sides, while a walk goes on from the last fix.
+    const awayMs =
+      stay.away && distanceM(stay.away.place, fix) < metres ? stay.away.durationMs + sinceLastMs : 0;
     const hasLeft = metres > scatterOf(fix) && awayMs >= (fix.accuracyM - SURE_WITHIN_M) * DRIFT_MS_PER_M;
-    return hasLeft ? stayAt(fix) : { ...stay, awayMs };
+    return hasLeft ? stayAt(fix) : { ...stay, away: { place: fix, durationMs: awayMs } };
   }
   const fixes = stay.fixes + 1;
   return {
@@ -59,7 +61,7 @@ function nextStay(stay: Stay, withinM: number, fix: PrecisePosition, sinceLastMs
     fixes,
     arrivedAt: stay.arrivedAt,
     durationMs: stay.durationMs + sinceLastMs,
-    awayMs: null,
+    away: null,
   };
 }
 
@@ -93,7 +95,7 @@ export type Repose = 'moving' | 'stirring' | 'resting';
 
 export function reposeOf(motion: Motion | null): Repose {
   if (!motion || motion.stay.durationMs < REST_AFTER_MS) return 'moving';
-  return motion.stay.awayMs === null ? 'resting' : 'stirring';
+  return motion.stay.away === null ? 'resting' : 'stirring';
 }
 
 /** What alerts need to know of the walker's stay. It names no place. */
