@@ -141,6 +141,6 @@ export async function openTownFile(path: string): Promise<TownFile> {
     const { message, syscall } = error as NodeJS.ErrnoException;
     const cause =
       error instanceof DrawError ? message : `${syscall ? 'cannot be read' : 'is damaged'} (${message})`;
-    throw new DrawError(`"${path}" ${cause}.\ndocs/town-streets.md says how to make the file.`);
+    throw new DrawError(`"${path}" ${cause}.\ndocs/streets.md says how to make the file.`);
   }
 }
