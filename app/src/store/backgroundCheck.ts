@@ -1,7 +1,7 @@
 import { SECOND_MS, type PrecisePosition } from '@cwm/core';
 import { receiveFixes } from './position/commands';
 import type { Runtime } from './runtime';
-import { within } from './timing';
+import { succeeds, within } from './timing';
 
 // Android gives a task 15 s, and ends a headless app soon after.
 const WORK_MS = 8 * SECOND_MS;
@@ -22,6 +22,8 @@ export async function runBackgroundCheck(
     await runtime.settled();
   };
   // Whatever failed or ran late is tried again with the next fixes.
-  await Promise.allSettled([within(WORK_MS, work())]);
-  if (started.runtime) await Promise.allSettled([within(SAVE_MS, started.runtime.save())]);
+  const hasFinished = await succeeds(within(WORK_MS, work()));
+  if (!started.runtime) return;
+  if (!hasFinished) started.runtime.recordFailure('backgroundCheck.unfinished');
+  await succeeds(within(SAVE_MS, started.runtime.save()));
 }

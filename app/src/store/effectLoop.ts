@@ -1,22 +1,27 @@
 import { SECOND_MS } from '@cwm/core';
 import type { Store } from '@reduxjs/toolkit';
+import { EFFECT_ORDER, type EffectName } from './effectOrder';
+import type { EffectFault } from './failures/failureNames';
 import { selectIsAwake } from './needs';
-import type { Effect } from './runtime';
+import type { Effects } from './runtime';
 import type { State } from './state';
 
 // Far more than any real chain of effects takes.
 const MAX_ROUNDS = 50;
 
 export interface EffectLoop {
-  start(effects: readonly Effect[]): void;
+  start(effects: Effects): void;
   tick(): void;
   together(changes: () => void): void;
   stop(): void;
 }
 
 /** The one path that every fix, server message, setting and second goes through. */
-export function createEffectLoop(store: Store<State>): EffectLoop {
-  let effects: readonly Effect[] = [];
+export function createEffectLoop(
+  store: Store<State>,
+  onFault: (name: EffectName, fault: EffectFault) => void,
+): EffectLoop {
+  let effects: Effects | null = null;
   let timer: ReturnType<typeof setInterval> | undefined;
   let seen = store.getState();
   let busy = false;
@@ -32,29 +37,31 @@ export function createEffectLoop(store: Store<State>): EffectLoop {
   };
 
   // A fault in one effect must not cost the walker an alert from another.
-  const runGuarded = (effect: Effect): void => {
+  const runGuarded = (name: EffectName): void => {
     try {
-      effect();
+      effects?.[name]();
     } catch (error) {
-      console.error(error);
+      console.error(`The effect ${name} threw`, error);
+      onFault(name, 'threw');
     }
   };
 
   const runUntilSettled = (): void => {
-    let running = effects;
+    let running: readonly EffectName[] = EFFECT_ORDER;
     for (let round = 1; due; round++) {
       due = false;
-      const restless = running.filter((effect) => {
+      const unsettled = running.filter((name) => {
         const before = store.getState();
-        runGuarded(effect);
+        runGuarded(name);
         return store.getState() !== before;
       });
       if (round % MAX_ROUNDS > 0) continue;
       // Left to run, they would freeze the app. They sit out the rest of this pass only.
-      console.error(
-        new Error(`Effects ${restless.map((effect) => effects.indexOf(effect)).join()} do not settle`),
-      );
-      running = restless.length > 0 ? running.filter((effect) => !restless.includes(effect)) : [];
+      for (const name of unsettled) {
+        console.error(`The effect ${name} does not settle`);
+        onFault(name, 'neverSettled');
+      }
+      running = unsettled.length > 0 ? running.filter((name) => !unsettled.includes(name)) : [];
     }
   };
 
@@ -67,7 +74,7 @@ export function createEffectLoop(store: Store<State>): EffectLoop {
     } finally {
       busy = false;
     }
-    setTimer(effects.length > 0 && selectIsAwake(store.getState()));
+    setTimer(effects !== null && selectIsAwake(store.getState()));
   };
 
   function tick(): void {
@@ -88,7 +95,7 @@ export function createEffectLoop(store: Store<State>): EffectLoop {
     tick,
     together,
     stop() {
-      effects = [];
+      effects = null;
       unsubscribe();
       setTimer(false);
     },

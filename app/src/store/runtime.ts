@@ -3,6 +3,8 @@ import type { Dispatch, Store } from '@reduxjs/toolkit';
 import type { ReportAnswer } from '../services/network';
 import type { AppConfig, Services } from '../services/types';
 import type { IdentityKeeper } from './account/identity';
+import type { EffectName } from './effectOrder';
+import type { FailureName } from './failures/failureNames';
 import type { State } from './state';
 import type { InOrder } from './timing';
 
@@ -49,6 +51,8 @@ export interface Runtime {
   readonly settled: () => Promise<void>;
   /** Writes what is waiting for storage. False when that failed. */
   readonly save: () => Promise<boolean>;
+  /** For a failure that is neither a call of a service nor an effect. Those are recorded by themselves. */
+  readonly recordFailure: (name: FailureName) => void;
   readonly stop: () => void;
 }
 
@@ -57,3 +61,5 @@ export interface Runtime {
  * once a second, so one that has nothing to do must be cheap and change nothing.
  */
 export type Effect = () => void;
+
+export type Effects = Readonly<Record<EffectName, Effect>>;

@@ -13,6 +13,7 @@ import { contactEffects } from './contacts/contactEffects';
 import { watchAccess } from './device/access';
 import { listenToPhone } from './device/phone';
 import { createEffectLoop } from './effectLoop';
+import { failureRecorder, withFailuresRecorded } from './failures/recordFailures';
 import { createLink } from './link/link';
 import { judgePosition, watchPositionInFront } from './position/effects';
 import { runLocationTask } from './position/locationTask';
@@ -25,13 +26,16 @@ import { keepStreets } from './streets/effects';
 import { createQueues, untilItWorks } from './timing';
 
 /** Rejects, and writes nothing, when the stored data cannot be read or is in use. */
-async function startRuntime(services: Services): Promise<Runtime> {
-  await services.claimStorage();
-  const stored = await readStoredState(services.storage);
+async function startRuntime(device: Services): Promise<Runtime> {
+  await device.claimStorage();
+  const stored = await readStoredState(device.storage);
   const store = createStore(stored.state);
+  const clock = createClock(store, device.system);
+  const recordFailure = failureRecorder(store.dispatch, clock.now);
+  const services = withFailuresRecorded(device, recordFailure);
   const persistence = persistChanges(store, services, stored);
-  const loop = createEffectLoop(store);
-  const clock = createClock(store, services.system);
+  const loop = createEffectLoop(store, (effect, fault) => recordFailure(`effect.${effect}.${fault}`));
+  if (stored.hasUnreadableAreas) recordFailure('storedAreas.unreadable');
   const pending = new Set<Promise<unknown>>();
 
   const base: Omit<Runtime, 'link' | 'watchClock' | 'stop'> = {
@@ -55,6 +59,7 @@ async function startRuntime(services: Services): Promise<Runtime> {
       while (pending.size > 0) await Promise.all(pending);
     },
     save: persistence.save,
+    recordFailure,
   };
   const link = createLink(base);
   const runtime: Runtime = {
@@ -65,28 +70,28 @@ async function startRuntime(services: Services): Promise<Runtime> {
   };
   const unsubscribes = [...listenToPhone(runtime), listenToStore(runtime)];
 
-  loop.start([
-    runtime.watchClock,
-    expireAreas(runtime),
-    judgePosition(runtime),
-    followWalker(runtime),
-    findWayOut(runtime),
-    keepOwnReports(runtime),
-    raiseApproachAlerts(runtime),
-    watchRunning(runtime),
-    watchOutage(runtime),
-    keepStatusNotice(runtime),
-    watchAccess(runtime),
-    checkEntitlement(runtime),
-    watchPositionInFront(runtime),
-    runLocationTask(runtime),
+  loop.start({
+    watchClock: runtime.watchClock,
+    stopAskingTime: clock.stopAsking,
+    watchAccess: watchAccess(runtime),
+    checkEntitlement: checkEntitlement(runtime),
+    keepLink: link.maintain,
+    judgePosition: judgePosition(runtime),
+    watchPositionInFront: watchPositionInFront(runtime),
+    runLocationTask: runLocationTask(runtime),
+    expireAreas: expireAreas(runtime),
+    followWalker: followWalker(runtime),
+    findWayOut: findWayOut(runtime),
+    // With storage whose failures are not recorded: a failed write would show that the owner has reported.
+    keepOwnReports: keepOwnReports(runtime, device.secureStorage),
+    raiseApproachAlerts: raiseApproachAlerts(runtime),
+    watchRunning: watchRunning(runtime),
+    watchOutage: watchOutage(runtime),
+    keepStatusNotice: keepStatusNotice(runtime),
     ...contactEffects(runtime),
-    keepStreets(runtime),
-    persistence.maintain(runtime),
-    // Last, so that it stays up for whatever the others have just sent.
-    link.maintain,
-    clock.stopAsking,
-  ]);
+    keepStreets: keepStreets(runtime),
+    saveChanges: persistence.maintain(runtime),
+  });
   return runtime;
 }
 

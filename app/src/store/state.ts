@@ -13,6 +13,7 @@ import { bannerSlice } from './device/bannerSlice';
 import { deviceSlice } from './device/deviceSlice';
 import { screenSlice } from './device/screenSlice';
 import { appReset } from './events';
+import { failuresSlice } from './failures/failuresSlice';
 import { linkSlice } from './link/linkSlice';
 import { positionSlice } from './position/positionSlice';
 import { reportsSlice } from './reports/reportsSlice';
@@ -26,6 +27,7 @@ const slices = combineSlices(
   contactsSlice,
   deviceSlice,
   entitlementSlice,
+  failuresSlice,
   linkSlice,
   pairingFlowSlice,
   positionSlice,

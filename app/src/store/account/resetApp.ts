@@ -10,7 +10,7 @@ import { createIdentityKeeper } from './identity';
 
 async function eraseTraces(services: Services): Promise<void> {
   await Promise.all([
-    eraseOwnReports(services),
+    eraseOwnReports(services.secureStorage),
     services.streets.erase(),
     succeeds(services.notifications.dismissAll()),
   ]);

@@ -8,7 +8,7 @@ import {
   SECOND_MS,
   type ReportMemory,
 } from '@cwm/core';
-import type { Services } from '../../services/types';
+import type { KeyValueStorage } from '../../services/keyValueStorage';
 import { isSameRecord } from '../changes';
 import type { Effect, Runtime } from '../runtime';
 import { succeeds, within } from '../timing';
@@ -19,12 +19,15 @@ const STORAGE_KEY = 'reports';
 const RECALL_WITHIN_MS = SECOND_MS;
 const RETRY_MS = 5 * SECOND_MS;
 
-export const eraseOwnReports = ({ secureStorage }: Services): Promise<void> =>
+export const eraseOwnReports = (secureStorage: KeyValueStorage): Promise<void> =>
   secureStorage.removeItem(STORAGE_KEY);
 
 /** Reads what secure storage remembers, drops what has served, and writes each change back. */
-export function keepOwnReports({ getState, dispatch, knownNow, services, track, inOrder }: Runtime): Effect {
-  const { secureStorage, system } = services;
+export function keepOwnReports(
+  { getState, dispatch, knownNow, services, track, inOrder }: Runtime,
+  secureStorage: KeyValueStorage,
+): Effect {
+  const { system } = services;
   // What secure storage holds. Nothing is written before it has been read.
   let stored: ReportMemory | 'unread' | 'reading' | 'unknown' = 'unread';
   let failedAt: number | null = null;
@@ -48,7 +51,7 @@ export function keepOwnReports({ getState, dispatch, knownNow, services, track, 
     stored = memory;
     const isEmpty = memory.own.length + memory.times.length === 0 && memory.blockedUntil === null;
     const store = (): Promise<void> =>
-      isEmpty ? eraseOwnReports(services) : secureStorage.setItem(STORAGE_KEY, JSON.stringify(memory));
+      isEmpty ? eraseOwnReports(secureStorage) : secureStorage.setItem(STORAGE_KEY, JSON.stringify(memory));
     if (await succeeds(inOrder(STORAGE_KEY, store))) return;
     stored = 'unknown';
     failedAt = system.now();

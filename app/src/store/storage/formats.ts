@@ -16,6 +16,7 @@ import { NO_STATUS, storedStatusSchema } from '../alerts/statusSlice';
 import { areaCacheSchema, type AreaCache } from '../areas/cache';
 import { regionSlice } from '../areas/regionSlice';
 import { clockSlice } from '../clock/clockSlice';
+import { storedFailuresSchema } from '../failures/failuresSlice';
 import { reportsSlice } from '../reports/reportsSlice';
 import type { State } from '../state';
 import { streetsSlice } from '../streets/streetsSlice';
@@ -36,6 +37,7 @@ const inEveryFormat = {
   alertStatus: storedStatusSchema.default(NO_STATUS),
   contacts: storedContactsSchema,
   entitlement: entitlementSchema,
+  failures: storedFailuresSchema,
   settings: settingsSchema,
 };
 
@@ -90,7 +92,7 @@ const areasSchema = z.union([
 
 /** The position and everything else that is not named here stays in memory. */
 export function userRecordOf(state: State): Record<string, unknown> {
-  const { alerts, alertStatus, clock, contacts, entitlement, region, settings, streets } = state;
+  const { alerts, alertStatus, clock, contacts, entitlement, failures, region, settings, streets } = state;
   return {
     version: FORMAT_VERSION,
     // With alerts off the app does not run in a pocket, so it could not erase the AlertLog on time.
@@ -99,6 +101,7 @@ export function userRecordOf(state: State): Record<string, unknown> {
     clockOffsetMs: clock.offsetMs,
     contacts,
     entitlement,
+    failures,
     settings,
     centreTileId: region.centreTileId,
     lastViewedTileId: region.lastViewedTileId,
@@ -124,14 +127,18 @@ export interface WholeCache {
 
 const NO_WHOLE_CACHE: WholeCache = { serial: 0, areas: [], changesWritten: 0 };
 
+interface StoredAreas {
+  readonly wholeCache: WholeCache;
+  readonly hasUnreadableAreas: boolean;
+}
+
 /** A record that is damaged, or holds changes to another cache, is passed over: the server makes up for it. */
-async function readAreas(storage: KeyValueStorage): Promise<{ cache?: AreaCache; wholeCache: WholeCache }> {
+async function readAreas(storage: KeyValueStorage): Promise<StoredAreas & { cache?: AreaCache }> {
   const [whole, later] = await Promise.all(
-    [AREA_RECORD, AREA_CHANGES_RECORD].map((key) =>
-      readRecord(storage, key, areasSchema).catch(() => undefined),
-    ),
+    [AREA_RECORD, AREA_CHANGES_RECORD].map((key) => readRecord(storage, key, areasSchema).catch(() => null)),
   );
-  if (!whole) return { wholeCache: NO_WHOLE_CACHE };
+  const hasUnreadableAreas = whole === null || later === null;
+  if (!whole) return { wholeCache: NO_WHOLE_CACHE, hasUnreadableAreas };
   const changes = later?.serial === whole.serial ? later.cache : { ...whole.cache, areas: [] };
   const byId = new Map([...whole.cache.areas, ...changes.areas].map((area) => [area.id, area]));
   return {
@@ -141,14 +148,14 @@ async function readAreas(storage: KeyValueStorage): Promise<{ cache?: AreaCache;
       areas: whole.cache.areas,
       changesWritten: later?.changesWritten ?? 0,
     },
+    hasUnreadableAreas,
   };
 }
 
-export interface StoredState {
+export interface StoredState extends StoredAreas {
   readonly state: Partial<State>;
   /** The user's record is in today's format. */
   readonly isCurrent: boolean;
-  readonly wholeCache: WholeCache;
 }
 
 /**
@@ -156,11 +163,11 @@ export interface StoredState {
  * would go on and overwrite it with the defaults, which is why reading and writing are separate steps.
  */
 export async function readStoredState(storage: KeyValueStorage): Promise<StoredState> {
-  const [user, { cache, wholeCache }] = await Promise.all([
+  const [user, { cache, ...storedAreas }] = await Promise.all([
     readRecord(storage, USER_RECORD, userSchema),
     readAreas(storage),
   ]);
-  if (!user) return { state: {}, isCurrent: true, wholeCache };
+  if (!user) return { state: {}, isCurrent: true, ...storedAreas };
   const {
     version,
     centreTileId,
@@ -180,7 +187,7 @@ export async function readStoredState(storage: KeyValueStorage): Promise<StoredS
     reports: { ...reportsSlice.getInitialState(), ...reports },
     streets: { ...streetsSlice.getInitialState(), isOsmAccepted, metered: meteredStreets },
   };
-  return { state, isCurrent: version === FORMAT_VERSION, wholeCache };
+  return { state, isCurrent: version === FORMAT_VERSION, ...storedAreas };
 }
 
 export async function eraseStoredState(storage: KeyValueStorage): Promise<void> {

@@ -29,9 +29,16 @@ export function persistChanges(store: Store<State>, services: Services, stored: 
   const areaWriter = createAreaWriter(getState, services, stored.wholeCache);
 
   let user = stored.isCurrent ? userRecordOf(getState()) : {};
+  let writtenFailures = getState().failures;
   const noteUserChanges = (): void => {
     const record = userRecordOf(getState());
-    if (!isSameRecord(record, user)) userWriter.update((user = record));
+    const { failures } = getState();
+    // A failure that only repeats is worth no write of its own. It goes along with the next one.
+    const hasNewFailure = failures.some(({ name }) => !writtenFailures.some((row) => row.name === name));
+    if (!hasNewFailure && isSameRecord<typeof user>({ ...record, failures: user.failures }, user)) return;
+    user = record;
+    writtenFailures = failures;
+    userWriter.update(record);
   };
   noteUserChanges();
 

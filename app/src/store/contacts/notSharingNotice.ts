@@ -4,8 +4,8 @@ import { createWatchdog, SILENCE_MS } from '../device/notifications';
 import type { Effect, Runtime } from '../runtime';
 import { selectPairings } from './selectors';
 
-/** Puts off "Your location is not going out" for as long as fixes keep reaching the server. */
-export function putOffShareWatchdog(runtime: Runtime): Effect {
+/** Postpones "Your location is not going out" for as long as fixes keep reaching the server. */
+export function postponeNotSharingNotice(runtime: Runtime): Effect {
   const watchdog = createWatchdog(runtime, 'sharing');
   const hasPermissionChanged = changeWatcher();
   let setFor: number | null = null;
