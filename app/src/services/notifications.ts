@@ -91,6 +91,7 @@ const CHANNEL_IDS = Object.keys(CHANNELS) as NotificationChannel[];
 
 export const notifications: NotificationService = {
   getPermission: async () => (await Notifications.getPermissionsAsync()).status,
+  rewriteStopsSoundMs: Platform.OS === 'android' ? 3 * SECOND_MS : 0,
   async getMutedChannels() {
     const channels = Platform.OS === 'android' ? await Notifications.getNotificationChannelsAsync() : [];
     return CHANNEL_IDS.filter((id) =>

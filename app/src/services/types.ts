@@ -77,6 +77,8 @@ export type WatchdogId = 'alerts' | 'sharing';
 export interface NotificationService {
   getPermission(): Promise<Permission>;
   requestPermission(): Promise<void>;
+  /** For this long after a sound, a silent rewrite would cut off the sound and the vibration. */
+  readonly rewriteStopsSoundMs?: number;
   /** Android lets the user switch off single channels. */
   getMutedChannels(): Promise<NotificationChannel[]>;
   /** Rejects when the user would not see it. */

@@ -16,7 +16,7 @@ import {
   selectIsStopping,
   selectPairings,
 } from './contacts/selectors';
-import { selectFix, selectRepose } from './position/selectors';
+import { selectFix, selectRestState } from './position/selectors';
 import type { State } from './state';
 
 // What has to run, given what every domain wants.
@@ -42,7 +42,7 @@ export const selectIsAwake = (state: State): boolean =>
 
 /** The phone lies in a pocket or on a table, and nobody is waiting for news from it or through it. */
 export const selectIsDozing = (state: State): boolean =>
-  selectRepose(state) === 'resting' &&
+  selectRestState(state) === 'resting' &&
   !state.device.inFront &&
   !selectOwesContact(state) &&
   !selectPairings(state).some(({ theirFix }) => theirFix && !isStale(theirFix, state.region.synced?.at ?? 0));

@@ -21,30 +21,32 @@ interface Headline {
 
 /** What the notification was last written with. */
 export interface PostedAlert {
-  /** One more of these brings back even a notification that was swiped away. */
-  readonly facts: ReadonlySet<string>;
+  /** A new entry here posts the notification again, even if it was swiped away. */
+  readonly repostReasons: ReadonlySet<string>;
   /** Its areas in order, and whether the walker is in each. A change of this is written at once. */
-  readonly outline: string;
+  readonly contentKey: string;
   readonly headline: Headline | null;
   readonly at: number;
 }
 
 /** What is worth a look though it makes no sound: news that has to wait, and being inside something worse. */
-function factsOf(
+function repostReasonsOf(
   { shown, waiting }: AlertDecision,
   { position }: Situation,
   last: PostedAlert | null,
-): { fact: string; area: WarningArea }[] {
+): { reason: string; area: WarningArea }[] {
   const news = waiting.map((area) => ({
-    fact: `${area.cellId} ${area.level} ${heaviestCategoryOf(area)}`,
+    reason: `${area.cellId} ${area.level} ${heaviestCategoryOf(area)}`,
     area,
   }));
   const entered = shown.flatMap(({ area, approach }) =>
     [...LEVELS.filter((level) => level <= area.level), ...(hasFight(area) ? ['fight'] : [])]
-      .map((what) => ({ fact: `inside ${what}`, area }))
+      .map((what) => ({ reason: `inside ${what}`, area }))
       .filter(
-        ({ fact }) =>
-          position && approach && approach.edgeM < (last?.facts.has(fact) ? leaveMarginM(position) : 0),
+        ({ reason }) =>
+          position &&
+          approach &&
+          approach.edgeM < (last?.repostReasons.has(reason) ? leaveMarginM(position) : 0),
       ),
   );
   return [...news, ...entered];
@@ -58,11 +60,11 @@ function lastSounded({ shown, memory: { log } }: AlertDecision): Headline | null
   return newest && newest.area.id in log ? { areaId: newest.area.id, since: newest.since } : null;
 }
 
-/** A sound always takes the title. A silent fact takes it from nothing that is worse. */
+/** A sound always takes the title. Silent news takes it unless the present title is about something worse. */
 function nextHeadline(
   last: PostedAlert | null,
   decision: AlertDecision,
-  newlyNoted: WarningArea | undefined,
+  newReasonArea: WarningArea | undefined,
   now: number,
 ): Headline | null {
   const [sounding] = decision.sounding;
@@ -71,8 +73,8 @@ function nextHeadline(
   const held = decision.shown.find(
     ({ area }) => area.id === before?.areaId && !hasElapsed(HEADLINE_MS, before.since, now),
   );
-  if (newlyNoted && (!held || worstFirst(newlyNoted, held.area) <= 0))
-    return { areaId: newlyNoted.id, since: now };
+  if (newReasonArea && (!held || worstFirst(newReasonArea, held.area) <= 0))
+    return { areaId: newReasonArea.id, since: now };
   return held ? before : null;
 }
 
@@ -91,16 +93,16 @@ export function nextDelivery(
   phoneNow: number,
 ): NextDelivery {
   const { shown, sounding, waiting } = decision;
-  const noted = factsOf(decision, situation, last);
-  const [newlyNoted] = noted
-    .flatMap(({ fact, area }) => (last?.facts.has(fact) ? [] : area))
+  const noted = repostReasonsOf(decision, situation, last);
+  const [newReasonArea] = noted
+    .flatMap(({ reason, area }) => (last?.repostReasons.has(reason) ? [] : area))
     .sort(worstFirst);
-  const headline = nextHeadline(last, decision, newlyNoted, situation.now);
+  const headline = nextHeadline(last, decision, newReasonArea, situation.now);
   // Nothing has called the user to a fight that could not sound, so it keeps the title.
   const newsId = headline?.areaId ?? waiting.find(hasFight)?.id;
   const news = shown.find(({ area }) => area.id === newsId) ?? null;
 
-  const facts = new Set(noted.map(({ fact }) => fact));
+  const repostReasons = new Set(noted.map(({ reason }) => reason));
   const lines = shown.map(({ area, approach }) => [
     area.id,
     area.level,
@@ -108,10 +110,10 @@ export function nextDelivery(
     categoriesOf(area),
     approach && isInside(approach),
   ]);
-  const posted = { facts, outline: [newsId, lines].join(), headline, at: phoneNow };
+  const posted = { repostReasons, contentKey: [newsId, lines].join(), headline, at: phoneNow };
   if (sounding.length > 0) return { delivery: 'sound', news, posted };
-  if (!last || newlyNoted) return { delivery: 'silent', news, posted };
-  const isOutdated = posted.outline !== last.outline || hasElapsed(ALERT_REFRESH_MS, last.at, phoneNow);
+  if (!last || newReasonArea) return { delivery: 'silent', news, posted };
+  const isOutdated = posted.contentKey !== last.contentKey || hasElapsed(ALERT_REFRESH_MS, last.at, phoneNow);
   return isOutdated
     ? { delivery: 'refresh', news, posted }
     : { delivery: null, news, posted: { ...posted, at: last.at } };

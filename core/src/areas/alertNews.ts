@@ -19,7 +19,7 @@ export const toldSchema = z.object({
   level: levelSchema,
   /** The heaviest of its categories. */
   category: categorySchema,
-  /** A sound named its fight. A fight that joined silently vouches for no other, or a chain would hide any. */
+  /** Only a fight that sounded silences fights near it. Otherwise a row of fights, 400 m apart, would sound once. */
   fightSounded: z.boolean(),
 });
 export type Told = z.infer<typeof toldSchema>;
@@ -29,8 +29,9 @@ export interface ToldArea extends Told {
   readonly area: WarningArea;
 }
 
-export function toldOf(area: WarningArea, how: 'sounded' | 'silently'): Told {
-  const fightSounded = how === 'sounded' && hasFight(area);
+/** It follows an area down as well as up, so that a second fight after a calm is news. */
+export function toldOf(area: WarningArea, how: 'sounded' | 'silently', before?: Told): Told {
+  const fightSounded = (how === 'sounded' || before?.fightSounded === true) && hasFight(area);
   return { level: area.level, category: heaviestCategoryOf(area), fightSounded };
 }
 

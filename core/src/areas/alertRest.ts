@@ -4,59 +4,86 @@ import { HOUR_MS, MINUTE_MS } from '../time';
 import type { StayFacts } from '../walker/motion';
 import { hasFight, type WarningArea } from './warningArea';
 
-// An app that is started anew for each fix sees no movement, so it must not hand a rest on for ever.
-const STORED_AFTER_MS = 5 * MINUTE_MS;
+const CONFIRMED_AFTER_MS = MINUTE_MS;
 
 /** What has sounded since the walker arrived. It names no place. */
-export const heardSchema = z.object({
+export const soundedSoFarSchema = z.object({
   /** Zero before the first sound. */
   level: z.number(),
   hasFight: z.boolean(),
   /** Since when nothing has been in range. */
   clearSince: z.number().nullable(),
 });
-export type Heard = z.infer<typeof heardSchema>;
+export type SoundedSoFar = z.infer<typeof soundedSoFarSchema>;
 
-const NOTHING_HEARD: Heard = { level: 0, hasFight: false, clearSince: null };
+const NOTHING_SOUNDED: SoundedSoFar = { level: 0, hasFight: false, clearSince: null };
 
 /** One stay, as alerts see it. */
-export interface Visit {
+export interface StayAlerts {
   readonly arrivedAt: number;
   readonly isRest: boolean;
-  readonly heard: Heard;
+  readonly soundedSoFar: SoundedSoFar;
 }
 
-/** Goes on with the rest that an earlier run of the app stored. */
-export function resumedRest(heard: Heard, { arrivedAt }: StayFacts): Visit {
-  return { arrivedAt, isRest: true, heard };
+export const storedRestSchema = soundedSoFarSchema.extend({
+  /** This run of the app has itself seen the user keep still. One that is restarted for each fix would never see them leave. */
+  isConfirmed: z.boolean(),
+});
+type StoredRest = z.infer<typeof storedRestSchema>;
+
+/** Goes on with a stored rest. With nothing in range the user may be anywhere, so what had sounded no longer counts. */
+export function resumedRest(
+  { isConfirmed, ...soundedSoFar }: StoredRest,
+  { arrivedAt }: StayFacts,
+  isClear: boolean,
+): StayAlerts | null {
+  return isConfirmed
+    ? { arrivedAt, isRest: true, soundedSoFar: isClear ? NOTHING_SOUNDED : soundedSoFar }
+    : null;
 }
 
 /** A new stay starts afresh, and so does an hour with nothing in range. */
-export function nextVisit(before: Visit | null, stay: StayFacts, isClear: boolean, now: number): Visit {
+export function nextStayAlerts(
+  before: StayAlerts | null,
+  stay: StayFacts,
+  isClear: boolean,
+  now: number,
+): StayAlerts {
   const same = before?.arrivedAt === stay.arrivedAt ? before : null;
-  const heard = same?.heard ?? NOTHING_HEARD;
-  const clearSince = heard.clearSince ?? now;
-  const isForgotten = heard.level === 0 || now - clearSince >= HOUR_MS;
+  const soundedSoFar = same?.soundedSoFar ?? NOTHING_SOUNDED;
+  const clearSince = soundedSoFar.clearSince ?? now;
+  const isForgotten = soundedSoFar.level === 0 || now - clearSince >= HOUR_MS;
   return {
     arrivedAt: stay.arrivedAt,
     isRest: stay.isRest || (same?.isRest ?? false),
-    heard: isForgotten ? NOTHING_HEARD : { ...heard, clearSince: isClear ? clearSince : null },
+    soundedSoFar: isForgotten
+      ? NOTHING_SOUNDED
+      : { ...soundedSoFar, clearSince: isClear ? clearSince : null },
   };
 }
 
-export function afterSound(visit: Visit, sounding: readonly WarningArea[]): Visit {
-  const level = Math.max(visit.heard.level, ...sounding.map((area) => area.level));
+export const withNothingSounded = (alerts: StayAlerts): StayAlerts => ({
+  ...alerts,
+  soundedSoFar: NOTHING_SOUNDED,
+});
+
+export function afterSound(alerts: StayAlerts, sounding: readonly WarningArea[]): StayAlerts {
+  const level = Math.max(alerts.soundedSoFar.level, ...sounding.map((area) => area.level));
   return {
-    ...visit,
-    heard: { ...visit.heard, level, hasFight: visit.heard.hasFight || sounding.some(hasFight) },
+    ...alerts,
+    soundedSoFar: {
+      ...alerts.soundedSoFar,
+      level,
+      hasFight: alerts.soundedSoFar.hasFight || sounding.some(hasFight),
+    },
   };
 }
 
 /** A rest is disturbed for a level higher than any that has sounded, and for the first fight. */
-export function disturbsRest(area: WarningArea, heard: Heard): boolean {
-  return area.level > heard.level || (hasFight(area) && !heard.hasFight);
+export function disturbsRest(area: WarningArea, soundedSoFar: SoundedSoFar): boolean {
+  return area.level > soundedSoFar.level || (hasFight(area) && !soundedSoFar.hasFight);
 }
 
-export function restToStore(visit: Visit, stay: StayFacts): Heard | null {
-  return visit.isRest && stay.durationMs >= STORED_AFTER_MS ? visit.heard : null;
+export function restToStore({ isRest, soundedSoFar }: StayAlerts, stay: StayFacts): StoredRest | null {
+  return isRest ? { ...soundedSoFar, isConfirmed: stay.isRest || stay.stillMs >= CONFIRMED_AFTER_MS } : null;
 }

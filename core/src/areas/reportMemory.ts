@@ -12,6 +12,8 @@ export const reportMemorySchema = z.object({
   /** A report left at this time, and no answer has come. */
   unansweredAt: z.number().nullable(),
   own: z.array(ownReportSchema).default([]),
+  /** The AlertLog's rows that these reports kept from sounding. */
+  mutedIds: z.array(z.string()).readonly().default([]),
   deviceHash: z.string().nullable().default(null),
 });
 export type ReportMemory = z.infer<typeof reportMemorySchema>;
@@ -21,6 +23,7 @@ export const NO_REPORTS: ReportMemory = {
   blockedUntil: null,
   unansweredAt: null,
   own: [],
+  mutedIds: [],
   deviceHash: null,
 };
 
@@ -29,12 +32,14 @@ export const reportMemoryOf = ({
   blockedUntil,
   unansweredAt,
   own,
+  mutedIds,
   deviceHash,
 }: ReportMemory): ReportMemory => ({
   times,
   blockedUntil,
   unansweredAt,
   own,
+  mutedIds,
   deviceHash,
 });
 
@@ -51,6 +56,7 @@ export function recentReportMemory(memory: ReportMemory, now: number): ReportMem
     blockedUntil: blockedUntil !== null && now < blockedUntil ? blockedUntil : null,
     unansweredAt: hasElapsed(REPORT_GAP_MS, unansweredAt, now) ? null : unansweredAt,
     own,
+    mutedIds: own.length > 0 ? memory.mutedIds : NO_REPORTS.mutedIds,
     deviceHash: own.length > 0 ? memory.deviceHash : null,
   };
 }

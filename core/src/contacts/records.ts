@@ -45,6 +45,8 @@ const pairingSchema = newPairingSchema.extend({
   /** How often Stop was pressed, so that a start still waiting for the key can tell it was overtaken. */
   stops: z.number(),
   myShare: shareSchema.nullable(),
+  /** The end that the contact may know from an earlier share, until a fix of the present one has left. */
+  earlierMarkerUntil: z.number().nullable().default(null),
   theirFix: peerFixSchema.nullable(),
   /** Those of the contact's newest letter, until the user has been told of them. */
   theirEntries: z.array(entrySchema).default([]),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LEVELS } from '../areas/warningArea';
 import { CLOCK_SLACK_MS } from '../time';
 import { entrySchema, type AreaEntry } from './entries';
-import { staySchema, type Stay } from './stays';
+import { toldToContactSchema, type ToldToContact } from './stays';
 
 const shareTimesSchema = z.object({
   /** Differs for each start, so that work begun for an earlier share can tell. */
@@ -15,12 +15,12 @@ const shareTimesSchema = z.object({
   lastSentAt: z.number().nullable(),
 });
 
-function stayingIn({ level, category }: Pick<AreaEntry, 'level' | 'category'>): Stay[string] {
+function stayingIn({ level, category }: Pick<AreaEntry, 'level' | 'category'>): ToldToContact[string] {
   return { level, category, fightSounded: category === 'fight', leftAt: null };
 }
 
 /** Format 3 noted twice the level, plus one for a fight. Any other category is taken from the entries. */
-function stayOfFormat3(severities: Record<string, number>, entries: AreaEntry[]): Stay {
+function stayOfFormat3(severities: Record<string, number>, entries: AreaEntry[]): ToldToContact {
   const other = entries.filter(({ category }) => category !== 'fight').at(-1)?.category ?? 'weather';
   return Object.fromEntries(
     Object.entries(severities).map(([tag, severity]) => {
@@ -31,7 +31,7 @@ function stayOfFormat3(severities: Record<string, number>, entries: AreaEntry[])
 }
 
 export const shareSchema = z.union([
-  shareTimesSchema.extend({ stay: staySchema, entries: z.array(entrySchema) }),
+  shareTimesSchema.extend({ stay: toldToContactSchema, entries: z.array(entrySchema) }),
   // Format 3.
   shareTimesSchema
     .extend({ stay: z.record(z.string(), z.number()), entries: z.array(entrySchema) })

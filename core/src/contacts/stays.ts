@@ -1,39 +1,28 @@
 // Which of the areas that a sharer comes into are news to a contact.
 import { z } from 'zod';
-import { newsAmong, toldOf, toldSchema, type Told } from '../areas/alertNews';
+import { newsAmong, toldOf, toldSchema } from '../areas/alertNews';
 import { ALERT_REPEAT_MS, areasWithin, isInside, leaveMarginM } from '../areas/approach';
-import { CATEGORY_WEIGHTS } from '../areas/areaRules';
 import type { WarningArea } from '../areas/warningArea';
 import { hasElapsed } from '../time';
 import type { PrecisePosition } from '../walker/precisePosition';
 
-/** The widest area. One whose edge is further away overlaps none that holds the sharer. */
+/** The diameter of the largest area. One whose edge is further away overlaps none that holds the sharer. */
 const OVERLAP_WITHIN_M = 800;
 
-/** By an area's tag: the worst that the contact knows of it, and when the sharer left it. */
-export const staySchema = z.record(z.string(), toldSchema.extend({ leftAt: z.number().nullable() }));
-export type Stay = z.infer<typeof staySchema>;
+/** By an area's tag: what the contact knows of it, and when the sharer left it. */
+export const toldToContactSchema = z.record(z.string(), toldSchema.extend({ leftAt: z.number().nullable() }));
+export type ToldToContact = z.infer<typeof toldToContactSchema>;
 
 export interface Crossing {
   /** The same object when nothing has changed. */
-  readonly stay: Stay;
+  readonly stay: ToldToContact;
   /** Worst first. `isRise`: the sharer was in the area already. */
   readonly news: readonly { readonly area: WarningArea; readonly isRise: boolean }[];
 }
 
-/** An area that eases and gets as bad again is no news. */
-function worstOf(told: Told, before: Told = told): Told {
-  const isHeavier = CATEGORY_WEIGHTS[told.category] > CATEGORY_WEIGHTS[before.category];
-  return {
-    level: told.level > before.level ? told.level : before.level,
-    category: isHeavier ? told.category : before.category,
-    fightSounded: told.fightSounded || before.fightSounded,
-  };
-}
-
 /** An area counts as told while the sharer is in it, and for 20 minutes afterwards if they stay near. */
-export function nextStay(
-  before: Stay,
+export function nextToldToContact(
+  before: ToldToContact,
   position: PrecisePosition,
   areas: readonly WarningArea[],
   tagOf: (area: WarningArea) => string,
@@ -50,11 +39,11 @@ export function nextStay(
   const around = near.filter(isInside).map(({ area }) => area);
   const news = newsAmong(around, told);
 
-  const stay: Stay = {};
+  const stay: ToldToContact = {};
   for (const { area, edgeM, known } of near) {
     if (around.includes(area)) {
-      const toldNow = toldOf(area, news.includes(area) ? 'sounded' : 'silently');
-      stay[tagOf(area)] = { ...worstOf(toldNow, known), leftAt: null };
+      const toldNow = toldOf(area, news.includes(area) ? 'sounded' : 'silently', known);
+      stay[tagOf(area)] = { ...toldNow, leftAt: null };
     } else if (known) {
       stay[tagOf(area)] = { ...known, leftAt: known.leftAt ?? (edgeM < leaveMarginM(position) ? null : now) };
     }

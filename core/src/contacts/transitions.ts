@@ -30,6 +30,7 @@ export function addPairing(
     entries: { made: 0, sent: 0, heard: 0 },
     stops: 0,
     myShare: null,
+    earlierMarkerUntil: null,
     theirFix: null,
     theirEntries: [],
   });
@@ -44,14 +45,14 @@ export function dropFarewell(state: ContactsState, { channelId }: Pairing): void
   state.farewells = state.farewells.filter((farewell) => farewell.channelId !== channelId);
 }
 
-/** The contact drops the marker at the share's planned end, told or not. */
-function urgencyOf(
+/** The contact drops the marker at the last planned end that they have heard of. */
+export function markerDeadlinesOf(
   state: ContactsState,
-  { channelId, myShare, nickname }: Pairing,
+  { channelId, myShare, earlierMarkerUntil, nickname }: Pairing,
   now: number,
 ): Pick<Farewell, 'markerUntil' | 'nickname' | 'awakeUntil'> {
   const markerUntil = myShare
-    ? (myShare.endsAt ?? now + KEEP_FAREWELL_MS)
+    ? Math.max(myShare.endsAt ?? now + KEEP_FAREWELL_MS, earlierMarkerUntil ?? 0)
     : (state.farewells.find((farewell) => farewell.channelId === channelId)?.markerUntil ?? now);
   return markerUntil > now
     ? { markerUntil, nickname, awakeUntil: Math.min(markerUntil, now + AWAKE_FOR_FAREWELL_MS) }
@@ -65,7 +66,7 @@ export function draftFarewell(
   now: number,
 ): void {
   const { channelId, side, peerPublicKey, myShare } = pairing;
-  const urgency = urgencyOf(state, pairing, now);
+  const deadlines = markerDeadlinesOf(state, pairing, now);
   const entries = type === 'shareStop' && myShare ? myShare.entries : [];
   dropFarewell(state, pairing);
   state.farewells.unshift({
@@ -75,7 +76,7 @@ export function draftFarewell(
     keepUntil: now + (isConfirmedHere(pairing) ? KEEP_FAREWELL_MS : CONFIRM_WITHIN_MS),
     draft: { type, peerPublicKey, counter: ++pairing.counter, sentAt: now, entries },
     sealed: null,
-    ...urgency,
+    ...deadlines,
   });
 }
 
@@ -85,10 +86,11 @@ export function withSamePhone(
   { pairingId, peerPublicKey }: Pairing,
 ): { earlier: Pairing[]; later: Pairing[] } {
   const place = pairings.findIndex((other) => other.pairingId === pairingId);
-  const isTwin = (other: Pairing): boolean => other.peerPublicKey === peerPublicKey && isConfirmedHere(other);
+  const isSamePhone = (other: Pairing): boolean =>
+    other.peerPublicKey === peerPublicKey && isConfirmedHere(other);
   return {
-    earlier: pairings.slice(0, place).filter(isTwin),
-    later: pairings.slice(place + 1).filter(isTwin),
+    earlier: pairings.slice(0, place).filter(isSamePhone),
+    later: pairings.slice(place + 1).filter(isSamePhone),
   };
 }
 

@@ -5,12 +5,12 @@ import type { PrecisePosition } from './precisePosition';
 
 const REST_WITHIN_M = 100;
 const REST_AFTER_MS = 30 * MINUTE_MS;
-// Indoors, a single fix may stray far. Only satellites give one as good as this.
+// A fix this accurate is from GPS, so one is enough to show leaving.
 const SURE_WITHIN_M = 15;
 // Rougher fixes drift for longer: those of 30 m must stay away for 12 s, and those of 65 m for 40 s.
 const DRIFT_MS_PER_M = 800;
 // Further than a home is wide, and soon enough to be warned of an area in the next street.
-const SPOT_WITHIN_M = 40;
+const CLOSE_STAY_WITHIN_M = 40;
 const SETTING_OFF_MS = 2 * MINUTE_MS;
 const MIN_STRIDE_M = 20;
 // Over a longer stride the walker may have turned, and a faster one is a jump of the fixes.
@@ -33,7 +33,7 @@ interface Stay {
 export interface Motion {
   readonly stay: Stay;
   /** The same within a few dozen metres. Leaving it is the first sign of setting off. */
-  readonly spot: Stay;
+  readonly closeStay: Stay;
   /** Where the last stride ended, and its bearing. */
   readonly stride: { readonly end: PrecisePosition; readonly courseDeg: number | null };
   readonly lastFixAt: number;
@@ -44,10 +44,12 @@ function stayAt(fix: PrecisePosition): Stay {
 }
 
 /** Scatter alone puts a fix this far out less than once in a night. */
-const scatterOf = (fix: PrecisePosition): number => 20 + 1.5 * errorOf(fix);
+const scatterOf = (fix: PrecisePosition): number => 16 + 1.6 * errorOf(fix);
 
 function nextStay(stay: Stay, withinM: number, fix: PrecisePosition, sinceLastMs: number): Stay {
   const metres = distanceM(stay.centre, fix);
+  // No drift goes this far.
+  if (metres > Math.max(withinM, 3 * scatterOf(fix))) return stayAt(fix);
   if (metres > Math.max(withinM, errorOf(fix))) {
     // Scatter falls on all sides, while a walk goes on from the last fix.
     const awayMs =
@@ -79,38 +81,46 @@ export function nextMotion(motion: Motion | null, fix: PrecisePosition): Motion 
   if (fix.accuracyM > FIX_LIMITS.alert.accuracyM) return motion;
   const lastFixAt = fix.takenAt;
   if (!motion)
-    return { stay: stayAt(fix), spot: stayAt(fix), stride: { end: fix, courseDeg: null }, lastFixAt };
+    return { stay: stayAt(fix), closeStay: stayAt(fix), stride: { end: fix, courseDeg: null }, lastFixAt };
   // A long gap, or a clock that was moved, is no proof of having stayed.
   const sinceLastMs = Math.max(0, Math.min(lastFixAt - motion.lastFixAt, FIX_LIMITS.alert.ageMs));
   return {
     stay: nextStay(motion.stay, REST_WITHIN_M, fix, sinceLastMs),
-    spot: nextStay(motion.spot, SPOT_WITHIN_M, fix, sinceLastMs),
+    closeStay: nextStay(motion.closeStay, CLOSE_STAY_WITHIN_M, fix, sinceLastMs),
     stride: nextStride(motion.stride, fix),
     lastFixAt,
   };
 }
 
 /** `resting`: within about 100 m for 30 minutes. `stirring`: the same, but for the last fix. */
-export type Repose = 'moving' | 'stirring' | 'resting';
+export type RestState = 'moving' | 'stirring' | 'resting';
 
-export function reposeOf(motion: Motion | null): Repose {
+export function restStateOf(motion: Motion | null): RestState {
   if (!motion || motion.stay.durationMs < REST_AFTER_MS) return 'moving';
   return motion.stay.away === null ? 'resting' : 'stirring';
 }
 
-/** What alerts need to know of the walker's stay. It names no place. */
+/** What alerts need to know of the walker's stay. */
 export interface StayFacts {
   /** Tells one stay from the next. */
   readonly arrivedAt: number;
-  readonly durationMs: number;
+  readonly centre: LatLng;
+  /** For how long they have kept within a few dozen metres. */
+  readonly stillMs: number;
   readonly isRest: boolean;
   /** They have just moved a few dozen metres, which may be the start of a walk. */
   readonly isSettingOff: boolean;
 }
 
-export function stayFactsOf({ stay: { arrivedAt, durationMs }, spot }: Motion): StayFacts {
-  const isSettingOff = spot.arrivedAt !== arrivedAt && spot.durationMs < SETTING_OFF_MS;
-  return { arrivedAt, durationMs, isRest: durationMs >= REST_AFTER_MS, isSettingOff };
+export function stayFactsOf({ stay: { arrivedAt, centre, durationMs }, closeStay }: Motion): StayFacts {
+  const isSettingOff = closeStay.arrivedAt !== arrivedAt && closeStay.durationMs < SETTING_OFF_MS;
+  return {
+    arrivedAt,
+    centre,
+    stillMs: closeStay.durationMs,
+    isRest: durationMs >= REST_AFTER_MS,
+    isSettingOff,
+  };
 }
 
 /** The bearing that the walker is moving along. Null unless they are. */

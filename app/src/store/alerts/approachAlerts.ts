@@ -19,6 +19,7 @@ import { changeWatcher } from '../changes';
 import { selectIsTimeGuessed } from '../clock/clock';
 import { channelOfLevel } from '../device/notifications';
 import { selectCourse, selectFix } from '../position/selectors';
+import { reportEvents } from '../reports/reportsSlice';
 import type { Effect, Runtime } from '../runtime';
 import type { State } from '../state';
 import { alertEvents } from './alertsSlice';
@@ -37,14 +38,16 @@ function uncheckedSince(state: State, now: number): number | null {
 }
 
 function situationOf(state: State, now: number): Situation {
-  const { motion } = state.position;
+  const { motion, judged } = state.position;
   return {
-    position: selectFix(state, 'alert'),
+    // Indoors, fixes can be too poor for half the night, and a sleeper must still hear of a fight.
+    position: state.alerts.rest ? judged.lastGood : selectFix(state, 'alert'),
     courseDeg: selectCourse(state),
     stay: motion && stayFactsOf(motion),
     areas: selectAlertsActive(state) ? selectAreas(state) : [],
     uncheckedSince: uncheckedSince(state, now),
-    reported: toldByOwnReports(state.reports.own, state.areas),
+    mutedIds: state.reports.mutedIds,
+    toldByOwnReports: toldByOwnReports(state.reports.own, state.areas),
     rule: state.settings,
     audibleLevels: LEVELS.filter((level) => selectCanNotify(state, [channelOfLevel(level)])),
     now,
@@ -62,6 +65,7 @@ export function raiseApproachAlerts(runtime: Runtime): Effect {
   const hasChanged = changeWatcher();
   const startedAt = services.system.now();
   let last = NO_DECISION;
+  let soundedAt: number | null = null;
   let failedAt: number | null = null;
 
   return () => {
@@ -76,13 +80,18 @@ export function raiseApproachAlerts(runtime: Runtime): Effect {
     const isRowOver = recentAlerts(alerts.log, now, selectIsTimeGuessed(state)) !== alerts.log;
     const wordsAge = last.shown.length > 0 && Math.floor(now / ALERT_REFRESH_MS);
     const inputs = [position.judged, areas, settings, reports.own, device.access, selectAlertsActive(state)];
-    if (!hasChanged(...inputs, failedAt, wordsAge) && !isRowOver) return;
+    const isSoundPlaying = !hasElapsed(services.notifications.rewriteStopsSoundMs ?? 0, soundedAt, phoneNow);
+    if (!hasChanged(...inputs, failedAt, wordsAge, soundedAt, isSoundPlaying) && !isRowOver) return;
 
     const situation = situationOf(state, now);
     const before = last;
     const decision = decideAlert(alertMemoryOf(alerts), before, situation);
     last = decision;
     if (!isSameMemory(decision.memory, alerts)) dispatch(alertEvents.alertsDecided(decision.memory));
+    if (decision.mutedIds.join() !== reports.mutedIds.join())
+      dispatch(reportEvents.soundsMuted(decision.mutedIds));
+    if (decision.sounding.length > 0) soundedAt = phoneNow;
+    else if (isSoundPlaying && decision.shown.length > 0) return;
     void post(decision, situation).then((isPosted) => {
       if (isPosted) return;
       failedAt = services.system.now();

@@ -9,7 +9,7 @@ import type { Runtime } from '../runtime';
 export function datedWords(
   { getState, services }: Runtime,
   shown: readonly ShownArea[],
-  { facts }: PostedAlert,
+  { repostReasons }: PostedAlert,
   wordsWith: (describeAge: (area: WarningArea) => string) => LocalNotification | null,
 ): LocalNotification['dated'] {
   const lastReportOf = ({ updatedAt }: WarningArea): string =>
@@ -24,7 +24,7 @@ export function datedWords(
   return {
     subtitle: t('alerts.asOf', { time: formatClock(services.system.now()) }),
     body: words.body,
-    // Sorted, because their order goes by distance. The facts say what the walker is inside.
-    gist: [...areas, ...facts].sort().join(),
+    // Sorted, because their order goes by distance. The reasons say what the walker is inside.
+    gist: [...areas, ...repostReasons].sort().join(),
   };
 }

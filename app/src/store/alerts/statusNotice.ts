@@ -1,12 +1,12 @@
 // The one notification that says "Approach alerts are not working" or "Warning areas are out of date".
-import { hasElapsed, HOUR_MS, MINUTE_MS, SECOND_MS, stayFactsOf, type Delivery } from '@cwm/core';
+import { hasElapsed, HOUR_MS, MINUTE_MS, SECOND_MS, type Delivery } from '@cwm/core';
 import { wordsOf } from '../../locales/i18n';
 import { watchdogNoticeId } from '../../services/watchdogNoticeId';
 import { selectAlertsActive } from '../account/selectors';
 import { changeWatcher, riseWatcher } from '../changes';
 import { createWatchdog, notify, SILENCE_MS, withdraw } from '../device/notifications';
 import { selectLocationProblem } from '../device/selectors';
-import { selectFix, selectIsResting } from '../position/selectors';
+import { selectFix } from '../position/selectors';
 import type { Effect, Runtime } from '../runtime';
 import type { State } from '../state';
 import { selectCanNotify } from './selectors';
@@ -28,15 +28,9 @@ function nextDueAt(state: State, dueAt: number | null, now: number, phoneNow: nu
   return isLocated && hasElapsed(PUT_OFF_EVERY_MS, dueAt, now + SILENCE_MS) ? now + SILENCE_MS : dueAt;
 }
 
-/** Gives a function that tells whether the app was restarted during a rest, and the user has gone nowhere since. */
-function storedRestWatcher({ alerts }: State): (state: State) => boolean {
-  let firstArrivedAt: number | null = null;
-  return ({ position: { motion } }) => {
-    const arrivedAt = motion && stayFactsOf(motion).arrivedAt;
-    firstArrivedAt ??= arrivedAt;
-    return alerts.rest !== null && arrivedAt === firstArrivedAt;
-  };
-}
+/** Alerts carry a rest through a restart. It does not hold once poor fixes have ruled its place out. */
+const selectRestGoesOn = ({ alerts, position }: State): boolean =>
+  alerts.rest !== null && (position.motion === null || position.judged.lastGood !== null);
 
 /**
  * The app posts "out of date" itself. "Not working" is left with the system, and put off for as long as usable
@@ -46,11 +40,10 @@ export function keepStatusNotice(runtime: Runtime): Effect {
   const { getState, dispatch, services } = runtime;
   const watchdog = createWatchdog(runtime, 'alerts');
   const [isSwitchedOff, isCutOff, hasPlanChanged] = [riseWatcher(), riseWatcher(), changeWatcher()];
-  const isStoredRestGoingOn = storedRestWatcher(getState());
   let dueAt: number | null = null;
   let wasOutdated = getState().alertStatus.isOutdated;
   // As of the last fix, since a sleeper whose fixes stop is still asleep.
-  let isResting = isStoredRestGoingOn(getState());
+  let isResting = selectRestGoesOn(getState());
 
   const isPending = (now: number): boolean => dueAt !== null && dueAt > now;
   const maySound = (now: number): boolean =>
@@ -94,7 +87,7 @@ export function keepStatusNotice(runtime: Runtime): Effect {
     }
     if (!selectAlertsActive(state)) return;
 
-    if (selectFix(state, 'any')) isResting = isStoredRestGoingOn(state) || selectIsResting(state);
+    if (selectFix(state, 'any')) isResting = selectRestGoesOn(state);
     const wasPending = isPending(now);
     dueAt = nextDueAt(state, dueAt, now, services.system.now());
     // The open app has a notice of its own. In a pocket, a known cause need not wait for the silence.

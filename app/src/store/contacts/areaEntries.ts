@@ -3,9 +3,9 @@ import {
   cellTagOf,
   hasElapsed,
   heaviestCategoryOf,
-  nextStay,
+  nextToldToContact,
   type AreaEntry,
-  type Stay,
+  type ToldToContact,
   type WarningArea,
 } from '@cwm/core';
 import { selectAreas } from '../areas/selectors';
@@ -22,7 +22,7 @@ export function noteAreaEntries(runtime: Runtime, keyring: Keyring): Effect {
   const hasChanged = changeWatcher();
   const tags = new WeakMap<WarningArea, string>();
   // By pairing, for a share that soon follows a Stop. Not stored, since a closed app could not erase it on time.
-  const lastStays = new Map<string, { shareId: number; stay: Stay; at: number }>();
+  const lastStays = new Map<string, { shareId: number; stay: ToldToContact; at: number }>();
 
   return () => {
     const state = getState();
@@ -47,7 +47,7 @@ export function noteAreaEntries(runtime: Runtime, keyring: Keyring): Effect {
       if (!myShare) continue;
       const last = lastStays.get(pairingId);
       const before = last && last.shareId !== myShare.id ? last.stay : myShare.stay;
-      const { stay, news } = nextStay(before, position, selectAreas(state), tagOf, now);
+      const { stay, news } = nextToldToContact(before, position, selectAreas(state), tagOf, now);
       lastStays.set(pairingId, { shareId: myShare.id, stay, at: now });
       if (stay === myShare.stay) continue;
       const entries = news.map(({ area, isRise }, index): AreaEntry => ({

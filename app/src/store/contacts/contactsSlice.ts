@@ -6,6 +6,7 @@ import {
   dropFarewell,
   dropNotices,
   losePairing,
+  markerDeadlinesOf,
   unpair,
   withEntry,
   type AreaEntry,
@@ -15,7 +16,7 @@ import {
   type PeerFix,
   type RelayMessage,
   type Share,
-  type Stay,
+  type ToldToContact,
 } from '@cwm/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { clockUnwatched, timeConfirmed } from '../clock/clockSlice';
@@ -78,6 +79,7 @@ export const contactsSlice = createSlice({
 
     shareStarted: onPairing<Pick<Share, 'startedAt' | 'endsAt' | 'isTimeGuessed' | 'entries'>>(
       (pairing, { startedAt, endsAt, isTimeGuessed, entries }, state) => {
+        pairing.earlierMarkerUntil = markerDeadlinesOf(state, pairing, startedAt).markerUntil;
         dropFarewell(state, pairing);
         dropNotices(state, pairing, ['shareEnded']);
         // Giving a running share a new end is no new entry into the area that the user is in.
@@ -90,7 +92,7 @@ export const contactsSlice = createSlice({
       if (pairing.myShare) draftFarewell(state, pairing, 'shareStop', now);
       pairing.myShare = null;
     }),
-    areasCrossed: onPairing<{ stay: Stay; entries: AreaEntry[] }>((pairing, { stay, entries }) => {
+    areasCrossed: onPairing<{ stay: ToldToContact; entries: AreaEntry[] }>((pairing, { stay, entries }) => {
       if (!pairing.myShare) return;
       pairing.myShare.stay = stay;
       pairing.myShare.entries = entries.reduce(withEntry, pairing.myShare.entries);
@@ -98,7 +100,9 @@ export const contactsSlice = createSlice({
     }),
     fixDelivered: onPairing<{ shareId: number; sentAt: number; entrySerial: number }>((pairing, fix) => {
       pairing.entries.sent = Math.max(pairing.entries.sent, fix.entrySerial);
-      if (pairing.myShare?.id === fix.shareId) pairing.myShare.lastSentAt = fix.sentAt;
+      if (pairing.myShare?.id !== fix.shareId) return;
+      pairing.myShare.lastSentAt = fix.sentAt;
+      pairing.earlierMarkerUntil = null;
     }),
 
     /** A null fix means that the contact has stopped. */

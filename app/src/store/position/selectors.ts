@@ -1,4 +1,4 @@
-import { sideOf, type FixUse, type PrecisePosition, type Repose } from '@cwm/core';
+import { sideOf, type FixUse, type PrecisePosition, type RestState } from '@cwm/core';
 import type { State } from '../state';
 
 export const selectFix = ({ position }: State, use: FixUse): PrecisePosition | null => position.judged[use];
@@ -12,10 +12,10 @@ export function selectPositionQuality(state: State): 'none' | 'weak' | 'good' {
   return selectFix(state, 'any') ? 'weak' : 'none';
 }
 
-export const selectRepose = ({ position }: State): Repose => position.judged.repose;
+export const selectRestState = ({ position }: State): RestState => position.judged.restState;
 
 /** A single stray fix must not wake a sleeper. */
-export const selectIsResting = (state: State): boolean => selectRepose(state) !== 'moving';
+export const selectIsResting = (state: State): boolean => selectRestState(state) !== 'moving';
 
 /** The bearing that the walker is moving along. Null while they stand, and once they have turned from it. */
 export function selectCourse({ position: { judged, compassDeg } }: State): number | null {

@@ -28,6 +28,7 @@ export const reportsSlice = createSlice({
     },
     recallWaitEnded: (state) => void (state.isRecalled = true),
     reportsAged: (state, { payload }: PayloadAction<ReportMemory>) => ({ ...state, ...payload }),
+    soundsMuted: (state, { payload: mutedIds }: PayloadAction<readonly string[]>) => ({ ...state, mutedIds }),
     reportTapped: (state, { payload: sending }: PayloadAction<Category>) => ({
       ...state,
       sending,

@@ -4,7 +4,7 @@ import { areaCentre, CATEGORIES, LEVELS, type WarningArea } from '../../areas/wa
 import { destination, distanceM } from '../../geo/distance';
 import { MINUTE_MS } from '../../time';
 import { PrecisePosition } from '../../walker/precisePosition';
-import { nextStay, type Stay } from '../stays';
+import { nextToldToContact, type ToldToContact } from '../stays';
 
 const places = fc
   .tuple(fc.nat(359), fc.nat(900))
@@ -22,11 +22,11 @@ test('on any walk, the contact hears of each level and each fight around the sha
   fc.assert(
     fc.property(towns, fc.array(places, { maxLength: 30 }), (areas, walk) => {
       const told: WarningArea[] = [];
-      let stay: Stay = {};
+      let stay: ToldToContact = {};
       for (const [step, { lat, lng }] of walk.entries()) {
         const now = 3 * step * MINUTE_MS;
         const position = new PrecisePosition(lat, lng, 10, now);
-        const cross = () => nextStay(stay, position, areas, ({ cellId }) => cellId, now);
+        const cross = () => nextToldToContact(stay, position, areas, ({ cellId }) => cellId, now);
         const crossing = cross();
         stay = crossing.stay;
         told.push(...crossing.news.map(({ area }) => area));

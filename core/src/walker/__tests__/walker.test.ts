@@ -9,7 +9,7 @@ import {
   MINUTE_MS,
   nextMotion,
   PrecisePosition,
-  reposeOf,
+  restStateOf,
   SECOND_MS,
   usableFix,
 } from '../../index';
@@ -58,7 +58,10 @@ test('scattered fixes, strays among them, are a rest after 30 minutes', () => {
           ? fixAt(bearing, 15 * metres, 800, at)
           : fixAt(bearing, metres, 35, at);
       };
-      expect([reposeOf(motionOf(60, fixOf)), reposeOf(motionOf(61, fixOf))]).toEqual(['moving', 'resting']);
+      expect([restStateOf(motionOf(60, fixOf)), restStateOf(motionOf(61, fixOf))]).toEqual([
+        'moving',
+        'resting',
+      ]);
       expect(courseOf(motionOf(61, fixOf), 30 * MINUTE_MS)).toBeNull();
     }),
   );
@@ -68,7 +71,7 @@ test('even a slow walk is no rest, and has its course until a minute after it st
   fc.assert(
     fc.property(between(1, 359), between(0.5, 3), (bearing, speed) => {
       const motion = motionOf(121, (step, at) => fixAt(bearing, 30 * speed * step, 5, at));
-      expect(reposeOf(motion)).toBe('moving');
+      expect(restStateOf(motion)).toBe('moving');
       expect(courseOf(motion, 60 * MINUTE_MS)).toBeCloseTo(bearing, 0);
       expect(courseOf(motion, 61.1 * MINUTE_MS)).toBeNull();
     }),
@@ -94,11 +97,11 @@ test.each([
     'moving',
   ],
   ['one sure fix elsewhere', [[110, 10]], 'moving'],
-])('after a rest, %s leaves the walker as %j → %s', (_, then, repose) => {
+])('after a rest, %s leaves the walker as %j → %s', (_, then, restState) => {
   const fixOf = (step, at) => fixAt(0, ...(then[step - 61] ?? [0, 30]), at);
-  expect(reposeOf(motionOf(61 + then.length, fixOf))).toBe(repose);
+  expect(restStateOf(motionOf(61 + then.length, fixOf))).toBe(restState);
 });
 
 test('a clock that is set forward an hour makes no rest', () => {
-  expect(reposeOf(motionOf(2, (step) => fixAt(0, 0, 10, step * 60 * MINUTE_MS)))).toBe('moving');
+  expect(restStateOf(motionOf(2, (step) => fixAt(0, 0, 10, step * 60 * MINUTE_MS)))).toBe('moving');
 });

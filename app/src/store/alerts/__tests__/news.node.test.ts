@@ -223,15 +223,18 @@ describe('no fight is hidden', () => {
 });
 
 describe('an own report', () => {
-  test('shows with the cells beside it, without a sound and without a trace in ordinary storage', async () => {
-    const phone = await walker();
+  test('shows with the cells beside it, without a sound and stored as a bystander stores them', async () => {
+    const [phone, bystander] = [await walker(), await walker()];
     await sendReport(phone.runtime, 'gathering');
     await report(1, 'gathering', 0, 250);
     await restart(phone);
     expect([sounds(phone), standing(phone).title]).toEqual([[], 'You are inside: Gathering · level 1']);
     expect(standing(phone).body).toContain('Gathering · level 1');
-    const written = phone.os.storage.writes.filter(({ key }) => key === 'persist:user');
-    expect(phone.state().areas.filter(({ id }) => JSON.stringify(written).includes(id))).toEqual([]);
+    await bystander.runtime.save();
+    const stored = ({ os }) => readRecord(os.storage.items.get('persist:user')).alerts;
+    expect(stored(phone)).toEqual(stored(bystander));
+    await report(1, 'fight');
+    expect(sounds(phone)).toEqual([namingFight]);
   });
 });
 
