@@ -6,7 +6,7 @@ import { gzipSync } from 'node:zlib';
 import { expect, test } from '@playwright/test';
 import { PNG } from 'pngjs';
 import { FINEST_STREET_ZOOM, rangeOver, tilesIn } from '@cwm/core';
-import { tilePath } from '@cwm/server/streets/folder';
+import { streetTilePath } from '@cwm/server/streets/folder';
 import { INKS } from '@cwm/server/streets/palette';
 import { sheetsOver } from '../scripts/streets/sheets';
 import { openTownFile } from '../scripts/streets/townFile';
@@ -39,7 +39,7 @@ async function drawStreets(args = [FILE, FOLDER], interruptAt?: RegExp) {
 }
 
 function pixelsOf(tile) {
-  const { data } = PNG.sync.read(readFileSync(tilePath(here(FOLDER), tile)));
+  const { data } = PNG.sync.read(readFileSync(streetTilePath(here(FOLDER), tile)));
   expect(data.length).toBe(4 * 512 * 512);
   return (x, y) => `#${data.toString('hex', 4 * (512 * y + x), 4 * (512 * y + x) + 3)}`;
 }
@@ -68,7 +68,7 @@ test('a town is drawn, through an interruption, and shows in the app by day and 
 }) => {
   test.slow();
   writeFileSync(here(FILE), smallTownFile());
-  const [kept, lost, last] = [0, 1, -1].map((at) => tilePath(here(FOLDER), EVERY_TILE.at(at)!));
+  const [kept, lost, last] = [0, 1, -1].map((at) => streetTilePath(here(FOLDER), EVERY_TILE.at(at)!));
 
   await test.step('it resumes, and draws only what is missing', async () => {
     expect((await drawStreets(undefined, /\(\d\d%\)/)).status).toBe(130);
@@ -80,7 +80,7 @@ test('a town is drawn, through an interruption, and shows in the app by day and 
       output: expect.stringMatching(/^Resuming[^]*\(100%\)/),
     });
     expect(statSync(kept).mtimeMs).toBe(mtimeMs);
-    expect(EVERY_TILE.filter((tile) => !existsSync(tilePath(here(FOLDER), tile)))).toEqual([]);
+    expect(EVERY_TILE.filter((tile) => !existsSync(streetTilePath(here(FOLDER), tile)))).toEqual([]);
   });
 
   await test.step('things lie where they belong', () => {

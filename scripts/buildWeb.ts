@@ -33,7 +33,7 @@ function lastChange(path: string): number {
   return Math.max(path === APP ? 0 : stats.mtimeMs, ...children.map((name) => lastChange(join(path, name))));
 }
 
-/** The server writes no file, so it finds the compressed twins ready. */
+/** The server writes no file, so the compressed copies that it serves are made here. */
 function compress(folder: string): void {
   for (const name of readdirSync(folder, { recursive: true, encoding: 'utf8' })) {
     const path = join(folder, name);

@@ -8,7 +8,7 @@ import { launchOptions } from './chromium';
 
 interface Picture {
   readonly pixels: number;
-  /** The mark's width, as a share of the picture's. */
+  /** The mark's width, as a part of the picture's. */
   readonly mark: number;
   readonly css?: string;
 }

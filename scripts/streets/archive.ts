@@ -26,7 +26,7 @@ export function openArchive(path: string): PMTiles {
   return new PMTiles({ getKey: () => path, getBytes }, undefined, decompress);
 }
 
-/** Every run of tiles that the archive's directories list. */
+/** Every run of vector tiles that the archive's directories list. */
 export async function* entriesOf(
   archive: PMTiles,
   header: Header,

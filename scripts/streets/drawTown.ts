@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, renameSync, statSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { tilesIn, type TileRange } from '@cwm/core';
-import { readTown, tilePath, townPath, type Town } from '@cwm/server/streets/folder';
+import { readTown, streetTilePath, townPath, type Town } from '@cwm/server/streets/folder';
 import { PALETTE } from '@cwm/server/streets/palette';
 import { createProgress } from './progress';
 import { startRenderer } from './renderer';
@@ -17,7 +17,7 @@ function writeWhole(path: string, content: Buffer | string): void {
   renameSync(`${path}.part`, path);
 }
 
-/** Draws what the folder still lacks of this file's streets, and gives the size of every tile in bytes. */
+/** Draws what the folder still lacks of this file's streets, and gives the size of every street tile in bytes. */
 export async function drawTown(file: TownFile, folder: string): Promise<number[]> {
   const { bounds, checksum } = file;
   const fingerprint = createHash('sha256')
@@ -27,7 +27,7 @@ export async function drawTown(file: TownFile, folder: string): Promise<number[]
   const drawnBefore = earlier?.fingerprint === fingerprint ? earlier.drawnSheets : 0;
   const note = (drawnSheets: number): void =>
     writeWhole(townPath(folder), JSON.stringify({ bounds, fingerprint, drawnSheets } satisfies Town));
-  const pathsOf = (sheet: TileRange): string[] => tilesIn(sheet).map((tile) => tilePath(folder, tile));
+  const pathsOf = (sheet: TileRange): string[] => tilesIn(sheet).map((tile) => streetTilePath(folder, tile));
 
   const sheets = sheetsOver(bounds);
   const paths = sheets.flatMap(pathsOf);
@@ -39,7 +39,8 @@ export async function drawTown(file: TownFile, folder: string): Promise<number[]
   const progress = createProgress(paths.length, toDraw.flatMap(([, sheet]) => tilesIn(sheet)).length);
   try {
     for (const [index, sheet] of toDraw) {
-      for await (const [tile, picture] of renderer.draw(sheet)) writeWhole(tilePath(folder, tile), picture);
+      for await (const [tile, picture] of renderer.draw(sheet))
+        writeWhole(streetTilePath(folder, tile), picture);
       note(Math.max(drawnBefore, index + 1));
       progress.add(tilesIn(sheet).length);
     }

@@ -13,7 +13,10 @@ import { GROUND_LAYERS, NAME_LAYERS } from './style';
 
 export interface SheetPainter {
   draw(sheet: TileRange): Promise<void>;
-  /** One tile of the sheet that was drawn last, with a hexadecimal digit for each pixel's place in the palette. */
+  /**
+   * One street tile of the sheet that was drawn last, with a hexadecimal digit for each pixel's place in the
+   * palette.
+   */
   cut(column: number, row: number): string;
 }
 
@@ -30,7 +33,7 @@ declare global {
 }
 
 const TILE_POINTS = 256;
-/** In points. No name is small enough to pass between two posts of the fence. */
+/** The side of one mark of `fenceAround`, in points. No name is small enough to fit between two marks. */
 const FENCE_POST = 4;
 const STATION_PIXELS = 22;
 const DIGITS = new TextEncoder().encode('0123456789abcdef');
@@ -57,7 +60,7 @@ function everythingBut({ south, west, north, east }: Bounds): Polygon {
   return { type: 'Polygon', coordinates: [ring(-90, -180, 90, 180), ring(south, west, north, east)] };
 }
 
-/** `x` and `y` count tiles from the world's corner. */
+/** `x` and `y` count street tiles from the world's corner. */
 const placeAt = (z: number, x: number, y: number): [number, number] =>
   new MercatorCoordinate(x / 2 ** z, y / 2 ** z).toLngLat().toArray();
 

@@ -5,7 +5,7 @@ export interface Progress {
   end(): void;
 }
 
-/** The first sheets have one tile each, and say little about the pace of the rest. */
+/** The first sheets have one street tile each, and say little about the pace of the rest. */
 const TILES_FOR_AN_ESTIMATE = 300;
 
 /** One line that is rewritten in a terminal, and a line for each twentieth in a log. */

@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { chromium, type Browser } from '@playwright/test';
 import { buildSync } from 'esbuild';
 import { tilesIn, type StreetTile, type TileRange } from '@cwm/core';
-import { streetPicture, TILE_PIXELS } from '@cwm/server/streets/picture';
+import { streetPicture, STREET_TILE_PIXELS } from '@cwm/server/streets/picture';
 import { launchOptions } from '../chromium';
 import { DrawError } from './drawError';
 import type { TownFile } from './townFile';
@@ -41,7 +41,7 @@ export async function startRenderer(file: TownFile): Promise<Renderer> {
   await page.addScriptTag({ content: script?.text });
   const painter = await page.evaluateHandle((options) => window.createSheetPainter(options), {
     town: file.bounds,
-    tilePixels: TILE_PIXELS,
+    tilePixels: STREET_TILE_PIXELS,
     rtlPluginUrl: `data:text/javascript;base64,${readFileSync(RTL_PLUGIN, 'base64')}`,
   });
 
@@ -60,7 +60,7 @@ export async function startRenderer(file: TownFile): Promise<Renderer> {
           column: tile.x - sheet.left,
           row: tile.y - sheet.top,
         });
-        yield [tile, streetPicture((x, y) => parseInt(digits.charAt(y * TILE_PIXELS + x), 16))];
+        yield [tile, streetPicture((x, y) => parseInt(digits.charAt(y * STREET_TILE_PIXELS + x), 16))];
       }
     },
     close: () => browser.close(),

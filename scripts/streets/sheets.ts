@@ -1,9 +1,12 @@
 import { FINEST_STREET_ZOOM, rangeOver, type Bounds, type TileRange } from '@cwm/core';
 
-/** In tiles. That makes 4,096 pixels, the largest canvas that MapLibre draws. */
+/** In street tiles. That makes 4,096 pixels, the largest canvas that MapLibre draws. */
 const SHEET_SIDE = 8;
 
-/** A sheet is a rectangle of tiles that is drawn as one picture and then cut up. These cover every zoom of a town. */
+/**
+ * A sheet is a rectangle of street tiles that is drawn as one picture and then cut up. These cover every zoom of a
+ * town.
+ */
 export function sheetsOver(town: Bounds): TileRange[] {
   const sheets: TileRange[] = [];
   for (let z = 0; z <= FINEST_STREET_ZOOM; z++) {

@@ -14,8 +14,8 @@ export interface TownFile {
   vectorTile(tile: StreetTile): Promise<ArrayBuffer | undefined>;
 }
 
-/** Of the finest zoom. That is a square of about 400 km in the middle latitudes. */
-const MAX_TILES = 1_000_000;
+/** The most street tiles of the finest zoom. That is a square of about 400 km in the middle latitudes. */
+const MAX_STREET_TILES = 1_000_000;
 /** The schema has its side streets and their names only from this zoom on. */
 const FULL_DETAIL_ZOOM = 14;
 const RASTER_TYPES = [TileType.Png, TileType.Jpeg, TileType.Webp, TileType.Avif];
@@ -74,7 +74,10 @@ function checkSchema(metadata: z.infer<typeof metadataSchema>, { maxZoom }: Head
     throw new DrawError(`stops at zoom ${maxZoom}, and side streets need zoom ${FULL_DETAIL_ZOOM}`);
 }
 
-/** The ground under the finest tiles. The header alone will not do, since many name the whole world, or nothing. */
+/**
+ * The ground under the finest vector tiles. The header alone will not do, since many name the whole world, or
+ * nothing.
+ */
 async function groundOf(archive: PMTiles, header: Header): Promise<Bounds> {
   let [left, top, right, bottom] = [Infinity, Infinity, 0, 0];
   for await (const { tileId, runLength } of entriesOf(archive, header)) {
@@ -83,14 +86,14 @@ async function groundOf(archive: PMTiles, header: Header): Promise<Bounds> {
       if (zoom !== header.maxZoom) continue;
       [left, right] = [Math.min(left, x), Math.max(right, x + 1)];
       [top, bottom] = [Math.min(top, y), Math.max(bottom, y + 1)];
-      if ((right - left) * (bottom - top) * 4 ** (FINEST_STREET_ZOOM - zoom) > MAX_TILES)
+      if ((right - left) * (bottom - top) * 4 ** (FINEST_STREET_ZOOM - zoom) > MAX_STREET_TILES)
         throw new DrawError('covers more than a million street tiles, so the town has to be cut out of it');
     }
   }
   if (left > right) throw new DrawError(`holds no tile of zoom ${header.maxZoom}`);
   const lngAt = (x: number): number => 360 * (x / 2 ** header.maxZoom - 0.5);
   const latAt = (y: number): number => latOfMercator(2 * Math.PI * (0.5 - y / 2 ** header.maxZoom));
-  // A hair inside the tiles' borders, which would count for their neighbours too.
+  // Just inside the vector tiles' borders, which would count for their neighbours too.
   const hair = 1e-6;
   const tiled = {
     south: latAt(bottom - hair),
@@ -107,7 +110,7 @@ async function groundOf(archive: PMTiles, header: Header): Promise<Bounds> {
   return stated.south < stated.north && stated.west < stated.east ? stated : tiled;
 }
 
-/** It unpacks every tile, and so finds damage before hours are spent on drawing. */
+/** It unpacks every vector tile, and so finds damage before hours are spent on drawing. */
 async function checksumOf(archive: PMTiles, header: Header): Promise<string> {
   const hash = createHash('sha256');
   for await (const { tileId, runLength, offset, length } of entriesOf(archive, header)) {

@@ -6,7 +6,7 @@ const PROCESS_CAPS = {
   connections: 15_000,
   /** Room beyond those for connections that have done neither, so that a full server still takes reports. */
   spareConnections: 500,
-  /** Distinct tiles with a subscriber. */
+  /** Distinct region tiles with a subscriber. */
   watchedTiles: 20_000,
   /** Summed over all connections. */
   joinedChannels: 60_000,
@@ -21,10 +21,10 @@ const PROCESS_CAPS = {
 /** How much of each of its tables the store keeps. */
 const STORE_CAPS = {
   areas: 30_000,
-  /** Devices, and networks, that reported lately. */
+  /** Devices, and address ranges, that reported lately. */
   devices: 100_000,
   networks: 40_000,
-  /** Held relay messages, and push tokens, in bytes. */
+  /** Held messages, and push tokens, in bytes. */
   letters: 32 * MIB,
   pushTokens: 12 * MIB,
 };
@@ -37,7 +37,7 @@ export const VALKEY_BYTES = 256 * MIB;
 export type Caps = Readonly<typeof DEFAULT_CAPS>;
 export type StoreCaps = Readonly<typeof STORE_CAPS>;
 
-/** More connections need more tiles and channels too. */
+/** More connections need more region tiles and channels too. */
 export function capsForConnections(connections: number): Partial<Caps> {
   const scale = Math.max(1, connections / PROCESS_CAPS.connections);
   return {

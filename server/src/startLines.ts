@@ -1,11 +1,11 @@
-import { LOOPBACK, networkOf } from './hub/network';
+import { LOOPBACK, addressRangeOf } from './hub/addressRange';
 import type { RunningServer, ServerOptions } from './shell/startServer';
 
 const NEEDS_HTTPS = `Other devices need HTTPS: over plain HTTP, a browser runs the app only on this machine.
 Put Caddy in front, as docs/pilot.md shows for a home network and for the internet.`;
 
 const isLoopback = (host: string): boolean =>
-  host.toLowerCase() === 'localhost' || networkOf(host) === LOOPBACK;
+  host.toLowerCase() === 'localhost' || addressRangeOf(host) === LOOPBACK;
 
 /** What the command prints once it is listening. */
 export function startLines(

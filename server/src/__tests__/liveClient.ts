@@ -73,8 +73,8 @@ export class LiveClient {
     return this.received.slice(before, this.read - 1);
   }
 
-  async relay(letter: object): Promise<void> {
-    this.send({ ...letter, id: 2 });
+  async relay(heldMessage: object): Promise<void> {
+    this.send({ ...heldMessage, id: 2 });
     expect(await this.next('ack', 'error')).toEqual({ kind: 'ack', id: 2 });
   }
 

@@ -11,7 +11,7 @@ const OPTIONS = {
   pushGateway: { wake },
   caps: { letters: 100_000 },
 } as unknown as ServerOptions;
-const timesOf = (letters: any[]) => letters.map(({ sentAt }) => sentAt);
+const timesOf = (messages: any[]) => messages.map(({ sentAt }) => sentAt);
 
 function contract(start: () => Promise<RunningServer[]>) {
   let servers: RunningServer[];
@@ -51,7 +51,7 @@ function contract(start: () => Promise<RunningServer[]>) {
     );
   });
 
-  test('simultaneous reports cannot outrun the limit of a device or a network', async () => {
+  test('simultaneous reports cannot outrun the limit of a device or an address range', async () => {
     const reporters = await Promise.all(times(60, (at) => connect(at, at < 10 ? '192.0.2.1' : '192.0.2.2')));
     const answers = await Promise.all(
       reporters.map((client, at) => client.report(loneCell(at), 'fight', at < 10 ? hex(1) : newHash())),
@@ -94,7 +94,7 @@ function contract(start: () => Promise<RunningServer[]>) {
     expect(countsIn(areasIn(stayer.received), 1600).at(-1)).toBe(95);
   });
 
-  test('letters pass both ways, and each join hands over the newest of each type in order', async () => {
+  test('relay messages pass both ways, and each join hands over the newest of each type in order', async () => {
     const [ana, ben] = await Promise.all([connect(0), connect(1)]);
     await Promise.all([ana.join(0, [CHANNEL]), ben.join(1, [CHANNEL])]);
     await ben.relay(relayFrame(CHANNEL, 'pair', 0));
@@ -106,7 +106,7 @@ function contract(start: () => Promise<RunningServer[]>) {
     expect(timesOf(await (await connect(0)).join(1, [CHANNEL]))).toEqual([1, 3, 4]);
   });
 
-  test('a letter that races a join is neither lost nor ahead of an older one', async () => {
+  test('a relay message that races a join is neither lost nor ahead of an older one', async () => {
     const [ana, ben] = await Promise.all([connect(0), connect(1)]);
     for (const channel of times(40, newHash)) {
       await ana.join(0, [channel]);
@@ -143,7 +143,7 @@ function contract(start: () => Promise<RunningServer[]>) {
     expect(wake.mock.calls).toEqual([['token']]);
   });
 
-  test('a flood of letters ousts only its own', async () => {
+  test('a flood of held messages ousts only its own', async () => {
     const [ana, ...heavy] = await Promise.all([
       connect(0, '192.0.2.1'),
       connect(0, '2001:db8::1'),

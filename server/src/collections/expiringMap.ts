@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@cwm/core';
-import { remove, settle, type Placed } from './heap';
+import { remove, settle, type HeapItem } from './heap';
 
-interface Entry<Value> extends Placed {
+interface Entry<Value> extends HeapItem {
   readonly key: string;
   value: Value;
   expiresAt: number;

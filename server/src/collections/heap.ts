@@ -1,5 +1,5 @@
 /** An item that knows its index in its heap, so that it can be moved or removed without a search. */
-export interface Placed {
+export interface HeapItem {
   /** -1 while it is in no heap. */
   at: number;
 }
@@ -7,7 +7,7 @@ export interface Placed {
 export type Precedes<Item> = (a: Item, b: Item) => boolean;
 
 /** Adds the item to a binary heap, or moves it to where it now belongs. The first item is `heap[0]`. */
-export function settle<Item extends Placed>(heap: Item[], item: Item, precedes: Precedes<Item>): void {
+export function settle<Item extends HeapItem>(heap: Item[], item: Item, precedes: Precedes<Item>): void {
   if (item.at < 0) item.at = heap.push(item) - 1;
   for (;;) {
     const parent = item.at > 0 ? heap[(item.at - 1) >> 1] : undefined;
@@ -23,7 +23,7 @@ export function settle<Item extends Placed>(heap: Item[], item: Item, precedes: 
   }
 }
 
-export function remove<Item extends Placed>(heap: Item[], item: Item, precedes: Precedes<Item>): void {
+export function remove<Item extends HeapItem>(heap: Item[], item: Item, precedes: Precedes<Item>): void {
   const last = heap.pop();
   if (last && last !== item) {
     last.at = item.at;
@@ -33,7 +33,7 @@ export function remove<Item extends Placed>(heap: Item[], item: Item, precedes: 
   item.at = -1;
 }
 
-function swap<Item extends Placed>(heap: Item[], a: Item, b: Item): void {
+function swap<Item extends HeapItem>(heap: Item[], a: Item, b: Item): void {
   const { at } = a;
   a.at = b.at;
   b.at = at;

@@ -1,16 +1,17 @@
 import { SECOND_MS, WIRE_LIMITS, type TileId } from '@cwm/core';
-import type { Letter } from '../store/store';
+import type { HeldMessage } from '../store/store';
 import type { Frame } from './frames';
-import type { Network } from './network';
+import type { AddressRange } from './addressRange';
 import type { Peer } from './peer';
 
-/** Answering a flood frame by frame would take the server's time from everyone else. */
+/** After this many frames over its rate a connection is closed, since refusing each takes time from others. */
 const MAX_FRAMES_OVER_RATE = 1000;
+/** One empty list for all, where a new one for each connection would cost memory. */
 export const NONE: readonly never[] = [];
 
 /** One side of one channel, with this process's connections on it. */
 export interface Mailbox {
-  /** Salted. */
+  /** A salted hash of the channel and the side, which names the mailbox in the store. */
   readonly key: string;
   readonly channelId: string;
   readonly side: number;
@@ -20,7 +21,7 @@ export interface Mailbox {
 
 /** What a connection is still owed in answer to its `subscribe`. */
 export interface Answer {
-  /** The tiles whose areas it lacks, each with the rest of its pages. */
+  /** The region tiles whose areas it lacks, each with the rest of its pages. */
   readonly snapshots: Map<TileId, Iterator<Frame, void>>;
   /** The ids of the `subscribed` frames that end it: more than one only if the client did not wait. */
   readonly endings: (number | undefined)[];
@@ -33,15 +34,15 @@ export class Connection {
   mailboxes: readonly Mailbox[] = NONE;
   /** When its push token was last stored. Undefined when it has none. */
   tokenKeptAt: number | undefined = undefined;
-  /** Letters that arrive during a `join`, by their keys. They must not overtake the held ones. */
-  earlyLetters: Map<string, Letter> | undefined = undefined;
+  /** Relay messages that arrive during a `join`, by their keys. They must not overtake those in the store. */
+  messagesDuringJoin: Map<string, HeldMessage> | undefined = undefined;
   private allowance: number = WIRE_LIMITS.frameBurst;
   private framesOverRate = 0;
 
   constructor(
     readonly peer: Peer,
-    /** Salted. */
-    readonly network: Network,
+    /** Salted hashes, so that no address is kept. */
+    readonly addressRange: AddressRange,
     public lastHeardAt: number,
   ) {}
 

@@ -1,6 +1,6 @@
 import type { ServerMessage } from '@cwm/core';
 import type { Caps } from '../caps';
-import type { Shares } from '../collections/shares';
+import type { UsageTree } from '../collections/usageTree';
 import type { Store } from '../store/store';
 import type { Connection } from './connection';
 import type { Capped, Refusal } from './frames';
@@ -12,7 +12,7 @@ export interface Context {
   readonly caps: Caps;
   readonly store: Store;
   readonly work: WorkLimit;
-  /** Tells the connection which cap it lost to, and closes it, which frees all that it had. */
+  /** Closes the connection with a `serverFull` that names the cap, which frees all that it had. */
   readonly evict: (connection: Connection, cap: Capped) => void;
 }
 
@@ -26,13 +26,13 @@ export type Finish = (outcome?: Refusal | Extract<ServerMessage, { kind: 'report
 export function makeRoom(
   { caps, evict }: Context,
   cap: Capped & keyof Caps,
-  shares: Shares<Connection>,
+  usage: UsageTree<Connection>,
   connection: Connection,
   more: () => number,
   isWorthEvicting: (heavier: Connection) => boolean = () => true,
 ): boolean {
-  for (let needed = more(); shares.total + needed > caps[cap]; needed = more()) {
-    const heavier = shares.heavierThan(connection, connection.network, needed);
+  for (let needed = more(); usage.total + needed > caps[cap]; needed = more()) {
+    const heavier = usage.heavierThan(connection, connection.addressRange, needed);
     if (!heavier || !isWorthEvicting(heavier)) return false;
     evict(heavier, cap);
   }

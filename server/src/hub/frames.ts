@@ -3,7 +3,7 @@ import { numberedSchema, parseJson, WIRE_LIMITS, type ServerMessage, type TileId
 /** A message serialised once, however many connections get it. */
 export interface Frame {
   readonly text: string;
-  /** Left here by the transport, so that it encodes once too. */
+  /** The encoded WebSocket frame, which the transport keeps here for the next connection. */
   bytes?: Uint8Array;
 }
 
@@ -19,7 +19,7 @@ export function areasFrameOf(tileId: TileId, areaTexts: Iterable<string>): Frame
   };
 }
 
-/** The number of a frame that is refused before it is understood, if it can be read. */
+/** The `id` of a frame that is refused before it is understood, if it can be read. */
 export function idIn(text: string | null): number | undefined {
   const parsed = parseJson(text ?? '', numberedSchema);
   return parsed.ok ? parsed.value.id : undefined;
@@ -58,7 +58,7 @@ export function serverFull(cap: Capped): Refusal {
 }
 
 export const TOO_FAST = refusal('tooFast', `Send at most ${WIRE_LIMITS.framesPerSecond} frames a second.`);
-export const NETWORK_TOO_FAST = refusal(
+export const RANGE_TOO_FAST = refusal(
   'tooFast',
   'This network is asking for too much just now.',
   'networkTooFast',

@@ -15,7 +15,7 @@ import {
   CLOSE_CODES,
   frameOf,
   idIn,
-  NETWORK_TOO_FAST,
+  RANGE_TOO_FAST,
   NOT_TEXT,
   refusal,
   serverFull,
@@ -23,15 +23,15 @@ import {
   type Capped,
   type Refusal,
 } from './frames';
-import { saltedNetworkOf } from './network';
-import { FLOODING, Pace, type RequestKind } from './pace';
+import { saltedRangeOf } from './addressRange';
+import { FLOODING, RateLimits, type RequestKind } from './rateLimits';
 import type { Peer } from './peer';
 import { Relay } from './relay';
 import { reportTransaction } from './reports';
 import { Roster } from './roster';
 import { Subscriptions } from './subscriptions';
-import { Turns } from './turns';
-import { STANDING_WORK, WORK, WorkLimit } from './workLimit';
+import { RequestQueues } from './requestQueues';
+import { SUBSCRIBING_ALLOWANCE, WORK, WorkLimit } from './workLimit';
 
 export interface HubOptions {
   readonly store: Store;
@@ -47,8 +47,8 @@ export class Hub {
   private readonly randomness: AreaRandomness;
   private readonly totals: Totals;
   private readonly roster: Roster;
-  private readonly pace: Pace;
-  private readonly turns: Turns;
+  private readonly rateLimits: RateLimits;
+  private readonly requests: RequestQueues;
   private readonly subscriptions: Subscriptions;
   private readonly relay: Relay;
 
@@ -62,14 +62,14 @@ export class Hub {
       now: () => store.now(),
       store,
       caps: { ...DEFAULT_CAPS, ...caps },
-      work: new WorkLimit(STANDING_WORK),
+      work: new WorkLimit(SUBSCRIBING_ALLOWANCE),
       evict,
     };
     this.randomness = randomness;
     this.totals = totals;
     this.roster = new Roster(this.context, (silent) => this.drop(silent, CLOSE_CODES.policy, 'silent'));
-    this.pace = new Pace(this.context, this.roster);
-    this.turns = new Turns(this.context);
+    this.rateLimits = new RateLimits(this.context, this.roster);
+    this.requests = new RequestQueues(this.context);
     this.subscriptions = new Subscriptions(this.context);
     this.relay = new Relay(this.context, pushGateway);
     store.attach({
@@ -79,14 +79,14 @@ export class Hub {
           : this.relay.deliver(topic, content),
       onEvicted: (table) => totals.evicted(table),
       onLost: () => {
-        // A connection or a tile that stayed would pass for up to date.
+        // Without the store no news arrives, and a phone that stayed connected would take silence for an all-clear.
         for (const connection of this.connections) this.turnAway(connection, UNAVAILABLE);
         this.subscriptions.clear();
       },
     });
   }
 
-  /** Those that only report come last. */
+  /** Those that only report come last, so that a stopping process takes reports for as long as it can. */
   get connections(): Connection[] {
     return this.roster.all();
   }
@@ -96,7 +96,7 @@ export class Hub {
       ...this.roster.usage,
       watchedTiles: this.subscriptions.watchedTiles,
       joinedChannels: this.relay.joinedChannels,
-      waitingBytes: this.turns.waitingBytes,
+      waitingBytes: this.requests.waitingBytes,
       ...this.context.store.usage,
     };
   }
@@ -104,7 +104,7 @@ export class Hub {
   /** A peer that is refused is told why and closed, and the connection that comes back is inert. */
   connect(peer: Peer, address: string): Connection {
     const { store, now } = this.context;
-    const connection = new Connection(peer, saltedNetworkOf(store.secretSalt, address), now());
+    const connection = new Connection(peer, saltedRangeOf(store.secretSalt, address), now());
     if (!store.isReady) this.turnAway(connection, UNAVAILABLE);
     else this.roster.add(connection);
     return connection;
@@ -113,13 +113,13 @@ export class Hub {
   /** `text` is null for a binary frame. */
   receive(connection: Connection, text: string | null): void {
     if (!this.admitFrame(connection, text)) return;
-    this.turns.take(connection, text?.length ?? 0, (next) => this.serve(connection, text, next));
+    this.requests.add(connection, text?.length ?? 0, (next) => this.serve(connection, text, next));
   }
 
   /** Counts a frame against the rates. The transport calls it itself only for pings and pongs. */
   admitFrame(connection: Connection, text: string | null = null): boolean {
     if (!this.roster.has(connection)) return false;
-    const refused = this.pace.countFrame(connection, text?.length ?? 0);
+    const refused = this.rateLimits.countFrame(connection, text?.length ?? 0);
     if (refused === FLOODING) {
       this.totals.refused(refused.cause);
       this.drop(connection, CLOSE_CODES.policy, 'flooding');
@@ -127,9 +127,9 @@ export class Hub {
     return !refused;
   }
 
-  /** Counts an HTTP request against its network's allowance. */
+  /** Counts an HTTP request against its address range's allowance. */
   admitRequest(address: string, kind: RequestKind): boolean {
-    const refused = this.pace.countRequest(address, kind);
+    const refused = this.rateLimits.countRequest(address, kind);
     if (refused) this.totals.refused(refused.cause);
     return !refused;
   }
@@ -140,19 +140,19 @@ export class Hub {
 
   /** The client has gone. What it sent before that is still served. */
   disconnect(connection: Connection): void {
-    if (this.roster.has(connection)) this.turns.take(connection, 0, () => this.forget(connection));
+    if (this.roster.has(connection)) this.requests.add(connection, 0, () => this.forget(connection));
   }
 
   /** Tells the client that this process is going away, once what it has sent so far is answered. */
   dismiss(connection: Connection): void {
-    if (this.roster.has(connection)) this.turns.take(connection, 0, () => this.sendAway(connection));
+    if (this.roster.has(connection)) this.requests.add(connection, 0, () => this.sendAway(connection));
   }
 
   /** Closes every connection and the store, and leaves no timer. */
   stop(): void {
     for (const connection of this.connections) this.sendAway(connection);
     this.subscriptions.clear();
-    this.pace.clear();
+    this.rateLimits.clear();
     this.context.store.close();
   }
 
@@ -164,8 +164,8 @@ export class Hub {
     }
     const { id, kind } = parsed.value;
     if ((kind === 'subscribe' || kind === 'join') && !this.roster.isSeated(connection)) {
-      if (this.context.work.loadOf(connection.network) > 1) {
-        this.refuse(connection, NETWORK_TOO_FAST, id);
+      if (this.context.work.loadOf(connection.addressRange) > 1) {
+        this.refuse(connection, RANGE_TOO_FAST, id);
         return next();
       }
       if (!this.roster.seat(connection)) return this.turnAway(connection, serverFull('connections'), id);
@@ -185,8 +185,10 @@ export class Hub {
         this.relay.renewToken(connection);
         return this.subscriptions.subscribe(connection, message, finish);
       case 'report':
-        this.pace.workOf(connection).charge(connection.network, WORK.report);
-        return store.transact(reportTransaction(store, this.randomness, connection.network, message, finish));
+        this.rateLimits.workOf(connection).charge(connection.addressRange, WORK.report);
+        return store.transact(
+          reportTransaction(store, this.randomness, connection.addressRange, message, finish),
+        );
       case 'join':
         return this.relay.join(connection, message.channels, message.pushToken, finish);
       case 'relay':
@@ -205,7 +207,7 @@ export class Hub {
   }
 
   private sendAway(connection: Connection): void {
-    // A lone process takes its areas with it.
+    // Without Valkey the areas end with this process, so the changes that are still gathering go out now.
     this.subscriptions.bringUpToDate(connection, connection.tileIds);
     this.drop(connection, CLOSE_CODES.goingAway, 'stopping');
   }
@@ -217,7 +219,7 @@ export class Hub {
 
   private forget(connection: Connection): void {
     this.roster.delete(connection);
-    this.turns.cancel(connection);
+    this.requests.cancel(connection);
     this.subscriptions.leave(connection);
     this.relay.leave(connection);
   }

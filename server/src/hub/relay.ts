@@ -1,29 +1,36 @@
 import type { Channel, PushGateway, RelayMessage } from '@cwm/core';
-import { Shares } from '../collections/shares';
-import type { Letter } from '../store/store';
+import { UsageTree } from '../collections/usageTree';
+import type { HeldMessage } from '../store/store';
 import { NONE, type Connection, type Mailbox } from './connection';
 import { makeRoom, type Context, type Finish } from './context';
 import { frameOf, refusal, serverFull, type Frame } from './frames';
-import { letterPlace, letterPlaces, posting, PUSH_TOKEN_RENEWAL_MS, tokenPlace, tokenPuts } from './letters';
-import { salted } from './network';
+import {
+  heldMessageId,
+  heldMessageIds,
+  writesToHold,
+  PUSH_TOKEN_RENEWAL_MS,
+  pushTokenId,
+  tokenPuts,
+} from './heldMessages';
+import { salted } from './addressRange';
 import { WORK } from './workLimit';
 
-/** Otherwise one frame could be made to go out thousands of times. */
+/** The most connections on one side of a channel. Without a limit, one frame could go out thousands of times. */
 export const CONNECTIONS_PER_SIDE = 16;
 const NOT_JOINED = refusal('notJoined', 'Join the channel before relaying on it.');
 
-function frameFor({ channelId }: Mailbox, { nonce, ciphertext, type, sentAt }: Letter): Frame {
+function frameFor({ channelId }: Mailbox, { nonce, ciphertext, type, sentAt }: HeldMessage): Frame {
   return frameOf({ kind: 'relay', channelId, nonce, ciphertext, type, sentAt });
 }
 
-function newerOf(a: Letter | undefined, b: Letter | undefined): Letter | undefined {
+function newerOf(a: HeldMessage | undefined, b: HeldMessage | undefined): HeldMessage | undefined {
   return a && b && b.arrival > a.arrival ? b : (a ?? b);
 }
 
 /** Passes sealed messages between the two sides of a channel. */
 export class Relay {
   private readonly mailboxes = new Map<string, Mailbox>();
-  private readonly shares = new Shares<Connection>();
+  private readonly channelUsage = new UsageTree<Connection>();
   private lastArrival = 0;
 
   constructor(
@@ -32,7 +39,7 @@ export class Relay {
   ) {}
 
   get joinedChannels(): number {
-    return this.shares.total;
+    return this.channelUsage.total;
   }
 
   join(member: Connection, channels: readonly Channel[], token: string | undefined, finish: Finish): void {
@@ -40,19 +47,21 @@ export class Relay {
     // One side per channel, or a relay frame would not say which way it goes. The last one named counts.
     const sides = new Map(channels.map(({ channelId, side }) => [channelId, side]));
     const before = member.mailboxes;
-    if (!makeRoom(this.context, 'joinedChannels', this.shares, member, () => sides.size - before.length)) {
+    if (
+      !makeRoom(this.context, 'joinedChannels', this.channelUsage, member, () => sides.size - before.length)
+    ) {
       return finish(serverFull('joinedChannels'));
     }
-    work.charge(member.network, sides.size * WORK.channel);
+    work.charge(member.addressRange, sides.size * WORK.channel);
 
     const mailboxes = [...sides].map(([channelId, side]) => this.enter(member, channelId, side));
     const givenUp = before.filter((mailbox) => !mailboxes.includes(mailbox));
     for (const mailbox of givenUp) this.exit(member, mailbox);
     member.mailboxes = mailboxes;
     member.tokenKeptAt = token === undefined ? undefined : now();
-    member.earlyLetters = new Map();
-    this.shares.set(member, member.network, mailboxes.length);
-    // Listening comes before reading, or a letter could fall between the two.
+    member.messagesDuringJoin = new Map();
+    this.channelUsage.set(member, member.addressRange, mailboxes.length);
+    // Listening comes before reading, or a message sent between the two would be missed.
     store.catchUp(() => this.collect(member, mailboxes, givenUp, token, finish));
   }
 
@@ -61,19 +70,19 @@ export class Relay {
     const { channelId, nonce, ciphertext, type, sentAt } = message;
     const own = member.mailboxes.find((mailbox) => mailbox.channelId === channelId);
     if (!own) return finish(NOT_JOINED);
-    work.charge(member.network, WORK.relay);
+    work.charge(member.addressRange, WORK.relay);
 
     const key = this.keyOf(channelId, 1 - own.side);
     const tokenKey = this.tokenKeyOf({ key });
-    // The clock orders the letters of several processes, and the count those of one millisecond.
+    // The clock orders the messages of several processes, and adding 1 orders those of one millisecond.
     this.lastArrival = Math.max(this.lastArrival + 1, now() * 1000);
-    const letter: Letter = { nonce, ciphertext, type, sentAt, arrival: this.lastArrival };
+    const heldMessage: HeldMessage = { nonce, ciphertext, type, sentAt, arrival: this.lastArrival };
     store.transact({
-      sender: member.network[0],
-      reads: [tokenPlace(tokenKey)],
+      sender: member.addressRange[0],
+      reads: [pushTokenId(tokenKey)],
       decide: (read, time) => ({
         result: read('pushTokens', tokenKey),
-        ...posting({ from: own.key, to: key }, letter, member.network, time),
+        ...writesToHold({ from: own.key, to: key }, heldMessage, member.addressRange, time),
       }),
       done: (push, wasHeard) => {
         finish();
@@ -82,12 +91,12 @@ export class Relay {
     });
   }
 
-  deliver(key: string, letter: Letter): void {
+  deliver(key: string, heldMessage: HeldMessage): void {
     const mailbox = this.mailboxes.get(key);
     if (!mailbox) return;
-    const frame = frameFor(mailbox, letter);
-    for (const { earlyLetters, peer } of mailbox.members) {
-      if (earlyLetters) earlyLetters.set(letterPlace(key, letter.type).key, letter);
+    const frame = frameFor(mailbox, heldMessage);
+    for (const { messagesDuringJoin, peer } of mailbox.members) {
+      if (messagesDuringJoin) messagesDuringJoin.set(heldMessageId(key, heldMessage.type).key, heldMessage);
       else peer.send(frame);
     }
   }
@@ -95,25 +104,25 @@ export class Relay {
   leave(member: Connection): void {
     for (const mailbox of member.mailboxes) this.exit(member, mailbox);
     member.mailboxes = NONE;
-    this.shares.delete(member);
-    // It tells when someone last sent a letter.
+    this.channelUsage.delete(member);
+    // An idle server forgets this too, since it tells when someone last sent a message.
     if (this.mailboxes.size === 0 && this.lastArrival < this.context.now() * 1000) this.lastArrival = 0;
   }
 
   /** Keeps a connected phone's push token from expiring. */
   renewToken(member: Connection): void {
-    const { mailboxes, network, tokenKeptAt = Infinity } = member;
+    const { mailboxes, addressRange, tokenKeptAt = Infinity } = member;
     if (this.context.now() - tokenKeptAt < PUSH_TOKEN_RENEWAL_MS) return;
     member.tokenKeptAt = this.context.now();
     const keys = mailboxes.map(this.tokenKeyOf);
     this.context.store.transact({
-      sender: network[0],
-      reads: keys.map(tokenPlace),
+      sender: addressRange[0],
+      reads: keys.map(pushTokenId),
       decide: (read, now) => ({
         result: undefined,
         puts: keys.flatMap((key) => {
           const kept = read('pushTokens', key);
-          return kept ? tokenPuts([key], kept.token, network, read, now) : [];
+          return kept ? tokenPuts([key], kept.token, addressRange, read, now) : [];
         }),
       }),
     });
@@ -127,36 +136,36 @@ export class Relay {
     token: string | undefined,
     finish: Finish,
   ): void {
-    const { network } = member;
-    const letters = mailboxes.flatMap((mailbox) =>
-      letterPlaces(mailbox.key).map((place) => ({ mailbox, place })),
+    const { addressRange } = member;
+    const heldIds = mailboxes.flatMap((mailbox) =>
+      heldMessageIds(mailbox.key).map((recordId) => ({ mailbox, recordId })),
     );
-    const tokened = token ? mailboxes.map(this.tokenKeyOf) : [];
-    const untokened = (token ? givenUp : [...givenUp, ...mailboxes]).map(this.tokenKeyOf);
-    const tokenPlaces = [...tokened, ...untokened].map(tokenPlace);
+    const keysToSet = token ? mailboxes.map(this.tokenKeyOf) : [];
+    const keysToClear = (token ? givenUp : [...givenUp, ...mailboxes]).map(this.tokenKeyOf);
+    const tokenIds = [...keysToSet, ...keysToClear].map(pushTokenId);
     this.context.store.transact({
-      sender: network[0],
-      reads: [...letters.map(({ place }) => place), ...tokenPlaces],
+      sender: addressRange[0],
+      reads: [...heldIds.map(({ recordId }) => recordId), ...tokenIds],
       decide: (read, now) => {
-        const held = letters.map(({ mailbox, place: { key } }) => ({
+        const held = heldIds.map(({ mailbox, recordId: { key } }) => ({
           mailbox,
           key,
-          letter: read('letters', key),
+          heldMessage: read('letters', key),
         }));
-        const deletes = untokened.filter((key) => read('pushTokens', key)).map(tokenPlace);
-        const puts = token ? tokenPuts(tokened, token, network, read, now) : [];
+        const deletes = keysToClear.filter((key) => read('pushTokens', key)).map(pushTokenId);
+        const puts = token ? tokenPuts(keysToSet, token, addressRange, read, now) : [];
         return { result: { held, tokensWritten: deletes.length + puts.length }, deletes, puts };
       },
       done: ({ held, tokensWritten }) => {
         const frames = held
-          .flatMap(({ mailbox, key, letter: stored }) => {
-            const letter = newerOf(stored, member.earlyLetters?.get(key));
-            return letter ? { mailbox, letter } : [];
+          .flatMap(({ mailbox, key, heldMessage: stored }) => {
+            const heldMessage = newerOf(stored, member.messagesDuringJoin?.get(key));
+            return heldMessage ? { mailbox, heldMessage } : [];
           })
-          .sort((a, b) => a.letter.arrival - b.letter.arrival)
-          .map(({ mailbox, letter }) => frameFor(mailbox, letter));
-        member.earlyLetters = undefined;
-        this.context.work.charge(network, frames.length * WORK.answer + tokensWritten * WORK.pushToken);
+          .sort((a, b) => a.heldMessage.arrival - b.heldMessage.arrival)
+          .map(({ mailbox, heldMessage }) => frameFor(mailbox, heldMessage));
+        member.messagesDuringJoin = undefined;
+        this.context.work.charge(addressRange, frames.length * WORK.answer + tokensWritten * WORK.pushToken);
         if (frames.length > 0) member.peer.sendAll(frames);
         finish();
       },
@@ -172,7 +181,8 @@ export class Relay {
     this.mailboxes.set(key, mailbox);
     this.context.store.listen(key);
     if (others.length >= CONNECTIONS_PER_SIDE) {
-      const oldest = others.find(({ network }) => network[0] === member.network[0]) ?? others[0];
+      const oldest =
+        others.find(({ addressRange }) => addressRange[0] === member.addressRange[0]) ?? others[0];
       if (oldest) this.context.evict(oldest, 'connectionsPerSide');
     }
     return mailbox;
@@ -185,7 +195,7 @@ export class Relay {
     this.context.store.unlisten(mailbox.key);
   }
 
-  /** A token names a phone, so whoever reads the store must not be able to tell its mailbox. */
+  /** A push token names a phone, so whoever reads the store must not be able to match it with its mailbox. */
   private readonly tokenKeyOf = ({ key }: Pick<Mailbox, 'key'>): string =>
     salted(this.context.store.secretSalt, key);
 

@@ -7,19 +7,22 @@ const PART_PAID_BESIDE_AN_AREA = 1 / 5;
 
 export interface Price {
   readonly cost: number;
-  /** It is the price of opening or raising the area, and not only that of the life which the report adds. */
-  readonly isWhole: boolean;
+  /** The report pays as for opening the area, and not only for the time that it adds to the area's life. */
+  readonly isForWholeArea: boolean;
   /** A cell next to this one has a live area of the same level or a higher one. */
   readonly isBesideArea: boolean;
 }
 
-/** When a payment stops counting. Only its minute is kept, since an exact time would tie a network to an area. */
+/**
+ * The time at which a payment stops counting against a budget. Only its minute is kept, since an exact time would
+ * tie an address range to an area.
+ */
 export function forgottenAt(minute: number): number {
   return (minute + 1) * MINUTE_MS + AREA_LIFETIME_MS;
 }
 
 /**
- * A report is cheap when it changes little in an area that a busy network has paid for lately, or when it lies
+ * A report is cheap when it changes little in an area that a busy address range has paid for lately, or when it lies
  * beside an area of its level. So a crowd pays little for its one event, and a vandal in full for each of many
  * places, with no record of who reported where.
  */
@@ -40,7 +43,7 @@ export function priceOf(
   const beside = Math.max(PART_PAID_BESIDE_AN_AREA * alone, lifeBeyond(neighboursEndAt));
   return {
     cost: Math.ceil(Math.min(alone, beside)),
-    isWhole: !changesLittle,
+    isForWholeArea: !changesLittle,
     isBesideArea: neighboursEndAt > now,
   };
 }

@@ -14,12 +14,12 @@ import type { Decision, Put, Read, Store, Transaction } from '../store/store';
 import { NONE } from './connection';
 import type { Finish } from './context';
 import { serverFull, type Refusal } from './frames';
-import { salted, type Network } from './network';
+import { salted, type AddressRange } from './addressRange';
 import {
   accountsOf,
   affordableAt,
-  keptFrom,
-  paysForOthers,
+  reserveFor,
+  makesAreaCheap,
   spend,
   spendingCeiling,
   type Account,
@@ -34,16 +34,19 @@ function rateLimited(scope: 'device' | 'network', until: number, now: number): R
   return { cause: `${scope}Limit`, answer };
 }
 
-/** Folds a report into its area and counts it against its device and network, or refuses it and counts nothing. */
+/**
+ * Folds a report into its area and counts it against its device and address range, or refuses it and counts
+ * nothing.
+ */
 export function reportTransaction(
   store: Store,
   randomness: AreaRandomness,
-  network: Network,
+  addressRange: AddressRange,
   { cellId, category, deviceHash }: ReportMessage,
   done: Finish,
 ): Transaction<Outcome> {
   const device = salted(store.secretSalt, deviceHash);
-  const accounts = accountsOf(store.secretSalt, network);
+  const accounts = accountsOf(store.secretSalt, addressRange);
   const tileId = tileOfCell(cellId);
   const around = Object.values(cellsAround(cellId));
 
@@ -70,19 +73,19 @@ export function reportTransaction(
     const neighbours = around.flatMap((key) => read('areas', key)?.area ?? []);
     const price = priceOf(previous, area, neighbours);
     const costFor = ({ leastCost }: Account): number => Math.max(leastCost, price.cost);
-    const reserve = keptFrom(price, category);
+    const reserve = reserveFor(price, category);
     const spendingOf = (key: string): Spending => read('networks', key) ?? NONE;
-    const networkFreeAt = Math.max(
+    const rangeFreeAt = Math.max(
       ...accounts.map((account) =>
         affordableAt(spendingOf(account.key), costFor(account) + reserve, Math.min(account.budget, ceiling)),
       ),
     );
-    if (networkFreeAt > now) return { result: rateLimited('network', networkFreeAt, now) };
+    if (rangeFreeAt > now) return { result: rateLimited('network', rangeFreeAt, now) };
 
     const revision = (previous?.revision ?? 0) + 1;
     const minute = Math.floor(now / MINUTE_MS);
     const own = accounts.at(-1);
-    const paidIn = own && paysForOthers(spendingOf(own.key), price, now) ? minute : previous?.paidIn;
+    const paidIn = own && makesAreaCheap(spendingOf(own.key), price, now) ? minute : previous?.paidIn;
     const puts: Put[] = [
       {
         table: 'areas',
@@ -121,8 +124,8 @@ export function reportTransaction(
     ],
     peeks: around.map((key) => ({ table: 'areas', key })),
     isUrgent: true,
-    sender: network[0],
-    // The tile's feed would gather their news anyway.
+    sender: addressRange[0],
+    // A region tile's reports can wait to be stored together, since its subscribers get them in batches anyway.
     series: tileId,
     decide,
     done,

@@ -1,6 +1,6 @@
 import { REFRESH_INTERVAL_MS, SECOND_MS } from '@cwm/core';
 import type { Caps } from '../caps';
-import { Shares } from '../collections/shares';
+import { UsageTree } from '../collections/usageTree';
 import type { Connection } from './connection';
 import { makeRoom, type Context } from './context';
 
@@ -13,8 +13,8 @@ export const SILENCE_CHECK_MS = 10 * SECOND_MS;
  * enough to report, and needs a seat to subscribe or join. There is always room for a visitor.
  */
 export class Roster {
-  private readonly visitors = new Shares<Connection>();
-  private readonly seated = new Shares<Connection>();
+  private readonly visitors = new UsageTree<Connection>();
+  private readonly seated = new UsageTree<Connection>();
   private silenceCheck: ReturnType<typeof setInterval> | undefined;
 
   constructor(
@@ -48,15 +48,15 @@ export class Roster {
     const { caps, evict } = this.context;
     const heaviest = this.size >= caps.connections + caps.spareConnections && this.visitors.heaviest();
     if (heaviest) evict(heaviest, 'spareConnections');
-    this.visitors.set(connection, connection.network, 1);
+    this.visitors.set(connection, connection.addressRange, 1);
     this.silenceCheck ??= setInterval(() => this.findSilent(), SILENCE_CHECK_MS).unref();
   }
 
-  /** False when every seat is taken and no other network has more of them. */
+  /** False when every seat is taken and no other address range has more of them. */
   seat(connection: Connection): boolean {
     if (!makeRoom(this.context, 'connections', this.seated, connection, () => 1)) return false;
     this.visitors.delete(connection);
-    this.seated.set(connection, connection.network, 1);
+    this.seated.set(connection, connection.addressRange, 1);
     return true;
   }
 

@@ -5,7 +5,7 @@ import { frameOf, type Frame } from './frames';
 
 /** About 14 KB a frame. */
 const AREAS_PER_PAGE = 64;
-/** Fewer are quick to load and serialise, and their frame would take several times their memory. */
+/** A page with fewer areas is not cached: it is quick to make, and its frame would take several times their memory. */
 const AREAS_WORTH_KEEPING = 8;
 
 interface Page {
@@ -14,11 +14,11 @@ interface Page {
 }
 
 /**
- * The live areas of the watched tiles, as ready-made frames. An area stays on its page, so a change costs
+ * The live areas of the watched region tiles, as ready-made frames. An area stays on its page, so a change costs
  * one page of serialising, and a reader can pause between pages without missing an area.
  */
 export class Snapshots {
-  private readonly tiles = new Map<TileId, readonly Page[]>();
+  private readonly pagesByRegion = new Map<TileId, readonly Page[]>();
   private readonly states: ExpiringMap<AreaState & { readonly page: Page }>;
 
   constructor(
@@ -39,9 +39,9 @@ export class Snapshots {
     return true;
   }
 
-  /** Whether the tile has enough areas that loading them again would cost. */
+  /** Whether the region tile has enough areas that loading them again would cost. */
   isBusy(tileId: TileId): boolean {
-    return this.tiles.get(tileId)?.some(({ areas }) => areas.length >= AREAS_WORTH_KEEPING) ?? false;
+    return this.pagesByRegion.get(tileId)?.some(({ areas }) => areas.length >= AREAS_WORTH_KEEPING) ?? false;
   }
 
   expire(): void {
@@ -49,15 +49,15 @@ export class Snapshots {
   }
 
   forget(tileId: TileId): void {
-    for (const { areas } of this.tiles.get(tileId) ?? []) {
+    for (const { areas } of this.pagesByRegion.get(tileId) ?? []) {
       for (const { id } of areas) this.states.delete(id);
     }
-    this.tiles.delete(tileId);
+    this.pagesByRegion.delete(tileId);
   }
 
   /** Each page as it is when asked for, so it is never older than an update sent meanwhile. */
   *frames(tileId: TileId, since = -Infinity): Generator<Frame, void> {
-    for (const page of this.tiles.get(tileId) ?? []) {
+    for (const page of this.pagesByRegion.get(tileId) ?? []) {
       const areas = page.areas.filter(({ updatedAt }) => updatedAt >= since);
       const isWorthKeeping = areas.length === page.areas.length && areas.length >= AREAS_WORTH_KEEPING;
       if (isWorthKeeping) yield (page.frame ??= frameOf({ kind: 'areas', tileId, areas }));
@@ -66,25 +66,25 @@ export class Snapshots {
   }
 
   private pageWithRoom(tileId: TileId): Page {
-    const pages = this.tiles.get(tileId) ?? [];
+    const pages = this.pagesByRegion.get(tileId) ?? [];
     const page = pages.find(({ areas }) => areas.length < AREAS_PER_PAGE) ?? { areas: [], frame: undefined };
-    if (page.areas.length === 0) this.tiles.set(tileId, pages.concat(page));
+    if (page.areas.length === 0) this.pagesByRegion.set(tileId, pages.concat(page));
     return page;
   }
 
   private withdraw(expired: readonly { readonly area: WarningArea; readonly page: Page }[]): void {
-    const idsByTile = new Map<TileId, string[]>();
+    const idsByRegion = new Map<TileId, string[]>();
     for (const { area, page } of expired) {
       page.areas = page.areas.filter((other) => other !== area);
       page.frame = undefined;
       const tileId = tileOfCell(area.cellId);
-      const ids = idsByTile.get(tileId) ?? [];
+      const ids = idsByRegion.get(tileId) ?? [];
       ids.push(area.id);
-      idsByTile.set(tileId, ids);
+      idsByRegion.set(tileId, ids);
     }
-    for (const [tileId, ids] of idsByTile) {
-      const pages = this.tiles.get(tileId)?.filter(({ areas }) => areas.length > 0) ?? [];
-      this.tiles.set(tileId, pages);
+    for (const [tileId, ids] of idsByRegion) {
+      const pages = this.pagesByRegion.get(tileId)?.filter(({ areas }) => areas.length > 0) ?? [];
+      this.pagesByRegion.set(tileId, pages);
       this.onExpired(tileId, ids);
     }
   }

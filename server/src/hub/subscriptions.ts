@@ -1,29 +1,32 @@
 import { MINUTE_MS, WIRE_LIMITS, type ClientMessage, type TileId } from '@cwm/core';
 import { ExpiringMap } from '../collections/expiringMap';
-import { Shares } from '../collections/shares';
+import { UsageTree } from '../collections/usageTree';
 import type { AreaState } from '../store/store';
 import { NONE, type Answer, type Connection } from './connection';
 import { makeRoom, type Context, type Finish } from './context';
 import { frameOf, serverFull } from './frames';
-import { Rota } from './rota';
+import { SendQueue } from './sendQueue';
 import { Snapshots } from './snapshots';
-import { TileFeed } from './tileFeed';
+import { RegionFeed } from './regionFeed';
 import { WORK } from './workLimit';
 
 type Subscribe = Extract<ClientMessage, { kind: 'subscribe' }>;
 
-/** A network that pays for more than this part of the tiles is no ordinary user. */
+/** An address range with more than this part of the `watchedTiles` cap is no ordinary user. */
 const HOARDED_PART = 1 / 100;
-/** Resting phones come and go, and each would otherwise load a busy tile anew. */
-const BUSY_TILE_KEPT_MS = MINUTE_MS;
+/**
+ * How long a region tile with many areas stays loaded after its last subscriber, for resting phones that come and
+ * go.
+ */
+const BUSY_REGION_KEPT_MS = MINUTE_MS;
 
-/** Who watches which tile, and what each of them has yet to hear. */
+/** Who watches which region tile, and what each of them has yet to hear. */
 export class Subscriptions {
-  private readonly rota = new Rota();
-  private readonly feeds = new Map<TileId, TileFeed>();
-  private readonly shares = new Shares<Connection>();
+  private readonly sendQueue = new SendQueue();
+  private readonly feeds = new Map<TileId, RegionFeed>();
+  private readonly regionTileUsage = new UsageTree<Connection>();
   private readonly snapshots: Snapshots;
-  private readonly unwatched: ExpiringMap<TileFeed>;
+  private readonly unwatched: ExpiringMap<RegionFeed>;
 
   constructor(private readonly context: Context) {
     this.snapshots = new Snapshots(context.now, (tileId, ids) => this.feeds.get(tileId)?.remove(ids));
@@ -33,13 +36,13 @@ export class Subscriptions {
   }
 
   get watchedTiles(): number {
-    return this.shares.total;
+    return this.regionTileUsage.total;
   }
 
   publish(tileId: TileId, state: AreaState): void {
     const feed = this.feeds.get(tileId);
     this.snapshots.expire();
-    // While the tile loads, all its subscribers are about to get a snapshot.
+    // While the region tile loads, all its subscribers are about to get a snapshot.
     if (feed && this.snapshots.put(tileId, state) && !feed.waiters) feed.update(state.area);
   }
 
@@ -47,17 +50,17 @@ export class Subscriptions {
     const wanted = new Set(regionTileIds);
     const dropped = subscriber.tileIds.filter((tileId) => !wanted.has(tileId));
     const added = [...wanted].filter((tileId) => !subscriber.tileIds.includes(tileId));
-    const moreTiles = (): number =>
-      added.filter((tileId) => !this.feeds.get(tileId)?.payer).length -
+    const moreRegionTiles = (): number =>
+      added.filter((tileId) => !this.feeds.get(tileId)?.chargedSubscriber).length -
       dropped.filter((tileId) => this.feeds.get(tileId)?.size === 1).length;
     if (
-      !makeRoom(this.context, 'watchedTiles', this.shares, subscriber, moreTiles, (heavier) =>
-        this.hoards(heavier),
+      !makeRoom(this.context, 'watchedTiles', this.regionTileUsage, subscriber, moreRegionTiles, (heavier) =>
+        this.isWorthEvicting(heavier),
       )
     ) {
       return finish(serverFull('watchedTiles'));
     }
-    this.context.work.charge(subscriber.network, added.length * WORK.tile);
+    this.context.work.charge(subscriber.addressRange, added.length * WORK.regionTile);
 
     const kept = subscriber.tileIds.filter((tileId) => wanted.has(tileId));
     for (const tileId of dropped) this.leaveFeed(subscriber, tileId);
@@ -70,7 +73,7 @@ export class Subscriptions {
       const answer: Answer = (subscriber.answer ??= { snapshots: new Map(), endings: [] });
       answer.endings.push(id);
       for (const tileId of added) answer.snapshots.set(tileId, this.snapshots.frames(tileId, since));
-      // A snapshot that goes out in this same turn already holds whatever its tile is gathering.
+      // A snapshot that goes out in this same turn already holds whatever its region tile is gathering.
       this.sendAnswer(subscriber, kept);
       finish();
     };
@@ -82,7 +85,7 @@ export class Subscriptions {
     this.sendAnswer(subscriber, subscriber.tileIds);
   }
 
-  /** Sends what these tiles are gathering, ahead of its time. */
+  /** Sends the changes that these region tiles are gathering, without waiting for their gather windows to end. */
   bringUpToDate(subscriber: Connection, tileIds: readonly TileId[]): void {
     for (const tileId of tileIds) this.feeds.get(tileId)?.bringUpToDate(subscriber);
   }
@@ -96,19 +99,19 @@ export class Subscriptions {
   /** Call once every subscriber has left. */
   clear(): void {
     this.unwatched.expire(Infinity);
-    this.rota.clear();
+    this.sendQueue.clear();
   }
 
-  /** Evicting whoever shares all tiles with others frees none, and could go on until nobody is left. */
-  private hoards({ tileIds, network: [widest = ''] }: Connection): boolean {
+  /** Evicting a subscriber whose region tiles others watch too frees none, and could go on until nobody is left. */
+  private isWorthEvicting({ tileIds, addressRange: [widest = ''] }: Connection): boolean {
     return (
       tileIds.some((tileId) => this.feeds.get(tileId)?.size === 1) ||
-      this.shares.weightOfGroup(widest) >
+      this.regionTileUsage.weightOfGroup(widest) >
         Math.max(WIRE_LIMITS.tiles, HOARDED_PART * this.context.caps.watchedTiles)
     );
   }
 
-  private whenLoaded(feeds: readonly TileFeed[], subscriber: Connection, then: () => void): void {
+  private whenLoaded(feeds: readonly RegionFeed[], subscriber: Connection, then: () => void): void {
     const loading = feeds.filter(({ waiters }) => waiters);
     let missing = loading.length;
     if (missing === 0) return then();
@@ -118,10 +121,10 @@ export class Subscriptions {
     for (const feed of loading) if (feed.waiters?.push(arrived) === 1) this.load(feed, subscriber);
   }
 
-  private load(feed: TileFeed, { network }: Connection): void {
-    this.context.work.charge(network, WORK.loadedTile);
+  private load(feed: RegionFeed, { addressRange }: Connection): void {
+    this.context.work.charge(addressRange, WORK.loadedRegionTile);
     this.context.store.listAreas(feed.tileId, (states) => {
-      this.context.work.charge(network, states.length * WORK.loadedArea);
+      this.context.work.charge(addressRange, states.length * WORK.loadedArea);
       if (this.feeds.get(feed.tileId) !== feed) return;
       const byCell = [...states].sort((a, b) => (a.area.cellId < b.area.cellId ? -1 : 1));
       for (const state of byCell) this.snapshots.put(feed.tileId, state);
@@ -133,55 +136,59 @@ export class Subscriptions {
 
   private sendAnswer(subscriber: Connection, tilesBehind: readonly TileId[]): void {
     const { now, store, work } = this.context;
-    const { peer, answer, network } = subscriber;
+    const { peer, answer, addressRange } = subscriber;
     if (!answer) return;
     for (const [tileId, frames] of answer.snapshots) {
       for (;;) {
         if (peer.isCongested) return;
         const { done, value: frame } = frames.next();
         if (done) break;
-        work.charge(network, WORK.answer + (frame.bytes ? 0 : frame.text.length * WORK.perAnswerByte));
+        work.charge(addressRange, WORK.answer + (frame.bytes ? 0 : frame.text.length * WORK.perAnswerByte));
         peer.send(frame);
       }
       answer.snapshots.delete(tileId);
     }
     subscriber.answer = undefined;
-    // `subscribed` says "you are up to date", which is false while an update waits in a window.
+    // `subscribed` says "you are up to date", which is false while an update is still being gathered.
     this.bringUpToDate(subscriber, tilesBehind);
     const { knownSince } = store;
     for (const id of answer.endings) peer.send(frameOf({ kind: 'subscribed', now: now(), knownSince, id }));
   }
 
-  private joinFeed(subscriber: Connection, tileId: TileId): TileFeed {
-    const feed = this.feeds.get(tileId) ?? new TileFeed(tileId, this.rota);
+  private joinFeed(subscriber: Connection, tileId: TileId): RegionFeed {
+    const feed = this.feeds.get(tileId) ?? new RegionFeed(tileId, this.sendQueue);
     feed.add(subscriber);
     if (feed.size > 1) return feed;
     this.feeds.set(tileId, feed);
     this.unwatched.delete(tileId);
     this.context.store.listen(tileId);
-    this.bill(subscriber, 1);
+    this.chargeRegionTiles(subscriber, 1);
     return feed;
   }
 
   private leaveFeed(subscriber: Connection, tileId: TileId): void {
     subscriber.answer?.snapshots.delete(tileId);
     const feed = this.feeds.get(tileId);
-    const wasPayer = feed?.payer === subscriber;
+    const wasCharged = feed?.chargedSubscriber === subscriber;
     feed?.delete(subscriber);
-    if (!feed || !wasPayer) return;
-    this.bill(subscriber, -1);
-    if (feed.payer) return this.bill(feed.payer, 1);
+    if (!feed || !wasCharged) return;
+    this.chargeRegionTiles(subscriber, -1);
+    if (feed.chargedSubscriber) return this.chargeRegionTiles(feed.chargedSubscriber, 1);
     if (!this.snapshots.isBusy(tileId)) return this.close(feed);
-    this.unwatched.set(tileId, feed, this.context.now() + BUSY_TILE_KEPT_MS);
+    this.unwatched.set(tileId, feed, this.context.now() + BUSY_REGION_KEPT_MS);
   }
 
-  private close(feed: TileFeed): void {
+  private close(feed: RegionFeed): void {
     this.feeds.delete(feed.tileId);
     this.snapshots.forget(feed.tileId);
     this.context.store.unlisten(feed.tileId);
   }
 
-  private bill(subscriber: Connection, tiles: number): void {
-    this.shares.set(subscriber, subscriber.network, this.shares.weightOf(subscriber) + tiles);
+  private chargeRegionTiles(subscriber: Connection, count: number): void {
+    this.regionTileUsage.set(
+      subscriber,
+      subscriber.addressRange,
+      this.regionTileUsage.weightOf(subscriber) + count,
+    );
   }
 }

@@ -3,7 +3,7 @@ import type { Server } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
 import { StartError } from '../startError';
 
-/** After an outage every phone knocks at once. The system may allow fewer. */
+/** After an outage every phone connects at once. The system may allow a shorter backlog. */
 const ACCEPT_BACKLOG = 8192;
 
 const causesFor = (prefix: string): Record<string, string> => ({

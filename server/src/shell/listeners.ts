@@ -4,8 +4,8 @@ import type { Connection } from '../hub/connection';
 import type { Hub } from '../hub/hub';
 import type { SocketPeer } from './socketPeer';
 
-/** The two ends of one WebSocket inside the server. */
-export interface Link {
+/** One open WebSocket: the transport's side of it, and the hub's. */
+export interface OpenSocket {
   readonly peer: SocketPeer;
   readonly connection: Connection;
 }
@@ -21,32 +21,32 @@ export interface Listeners {
 /** One set of functions serves every socket, where closures would cost memory for each. */
 export function listenersFor(
   hub: Hub,
-  links: ReadonlyMap<Duplex | WebSocket, Link>,
+  openSockets: ReadonlyMap<Duplex | WebSocket, OpenSocket>,
   onClosed: (stream: Duplex) => void,
 ): Listeners {
-  const admitControl = (link: Link, data: Buffer): boolean => {
-    link.peer.noteControl(data);
-    return hub.admitFrame(link.connection);
+  const admitControl = (openSocket: OpenSocket, data: Buffer): boolean => {
+    openSocket.peer.noteControl(data);
+    return hub.admitFrame(openSocket.connection);
   };
   return {
     close() {
       onClosed(this);
     },
     data(chunk) {
-      links.get(this)?.peer.noteChunk(chunk.length);
+      openSockets.get(this)?.peer.noteChunk(chunk.length);
     },
     message(data, isBinary) {
-      const link = links.get(this);
-      link?.peer.noteMessage();
-      if (link) hub.receive(link.connection, isBinary ? null : data.toString());
+      const openSocket = openSockets.get(this);
+      openSocket?.peer.noteMessage();
+      if (openSocket) hub.receive(openSocket.connection, isBinary ? null : data.toString());
     },
     ping(data) {
-      const link = links.get(this);
-      if (link && admitControl(link, data)) link.peer.pong(data);
+      const openSocket = openSockets.get(this);
+      if (openSocket && admitControl(openSocket, data)) openSocket.peer.pong(data);
     },
     pong(data) {
-      const link = links.get(this);
-      if (link) admitControl(link, data);
+      const openSocket = openSockets.get(this);
+      if (openSocket) admitControl(openSocket, data);
     },
   };
 }

@@ -39,7 +39,10 @@ export function createMetrics(read: () => Readings): Metrics {
   });
 
   const server = createServer(async (request, response) => {
-    if (request.url?.split('?')[0] !== '/metrics') return void response.writeHead(404).end();
+    if (request.url?.split('?')[0] !== '/metrics') {
+      response.writeHead(404).end();
+      return;
+    }
     const { isReady, caps, usage } = read();
     ready.set(Number(isReady));
     for (const cap of Object.keys(usage) as (keyof Caps)[]) {

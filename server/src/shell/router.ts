@@ -43,7 +43,7 @@ export function createRouter(options: RouterOptions): RequestListener {
     const streetTile = streetTileAt(path);
     // People type these addresses.
     const legalPage = legalPages.get(path.toLowerCase().replace(/\/$/, ''));
-    // Streets wait in a queue of their own, so that they never use up a network's allowance for warnings.
+    // Streets wait in a queue of their own, so that they never use up an address range's allowance for warnings.
     if (isRead && streets && streetTile) streets(streetTile, address, response);
     else if (!admit(address)) response.writeHead(429, { Connection: 'close' }).end();
     else if (!isRead) response.writeHead(405, { Allow: 'GET, HEAD', Connection: 'close' }).end();

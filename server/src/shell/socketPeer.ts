@@ -42,7 +42,7 @@ export interface PeerEvents<Self> {
 /** One WebSocket as the hub sees it. */
 export class SocketPeer implements Peer {
   private queuedWrites = 0;
-  /** Of the queued frames that were encoded for this connection. The others take memory only once. */
+  /** The bytes of queued frames that were encoded for this connection. A frame for many counts only once. */
   private ownBytes = 0;
   private incomingBytes = 0;
   private hasEndedMessage = false;
@@ -114,7 +114,7 @@ export class SocketPeer implements Peer {
     this.hasEndedMessage = false;
     this.controlBytes = 0;
     if (this.incomingBytes > MAX_INCOMING_BYTES) this.terminate();
-    else this.weigh();
+    else this.reportBuffered();
   }
 
   /** Call once the socket has closed, so that no timer keeps it in memory. */
@@ -139,7 +139,7 @@ export class SocketPeer implements Peer {
     const isTooFarBehind =
       this.queuedWrites > SLOW_READER.backlogWrites || this.stream.writableLength > SLOW_READER.backlogBytes;
     if (isTooFarBehind) this.terminate();
-    else this.weigh();
+    else this.reportBuffered();
   }
 
   /** A stream's own `drain` comes only after it has passed its high-water mark. */
@@ -149,12 +149,12 @@ export class SocketPeer implements Peer {
       if (this.isCongested) return this.awaitFlush();
       clearTimeout(this.cutOff);
       this.queuedWrites = this.ownBytes = 0;
-      this.weigh();
+      this.reportBuffered();
       this.events.onDrained(this);
     });
   }
 
-  private weigh(): void {
+  private reportBuffered(): void {
     const outgoing = this.ownBytes + this.queuedWrites * WRITE_BYTES;
     const bytes = outgoing + Math.max(0, this.incomingBytes - FREE_INCOMING_BYTES);
     if (bytes !== this.bufferedBytes) this.events.onBuffered(this, (this.bufferedBytes = bytes));

@@ -1,26 +1,29 @@
 import type { Duplex } from 'node:stream';
 import type { WebSocket } from 'ws';
 import type { Caps } from '../caps';
-import { Shares } from '../collections/shares';
+import { UsageTree } from '../collections/usageTree';
 import type { Hub } from '../hub/hub';
-import { networkOf, type Network } from '../hub/network';
+import { addressRangeOf, type AddressRange } from '../hub/addressRange';
 import type { Totals } from '../totals';
-import { listenersFor, type Link, type Listeners } from './listeners';
+import { listenersFor, type OpenSocket, type Listeners } from './listeners';
 import { SocketPeer, type PeerEvents } from './socketPeer';
 
 type SocketCap = 'otherSockets' | 'bufferedBytes';
 
-/** With its headers and an open file, one can take as much as this many connections. */
+/** With its headers and an open file, an HTTP socket can take the memory of this many WebSockets. */
 const SEATS_PER_OTHER_SOCKET = 3;
 
 // ws has already sent the right close code, and the error's text could hold what the client sent.
 const ignore = (): void => undefined;
 
-/** Joins sockets to the hub, and shares out what the hub cannot see: other sockets, and buffers. */
+/** Joins sockets to the hub, and enforces the caps on what the hub cannot see: other sockets, and buffers. */
 export class Sockets implements PeerEvents<SocketPeer> {
-  private readonly shares = { otherSockets: new Shares<Duplex>(), bufferedBytes: new Shares<Duplex>() };
+  private readonly usageByCap = {
+    otherSockets: new UsageTree<Duplex>(),
+    bufferedBytes: new UsageTree<Duplex>(),
+  };
   /** Each is here twice, under its stream and under its WebSocket. */
-  private readonly links = new Map<Duplex | WebSocket, Link>();
+  private readonly openSockets = new Map<Duplex | WebSocket, OpenSocket>();
   private readonly listeners: Listeners;
 
   constructor(
@@ -28,76 +31,78 @@ export class Sockets implements PeerEvents<SocketPeer> {
     private readonly caps: Caps,
     private readonly totals: Totals,
   ) {
-    this.listeners = listenersFor(hub, this.links, (stream) => this.onClosed(stream));
+    this.listeners = listenersFor(hub, this.openSockets, (stream) => this.onClosed(stream));
   }
 
   get usage(): Pick<Caps, SocketCap> {
     return {
-      otherSockets: Math.max(0, this.shares.otherSockets.total - this.borrowedRoom),
-      bufferedBytes: this.shares.bufferedBytes.total,
+      otherSockets: Math.max(0, this.usageByCap.otherSockets.total - this.borrowedRoom),
+      bufferedBytes: this.usageByCap.bufferedBytes.total,
     };
   }
 
-  /** After an outage, thousands of phones have connected and not yet sent their handshakes. */
+  /** Other sockets may use the room of absent WebSockets, since after an outage thousands await their handshakes. */
   private get borrowedRoom(): number {
     // Each WebSocket is in `links` twice.
-    return Math.floor(Math.max(0, this.caps.connections - this.links.size / 2) / SEATS_PER_OTHER_SOCKET);
+    return Math.floor(
+      Math.max(0, this.caps.connections - this.openSockets.size / 2) / SEATS_PER_OTHER_SOCKET,
+    );
   }
 
   /** A new TCP connection, which has yet to say what it wants. */
   accept(stream: Duplex, address: string): void {
     stream.on('close', this.listeners.close);
-    this.weigh('otherSockets', stream, networkOf(address), 1);
+    this.setUsage('otherSockets', stream, addressRangeOf(address), 1);
   }
 
   /** Behind a proxy, only the request tells whose socket it is. */
   reassign(stream: Duplex, address: string): void {
-    this.shares.otherSockets.delete(stream);
-    this.weigh('otherSockets', stream, networkOf(address), 1);
+    this.usageByCap.otherSockets.delete(stream);
+    this.setUsage('otherSockets', stream, addressRangeOf(address), 1);
   }
 
   attach(webSocket: WebSocket, stream: Duplex, address: string): void {
     const peer = new SocketPeer(webSocket, stream, this);
-    const link = { peer, connection: this.hub.connect(peer, address) };
-    this.links.set(stream, link).set(webSocket, link);
-    if (webSocket.readyState === webSocket.OPEN) this.shares.otherSockets.delete(stream);
+    const openSocket = { peer, connection: this.hub.connect(peer, address) };
+    this.openSockets.set(stream, openSocket).set(webSocket, openSocket);
+    if (webSocket.readyState === webSocket.OPEN) this.usageByCap.otherSockets.delete(stream);
     const { data, message, ping, pong } = this.listeners;
     stream.on('data', data);
     webSocket.on('message', message).on('ping', ping).on('pong', pong).on('error', ignore);
   }
 
   onDrained({ stream }: SocketPeer): void {
-    const link = this.links.get(stream);
-    if (link) this.hub.drained(link.connection);
+    const openSocket = this.openSockets.get(stream);
+    if (openSocket) this.hub.drained(openSocket.connection);
   }
 
   onBuffered({ stream }: SocketPeer, bytes: number): void {
-    const link = this.links.get(stream);
-    if (link) this.weigh('bufferedBytes', stream, link.connection.network, bytes);
+    const openSocket = this.openSockets.get(stream);
+    if (openSocket) this.setUsage('bufferedBytes', stream, openSocket.connection.addressRange, bytes);
   }
 
   onClosing({ stream }: SocketPeer): void {
-    const link = this.links.get(stream);
-    if (link) this.weigh('otherSockets', stream, link.connection.network, 1);
+    const openSocket = this.openSockets.get(stream);
+    if (openSocket) this.setUsage('otherSockets', stream, openSocket.connection.addressRange, 1);
   }
 
   private onClosed(stream: Duplex): void {
-    for (const shares of Object.values(this.shares)) shares.delete(stream);
-    const link = this.links.get(stream);
-    if (!link) return;
-    this.links.delete(stream);
-    this.links.delete(link.peer.webSocket);
-    link.peer.release();
-    this.hub.disconnect(link.connection);
+    for (const usage of Object.values(this.usageByCap)) usage.delete(stream);
+    const openSocket = this.openSockets.get(stream);
+    if (!openSocket) return;
+    this.openSockets.delete(stream);
+    this.openSockets.delete(openSocket.peer.webSocket);
+    openSocket.peer.release();
+    this.hub.disconnect(openSocket.connection);
   }
 
-  private weigh(cap: SocketCap, stream: Duplex, network: Network, weight: number): void {
-    const shares = this.shares[cap];
-    if (!stream.destroyed) shares.set(stream, network, weight);
+  private setUsage(cap: SocketCap, stream: Duplex, addressRange: AddressRange, weight: number): void {
+    const usage = this.usageByCap[cap];
+    if (!stream.destroyed) usage.set(stream, addressRange, weight);
     const room = this.caps[cap] + (cap === 'otherSockets' ? this.borrowedRoom : 0);
-    while (shares.total > room) {
-      const heaviest = shares.heaviest() ?? stream;
-      shares.delete(heaviest);
+    while (usage.total > room) {
+      const heaviest = usage.heaviest() ?? stream;
+      usage.delete(heaviest);
       heaviest.destroy();
       this.totals.evicted(cap);
     }

@@ -54,7 +54,7 @@ function indexPage({ root, edition, script }: WebOptions, { tileUrl, tileCredit 
   return readFileSync(path, 'utf8').replace(/<script|<\/head>/i, (next) => tags.join('') + next);
 }
 
-/** sirv pipes a file and walks away: a read error would end the process, and an abort leak the file. */
+/** sirv does not watch the file that it pipes: a read error would end the process, and an abort leak the file. */
 function superviseFileStream(response: ServerResponse): void {
   response.once('pipe', (file: Readable) => {
     file.once('error', () => response.destroy());

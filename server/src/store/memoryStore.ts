@@ -1,6 +1,6 @@
 import { DEFAULT_CAPS, type StoreCaps } from '../caps';
 import { ExpiringMap } from '../collections/expiringMap';
-import { Shares } from '../collections/shares';
+import { UsageTree } from '../collections/usageTree';
 import { newSalt } from '../secureRandomness';
 import {
   EVICTING_TABLES,
@@ -17,7 +17,7 @@ import {
 
 class MemoryTable {
   readonly records: ExpiringMap<unknown>;
-  readonly shelves = new Shares<string>();
+  readonly shelves = new UsageTree<string>();
   /** In the order in which they were put, which is also the order in which they go stale. */
   readonly staleTimes = new Map<string, number>();
 

@@ -1,6 +1,6 @@
 import type { RelayMessage, TalliedArea, WarningArea } from '@cwm/core';
 import type { StoreCaps } from '../caps';
-import type { Path } from '../collections/shares';
+import type { GroupPath } from '../collections/usageTree';
 
 /** One state of an area. Of two states of the same area, the later has the higher revision. */
 export interface AreaState {
@@ -8,24 +8,30 @@ export interface AreaState {
   readonly revision: number;
 }
 
-/** A relay message without its channel, which only the key stands for. */
-export interface Letter extends Omit<RelayMessage, 'kind' | 'channelId'> {
-  /** Rises with each letter. */
+/** A sealed relay message as the store keeps it: without its channel, for which its salted key stands. */
+export interface HeldMessage extends Omit<RelayMessage, 'kind' | 'channelId'> {
+  /** Rises with each message, and so gives their order. */
   readonly arrival: number;
 }
 
-/** What each table holds. Every value is plain JSON, and is never changed once it is stored. */
+/**
+ * What each table holds, under the name that it has in Valkey's keys and the metrics. Every value is plain JSON,
+ * and is never changed once it is stored.
+ */
 export interface Tables {
   areas: AreaState &
     TalliedArea & {
-      /** The minute in which a busy network last paid in full for it. */
+      /**
+       * The minute in which a busy address range last paid for the whole area. Reports to it are cheap for a while
+       * after.
+       */
       readonly paidIn?: number;
     };
   /** The times of a device's reports. */
   devices: readonly number[];
-  /** What a network spent of its budget, by minute. */
+  /** What an address range spent of its budget, by minute. */
   networks: readonly (readonly [minute: number, cost: number])[];
-  letters: Letter;
+  letters: HeldMessage;
   pushTokens: { readonly token: string; readonly keptAt: number };
 }
 export type Table = keyof Tables;
@@ -39,33 +45,37 @@ export const EVICTING_TABLES: readonly Table[] = ['letters', 'pushTokens'];
 /** A shelf with more than this part of the cap gives way even before stale records, or a flood would oust them all. */
 export const FLOODED_PART = 1 / 4;
 
-export interface Place<Name extends Table = Table> {
+export interface RecordId<Name extends Table = Table> {
   readonly table: Name;
   readonly key: string;
 }
 
 export type Put = {
-  [Name in Table]: Place<Name> & {
+  [Name in Table]: RecordId<Name> & {
     readonly value: Tables[Name];
     readonly expiresAt: number;
     /** From then on it is kept only while there is room. */
     readonly staleAt?: number;
     /** What it counts for against the table's cap. */
     readonly weight: number;
-    /** Where it is filed, for listing and for eviction. Empty for nowhere. */
-    readonly shelf: Path;
+    /**
+     * The group that it is filed in: an area's region tile, for listing, or a record's sender, for eviction. Empty
+     * for none.
+     */
+    readonly shelf: GroupPath;
   };
 }[Table];
 
+/** What a transaction announces to the processes of the service. */
 export interface News {
-  /** It reaches the processes that listen to this. */
+  /** A region tile or a mailbox. The news reaches the processes that listen to it. */
   readonly topic: string;
-  readonly content: AreaState | Letter;
+  readonly content: AreaState | HeldMessage;
 }
 
 export interface Decision<Result> {
   readonly result: Result;
-  readonly deletes?: readonly Place[];
+  readonly deletes?: readonly RecordId[];
   readonly puts?: readonly Put[];
   readonly news?: News;
 }
@@ -74,9 +84,9 @@ export type Read = <Name extends Table>(table: Name, key: string) => Tables[Name
 
 export interface Transaction<Result> {
   /** What `decide` may read. Nobody changes these before its writes are made. */
-  readonly reads: readonly Place[];
+  readonly reads: readonly RecordId[];
   /** What it may read too, where a value that is a moment old will do. */
-  readonly peeks?: readonly Place[];
+  readonly peeks?: readonly RecordId[];
   /** When transactions have to wait, urgent ones go first, and senders take turns. */
   readonly isUrgent?: boolean;
   readonly sender?: string;
@@ -105,7 +115,7 @@ export interface Store {
   readonly salt: string;
   /** For addresses and devices. Whoever reads the store does not learn it, and so cannot test guesses. */
   readonly secretSalt: string;
-  /** When it was last empty. */
+  /** It has every report since this time. */
   readonly knownSince: number;
   readonly caps: StoreCaps;
   /** The summed weights of each table. Other processes' writes can show a moment late. */
@@ -115,7 +125,7 @@ export interface Store {
   attach(events: StoreEvents): void;
   /** Reads, decides and writes as one step: nobody changes what was read in between. */
   transact<Result>(transaction: Transaction<Result>): void;
-  /** The areas that are filed on this shelf. */
+  /** The live areas of a region tile, which is their shelf. */
   listAreas(shelf: string, done: (areas: readonly AreaState[]) => void): void;
   listen(topic: string): void;
   unlisten(topic: string): void;

@@ -26,21 +26,21 @@ const EDGE_SHADES: readonly (readonly [Ink, Ink, number])[] = [
 const rgbOf = (hex: string): Rgb => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16));
 
 function paletteFor(time: 'day' | 'night'): Rgb[] {
-  const shades = EDGE_SHADES.map(([ink, base, share]) => {
+  const shades = EDGE_SHADES.map(([ink, base, part]) => {
     const under = rgbOf(INKS[base][time]);
     return rgbOf(INKS[ink][time]).map((value, at) =>
-      Math.round(share * value + (1 - share) * (under[at] ?? 0)),
+      Math.round(part * value + (1 - part) * (under[at] ?? 0)),
     );
   });
   return [...Object.values(INKS).map((ink) => rgbOf(ink[time])), ...shades];
 }
 
-/** Every tile has the same colours, so that no seam shows. With 16 at most, a pixel takes four bits. */
+/** Every street tile has the same colours, so that no seam shows. With 16 at most, a pixel takes four bits. */
 export const PALETTE = { day: paletteFor('day'), night: paletteFor('night') };
 
 export const indexOfInk = (ink: Ink): number => Object.keys(INKS).indexOf(ink);
 
-/** The hatching repeats after this many pixels, which has to divide a tile. */
+/** The hatching repeats after this many pixels, which has to divide a street tile's side. */
 export const HATCH_PIXELS = 32;
 
 /** Ground outside the town is hatched, so that nobody takes it for open land or for streets still loading. */

@@ -2,17 +2,17 @@ import { readdirSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import type { ServerResponse } from 'node:http';
 import { FINEST_STREET_ZOOM, rangeOver, type Bounds, type StreetTile } from '@cwm/core';
-import { networkOf } from '../hub/network';
+import { addressRangeOf } from '../hub/addressRange';
 import { StartError } from '../startError';
 import { ThrottledQueue } from './throttledQueue';
-import { readTown, tilePath } from './folder';
+import { readTown, streetTilePath } from './folder';
 import { hatchingAt } from './palette';
 import { streetPicture } from './picture';
 
-/** About 200 Mbit/s of a town's centre. */
-const TILES_PER_SECOND = 2000;
-const TILE_PATH = /^\/streets\/(\d{1,2})\/(\d{1,7})\/(\d{1,7})\.png$/;
-const ANY_PAGE = { 'Access-Control-Allow-Origin': '*' };
+/** With the street tiles of a town's centre, that is about 200 Mbit/s. */
+const STREET_TILES_PER_SECOND = 2000;
+const STREET_TILE_PATH = /^\/streets\/(\d{1,2})\/(\d{1,7})\/(\d{1,7})\.png$/;
+const ALLOW_ANY_ORIGIN = { 'Access-Control-Allow-Origin': '*' };
 const FOLDER_FAULTS: Record<string, string> = {
   ENOENT: 'does not exist',
   ENOTDIR: 'is not a folder',
@@ -21,13 +21,13 @@ const FOLDER_FAULTS: Record<string, string> = {
 
 export type StreetsHost = (tile: StreetTile, address: string, response: ServerResponse) => void;
 
-/** The tile that a request's path names, if the app could ask for it. */
+/** The street tile that a request's path names, if the app could ask for it. */
 export function streetTileAt(path: string): StreetTile | undefined {
-  const [z = NaN, x = NaN, y = NaN] = TILE_PATH.exec(path)?.slice(1).map(Number) ?? [];
+  const [z = NaN, x = NaN, y = NaN] = STREET_TILE_PATH.exec(path)?.slice(1).map(Number) ?? [];
   return z <= FINEST_STREET_ZOOM && Math.max(x, y) < 2 ** z ? { z, x, y } : undefined;
 }
 
-/** Phones keep empty ground like any other tile, so a wrong folder has to stop the start. */
+/** A wrong folder has to stop the start: it would be served as empty ground, which phones keep for months. */
 function readBounds(folder: string): Bounds | undefined {
   let fault = 'holds no street tiles';
   try {
@@ -46,16 +46,16 @@ function touches({ z, x, y }: StreetTile, bounds: Bounds): boolean {
   return x >= left && x <= right && y >= top && y <= bottom;
 }
 
-/** Serves a town's folder of tiles, and hatched ground everywhere else. */
+/** Serves a town's folder of street tiles, and hatched ground everywhere else. */
 export function createStreetsHost(folder: string): StreetsHost {
   const townBounds = readBounds(folder);
   const emptyGround = streetPicture(hatchingAt);
-  const queue = new ThrottledQueue(TILES_PER_SECOND);
+  const queue = new ThrottledQueue(STREET_TILES_PER_SECOND);
 
-  /** Null for a tile that the town should have, as while it is being drawn or copied. The app asks again. */
+  /** Null for a street tile that the town should have, as while it is being drawn or copied. The app asks again. */
   async function pictureOf(tile: StreetTile): Promise<Buffer | null> {
     try {
-      return await readFile(tilePath(folder, tile));
+      return await readFile(streetTilePath(folder, tile));
     } catch (error) {
       const isInTown = townBounds !== undefined && touches(tile, townBounds);
       return (error as NodeJS.ErrnoException).code === 'ENOENT' && !isInTown ? emptyGround : null;
@@ -65,16 +65,18 @@ export function createStreetsHost(folder: string): StreetsHost {
   async function answer(tile: StreetTile, response: ServerResponse): Promise<void> {
     const picture = await pictureOf(tile);
     if (!picture) {
-      response.writeHead(503, ANY_PAGE).end('This street tile is missing from STREETS_DIR, or unreadable.\n');
+      response
+        .writeHead(503, ALLOW_ANY_ORIGIN)
+        .end('This street tile is missing from STREETS_DIR, or unreadable.\n');
       return;
     }
     const headers = { 'Content-Type': 'image/png', 'Content-Length': picture.length };
     // The app keeps its own copy. One in a browser's cache would be out of Reset App's reach.
-    response.writeHead(200, { ...ANY_PAGE, ...headers, 'Cache-Control': 'no-store' }).end(picture);
+    response.writeHead(200, { ...ALLOW_ANY_ORIGIN, ...headers, 'Cache-Control': 'no-store' }).end(picture);
   }
 
   return (tile, address, response) => {
-    const [widestPrefix = ''] = networkOf(address);
+    const [widestPrefix = ''] = addressRangeOf(address);
     const withdraw = queue.add(widestPrefix, () => answer(tile, response));
     response.once('close', withdraw);
   };

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { ExpiringMap } from '../expiringMap';
-import { Shares } from '../shares';
+import { UsageTree } from '../usageTree';
 
 const pathOf = (holder: number) => [`wide${holder % 3}`, `narrow${holder % 6}`];
 const holder = fc.nat(23);
@@ -11,18 +11,18 @@ test('the heaviest holder is what summing every group by hand gives', () => {
     holder,
     fc.nat(3),
     (steps, claimant, more) => {
-      const shares = new Shares<number>();
+      const usage = new UsageTree<number>();
       const weights = new Map(steps);
-      for (const [who, weight] of steps) shares.set(who, pathOf(who), weight);
+      for (const [who, weight] of steps) usage.set(who, pathOf(who), weight);
       const sum = (modulus: number, like: number) =>
         [...weights].reduce(
           (total, [who, weight]) => total + (who % modulus === like % modulus ? weight : 0),
           0,
         );
-      expect(shares.total).toBe(sum(1, 0));
+      expect(usage.total).toBe(sum(1, 0));
 
-      const heaviest = shares.heaviest();
-      expect(heaviest === undefined).toBe(shares.total === 0);
+      const heaviest = usage.heaviest();
+      expect(heaviest === undefined).toBe(usage.total === 0);
       const levels = [
         [1, 3],
         [3, 6],
@@ -38,7 +38,7 @@ test('the heaviest holder is what summing every group by hand gives', () => {
             other % outer === claimant % outer && sum(inner, other) > sum(inner, claimant) + more;
         }
       }
-      const heavier = shares.heavierThan(claimant, pathOf(claimant), more);
+      const heavier = usage.heavierThan(claimant, pathOf(claimant), more);
       expect(heavier !== undefined).toBe(mustGiveWay);
       expect(heavier).not.toBe(claimant);
     },

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { AREA_LIFETIME_MS } from '@cwm/core';
-import { GATHER_WINDOW_MS } from '../audience';
-import { AUDIENCE_SIZE } from '../tileFeed';
+import { GATHER_WINDOW_MS } from '../subscriberGroup';
+import { GROUP_SIZE } from '../regionFeed';
 import { areasIn, cell, createTestHub, tile, times, withFixedClock, type TestClient } from './testHub';
 
 // First, or the fake timers cannot put the real `setImmediate` back.
@@ -28,7 +28,7 @@ function turnByTurn() {
 
 test('a crowd holds up no other work, and those served later get what came in meanwhile', () => {
   const endTurn = turnByTurn();
-  const { connect, report, first, last } = withCrowd(4 * AUDIENCE_SIZE);
+  const { connect, report, first, last } = withCrowd(4 * GROUP_SIZE);
   const elsewhere = connect();
   elsewhere.subscribe(tile(1));
   [0, 1, 1600].forEach((index) => report(cell(index)));
@@ -40,13 +40,13 @@ test('a crowd holds up no other work, and those served later get what came in me
 });
 
 test('"subscribed" does not overtake an update that waits for its turn', () => {
-  const { report, last } = withCrowd(AUDIENCE_SIZE + 1);
+  const { report, last } = withCrowd(GROUP_SIZE + 1);
   report(cell(0));
   expect(last.subscribe(tile(0))).toMatchObject([{ areas: [{ cellId: cell(0) }] }, { kind: 'subscribed' }]);
 });
 
 test('subscribers who were just served get the next change after one window', () => {
-  const { report, first } = withCrowd(AUDIENCE_SIZE + 1);
+  const { report, first } = withCrowd(GROUP_SIZE + 1);
   times(3, (index) => report(cell(index)));
   jest.advanceTimersByTime(GATHER_WINDOW_MS);
   expect(cellsOf(first)).toHaveLength(3);
@@ -59,50 +59,50 @@ test('subscribers who were just served get the next change after one window', ()
 
 test('the last of a crowd is served before the first is served again', () => {
   const endTurn = turnByTurn();
-  const { report, first, last } = withCrowd(2 * AUDIENCE_SIZE);
+  const { report, first, last } = withCrowd(2 * GROUP_SIZE);
   [0, 1].forEach((index) => report(cell(index)));
   jest.advanceTimersByTime(GATHER_WINDOW_MS);
   endTurn();
   expect([first, last].map(cellsOf)).toEqual([[cell(0)], [cell(0), cell(1)]]);
 });
 
-test('an audience keeps its place when the one before it leaves', () => {
+test('a group keeps its place when the one before it leaves', () => {
   const endTurn = turnByTurn();
-  const { report, crowd } = withCrowd(3 * AUDIENCE_SIZE);
+  const { report, crowd } = withCrowd(3 * GROUP_SIZE);
   report(cell(0));
-  crowd.splice(0, AUDIENCE_SIZE).forEach((walker) => walker.leave());
+  crowd.splice(0, GROUP_SIZE).forEach((walker) => walker.leave());
   endTurn();
   expect(cellsOf(crowd[0]!)).toEqual([cell(0)]);
 });
 
 test('a process that stops first sends what it has gathered', () => {
-  const { hub, report, first, last } = withCrowd(AUDIENCE_SIZE + 1);
+  const { hub, report, first, last } = withCrowd(GROUP_SIZE + 1);
   [0, 1].forEach((index) => report(cell(index)));
   hub.stop();
   expect([first, last].map(cellsOf)).toEqual(times(2, () => [cell(0), cell(1)]));
 });
 
-test('however many tiles have news, one turn serves one audience', () => {
+test('however many region tiles have news, one turn serves one group', () => {
   const endTurn = turnByTurn();
-  const { report, crowd, last } = withCrowd(AUDIENCE_SIZE);
+  const { report, crowd, last } = withCrowd(GROUP_SIZE);
   for (const walker of crowd) walker.subscribe(...times(9, tile));
   times(9, (at) => report(cell(1600 * at)));
   for (let at = 0; at < 9; at++, endTurn()) expect(cellsOf(last)).toEqual([cell(1600 * at)]);
 });
 
-test('however a crowd comes and goes, each who stays has every area in time, and the tile is paid once', () => {
+test('however a crowd comes and goes, each who stays has every area in time, and the region tile is paid once', () => {
   const step = fc.oneof(
     fc.record({ reports: fc.array(fc.nat(5), { minLength: 1, maxLength: 3 }) }),
     fc.record({ waitMs: fc.constantFrom(0, 1, 100, GATHER_WINDOW_MS) }),
-    fc.record({ arrivals: fc.constantFrom(1, AUDIENCE_SIZE) }),
-    fc.record({ from: fc.constantFrom(0, AUDIENCE_SIZE), leavers: fc.constantFrom(1, AUDIENCE_SIZE) }),
+    fc.record({ arrivals: fc.constantFrom(1, GROUP_SIZE) }),
+    fc.record({ from: fc.constantFrom(0, GROUP_SIZE), leavers: fc.constantFrom(1, GROUP_SIZE) }),
   );
   const property = fc.property(fc.array(step, { minLength: 5, maxLength: 15 }), (steps) => {
     const { hub, report, arrive } = withCrowd(0);
     // These expire during the run.
     [3, 4, 5].forEach((index) => report(cell(index)));
     jest.advanceTimersByTime(AREA_LIFETIME_MS - 50);
-    const crowd = times(2 * AUDIENCE_SIZE + 1, arrive);
+    const crowd = times(2 * GROUP_SIZE + 1, arrive);
     for (const action of steps) {
       if ('reports' in action) action.reports.forEach((index) => report(cell(index)));
       if ('waitMs' in action) jest.advanceTimersByTime(action.waitMs);

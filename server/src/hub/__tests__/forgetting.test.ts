@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@cwm/core';
-import { salted, saltedNetworkOf } from '../network';
+import { salted, saltedRangeOf } from '../addressRange';
 import {
   cell,
   createTestHub,
@@ -52,6 +52,6 @@ test('an hour after the last report and a day after the last fix, nothing of any
 
 test('salted names stay the same between versions, which share a Valkey during an upgrade', () => {
   expect(salted('salt', 'device')).toBe('mVAIwY9N04Mn-0zU');
-  expect(saltedNetworkOf('salt', '192.0.2.1')).toEqual([salted('salt', '192.0.2.1')]);
-  expect(saltedNetworkOf('salt', '2001:db8::1')[0]).toBe(salted('salt', '32.1.13.184.0.0'));
+  expect(saltedRangeOf('salt', '192.0.2.1')).toEqual([salted('salt', '192.0.2.1')]);
+  expect(saltedRangeOf('salt', '2001:db8::1')[0]).toBe(salted('salt', '32.1.13.184.0.0'));
 });

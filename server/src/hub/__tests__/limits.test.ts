@@ -43,7 +43,7 @@ describe('a connection', () => {
     expect(client.closedWith).toBe(1008);
   });
 
-  test('has at most 32 tiles and 64 channels', () => {
+  test('has at most 32 region tiles and 64 channels', () => {
     const client = createTestHub().connect();
     const many = (length: number, name: (index: number) => string) => [...Array(length).keys()].map(name);
     expect(kindsOf(client.subscribe(...many(32, tile)))).toEqual(['subscribed']);
@@ -87,7 +87,7 @@ describe('past a cap', () => {
     expect(report(cell(0)).kind).toBe('reported');
   });
 
-  test('on watched tiles, the old subscription stands, and sharing or swapping a tile works', () => {
+  test('on watched region tiles, the old subscription stands, and sharing or swapping a tile works', () => {
     const { connect, report } = createTestHub({ watchedTiles: 1 });
     const walker = connect();
     walker.subscribe(tile(1));

@@ -15,10 +15,10 @@ test('a numbered relay is acknowledged, and its number is neither forwarded nor 
   const [sender, contact] = [connect(), connect()];
   expect(sender.say(joinFrame(0, 0))).toEqual([{ kind: 'ack', id: 0 }]);
   contact.join(1, [CHANNEL]);
-  const letter = relayFrame(CHANNEL, 'fix', 1);
-  expect(sender.say({ ...letter, id: 7 })).toEqual([{ kind: 'ack', id: 7 }]);
-  expect(contact.take()).toEqual([letter]);
-  expect(connect().say(joinFrame(1, 8))).toEqual([letter, { kind: 'ack', id: 8 }]);
+  const heldMessage = relayFrame(CHANNEL, 'fix', 1);
+  expect(sender.say({ ...heldMessage, id: 7 })).toEqual([{ kind: 'ack', id: 7 }]);
+  expect(contact.take()).toEqual([heldMessage]);
+  expect(connect().say(joinFrame(1, 8))).toEqual([heldMessage, { kind: 'ack', id: 8 }]);
 });
 
 test('every answer carries the number of the frame that it answers', () => {

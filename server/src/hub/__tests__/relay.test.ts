@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS, type RelayType } from '@cwm/core';
 import type { Caps } from '../../caps';
-import { weightOf } from '../letters';
-import { LOOPBACK } from '../network';
+import { weightOf } from '../heldMessages';
+import { LOOPBACK } from '../addressRange';
 import { CONNECTIONS_PER_SIDE } from '../relay';
 import { createTestHub, hex, kindsOf, relayFrame, times, withFixedClock } from './testHub';
 
@@ -145,7 +145,7 @@ describe('a wake-up', () => {
   });
 });
 
-test('with full queues, a stop replaces its fix and no other, and any further letter ousts the oldest', () => {
+test('with full queues, a stop replaces its fix and no other, and any further message ousts the oldest', () => {
   const { connect, sender } = withSender({ letters: 2 * weightOf(8, LOOPBACK) });
   const held = () => timesOf(connect().join(1, [CHANNEL, OTHER]));
   sender.say(relayFrame(OTHER, 'fix', 1));

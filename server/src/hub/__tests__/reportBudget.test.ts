@@ -27,7 +27,7 @@ function spentBy(spender: string) {
   return testHub;
 }
 
-test('a network opens 30 separate areas in half an hour. The refusal names the network, and costs the device nothing', () => {
+test('an address range opens 30 separate areas in half an hour. The refusal names the address range, and costs the device nothing', () => {
   const { report } = spentBy(address);
   jest.advanceTimersByTime(10 * MINUTE_MS);
   const deviceHash = newDevice();

@@ -2,7 +2,7 @@ import { AREA_LIFETIME_MS } from '@cwm/core';
 import type { Caps } from '../../caps';
 import { MemoryStore } from '../../store/memoryStore';
 import type { News } from '../../store/store';
-import { GATHER_WINDOW_MS } from '../audience';
+import { GATHER_WINDOW_MS } from '../subscriberGroup';
 import {
   areasIn,
   cell,
@@ -23,8 +23,8 @@ function withSlowStore(caps: Partial<Caps> = {}) {
   const [attach, listAreas] = [store.attach.bind(store), store.listAreas.bind(store)];
   const calls: (() => void)[] = [];
   const news: (() => void)[] = [];
-  store.catchUp = (done) => void calls.push(done);
-  store.listAreas = (shelf, done) => void calls.push(() => listAreas(shelf, done));
+  store.catchUp = (done) => calls.push(done);
+  store.listAreas = (shelf, done) => calls.push(() => listAreas(shelf, done));
   store.attach = (events) =>
     attach({ ...events, onNews: (item: News) => news.push(() => events.onNews(item)) });
   const run = (steps: (() => void)[]) => {
@@ -47,7 +47,7 @@ test('waiting frames are served in order, even after the client left, and are bo
   expect(hub.usage).toMatchObject({ connections: 0, waitingBytes: 0, joinedChannels: 0 });
 });
 
-test('a letter that arrives during a join does not overtake the held ones', () => {
+test('a relay message that arrives during a join does not overtake the held ones', () => {
   const { connect, answer, tell } = withSlowStore();
   const [ana, ben] = [connect(), connect()];
   ana.join(0, [hex(1)]);
@@ -60,7 +60,7 @@ test('a letter that arrives during a join does not overtake the held ones', () =
   expect(ben.take()).toMatchObject([{ sentAt: 1 }, { sentAt: 2 }]);
 });
 
-test('news that is older than a loaded tile does not take an area backwards', () => {
+test('news that is older than a loaded region tile does not take an area backwards', () => {
   const { connect, report, news, answer, tell } = withSlowStore();
   const walker = connect();
   walker.subscribe(tile(0));
@@ -72,7 +72,7 @@ test('news that is older than a loaded tile does not take an area backwards', ()
   expect(areasIn(walker.take())).toMatchObject([{ reportCount: 4 }]);
 });
 
-test('many subscribers wait for one load of a tile, and one who is dropped meanwhile leaves nothing', () => {
+test('many subscribers wait for one load of a region tile, and one who is dropped meanwhile leaves nothing', () => {
   const { hub, connect, report, calls, answer } = withSlowStore({ waitingBytes: 0 });
   [0, 1600].forEach((index) => report(cell(index)));
   const [leaver, ...walkers] = times(4, () => connect());

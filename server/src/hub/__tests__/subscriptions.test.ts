@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { AREA_LIFETIME_MS, MINUTE_MS, serverMessageSchema } from '@cwm/core';
-import { GATHER_WINDOW_MS } from '../audience';
+import { GATHER_WINDOW_MS } from '../subscriberGroup';
 import { areasIn, cell, createTestHub, kindsOf, START, tile, withFixedClock } from './testHub';
 
 withFixedClock();
 
-test("a new subscriber gets its own tiles' areas, then the server's clock", () => {
+test("a new subscriber gets its own region tiles' areas, then the server's clock", () => {
   const { connect, report } = createTestHub();
   const { areaId } = report(cell(0));
   report(cell(1600));
@@ -31,7 +31,7 @@ test('with `since`, only the areas updated from then on are sent, and others sti
   expect(cellsSince(undefined)).toEqual([0, 1, 2, 1600].map(cell));
 });
 
-test('a refresh sends nothing for kept tiles, and a dropped tile goes quiet', () => {
+test('a refresh sends nothing for kept region tiles, and a dropped tile goes quiet', () => {
   const { connect, report } = createTestHub();
   report(cell(0));
   const walker = connect();
@@ -74,7 +74,7 @@ test('"subscribed" never overtakes an update that is being gathered', () => {
   expect(areasIn(connect().subscribe(tile(0)))).toHaveLength(2);
 });
 
-test('a full tile waits for a congested connection, and each subscribe gets its ending', () => {
+test('a full region tile waits for a congested connection, and each subscribe gets its ending', () => {
   const { connect, report } = createTestHub();
   for (let index = 0; index < 1600; index++) report(cell(index));
   const walker = connect();
@@ -129,7 +129,7 @@ test('after the clock is set back, areas still end and none is left behind in a 
   expect(areasIn(connect().subscribe(tile(0)))).toEqual([]);
 });
 
-test('however reports, time, tile changes and congestion interleave, nothing is lost or goes backwards', () => {
+test('however reports, time, region tile changes and congestion interleave, nothing is lost or goes backwards', () => {
   const step = fc.oneof(
     fc.record({ report: fc.nat(199), tile: fc.nat(1), times: fc.constantFrom(1, 1, 90) }),
     fc.record({ waitMs: fc.constantFrom(1, 100, GATHER_WINDOW_MS, MINUTE_MS) }),
@@ -183,7 +183,7 @@ test('however reports, time, tile changes and congestion interleave, nothing is 
   fc.assert(property, { numRuns: 150 });
 });
 
-test('a busy tile is kept up to date for a minute after its last subscriber, and not loaded again', () => {
+test('a busy region tile is kept up to date for a minute after its last subscriber, and not loaded again', () => {
   const { hub, store, connect, report } = createTestHub();
   const listAreas = jest.spyOn(store, 'listAreas');
   const checkInAfter = (ms: number, index: number) => {

@@ -8,10 +8,10 @@ import { Hub, type HubOptions } from '../hub';
 import type { Peer } from '../peer';
 
 export const START = Date.UTC(2027, 0, 6, 22);
-/** The first 1,600 lie in one tile, the next 1,600 in the tile north of it, and so on. */
+/** The first 1,600 lie in one region tile, the next 1,600 in the tile north of it, and so on. */
 export const cell = (index: number) =>
   cellIdSchema.parse(`${40_000 + Math.floor(index / 40)}:${40_000 + (index % 40)}`);
-/** No two of these touch. The first 400 lie in the first tile. */
+/** No two of these touch. The first 400 lie in the first region tile. */
 export const loneCell = (index: number) => cell(80 * Math.floor(index / 20) + 2 * (index % 20));
 export const tile = (index: number) => tileOfCell(cell(1600 * index));
 export const times = <Item>(length: number, make: (index: number) => Item) =>

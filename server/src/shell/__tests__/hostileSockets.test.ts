@@ -110,7 +110,7 @@ test('a request with an unknown expectation is not answered', async () => {
   expect(socket.bytesRead).toBe(0);
 });
 
-test('a handshake is charged to its network even when it fails, and refused past the allowance', async () => {
+test('a handshake is charged to its address range even when it fails, and refused past the allowance', async () => {
   await start();
   const charge = jest.spyOn(WorkLimit.prototype, 'charge');
   const broken = requestFor('/v1').replace('Host', 'Connection: Upgrade\r\nUpgrade: websocket\r\nHost');

@@ -119,22 +119,22 @@ function contract(open: () => Promise<{ stores: [Store, Store]; close(): unknown
   });
 
   test('a full table loses the heaviest shelf’s heaviest and then oldest record', async () => {
-    const letter = (key: string, weight: number, ...shelf: string[]) =>
+    const heldMessage = (key: string, weight: number, ...shelf: string[]) =>
       put('letters', key, key, { weight, shelf });
-    const letters = [
-      letter('light', 25, 'a'),
-      letter('old', 15, 'b', 'b1'),
-      letter('new', 15, 'b', 'b1'),
-      letter('big', 20, 'b', 'b1'),
-      letter('aside', 10, 'b', 'b2'),
+    const records = [
+      heldMessage('light', 25, 'a'),
+      heldMessage('old', 15, 'b', 'b1'),
+      heldMessage('new', 15, 'b', 'b1'),
+      heldMessage('big', 20, 'b', 'b1'),
+      heldMessage('aside', 10, 'b', 'b2'),
     ];
-    for (const record of letters) {
+    for (const record of records) {
       await write(a, { puts: [record] });
       const writtenAt = now();
       await until(() => now() > writtenAt + 1);
     }
-    await write(b, { puts: [letter('newcomer', 40, 'c')] });
-    const left = await get(a, 'letters', ...letters.map(({ key }) => key), 'newcomer');
+    await write(b, { puts: [heldMessage('newcomer', 40, 'c')] });
+    const left = await get(a, 'letters', ...records.map(({ key }) => key), 'newcomer');
     expect(left.filter(Boolean)).toEqual(['light', 'new', 'aside', 'newcomer']);
     expect([b.usage.letters, evicted]).toEqual([90, ['letters', 'letters']]);
   });
@@ -143,17 +143,19 @@ function contract(open: () => Promise<{ stores: [Store, Store]; close(): unknown
     ['its stale records first', 25, ['renewed', 'fresh', 'heavy', 'other']],
     ['no stale record to a shelf that floods it', 26, ['renewed', 'stale', 'fresh', 'other']],
   ])('a full table loses %s', async (_, heaviest, kept) => {
-    const letter = (key: string, weight: number, staleAt?: number) =>
+    const heldMessage = (key: string, weight: number, staleAt?: number) =>
       put('letters', key, key, { weight, staleAt, shelf: [`of ${key}`] });
-    const letters = [
-      letter('renewed', 10, now() + HOUR_MS),
-      letter('fresh', 10, now() + HOUR_MS),
-      letter('heavy', heaviest),
-      letter('other', 24),
+    const records = [
+      heldMessage('renewed', 10, now() + HOUR_MS),
+      heldMessage('fresh', 10, now() + HOUR_MS),
+      heldMessage('heavy', heaviest),
+      heldMessage('other', 24),
     ];
-    await write(a, { puts: [letter('renewed', 10, now() - 2000), letter('stale', 20, now() - 1000)] });
-    await write(a, { puts: letters });
-    await write(b, { puts: [letter('newcomer', 20)] });
+    await write(a, {
+      puts: [heldMessage('renewed', 10, now() - 2000), heldMessage('stale', 20, now() - 1000)],
+    });
+    await write(a, { puts: records });
+    await write(b, { puts: [heldMessage('newcomer', 20)] });
     expect((await get(a, 'letters', 'renewed', 'stale', 'fresh', 'heavy', 'other')).filter(Boolean)).toEqual(
       kept,
     );

@@ -47,7 +47,7 @@ describeWithValkey('someone who reads all of Valkey', () => {
     expect(guessed.names.filter((name) => real.names.includes(name)).length).toBeLessThanOrEqual(2);
   });
 
-  test('finds no time of a report in the records of devices and networks, and no push token', async () => {
+  test('finds no time of a report in the records of devices and address ranges, and no push token', async () => {
     const valkey = await newValkey();
     const [server, admin] = [await newServer(valkey), adminOf(valkey)];
     await reportFromEach(server);

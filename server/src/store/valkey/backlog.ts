@@ -1,9 +1,12 @@
 import { FairQueue } from '../../collections/fairQueue';
-import type { Place, Transaction } from '../store';
+import type { RecordId, Transaction } from '../store';
 
 /** Valkey serves nobody else while it applies a batch. Urgent transactions and the others may each take this much. */
 const BATCH = { transactions: 128, reads: 768 };
-/** A trip wakes Valkey and every listening process, which costs several times what a transaction in it does. */
+/**
+ * The least time between two round trips of one series. Each wakes Valkey and every listening process, which costs
+ * several times what a transaction in it does.
+ */
 export const SERIES_GAP_MS = 80;
 
 export interface Job {
@@ -12,7 +15,10 @@ export interface Job {
   readonly since: string;
 }
 
-export const placesOf = ({ transaction: { reads, peeks = [] } }: Job): Place[] => [...reads, ...peeks];
+export const recordsReadBy = ({ transaction: { reads, peeks = [] } }: Job): RecordId[] => [
+  ...reads,
+  ...peeks,
+];
 
 function takeBatchFrom(queue: FairQueue<Job>): Job[] {
   const batch: Job[] = [];
@@ -21,7 +27,7 @@ function takeBatchFrom(queue: FairQueue<Job>): Job[] {
     const job = queue.take();
     if (!job) break;
     batch.push(job);
-    reads += placesOf(job).length;
+    reads += recordsReadBy(job).length;
   }
   return batch;
 }
@@ -30,8 +36,8 @@ function takeBatchFrom(queue: FairQueue<Job>): Job[] {
 export class Backlog {
   private readonly urgent = new FairQueue<Job>();
   private readonly others = new FairQueue<Job>();
-  /** For each series that has just had a trip, what waits for its next. */
-  private readonly held = new Map<string, Job[]>();
+  /** For each series that has just gone to Valkey, the jobs that wait for its next round trip. */
+  private readonly waitingBySeries = new Map<string, Job[]>();
 
   constructor(private readonly onDue: () => void) {}
 
@@ -42,8 +48,8 @@ export class Backlog {
   add(job: Job): void {
     const { series } = job.transaction;
     if (series === undefined) return this.enqueue(job);
-    const held = this.held.get(series);
-    if (held) held.push(job);
+    const waiting = this.waitingBySeries.get(series);
+    if (waiting) waiting.push(job);
     else this.release(series, [job]);
   }
 
@@ -59,10 +65,10 @@ export class Backlog {
   }
 
   private release(series: string, jobs: readonly Job[]): void {
-    this.held.delete(series);
+    this.waitingBySeries.delete(series);
     if (jobs.length === 0) return;
     const next: Job[] = [];
-    this.held.set(series, next);
+    this.waitingBySeries.set(series, next);
     setTimeout(() => this.release(series, next), SERIES_GAP_MS).unref();
     for (const job of jobs) this.enqueue(job);
   }

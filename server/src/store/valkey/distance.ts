@@ -12,7 +12,10 @@ export class TooFarError extends Error {
   }
 }
 
-/** How far Valkey is from this process, going by its last few round trips. It can be neither near nor far. */
+/**
+ * How far Valkey is from this process, going by its last few round trips. While they disagree, it can be neither
+ * near nor far.
+ */
 export class Distance {
   /** It changes only when all the judged trips agree, or a process near the limit would keep coming and going. */
   isFar = false;

@@ -65,7 +65,8 @@ end
  */
 const pulse = `${SHARED}
 local input = cjson.decode(ARGV[1])
--- Two keys that last only while a process renews them: the processes' secret's fingerprint, and that one of them is near.
+-- Both last only while a process renews them. One is the fingerprint of SERVICE_SECRET, and the other says that
+-- some process is near Valkey.
 local FINGERPRINT, NEAR = PREFIX .. 'fingerprint', PREFIX .. 'near'
 if (redis.call('GET', FINGERPRINT) or input.fingerprint) ~= input.fingerprint then
   return redis.error_reply('${OTHER_SECRET} is in use')
@@ -86,7 +87,10 @@ local service = redis.call('HMGET', SERVICE, 'salt', 'knownSince')
 return { service[1], service[2], isSwept, redis.call('EXISTS', NEAR), totalsOf(input.tables) }
 `;
 
-/** Takes {tables, salt, process, claimMs, commits}, and applies each commit whose reads still hold. Gives a `Receipt`. */
+/**
+ * Takes {tables, salt, process, claimMs, commits}, and applies each commit whose reads still hold. Gives a
+ * `CommitResult`.
+ */
 const commit = `${SHARED}
 local input = cjson.decode(ARGV[1])
 if redis.call('HGET', SERVICE, 'salt') ~= input.salt then return redis.error_reply('it was emptied') end
@@ -200,10 +204,10 @@ export const SCRIPTS = {
 
 export type Pulse = [salt: string, knownSince: string, isSwept: 0 | 1, isAnyNear: 0 | 1, totals: number[]];
 /** For each commit, how many processes heard its news, or -1 when it was not applied. */
-export type Receipt = [listeners: number[], evictedFrom: string[], totals: number[]];
+export type CommitResult = [listeners: number[], evictedFrom: string[], totals: number[]];
 
 export interface Scripts {
   pulse(input: string): Promise<Pulse>;
-  commit(input: string): Promise<Receipt>;
+  commit(input: string): Promise<CommitResult>;
   list(table: string, shelf: string, salt: string): Promise<string[]>;
 }

@@ -2,7 +2,7 @@ import type { Valkey } from 'iovalkey';
 import type { News } from '../store';
 import { KEY_PREFIX } from './scripts';
 
-/** Runs `then` with the value, unless the link to Valkey fails first. */
+/** Runs `then` with the value, unless the connection to Valkey fails first. */
 export type WhenAnswered = <Value>(promise: Promise<Value>, then: (value: Value) => void) => void;
 
 /** The topics that one process listens to. Whatever changes within a round trip goes out together in the next. */

@@ -4,26 +4,29 @@ import {
   EVICTING_TABLES,
   TABLES,
   type Decision,
-  type Place,
+  type RecordId,
   type Read,
   type Table,
   type Transaction,
 } from '../store';
-import { Backlog, placesOf, type Job } from './backlog';
+import { Backlog, recordsReadBy, type Job } from './backlog';
 import type { Client } from './client';
 import type { ValkeyClock } from './clock';
 import { KEY_PREFIX } from './scripts';
-import type { Secrecy } from './secrecy';
+import type { ServiceSecret } from './serviceSecret';
 import type { WhenAnswered } from './topics';
 
-/** A claim lasts for the two round trips of the next try and this margin, but never longer than this. */
+/**
+ * A transaction that another process overtook claims the record, so that its next try succeeds. The claim lasts
+ * for that try's two round trips and `marginMs`, up to `longestMs`.
+ */
 const CLAIM = { marginMs: 250, longestMs: 1500 };
 
 export interface TransactionHost {
   readonly client: Client;
   readonly whenAnswered: WhenAnswered;
   readonly clock: ValkeyClock;
-  readonly secrecy: Secrecy;
+  readonly serviceSecret: ServiceSecret;
   readonly topicPrefix: string;
   readonly salt: string;
   readonly caps: StoreCaps;
@@ -36,7 +39,7 @@ interface Attempt extends Job {
   readonly commit: object | undefined;
 }
 
-const keyOf = ({ table, key }: Place): string => `${KEY_PREFIX}${table}:${key}`;
+const keyOf = ({ table, key }: RecordId): string => `${KEY_PREFIX}${table}:${key}`;
 
 /**
  * Runs transactions optimistically, a batch at a time: read, decide, and write only if nothing that was read
@@ -62,7 +65,7 @@ export class Transactions {
   private readBatch(): void {
     const { client, clock, whenAnswered } = this.host;
     const batch = this.backlog.takeBatch();
-    const keys = [...new Set(batch.flatMap(placesOf).map(keyOf))];
+    const keys = [...new Set(batch.flatMap(recordsReadBy).map(keyOf))];
     const askedAt = performance.now();
     // The time is asked for too, since a machine that was paused would stamp its reports in the past.
     whenAnswered(Promise.all([keys.length > 0 ? client.mget(keys) : [], clock.correct()]), ([values]) => {
@@ -87,7 +90,7 @@ export class Transactions {
       const text = written.has(name) ? written.get(name) : stored.get(name);
       if (text === undefined) throw new Error(`A transaction read from ${table} without naming the key.`);
       if (guarded.has(name)) reads.set(name, text);
-      return text === null ? undefined : this.host.secrecy.decode(table, text);
+      return text === null ? undefined : this.host.serviceSecret.decode(table, text);
     }) as Read;
     const decision = transaction.decide(read, now);
     const { result, deletes = [], puts = [], news } = decision;
@@ -104,11 +107,11 @@ export class Transactions {
     now: number,
     written: Map<string, string | null>,
   ): object {
-    for (const place of deletes) written.set(keyOf(place), null);
+    for (const recordId of deletes) written.set(keyOf(recordId), null);
     return {
       deletes,
       puts: puts.map(({ expiresAt, staleAt, ...put }) => {
-        const value = this.host.secrecy.encode(put.table, put.value);
+        const value = this.host.serviceSecret.encode(put.table, put.value);
         written.set(keyOf(put), value);
         const cap = EVICTING_TABLES.includes(put.table) ? this.host.caps[put.table] : undefined;
         const freshMs = staleAt === undefined ? undefined : staleAt - now;

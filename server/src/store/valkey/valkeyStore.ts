@@ -3,18 +3,18 @@ import type { StoreCaps } from '../../caps';
 import { StartError } from '../../startError';
 import type { AreaState, Store, StoreEvents, Transaction } from '../store';
 import { Distance, TooFarError } from './distance';
-import { Link, type LinkOptions } from './link';
+import { ValkeyConnection, type ValkeyOptions } from './valkeyConnection';
 
 const RETRY_MS = SECOND_MS / 2;
 
-export interface ValkeyStoreOptions extends LinkOptions {
+export interface ValkeyStoreOptions extends ValkeyOptions {
   readonly warn: (line: string) => void;
 }
 
 /** The store of a service of several processes. It outlasts Valkey's absences, and comes back by itself. */
 export class ValkeyStore implements Store {
   private readonly distance = new Distance();
-  private link: Link;
+  private valkey: ValkeyConnection;
   private events: StoreEvents | undefined;
   private retry: NodeJS.Timeout | undefined;
   private complaint: string | undefined;
@@ -32,39 +32,39 @@ export class ValkeyStore implements Store {
     private readonly options: ValkeyStoreOptions,
     private onFirstAttempt: ((unfit?: StartError) => void) | undefined,
   ) {
-    this.link = this.connect();
+    this.valkey = this.connect();
   }
 
   get isReady(): boolean {
-    return this.link.isReady;
+    return this.valkey.isReady;
   }
 
   get salt(): string {
-    return this.link.salt;
+    return this.valkey.salt;
   }
 
   get secretSalt(): string {
-    return this.link.secrecy.salt + this.link.salt;
+    return this.valkey.serviceSecret.salt + this.valkey.salt;
   }
 
   get knownSince(): number {
-    return this.link.knownSince;
+    return this.valkey.knownSince;
   }
 
   get caps(): StoreCaps {
-    return this.link.caps;
+    return this.valkey.caps;
   }
 
   get usage(): StoreCaps {
-    return this.link.usage;
+    return this.valkey.usage;
   }
 
-  private get ready(): Link | undefined {
-    return this.link.isReady ? this.link : undefined;
+  private get ready(): ValkeyConnection | undefined {
+    return this.valkey.isReady ? this.valkey : undefined;
   }
 
   now(): number {
-    return this.link.clock.now();
+    return this.valkey.clock.now();
   }
 
   attach(events: StoreEvents): void {
@@ -76,7 +76,7 @@ export class ValkeyStore implements Store {
   }
 
   listAreas(shelf: string, done: (areas: readonly AreaState[]) => void): void {
-    this.ready?.whenAnswered(this.link.client.list('areas', shelf, this.salt), (texts) =>
+    this.ready?.whenAnswered(this.valkey.client.list('areas', shelf, this.salt), (texts) =>
       done(
         texts.map((text): AreaState => JSON.parse(text)).map(({ area, revision }) => ({ area, revision })),
       ),
@@ -97,11 +97,11 @@ export class ValkeyStore implements Store {
 
   close(): void {
     clearTimeout(this.retry);
-    this.link.close();
+    this.valkey.close();
   }
 
-  private connect(): Link {
-    return new Link(this.options, this.distance, {
+  private connect(): ValkeyConnection {
+    return new ValkeyConnection(this.options, this.distance, {
       onReady: () => {
         if (this.complaint) this.options.warn('Valkey is ready, and so is this process.');
         this.complaint = undefined;
@@ -131,7 +131,7 @@ export class ValkeyStore implements Store {
     if (complaint !== this.complaint)
       this.options.warn(`${complaint} Taking no connections until that changes.`);
     this.complaint = complaint;
-    this.retry = setTimeout(() => (this.link = this.connect()), RETRY_MS);
+    this.retry = setTimeout(() => (this.valkey = this.connect()), RETRY_MS);
     this.events?.onLost();
     this.endAttempt();
   }

@@ -5,7 +5,7 @@ import { dirname, join } from 'node:path';
 import { from, LiveClient, startOnLoopback } from '../../__tests__/liveClient';
 import { cell, tile } from '../../hub/__tests__/testHub';
 import { readSettings, type RunningServer } from '../../index';
-import { tilePath, townPath } from '../folder';
+import { streetTilePath, townPath } from '../folder';
 import { hatchingAt } from '../palette';
 import { streetPicture } from '../picture';
 
@@ -16,7 +16,7 @@ let server: RunningServer;
 
 beforeEach(async () => {
   folder = mkdtempSync(join(tmpdir(), 'our streets '));
-  const path = tilePath(folder, { z: 14, x: 9327, y: 4742 });
+  const path = streetTilePath(folder, { z: 14, x: 9327, y: 4742 });
   mkdirSync(dirname(path), { recursive: true });
   writeFileSync(path, DRAWN);
   writeFileSync(townPath(folder), JSON.stringify({ bounds: BOUNDS, fingerprint: '', drawnSheets: 1 }));
@@ -54,7 +54,7 @@ test('ground outside the town is a hatched picture of under a kilobyte', async (
 
 test('a tile of the town that is not drawn yet is never passed off as empty ground', async () => {
   expect((await ask('14/9327/4741.png')).status).toBe(503);
-  writeFileSync(tilePath(folder, { z: 14, x: 9327, y: 4741 }), DRAWN);
+  writeFileSync(streetTilePath(folder, { z: 14, x: 9327, y: 4741 }), DRAWN);
   expect(await bytesOf(await ask('14/9327/4741.png'))).toEqual(DRAWN);
 });
 

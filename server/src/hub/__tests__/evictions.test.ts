@@ -1,6 +1,6 @@
 import { WIRE_LIMITS } from '@cwm/core';
 import { DEFAULT_CAPS } from '../../caps';
-import { networkOf } from '../network';
+import { addressRangeOf } from '../addressRange';
 import { WORK_WINDOW_MS, WorkLimit } from '../workLimit';
 import { expectOrdinaryUse } from './ordinaryUser';
 import {
@@ -34,7 +34,7 @@ function expectToldAndClosed(clients: ReturnType<ReturnType<typeof createTestHub
 }
 
 describe.each(SENDERS)('%s', (_, addressAt, neighbour) => {
-  test('fills the tiles, and gives way', () => {
+  test('fills the region tiles, and gives way', () => {
     const testHub = createTestHub();
     const heavy = times(625, (index) => testHub.connect(addressAt(index)));
     heavy.forEach((client, index) => client.subscribe(...times(32, (at) => farTile(32 * index + at))));
@@ -112,13 +112,13 @@ describe.each(SENDERS)('%s', (_, addressAt, neighbour) => {
 
 test('a /64 that floods on and on costs its /56 and /48 no more than its own allowance', () => {
   const work = new WorkLimit(1000);
-  const [flooder, busyNeighbour] = [networkOf('2001:db8:0:1::1'), networkOf('2001:db8:0:2::1')];
+  const [flooder, busyNeighbour] = [addressRangeOf('2001:db8:0:1::1'), addressRangeOf('2001:db8:0:2::1')];
   work.charge(busyNeighbour, 100);
   times(5000, () => work.charge(flooder, 1));
   expect([work.loadOf(flooder), work.loadOf(busyNeighbour) < 1]).toEqual([5, true]);
 });
 
-test('a network whose phones have used up its work can still connect and report', () => {
+test('an address range whose phones have used up its work can still connect and report', () => {
   const { hub, connect, report } = createTestHub();
   times(1600, (index) => report(cell(index)));
   let phones = 0;
@@ -143,7 +143,7 @@ test('3,000 phones behind one address get the map at once, and can report', () =
   expect(report(cell(1), { address: CARRIER }).kind).toBe('reported');
 });
 
-test('a crowd that watches the same few tiles is not the heavy user of tiles', () => {
+test('a crowd that watches the same few region tiles is not the heavy user of tiles', () => {
   const testHub = createTestHub({ watchedTiles: 9 + 64 });
   const crowd = times(100, () => testHub.connect(CARRIER));
   crowd.forEach((phone) => phone.subscribe(...times(9, tile)));
@@ -155,7 +155,7 @@ test('a crowd that watches the same few tiles is not the heavy user of tiles', (
   expectToldAndClosed(heavy);
 });
 
-test('a sender that watches each tile several times, from two addresses, still gives way', () => {
+test('a sender that watches each region tile several times, from two addresses, still gives way', () => {
   const testHub = createTestHub({ watchedTiles: 640 });
   const heavy = times(80, (index) => testHub.connect(index < 40 ? HEAVY : '2001:db8::1'));
   heavy.forEach((client, index) => client.subscribe(...times(32, (at) => farTile((32 * index + at) % 640))));
@@ -163,7 +163,7 @@ test('a sender that watches each tile several times, from two addresses, still g
   expectToldAndClosed(heavy);
 });
 
-test('ordinary users who share their tiles are not evicted for nothing', () => {
+test('ordinary users who share their region tiles are not evicted for nothing', () => {
   const { connect } = createTestHub({ watchedTiles: 90 });
   const phones = times(100, (index) => connect(`10.0.0.${index}`));
   phones.forEach((phone, index) => phone.subscribe(...times(9, (at) => farTile((9 * index + at) % 90))));
@@ -171,7 +171,7 @@ test('ordinary users who share their tiles are not evicted for nothing', () => {
   expect(phones.filter(({ isOpen }) => !isOpen)).toEqual([]);
 });
 
-test('the heaviest network cannot take a seat from a lighter one, and is told so', () => {
+test('the heaviest address range cannot take a seat from a lighter one, and is told so', () => {
   const { connect } = createTestHub({ connections: 3 });
   const seated = [CARRIER, HEAVY, HEAVY].map((address) => connect(address));
   seated.forEach((client) => client.subscribe());

@@ -2,7 +2,7 @@ import type { TileId } from '@cwm/core';
 import { FairQueue } from '../collections/fairQueue';
 
 /**
- * Writing to this many takes about 1 ms. Node accepts one connection per turn of its event loop, and each
+ * Writing to this many sockets takes about 1 ms. Node accepts one connection per turn of its event loop, and each
  * report comes on a new one, so longer turns would keep reports out during a burst.
  */
 export const SERVED_PER_TURN = 50;
@@ -13,14 +13,17 @@ interface Recipients {
   serve(): void;
 }
 
-/** Serves the audiences that have changes to get, a few in each turn of the event loop. Their tiles take turns. */
-export class Rota {
+/**
+ * Serves the subscriber groups that have changes to get, a few in each turn of the event loop. It goes round the
+ * region tiles, so that a crowded one holds up no other.
+ */
+export class SendQueue {
   private waiting = new FairQueue<Recipients>();
   private servedThisTurn = 0;
   private nextTurn: ReturnType<typeof setImmediate> | undefined;
 
-  add(audience: Recipients): void {
-    this.waiting.add(audience.tileId, audience);
+  add(group: Recipients): void {
+    this.waiting.add(group.tileId, group);
     this.serve();
   }
 
@@ -38,11 +41,11 @@ export class Rota {
 
   private serve(): void {
     while (this.servedThisTurn < SERVED_PER_TURN) {
-      const audience = this.waiting.take();
-      if (!audience) return;
-      this.servedThisTurn += audience.size;
+      const group = this.waiting.take();
+      if (!group) return;
+      this.servedThisTurn += group.size;
       this.nextTurn ??= setImmediate(() => this.beginTurn());
-      audience.serve();
+      group.serve();
     }
   }
 }

@@ -1,7 +1,7 @@
 import { createCipheriv, createDecipheriv, createHmac, randomBytes } from 'node:crypto';
 import type { Table } from '../store';
 
-/** A device's or a network's times would match those of its areas, and a push token names a phone. */
+/** A device's or an address range's times would match those of its areas, and a push token names a phone. */
 const ENCRYPTED_TABLES: readonly Table[] = ['devices', 'networks', 'pushTokens'];
 const CIPHER = 'aes-256-gcm';
 const NONCE_BYTES = 12;
@@ -10,7 +10,7 @@ const TAG_BYTES = 16;
 const PADDED_TO = 48;
 
 /** What the processes keep from anyone who reads Valkey, by means of a secret that Valkey is never sent. */
-export class Secrecy {
+export class ServiceSecret {
   /** Tells whether two processes have the same secret. It is the only part that Valkey may see. */
   readonly fingerprint: string;
   readonly salt: string;

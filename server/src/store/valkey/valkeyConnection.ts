@@ -7,7 +7,7 @@ import { ValkeyClock } from './clock';
 import { TooFarError, type Distance } from './distance';
 import { explained, inspect } from './inspect';
 import type { Pulse } from './scripts';
-import { Secrecy } from './secrecy';
+import { ServiceSecret } from './serviceSecret';
 import { Topics, type WhenAnswered } from './topics';
 import { Transactions } from './transactions';
 
@@ -24,13 +24,13 @@ const PULSE_INPUT = {
   lifetimeMs: 8 * DAY_MS,
 };
 
-export interface LinkOptions {
+export interface ValkeyOptions {
   readonly url: string;
   readonly secret: string;
   readonly caps?: Partial<StoreCaps>;
 }
 
-export interface LinkEvents {
+export interface ValkeyEvents {
   onReady(): void;
   onNews(news: News): void;
   onEvicted(table: Table): void;
@@ -41,7 +41,7 @@ const usageOf = (totals: readonly number[]): StoreCaps =>
   Object.fromEntries(TABLES.map((table, at) => [table, totals[at] ?? 0])) as StoreCaps;
 
 /** One process's two connections to Valkey, from opening them until anything goes wrong. */
-export class Link {
+export class ValkeyConnection {
   salt = newSalt();
   knownSince = 0;
   caps = capsForValkey(0);
@@ -49,21 +49,21 @@ export class Link {
   isReady = false;
   readonly client: Client;
   readonly clock: ValkeyClock;
-  readonly secrecy: Secrecy;
+  readonly serviceSecret: ServiceSecret;
   readonly topics: Topics;
   readonly transactions = new Transactions(this);
   private readonly listener: Client;
   private readonly ticker = setInterval(() => this.tick(), PULSE_MS);
   private isOver = false;
-  /** How long an answer has been awaited. 0 when none is. */
+  /** For how many ticks an answer has been awaited. 0 when none is. */
   private silentTicks = 1;
 
   constructor(
-    private readonly options: LinkOptions,
+    private readonly options: ValkeyOptions,
     private readonly distance: Distance,
-    private readonly events: LinkEvents,
+    private readonly events: ValkeyEvents,
   ) {
-    this.secrecy = new Secrecy(options.secret);
+    this.serviceSecret = new ServiceSecret(options.secret);
     this.client = newClient(options.url);
     this.clock = new ValkeyClock(this.client);
     this.listener = newClient(options.url);
@@ -123,9 +123,9 @@ export class Link {
 
   /** Tells Valkey that this process is there, and sweeps some expired records out of its indexes. */
   private runPulseScript(runId: string): void {
-    const { client, distance, secrecy } = this;
+    const { client, distance, serviceSecret } = this;
     this.silentTicks = 1;
-    const own = { runId, salt: newSalt(), fingerprint: secrecy.fingerprint, isNear: distance.isNear };
+    const own = { runId, salt: newSalt(), fingerprint: serviceSecret.fingerprint, isNear: distance.isNear };
     this.whenAnswered(client.pulse(JSON.stringify({ ...PULSE_INPUT, ...own })), (pulse) =>
       this.onPulse(pulse, runId),
     );

@@ -1,33 +1,33 @@
-import { remove, settle, type Placed } from './heap';
+import { remove, settle, type HeapItem } from './heap';
 
 /** Nested groups, widest first, such as a /48, a /56 and a /64. No two groups have the same name. */
-export type Path = readonly string[];
+export type GroupPath = readonly string[];
 
-interface Share<Holder> extends Placed {
+interface UsageNode<Holder> extends HeapItem {
   /** A group's name, or the holder. */
   readonly owner: string | Holder;
-  readonly parent: Share<Holder> | undefined;
+  readonly parent: UsageNode<Holder> | undefined;
   readonly serial: number;
   weight: number;
   /** A heap, heaviest first. A holder has none. */
-  parts: Share<Holder>[] | undefined;
+  parts: UsageNode<Holder>[] | undefined;
 }
 
-const givesWayFirst = (a: Share<unknown>, b: Share<unknown>): boolean =>
+const givesWayFirst = (a: UsageNode<unknown>, b: UsageNode<unknown>): boolean =>
   a.weight > b.weight || (a.weight === b.weight && a.serial < b.serial);
 
 /** Who uses how much of one resource, summed over nested groups, so that the heaviest is found at once. */
-export class Shares<Holder> {
-  private readonly groups = new Map<string, Share<Holder>>();
-  private readonly holders = new Map<Holder, Share<Holder>>();
+export class UsageTree<Holder> {
+  private readonly groups = new Map<string, UsageNode<Holder>>();
+  private readonly holders = new Map<Holder, UsageNode<Holder>>();
   private serials = 0;
-  private root = this.newShare('', undefined);
+  private root = this.newNode('', undefined);
 
   get total(): number {
     return this.root.weight;
   }
 
-  /** Of the widest groups. */
+  /** The weight of the heaviest of the widest groups. */
   get heaviestGroupWeight(): number {
     return this.root.parts?.[0]?.weight ?? 0;
   }
@@ -45,16 +45,16 @@ export class Shares<Holder> {
   }
 
   /** A holder keeps the path that it was first given, until its weight is 0. */
-  set(holder: Holder, path: Path, weight: number): void {
+  set(holder: Holder, path: GroupPath, weight: number): void {
     const change = weight - this.weightOf(holder);
     if (change === 0) return;
-    let share = this.holders.get(holder) ?? this.newShare(holder, this.groupAt(path));
-    this.holders.set(holder, share);
-    for (; share.parent; share = share.parent) {
-      share.weight += change;
-      this.reorder(share, share.parent);
+    let node = this.holders.get(holder) ?? this.newNode(holder, this.groupAt(path));
+    this.holders.set(holder, node);
+    for (; node.parent; node = node.parent) {
+      node.weight += change;
+      this.reorder(node, node.parent);
     }
-    share.weight += change;
+    node.weight += change;
   }
 
   delete(holder: Holder): void {
@@ -67,7 +67,7 @@ export class Shares<Holder> {
   }
 
   /** Who has to give way so that `holder` can have `more`: nobody, unless they would still have more than it. */
-  heavierThan(holder: Holder, path: Path, more: number): Holder | undefined {
+  heavierThan(holder: Holder, path: GroupPath, more: number): Holder | undefined {
     let group = this.root;
     for (const own of [...path.map((name) => this.groups.get(name)), this.holders.get(holder)]) {
       const heaviest = group.parts?.[0];
@@ -86,38 +86,38 @@ export class Shares<Holder> {
   clear(): void {
     this.groups.clear();
     this.holders.clear();
-    this.root = this.newShare('', undefined);
+    this.root = this.newNode('', undefined);
   }
 
-  private groupAt(path: Path): Share<Holder> {
+  private groupAt(path: GroupPath): UsageNode<Holder> {
     let parent = this.root;
     for (const name of path) {
-      parent = this.groups.get(name) ?? this.newShare(name, parent);
+      parent = this.groups.get(name) ?? this.newNode(name, parent);
       this.groups.set(name, parent);
     }
     return parent;
   }
 
-  private reorder(share: Share<Holder>, parent: Share<Holder>): void {
+  private reorder(node: UsageNode<Holder>, parent: UsageNode<Holder>): void {
     if (!parent.parts) {
       // Most groups have one part, and an array that grows by `push` reserves room for seventeen.
-      parent.parts = [share];
-      share.at = 0;
-    } else if (share.weight > 0) {
-      settle(parent.parts, share, givesWayFirst);
+      parent.parts = [node];
+      node.at = 0;
+    } else if (node.weight > 0) {
+      settle(parent.parts, node, givesWayFirst);
     } else {
-      remove(parent.parts, share, givesWayFirst);
-      if (share.parts) this.groups.delete(share.owner as string);
-      else this.holders.delete(share.owner as Holder);
+      remove(parent.parts, node, givesWayFirst);
+      if (node.parts) this.groups.delete(node.owner as string);
+      else this.holders.delete(node.owner as Holder);
     }
   }
 
-  private newShare(owner: string | Holder, parent: Share<Holder> | undefined): Share<Holder> {
+  private newNode(owner: string | Holder, parent: UsageNode<Holder> | undefined): UsageNode<Holder> {
     return { owner, parent, serial: this.serials++, weight: 0, at: -1, parts: undefined };
   }
 }
 
-function heaviestUnder<Holder>(share: Share<Holder>): Holder {
-  const part = share.parts?.[0];
-  return part ? heaviestUnder(part) : (share.owner as Holder);
+function heaviestUnder<Holder>(node: UsageNode<Holder>): Holder {
+  const part = node.parts?.[0];
+  return part ? heaviestUnder(part) : (node.owner as Holder);
 }

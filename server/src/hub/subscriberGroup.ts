@@ -1,20 +1,20 @@
 import type { TileId } from '@cwm/core';
 import type { Connection } from './connection';
 import { areasFrameOf, type Frame } from './frames';
-import type { Rota } from './rota';
+import type { SendQueue } from './sendQueue';
 
-/** After an audience has been served, further changes are gathered for this long and then sent as one frame. */
+/** After a group has been served, further changes are gathered for this long and then sent as one frame. */
 export const GATHER_WINDOW_MS = 300;
 /** Each removal is a frame of its own and none is urgent, so a mass expiry must not hold up warnings. */
 const REMOVALS_PER_WINDOW = 16;
 
 /**
- * Some of a tile's subscribers, and the changes that they have yet to get. A change puts it on the rota. Once
- * served it waits for a window, and goes on the rota again if more has come in.
+ * Some of a region tile's subscribers, and the changes that they have yet to get. A change puts the group in the
+ * send queue. Once served, it gathers changes for `GATHER_WINDOW_MS`, and joins the queue again if there are any.
  */
-export class Audience {
+export class SubscriberGroup {
   readonly members = new Set<Connection>();
-  /** Neither on the rota nor in a window. */
+  /** Neither in the send queue nor waiting for its gather window to end. */
   private isIdle = true;
   private window: ReturnType<typeof setTimeout> | undefined;
   /** Each changed area as JSON, by its id. */
@@ -24,7 +24,7 @@ export class Audience {
 
   constructor(
     readonly tileId: TileId,
-    private readonly rota: Rota,
+    private readonly sendQueue: SendQueue,
   ) {}
 
   get size(): number {
@@ -45,7 +45,7 @@ export class Audience {
     this.removals?.delete(id);
     (this.updates ??= new Map()).set(id, areaText);
     this.updatesFrame = undefined;
-    this.joinRota();
+    this.joinSendQueue();
   }
 
   /** Takes the frame that announces each removal, by the area's id. */
@@ -54,7 +54,7 @@ export class Audience {
       if (this.updates?.delete(id)) this.updatesFrame = undefined;
       (this.removals ??= new Map()).set(id, frame);
     }
-    this.joinRota();
+    this.joinSendQueue();
   }
 
   /** Sends one member what is being gathered, ahead of the others. */
@@ -67,7 +67,7 @@ export class Audience {
     this.window = setTimeout(() => {
       this.window = undefined;
       this.isIdle = true;
-      this.joinRota();
+      this.joinSendQueue();
     }, GATHER_WINDOW_MS).unref();
 
     const frames = this.gathered(REMOVALS_PER_WINDOW);
@@ -79,10 +79,10 @@ export class Audience {
     else for (const { peer } of this.members) peer.sendAll(frames);
   }
 
-  private joinRota(): void {
+  private joinSendQueue(): void {
     if (!this.isIdle || !this.hasChanges) return;
     this.isIdle = false;
-    this.rota.add(this);
+    this.sendQueue.add(this);
   }
 
   private gathered(maxRemovals: number): Frame[] {

@@ -1,4 +1,4 @@
-import { Shares } from '../collections/shares';
+import { UsageTree } from '../collections/usageTree';
 import type { Connection } from './connection';
 import type { Context } from './context';
 
@@ -7,11 +7,11 @@ const STEP_BYTES = 256;
 
 type Step = (next: () => void) => void;
 
-/** Runs each connection's requests one after the other, so that an answer vouches for all before it. */
-export class Turns {
+/** Runs each connection's requests one after the other, so that an answer means that all earlier ones are done. */
+export class RequestQueues {
   /** The connections with a step under way, each with the steps behind it. */
   private readonly queues = new Map<Connection, { readonly step: Step; readonly bytes: number }[]>();
-  private readonly waiting = new Shares<Connection>();
+  private readonly waiting = new UsageTree<Connection>();
 
   constructor(private readonly context: Context) {}
 
@@ -19,7 +19,7 @@ export class Turns {
     return this.waiting.total;
   }
 
-  take(connection: Connection, textLength: number, step: Step): void {
+  add(connection: Connection, textLength: number, step: Step): void {
     const queue = this.queues.get(connection);
     if (!queue) {
       this.queues.set(connection, []);
@@ -47,6 +47,6 @@ export class Turns {
   }
 
   private weigh(connection: Connection, change: number): void {
-    this.waiting.set(connection, connection.network, this.waiting.weightOf(connection) + change);
+    this.waiting.set(connection, connection.addressRange, this.waiting.weightOf(connection) + change);
   }
 }
