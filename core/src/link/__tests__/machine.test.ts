@@ -110,3 +110,20 @@ test('whatever came before, a wanted link is live within 20 s of the server answ
     { numRuns: 300 },
   );
 });
+
+test('after a good connection, the wait before a retry starts small again', () => {
+  const { it, moves } = rig();
+  for (let attempt = 0; attempt < 6; attempt++) {
+    moves.wait(20);
+    moves.lose();
+  }
+  moves.wait(1);
+  expect(it.socket).toBe('none');
+
+  moves.wait(20);
+  moves.open();
+  moves.accept();
+  moves.lose();
+  moves.wait(1);
+  expect(it.socket).toBe('opening');
+});
