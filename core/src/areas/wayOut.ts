@@ -30,11 +30,16 @@ export interface WayOut {
   readonly level: Level;
   /** False when it ends in an area of a lower level. */
   readonly leavesEveryArea: boolean;
+  /** How far the same line runs before it enters a higher level or another fight. Null if it meets neither. */
+  readonly worseAtM: number | null;
   /** Where the walker stood when the directions were last compared. */
   readonly chosenAt: LatLng;
 }
 
-type Candidate = Omit<WayOut, 'chosenAt'> & { readonly cost: number };
+interface Candidate {
+  readonly way: Omit<WayOut, 'chosenAt'>;
+  readonly cost: number;
+}
 
 /** The part of a straight line from the walker that lies in an area, in metres along the line. */
 interface Crossing {
@@ -82,7 +87,8 @@ function metresCovered(crossings: readonly Crossing[], metres: number): number {
 function wayAlong(around: readonly Approach[], level: Level, direction: CompassPoint): Candidate | null {
   const widened = crossingsAlong(around, bearingOf(direction), WAY_OUT_ROOM_M);
   const toRoomM = metresInside(widened, level);
-  const crossed = crossingsAlong(around, bearingOf(direction)).filter(({ from }) => from < toRoomM);
+  const crossings = crossingsAlong(around, bearingOf(direction));
+  const crossed = crossings.filter(({ from }) => from < toRoomM);
   if (toRoomM >= NEARBY_M || crossed.some(({ area }) => area.level > level)) return null;
 
   const edges = crossed.filter(({ area }) => area.level === level).map(({ to }) => to);
@@ -98,7 +104,9 @@ function wayAlong(around: readonly Approach[], level: Level, direction: CompassP
     COST.perMetreOfFight * metresCovered(fights, toRoomM) +
     COST.perLevelAtTheEnd * endLevel +
     (brushesHigherLevel ? COST.brushingAHigherLevel : 0);
-  return { metres, direction, level, leavesEveryArea: endLevel === 0, cost };
+  const worse = crossings.find(({ area, from }) => from > metres && (area.level > level || hasFight(area)));
+  const way = { metres, direction, level, leavesEveryArea: endLevel === 0, worseAtM: worse?.from ?? null };
+  return { way, cost };
 }
 
 /** Every way out from this place, the best first. */
@@ -107,8 +115,8 @@ function waysFrom(place: LatLng, areas: readonly WarningArea[], held?: CompassPo
   const holding = around.filter(isInside);
   const level = LEVELS.findLast((each) => holding.some(({ area }) => area.level === each));
   if (!level) return [];
-  const costOf = ({ cost, direction }: Candidate): number =>
-    cost + (direction === held ? 0 : COST.changingDirection);
+  const costOf = ({ way, cost }: Candidate): number =>
+    cost + (way.direction === held ? 0 : COST.changingDirection);
   return COMPASS_POINTS.flatMap((direction) => wayAlong(around, level, direction) ?? []).sort(
     (a, b) => costOf(a) - costOf(b),
   );
@@ -128,11 +136,9 @@ export function wayOut(
   // For someone who has not moved, the directions are compared from the same spot, so only news changes them.
   const spot = previous && distanceM(position, previous.chosenAt) < JITTER_M ? previous.chosenAt : null;
   const [bestThere] = spot ? waysFrom(spot, areas, previous?.direction) : [];
-  const kept = ways.find(({ direction }) => direction === bestThere?.direction);
+  const kept = ways.find(({ way }) => way.direction === bestThere?.way.direction);
   const chosen = kept ?? ways[0];
-  if (!chosen) return null;
-  const { metres, direction, level, leavesEveryArea } = chosen;
-  return { metres, direction, level, leavesEveryArea, chosenAt: (kept && spot) ?? position };
+  return chosen ? { ...chosen.way, chosenAt: (kept && spot) ?? position } : null;
 }
 
 const RING_BEARINGS = Array.from({ length: 24 }, (_, step) => 15 * step);

@@ -3,3 +3,4 @@ export * from './cellsAround';
 export * from './countryAt';
 export * from './emergencyNumber';
 export * from './regionView';
+export * from './regionsCover';

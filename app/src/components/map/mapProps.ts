@@ -1,4 +1,4 @@
-import type { CellId, LatLng, MapView, TileId, WarningArea, WayOut } from '@cwm/core';
+import type { Bounds, CellId, LatLng, MapView, TileId, WarningArea, WayOut } from '@cwm/core';
 import type { StreetSource } from '../../services/streetsTypes';
 import type { StreetLayer } from '../../store/streets/streetCopy';
 
@@ -70,4 +70,6 @@ export interface WarningMapProps {
   readonly onUserMove: () => void;
   /** The map came to rest. */
   readonly onViewChange: (view: MapView) => void;
+  /** What the map shows while the user is still moving it, about every eighth of a screen. */
+  readonly onViewPassing: (bounds: Bounds) => void;
 }

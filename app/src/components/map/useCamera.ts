@@ -54,7 +54,7 @@ function drift(from: Camera, to: Camera): number {
 
 /** Sends the map to each new focus and keeps track of what it shows. `jumpTo` is null until it is ready. */
 export function useCamera(props: WarningMapProps, jumpTo: JumpTo | null): CameraTracking {
-  const { focus, insets, onScreen, onUserMove, onViewChange } = props;
+  const { focus, insets, onScreen, onUserMove, onViewChange, onViewPassing } = props;
   const { top, bottom } = insets;
   const [size, setSize] = useState<Size | null>(null);
   const [view, setView] = useState<Viewport | null>(null);
@@ -86,7 +86,10 @@ export function useCamera(props: WarningMapProps, jumpTo: JumpTo | null): Camera
   useEffect(() => {
     if (!jumpTo || !size || !onScreen) return;
     if (!held.current) {
-      if (latest.current) settle({ ...latest.current, ...size });
+      // The card, and so the insets, can change in the middle of a drag. That is no rest.
+      const { current } = latest;
+      if (current && (current.width !== size.width || current.height !== size.height))
+        settle({ ...current, ...size });
       return;
     }
     const { focus: place, zoom, shown } = held.current;
@@ -135,6 +138,7 @@ export function useCamera(props: WarningMapProps, jumpTo: JumpTo | null): Camera
         if (latest.current === null || !isLeaving(latest.current, camera)) return;
         latest.current = { ...latest.current, ...camera };
         setView(latest.current);
+        if (!held.current) onViewPassing(boundsOf(latest.current));
       },
       onRest: (camera: Camera) => {
         if (latest.current === null) return;
@@ -154,7 +158,7 @@ export function useCamera(props: WarningMapProps, jumpTo: JumpTo | null): Camera
         settle({ ...latest.current, ...camera });
       },
     };
-  }, [onUserMove, settle]);
+  }, [onUserMove, onViewPassing, settle]);
 
   return { view, ...handlers };
 }

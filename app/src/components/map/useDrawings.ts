@@ -56,10 +56,10 @@ export function useDrawings(
   const offered = useSquares(offeredCellIds);
   const cell = useSquares(outlinedCellId ? [outlinedCellId] : NONE);
   const halo = useDisc(walker, walker?.accuracyM);
-  const arrow = useMemo(
-    () => (walker && wayOut && !isDistant ? [[arrowCorners(walker, wayOut, zoom)]] : NONE),
-    [walker, wayOut, isDistant, zoom],
-  );
+  const arrow = useMemo(() => {
+    const corners = walker && wayOut && !isDistant && arrowCorners(walker, wayOut, zoom);
+    return corners ? [[corners]] : NONE;
+  }, [walker, wayOut, isDistant, zoom]);
   const marked = circles.find(({ cellId }) => cellId === markedCellId);
   const mark = useDisc(marked && areaCentre(marked), marked?.radiusM);
   const moved = useSameItems(pins.filter(({ pin, place }) => place !== pin));

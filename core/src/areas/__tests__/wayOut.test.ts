@@ -50,6 +50,15 @@ test('it goes round a fight when that is not much further', () => {
   expect(wayOut(HERE, withSouth({ otherCategories: ['fight'] })).direction).toMatch(/^[ew]$/);
 });
 
+test('it says where its line would go on into a higher level', () => {
+  const holding = areaAt(HERE, 0, 320);
+  expect(wayOut(HERE, [holding, areaAt(HERE, 180, 500)])).toMatchObject({ direction: 's', worseAtM: null });
+  expect(wayOut(HERE, [holding, areaAt(HERE, 180, 500, 400, 3)])).toMatchObject({
+    direction: 's',
+    worseAtM: expect.closeTo(100, 3),
+  });
+});
+
 test('there is none when a higher level lies all round', () => {
   const ring = COMPASS_POINTS.map((direction) => areaAt(HERE, bearingOf(direction), 600, 400, 3));
   expect(wayOut(HERE, [areaAt(HERE, 0, 0), ...ring])).toBeNull();

@@ -54,6 +54,7 @@ export const mapProps = (changes) => ({
   onContactPress: jest.fn(),
   onUserMove: jest.fn(),
   onViewChange: jest.fn(),
+  onViewPassing: jest.fn(),
   onCellPress: jest.fn(),
   ...changes,
 });

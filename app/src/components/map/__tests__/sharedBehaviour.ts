@@ -82,6 +82,16 @@ export function behavesLikeAWarningMap(library) {
     expect(screen.getAllByTestId('area-badge').length).toBeLessThan(20);
   });
 
+  test('a drag tells what it passes, and is no rest though the insets change under it', async () => {
+    const { props, update } = await open();
+    props.onViewChange.mockClear();
+    library.drag();
+    library.move(ELSEWHERE, 15);
+    update({ insets: { top: 0, bottom: 200 } });
+    expect(distanceM(centreOf(props.onViewPassing.mock.lastCall[0]), ELSEWHERE)).toBeLessThan(1);
+    expect(props.onViewChange).not.toHaveBeenCalled();
+  });
+
   test('one update redraws one badge', async () => {
     const [first, ...others] = [-1000, 0, 1000].map((metres) =>
       areaAt(`${metres}`, destination(HOME, 0, metres)),
@@ -111,12 +121,23 @@ export function behavesLikeAWarningMap(library) {
   });
 
   test('the way out is a straight arrow from the walker to its end', async () => {
-    const { update } = await open({ wayOut: { metres: 300, direction: 'sw' } });
+    const { update } = await open({ wayOut: { metres: 300, direction: 'sw', worseAtM: null } });
     const [[[tip, ...corners]]] = library.polygons('way-out');
     expect(distanceM(tip, destination(HOME, 225, 300))).toBeLessThan(1);
     expect(Math.min(...corners.map((corner) => distanceM(corner, HOME)))).toBeLessThan(15);
     update({ wayOut: null });
     expect(library.polygons('way-out')).toEqual([]);
+  });
+
+  test('a short way out is drawn long enough to be seen, but never into something worse', async () => {
+    const wayOut = { metres: 20, direction: 's', worseAtM: null };
+    const lengthsM = () => library.polygons('way-out').map(([[tip]]) => Math.round(distanceM(HOME, tip)));
+    const { update } = await open({ wayOut });
+    expect(lengthsM()).toEqual([166]);
+    update({ wayOut: { ...wayOut, worseAtM: 120 } });
+    expect(lengthsM()).toEqual([90]);
+    update({ wayOut: { ...wayOut, worseAtM: 60 } });
+    expect(lengthsM()).toEqual([]);
   });
 
   test('A9: the levels differ by numeral and by outline', async () => {

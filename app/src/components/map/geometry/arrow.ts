@@ -1,16 +1,20 @@
-import { bearingOf, RADIANS_PER_DEGREE, type LatLng, type WayOut } from '@cwm/core';
+import { bearingOf, RADIANS_PER_DEGREE, WAY_OUT_ROOM_M, type LatLng, type WayOut } from '@cwm/core';
 import type { Box } from './boxes';
 import { metresPerPoint, offsetOf, placeAt, type Camera, type Offset } from './viewport';
 
-/** In points. It is drawn no shorter than this, or the walker's dot would hide it. */
+/** In points. */
 const ARROW = { minLength: 44, shaft: 7, headWidth: 22, headLength: 17 };
 /** Enough to keep badges off the part of it that a screen can show. */
 const MAX_BOXES = 24;
 
-type Way = Pick<WayOut, 'metres' | 'direction'>;
+type Way = Pick<WayOut, 'metres' | 'direction' | 'worseAtM'>;
 
-const lengthOf = (from: LatLng, { metres }: Way, zoom: number): number =>
-  Math.max(ARROW.minLength, metres / metresPerPoint(from.lat, zoom));
+/** A short way is drawn longer, or the walker's dot would hide it. It still stops short of anything worse. */
+function lengthOf(from: LatLng, { metres, worseAtM }: Way, zoom: number): number {
+  const scale = metresPerPoint(from.lat, zoom);
+  const safeLength = ((worseAtM ?? Infinity) - WAY_OUT_ROOM_M) / scale;
+  return Math.max(metres / scale, Math.min(ARROW.minLength, safeLength));
+}
 
 function turned({ direction }: Way, along: number, aside: number): Offset {
   const angle = bearingOf(direction) * RADIANS_PER_DEGREE;
@@ -18,10 +22,11 @@ function turned({ direction }: Way, along: number, aside: number): Offset {
   return { x: along * sin + aside * cos, y: aside * sin - along * cos };
 }
 
-/** The corners of a straight arrow from the walker to the end of their way out, beginning with its tip. */
-export function arrowCorners(from: LatLng, way: Way, zoom: number): LatLng[] {
+/** The corners of a straight arrow along the way out, beginning with its tip. Null if not even its head fits. */
+export function arrowCorners(from: LatLng, way: Way, zoom: number): LatLng[] | null {
   const length = lengthOf(from, way, zoom);
   const neck = length - ARROW.headLength;
+  if (neck < 0) return null;
   const side = (sign: number): Offset[] => [
     turned(way, neck, (sign * ARROW.headWidth) / 2),
     turned(way, neck, (sign * ARROW.shaft) / 2),

@@ -19,6 +19,7 @@ import {
 } from '../viewModel/useAreaRows';
 import type { StatusSubject } from '../viewModel/useStatus';
 import { useSurroundings } from '../viewModel/useSurroundings';
+import { describeViewDoubt, useViewDoubt } from '../viewModel/useViewDoubt';
 import { AreaDisc } from './AreaDisc';
 import { WorstPlaces } from './WorstPlaces';
 
@@ -105,14 +106,16 @@ export function NearbyList({ view, first, ...open }: NearbyProps): ReactElement 
   const { nearby, eventOf, doubt, knownOnlySince } = useSurroundings();
   const nearWalker = nearby.map(({ area }) => area);
   const inView = useAreasOnScreen(view);
+  const viewDoubt = useViewDoubt(view);
   const isViewFirst = first === 'view';
+  const whyUnsure = isViewFirst ? viewDoubt && describeViewDoubt(viewDoubt) : doubt && t(`status.${doubt}`);
   const [leading, following] = isViewFirst ? [inView, nearWalker] : [nearWalker, inView];
   const listed = new Set(leading.map(eventOf));
   const others = following.filter((area) => !listed.has(eventOf(area)));
   return (
     <>
-      {!isViewFirst && doubt && <Notice icon="info" text={t(`status.${doubt}`)} />}
-      {leading.length === 0 && (isViewFirst || !doubt) && (
+      {whyUnsure !== null && <Notice icon="info" text={whyUnsure} />}
+      {leading.length === 0 && whyUnsure === null && (
         <Text variant="label">{t(isViewFirst ? 'view.noneShown' : 'status.clear')}</Text>
       )}
       <Rows {...open} areas={leading} rowPer="event" />

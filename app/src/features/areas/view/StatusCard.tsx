@@ -1,3 +1,4 @@
+import type { Bounds } from '@cwm/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +11,7 @@ import { LEVEL_COLOURS, useTheme } from '../../../theme/theme';
 import { useIsCramped, useIsShort } from '../../../theme/useIsCramped';
 import { useAreaStyles } from '../styles/areas.styles';
 import type { AreaStatus, QuietStatus } from '../viewModel/status';
-import { useStatus, type LookAhead, type StatusSubject } from '../viewModel/useStatus';
+import { useStatus, type StatusSubject } from '../viewModel/useStatus';
 import { AreaDisc } from './AreaDisc';
 import { WayOutStrip } from './WayOutStrip';
 import { WorstPlaces } from './WorstPlaces';
@@ -125,17 +126,17 @@ function SubjectTag({
 }
 
 interface Props {
-  /** Set while the map shows some other place, so that the card has to say what it speaks of. */
-  readonly lookAhead: LookAhead | null;
+  /** Set once the user has moved the map. A tag then says whether the card speaks of the view or the walker. */
+  readonly chosenView: Bounds | null;
   readonly onPress: (subject: StatusSubject) => void;
 }
 
-export function StatusCard({ lookAhead, onPress }: Props): ReactElement {
+export function StatusCard({ chosenView, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useAreaStyles();
   const theme = useTheme();
-  const { subject, status } = useStatus(lookAhead);
-  const tag = lookAhead && t(subject === 'view' ? 'view.tag' : 'status.whereYouAre');
+  const { subject, status } = useStatus(chosenView);
+  const tag = chosenView && t(subject === 'view' ? 'view.tag' : 'status.whereYouAre');
   const fill = 'level' in status ? LEVEL_COLOURS[status.level].fill : undefined;
   const spoken = 'level' in status ? status.spoken : `${status.headline}. ${status.detail}`;
   return (

@@ -3,12 +3,12 @@ import { t } from '../../../locales/i18n';
 import type { Doubt } from './useSurroundings';
 import type { WorstPlace } from './worstPlaces';
 
-interface Words {
+export interface StatusWords {
   readonly headline: string;
   readonly detail: string;
 }
 
-export interface AreaStatus extends Words {
+export interface AreaStatus extends StatusWords {
   readonly face: 'inside' | 'close' | 'far';
   readonly category: Category;
   readonly level: Level;
@@ -23,7 +23,7 @@ export interface AreaStatus extends Words {
   readonly spoken: string;
 }
 
-export interface QuietStatus extends Words {
+export interface QuietStatus extends StatusWords {
   readonly face: Doubt | 'clear' | 'notLoaded';
   /** What is left of the detail when large text leaves no room for it. */
   readonly shortDetail: string | null;
@@ -35,7 +35,7 @@ export const asSentences = (...parts: readonly (string | null | false)[]): strin
   parts.flatMap((part) => (part ? part.replace(/\.$/, '') : [])).join('. ');
 
 /** A server that has just started cannot vouch for the time before, and the all-clear says so. */
-export function clearStatus({ headline, detail }: Words, knownOnlySince: string | null): QuietStatus {
+export function clearStatus({ headline, detail }: StatusWords, knownOnlySince: string | null): QuietStatus {
   const since = knownOnlySince && t('status.since', { time: knownOnlySince });
   return { face: 'clear', headline, detail: since ? `${detail} ${since}` : detail, shortDetail: since };
 }

@@ -23,6 +23,8 @@ import { selectEventOf, type EventOf } from './selectEvents';
 
 /** Ages are given in minutes. */
 export const AGE_TICK_MS = 5 * SECOND_MS;
+/** A fix that is better than this is taken at its word, since an edge is no more exact. */
+const ROUGH_FIX_M = 30;
 
 /** Why the app cannot say that all is clear. */
 export type Doubt = 'noLocation' | 'weak' | 'locating' | 'offline' | 'loading';
@@ -34,7 +36,10 @@ export interface Surroundings {
   readonly surelyInside: { readonly area: WarningArea; readonly level: Level } | null;
   readonly eventOf: EventOf;
   readonly wayOut: WayOut | null;
+  /** The walker is in an area, or has left one and is still near an edge. */
   readonly hasBeenInside: boolean;
+  /** The fix is too rough to rule out that the walker is in an area. */
+  readonly mayBeInside: boolean;
   readonly courseDeg: number | null;
   readonly doubt: Doubt | null;
   /** The clock time before which a freshly started server knows of no report. */
@@ -48,6 +53,11 @@ const selectNearby = createSelector(
   [selectPosition, selectAreas, selectCourse],
   (position, areas, courseDeg) => (position ? nearbyAreas(position, areas, courseDeg) : []),
 );
+
+function selectMayBeInside(state: State): boolean {
+  const accuracyM = selectPosition(state)?.accuracyM ?? 0;
+  return accuracyM > ROUGH_FIX_M && selectNearby(state).some(({ edgeM }) => edgeM < accuracyM);
+}
 
 const selectSurelyInside = createSelector(
   [(state: State) => (selectPosition(state) ? null : selectFix(state, 'any')), selectAreas],
@@ -80,6 +90,7 @@ export function useSurroundings(): Surroundings {
     eventOf: useAppSelector(selectEventOf),
     wayOut: useAppSelector(selectShownWayOut),
     hasBeenInside: useAppSelector((state) => state.wayOut.hasBeenInside),
+    mayBeInside: useAppSelector(selectMayBeInside),
     courseDeg: useAppSelector(selectCourse),
     doubt: useAppSelector(selectDoubt),
     knownOnlySince: useAppSelector((state) => {

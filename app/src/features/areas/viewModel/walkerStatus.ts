@@ -48,7 +48,7 @@ function insideFace(
 }
 
 function outsideFace(event: WarningEvent, level: Level, front: Approach, around: Surroundings): Face {
-  const { courseDeg, hasBeenInside, now } = around;
+  const { courseDeg, hasBeenInside, mayBeInside, now } = around;
   const what = describeEvent(event);
   const where = describeWhere(front, courseDeg);
   const common = { face: isClose(front) ? 'close' : 'far', level, what, wayOut: null } as const;
@@ -58,7 +58,7 @@ function outsideFace(event: WarningEvent, level: Level, front: Approach, around:
     return { ...common, headline: where, detail: describeSize(event, now), spoken };
   }
   // To someone who has been following a way out, "20 m west" in large letters reads as the next step.
-  const headline = t('area.outside');
+  const headline = t(mayBeInside ? 'area.maybeInside' : 'area.outside');
   const detail = `${t('area.edge', { where })} · ${describeFreshness(event, now)}`;
   return { ...common, headline, detail, spoken: asSentences(headline, what) };
 }
@@ -74,7 +74,8 @@ function eventStatus([first, ...rest]: readonly [Approach, ...Approach[]], aroun
     : outsideFace(event, level, front, around);
   const isLoneFight = event.areas.length === 1 && hasFight(first.area);
   const fight = isLoneFight ? undefined : nearestFight(nearby);
-  const places = describeWorstPlaces(fight, worstAbove(own, front.area.level), courseDeg);
+  const higher = worstAbove([...own, ...nearby.filter(isClose)], front.area.level);
+  const places = describeWorstPlaces(fight, higher, courseDeg);
   const count = t('status.count', { count: nearby.length });
   return {
     ...face,

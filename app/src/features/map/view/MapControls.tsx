@@ -88,7 +88,7 @@ function MainControls({ model, alerts }: PartProps): ReactElement {
           )}
         </View>
       </View>
-      <StatusCard lookAhead={model.lookAhead} onPress={model.openNearby} />
+      <StatusCard chosenView={model.chosenView} onPress={model.openNearby} />
       <MapCredit />
     </View>
   );

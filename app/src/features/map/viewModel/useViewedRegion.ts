@@ -1,5 +1,13 @@
-import { blockAround, centreOf, tileOf, type Bounds, type MapView, type TileId } from '@cwm/core';
-import { useEffect, useState } from 'react';
+import {
+  blockAround,
+  centreOf,
+  regionsCover,
+  tileOf,
+  type Bounds,
+  type MapView,
+  type TileId,
+} from '@cwm/core';
+import { useCallback, useEffect, useState } from 'react';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
 import { regionViewed, regionViewedWithoutLocation } from '../../../store/areas/regionSlice';
 import { selectShownTileIds, selectWantedTileIds } from '../../../store/areas/selectors';
@@ -10,22 +18,23 @@ import { selectAreasOutage } from '../../../store/link/selectors';
 const PLACE_ZOOM = 10;
 
 interface ViewedRegion {
+  /** Where the map last came to rest. Only this decides what is loaded. */
   readonly view: MapView | null;
-  readonly setView: (view: MapView) => void;
+  /** The same, but it also keeps up during a drag. */
+  readonly visibleBounds: Bounds | null;
+  readonly onViewChange: (view: MapView) => void;
+  readonly onViewPassing: (bounds: Bounds) => void;
   /** The region tiles that the map does not grey out. */
   readonly shownTileIds: readonly TileId[];
   /** Part of the view is grey, and is not about to load. */
   readonly partlyUnloaded: boolean;
 }
 
-function isCovered({ south, west, north, east }: Bounds, tileIds: readonly TileId[]): boolean {
-  return [south, north].every((lat) => [west, east].every((lng) => tileIds.includes(tileOf({ lat, lng }))));
-}
-
 /** Loads the region that the user has moved the map to, beside the walker's own. */
 export function useViewedRegion(following: boolean): ViewedRegion {
   const { dispatch } = useRuntime();
   const [view, setView] = useState<MapView | null>(null);
+  const [passing, setPassing] = useState<Bounds | null>(null);
   const centreTileId = useAppSelector((state) => state.region.centreTileId);
   const wantedTileIds = useAppSelector(selectWantedTileIds);
   const shownTileIds = useAppSelector(selectShownTileIds);
@@ -34,7 +43,8 @@ export function useViewedRegion(following: boolean): ViewedRegion {
   const isBrowsing = lacksLocation || !following;
 
   // Looking around inside the walker's block sends nothing, so it cannot narrow down where they are.
-  const isElsewhere = view && isBrowsing && !isCovered(view, centreTileId ? blockAround(centreTileId) : []);
+  const isElsewhere =
+    view && isBrowsing && !regionsCover(centreTileId ? blockAround(centreTileId) : [], view);
   const viewedTileId = isElsewhere ? tileOf(centreOf(view)) : null;
   useEffect(() => {
     dispatch(regionViewed(viewedTileId));
@@ -47,8 +57,13 @@ export function useViewedRegion(following: boolean): ViewedRegion {
 
   return {
     view,
-    setView,
+    visibleBounds: passing ?? view,
+    onViewChange: useCallback((atRest) => {
+      setView(atRest);
+      setPassing(null);
+    }, []),
+    onViewPassing: setPassing,
     shownTileIds,
-    partlyUnloaded: view !== null && wantedTileIds.length > 0 && !isCovered(view, expectedTileIds),
+    partlyUnloaded: view !== null && wantedTileIds.length > 0 && !regionsCover(expectedTileIds, view),
   };
 }

@@ -1,4 +1,4 @@
-import { asOneEvent, extentOf, type MapView, type WarningArea } from '@cwm/core';
+import { asOneEvent, extentOf, type Bounds, type MapView, type WarningArea } from '@cwm/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import type { WarningMapProps } from '../../../components/map/mapProps';
@@ -10,7 +10,7 @@ import { selectPairing } from '../../../store/contacts/selectors';
 import { selectHeading, selectWalker } from '../../../store/position/selectors';
 import { selectCanReport } from '../../../store/reports/selectors';
 import { selectEventOf } from '../../areas/viewModel/selectEvents';
-import type { LookAhead, StatusSubject } from '../../areas/viewModel/useStatus';
+import type { StatusSubject } from '../../areas/viewModel/useStatus';
 import { selectShownWayOut } from '../../areas/viewModel/useSurroundings';
 import { useReportSquares, type ReportSquares } from '../../report/viewModel/useReportSquares';
 import { useStreets } from '../../streets/viewModel/useStreets';
@@ -28,7 +28,8 @@ export interface MapControlsModel {
   readonly hasWalker: boolean;
   readonly canReport: boolean;
   readonly following: boolean;
-  readonly lookAhead: LookAhead | null;
+  /** What the map shows, once the user has moved it. */
+  readonly chosenView: Bounds | null;
   readonly recentre: () => void;
   readonly openReport: () => void;
   readonly openNearby: (first: StatusSubject) => void;
@@ -67,18 +68,21 @@ export function useWarningMap(): WarningMapModel {
     return areas.length > 0 ? { kind: 'circle', ...extentOf(areas) } : null;
   }, [sheet, markedCellId, getState]);
   const { focus, following, isMovedByUser, follow, letGo } = useMapFocus(subject);
-  const { view, setView, shownTileIds, partlyUnloaded } = useViewedRegion(following);
+  const { view, visibleBounds, onViewChange, onViewPassing, shownTileIds, partlyUnloaded } =
+    useViewedRegion(following);
   const isWithWalker = !isMovedByUser && sheet?.kind !== 'contact';
   const streets = useStreets(onScreen ? view : null, isWithWalker, sheet?.kind === 'report');
   // Wherever the map was left before a tapped alert, it returns to the walker afterwards.
   useEffect(follow, [requests, follow]);
 
-  const latestView = useRef(view);
-  useEffect(() => void (latestView.current = view), [view]);
+  const latestView = useRef(visibleBounds);
+  useEffect(() => {
+    latestView.current = visibleBounds;
+  }, [visibleBounds]);
   const walker = useAppSelector(selectWalker);
   const hasWalker = walker !== null;
   const canReport = useAppSelector(selectCanReport);
-  const chosenView = isMovedByUser ? view : null;
+  const chosenView = isMovedByUser ? visibleBounds : null;
   const controls = useMemo(
     (): MapControlsModel => ({
       conditions: { streetNotices: streets.notices, partlyUnloaded },
@@ -88,7 +92,7 @@ export function useWarningMap(): WarningMapModel {
       hasWalker,
       canReport,
       following,
-      lookAhead: chosenView && { view: chosenView, partlyUnloaded },
+      chosenView,
       recentre: follow,
       openReport() {
         // The report is about where the walker is, wherever the map was.
@@ -135,7 +139,8 @@ export function useWarningMap(): WarningMapModel {
         [navigation],
       ),
       onUserMove: letGo,
-      onViewChange: setView,
+      onViewChange,
+      onViewPassing,
     },
     view,
     controls,
