@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { AppFrame } from './src/features/shell/view/AppFrame';
+import { CrashScreen } from './src/features/shell/view/CrashScreen';
 import { StartupScreen } from './src/features/shell/view/StartupScreen';
 import { useStartup } from './src/features/shell/viewModel/useStartup';
 import { RuntimeContext } from './src/hooks/useRuntime';
@@ -18,17 +20,25 @@ interface Props {
 
 export function App({ loadRuntime, services }: Props): ReactElement {
   const startup = useStartup(loadRuntime, services);
+  const { runtime, emergency } = startup;
   return (
     <I18nextProvider i18n={i18n}>
       <SafeAreaProvider>
-        {startup.runtime ? (
-          <RuntimeContext value={startup.runtime}>
-            <Provider store={startup.runtime.store}>
-              <AppFrame>
-                <RootNavigator />
-              </AppFrame>
-            </Provider>
-          </RuntimeContext>
+        {runtime ? (
+          <ErrorBoundary
+            onError={() => runtime.recordFailure('screen.threw')}
+            fallbackRender={({ resetErrorBoundary }) => (
+              <CrashScreen emergency={emergency} restart={resetErrorBoundary} />
+            )}
+          >
+            <RuntimeContext value={runtime}>
+              <Provider store={runtime.store}>
+                <AppFrame>
+                  <RootNavigator />
+                </AppFrame>
+              </Provider>
+            </RuntimeContext>
+          </ErrorBoundary>
         ) : (
           <StartupScreen {...startup} />
         )}
