@@ -38,6 +38,7 @@ function notificationOf(runtime: Runtime, pairing: Pairing, lead: AreaEntry): Lo
     channel: 'contacts',
     title: t(lead.isRise ? 'contacts.entered.riseTitle' : 'contacts.entered.title', { name }),
     body: [describeEntry(runtime, lead), ...others].join('\n'),
+    namesFight: lead.category === 'fight',
     target: { pairingId },
   };
 }

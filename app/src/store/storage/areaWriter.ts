@@ -64,7 +64,7 @@ export function createAreaWriter(
   let changedAt: number | null = null;
   let writing: Promise<unknown> = Promise.resolve();
   const hasChanged = changeWatcher();
-  hasChanged(getState().areas, getState().region.synced);
+  hasChanged(getState().areas, getState().region.synced, getState().region.centreTileId);
 
   const pauseLeftMs = (): number => Math.max(0, written.pauseMs - Math.abs(system.now() - (written.at ?? 0)));
   // The block that the walker has left must leave no trace.
@@ -119,7 +119,7 @@ export function createAreaWriter(
   function writeIfDue(afterMs: number, earlyMs: number): void {
     const state = getState();
     const now = system.now();
-    if (hasChanged(state.areas, state.region.synced)) changedAt ??= now;
+    if (hasChanged(state.areas, state.region.synced, state.region.centreTileId)) changedAt ??= now;
     if (changedAt === null || !hasElapsed(afterMs, changedAt, now)) return;
     const isDue = selectIsDozing(state)
       ? hasElapsed(DOZING_WRITE_EVERY_MS, written.at, now)

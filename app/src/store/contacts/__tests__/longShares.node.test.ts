@@ -21,7 +21,7 @@ test('a second fight, an hour after the first, around a sharer at a rally, reach
   b.os.notifications.length = 0;
   world.reportAt(0, 0, 'fight');
   await rest(a, 5 * MINUTE_MS);
-  expect(b.os.notifications.map(({ body }) => body)).toEqual([fight]);
+  expect(b.os.notifications).toMatchObject([{ body: fight, namesFight: true }]);
 });
 
 test('an offline Stop still arrives after a short share that runs out offline', async () => {
