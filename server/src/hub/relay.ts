@@ -52,7 +52,8 @@ export class Relay {
     ) {
       return finish(serverFull('joinedChannels'));
     }
-    work.charge(member.addressRange, sides.size * WORK.channel);
+    // Tokens are charged before they are stored, or many joins at once would all slip in under the allowance.
+    work.charge(member.addressRange, sides.size * (WORK.channel + (token ? WORK.pushToken : 0)));
 
     const mailboxes = [...sides].map(([channelId, side]) => this.enter(member, channelId, side));
     const givenUp = before.filter((mailbox) => !mailboxes.includes(mailbox));
@@ -154,9 +155,9 @@ export class Relay {
         }));
         const deletes = keysToClear.filter((key) => read('pushTokens', key)).map(pushTokenId);
         const puts = token ? tokenPuts(keysToSet, token, addressRange, read, now) : [];
-        return { result: { held, tokensWritten: deletes.length + puts.length }, deletes, puts };
+        return { result: held, deletes, puts };
       },
-      done: ({ held, tokensWritten }) => {
+      done: (held) => {
         const frames = held
           .flatMap(({ mailbox, key, heldMessage: stored }) => {
             const heldMessage = newerOf(stored, member.messagesDuringJoin?.get(key));
@@ -165,7 +166,7 @@ export class Relay {
           .sort((a, b) => a.heldMessage.arrival - b.heldMessage.arrival)
           .map(({ mailbox, heldMessage }) => frameFor(mailbox, heldMessage));
         member.messagesDuringJoin = undefined;
-        this.context.work.charge(addressRange, frames.length * WORK.answer + tokensWritten * WORK.pushToken);
+        this.context.work.charge(addressRange, frames.length * WORK.answer);
         if (frames.length > 0) member.peer.sendAll(frames);
         finish();
       },

@@ -12,7 +12,7 @@ export const WORK = {
   regionTile: 1,
   /** Listening to one channel, and reading what is held for it. */
   channel: 5,
-  /** Storing or deleting one channel's push token. */
+  /** Storing one channel's push token, and deleting it later. */
   pushToken: 8,
   /** A frame that is sent in answer, and each byte of it that has to be serialised first. */
   answer: 1,

@@ -20,8 +20,17 @@ test('joins of 64 channels with new push tokens use up an allowance in under 200
   expect(answers.lastIndexOf('ack')).toBeLessThan(200);
 });
 
-describeWithValkey('while 300 such joins from one address wait for Valkey', () => {
+describeWithValkey('while many such joins from one address wait for Valkey', () => {
   const { cleanUps, newValkey, newStore } = withValkeyService();
+
+  test('they are charged as they come, so that no more of them fit the allowance', async () => {
+    const { hub, connect } = createTestHub({}, { store: await newStore(await newValkey()) });
+    cleanUps.push(() => hub.stop());
+    const clients = times(300, () => connect(HEAVY));
+    const waiting = clients.filter((client) => client.say(heavyJoin()).length === 0 && client.isOpen);
+    expect(waiting.length).toBeGreaterThan(100);
+    expect(waiting.length).toBeLessThan(200);
+  });
 
   test("another address's report and join overtake them", async () => {
     const { hub, connect } = createTestHub({}, { store: await newStore(await newValkey()) });
@@ -36,7 +45,7 @@ describeWithValkey('while 300 such joins from one address wait for Valkey', () =
       client.say(message);
       return client;
     };
-    times(300, () => ask(HEAVY, heavyJoin()));
+    times(150, () => ask(HEAVY, heavyJoin()));
     const contact = ask('192.0.2.1', {
       kind: 'join',
       channels: [{ channelId: newDevice(), side: 0 }],
@@ -51,7 +60,7 @@ describeWithValkey('while 300 such joins from one address wait for Valkey', () =
       deviceHash: newDevice(),
     });
 
-    await until(() => answered.length === 302);
+    await until(() => answered.length === 152);
     expect(kindsOf([...contact.take(), ...reporter.take()])).toEqual(['ack', 'reported']);
     expect(answered.indexOf(contact)).toBeLessThanOrEqual(2);
     expect(answered.indexOf(reporter) - answeredBefore).toBeLessThanOrEqual(2);
