@@ -111,6 +111,24 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await inspect(secondTab, `${look}/27-second-tab`);
   });
 
+  test(`Check this phone is accessible and clips nothing: ${look}`, async ({ town }) => {
+    const { page, words, button, text } = await town.phone(options);
+    const see = (name) => inspect(page, `${look}/${name}`);
+    await button(words.settings.title).click();
+    await button(words.checkup.title).click();
+    await see('28-checkup');
+    await button(words.checkup.fix.turnOn).click();
+    await town.server.kill();
+    await button(words.checkup.fix.reconnect).scrollIntoViewIfNeeded();
+    await see('29-checkup-offline');
+    await button(words.checkup.test.send).click();
+    await text(startingWith(words.checkup.test.due)).waitFor();
+    await see('30-checkup-test');
+    await button(words.checkup.text.show).click();
+    await button(words.checkup.text.share).scrollIntoViewIfNeeded();
+    await see('31-checkup-text');
+  });
+
   test(`the contact screens are accessible and clip nothing: ${look}`, async ({ town }) => {
     const camera = await launchWithCamera();
     const phone = await town.phone(options);

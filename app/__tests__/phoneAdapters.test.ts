@@ -18,6 +18,8 @@ jest.mock('expo-camera', () => ({
 }));
 jest.mock('expo-linking', () => ({}));
 jest.mock('expo-haptics', () => ({}));
+jest.mock('expo-battery', () => ({ isBatteryOptimizationEnabledAsync: async () => false }));
+jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('@react-native-async-storage/async-storage', () => mockSystem.storage);
 jest.mock('@react-native-community/netinfo', () => mockSystem.netInfo);
 jest.mock('expo-task-manager', () => ({ defineTask: (name, run) => (mockSystem.tasks[name] = run) }));

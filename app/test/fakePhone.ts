@@ -47,6 +47,12 @@ export function fakePhone(
   const appState = (): AppState => (os.inFront ? 'active' : 'background');
 
   const services: Services = {
+    battery: {
+      isOptimised: async () => os.isBatteryOptimised,
+      async openSetting() {
+        os.opened.push('battery setting');
+      },
+    },
     billing: fakeBilling(os, now),
     camera: { getPermission: async () => os.access.camera, requestPermission: prompt('camera') },
     claimStorage: async () => undefined,
@@ -106,8 +112,15 @@ export function fakePhone(
     },
     push,
     secureStorage: os.secureStorage,
+    shareSheet: {
+      async offer(text) {
+        os.sharedTexts.push(text);
+        return 'offered';
+      },
+    },
     storage: os.storage,
     streets: os.streets,
+    versions: { app: '3.0.0 (7)', system: 'Android 15, Acme' },
     system: {
       now,
       uptimeMs: () => performance.now(),
@@ -121,7 +134,7 @@ export function fakePhone(
         timeZone: os.timeZone,
         usesFeet: os.usesFeet,
       }),
-      openSettings: async () => void os.opened.push('settings'),
+      openSettings: async (page) => void os.opened.push(page ? `${page} settings` : 'settings'),
       dial: async (number: string) => void os.opened.push(`tel:${number}`),
       vibrate: (outcome: string) => void os.vibrations.push(outcome),
     },

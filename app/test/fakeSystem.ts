@@ -70,6 +70,9 @@ export function fakeSystem() {
     /** Of a connection's download. */
     bytesPerSecond: Infinity,
     storeReachable: true,
+    /** Null on an iPhone. */
+    isBatteryOptimised: null as boolean | null,
+    sharedTexts: [] as string[],
     task: null as (LocationTaskOptions & { accuracy: string }) | null,
     watchers: new Set<(fix: PrecisePosition) => void>(),
     compasses: new Set<(degrees: number | null) => void>(),

@@ -1,4 +1,5 @@
 export * from './areas';
+export * from './arrivals';
 export * from './clocks';
 export * from './contacts';
 export * from './geo';

@@ -7,6 +7,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CheckupScreen } from '../features/checkup/view/CheckupScreen';
 import { ContactDetailScreen } from '../features/contacts/view/ContactDetailScreen';
 import { ContactsScreen } from '../features/contacts/view/ContactsScreen';
 import { WarningMapScreen } from '../features/map/view/WarningMapScreen';
@@ -64,6 +65,7 @@ export function RootNavigator(): ReactElement {
               options={{ statusBarStyle: isUnlocked && !dark ? 'dark' : 'light' }}
             />
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Checkup" component={CheckupScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
             <Stack.Screen name="Contacts" component={ContactsScreen} />
             {isUnlocked && <Stack.Screen name="Pair" component={PairScreen} />}

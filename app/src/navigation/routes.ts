@@ -7,6 +7,7 @@ export type Routes = {
   /** The Map, or the Paywall in its place. */
   Home: { show?: NotificationTarget } | undefined;
   Settings: undefined;
+  Checkup: undefined;
   Privacy: undefined;
   Contacts: undefined;
   Pair: undefined;

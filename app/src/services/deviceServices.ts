@@ -1,5 +1,6 @@
 import { createLocalPushGateway } from '@cwm/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { battery } from './battery';
 import { createLocalBilling } from './billing';
 import { camera } from './camera';
 import { claimStorage } from './claimStorage';
@@ -11,11 +12,14 @@ import { locationTask } from './locationTask';
 import { createNetwork } from './network';
 import { notifications } from './notifications';
 import { secureStorage } from './secureStorage';
+import { shareSheet } from './shareSheet';
 import { createStreets } from './streets';
 import { system } from './system';
 import type { Services } from './types';
+import { versions } from './versions';
 
 export const deviceServices: Services = {
+  battery,
   billing: createLocalBilling(AsyncStorage, system.now),
   camera,
   claimStorage,
@@ -28,7 +32,9 @@ export const deviceServices: Services = {
   notifications,
   push: createLocalPushGateway(),
   secureStorage,
+  shareSheet,
   storage: AsyncStorage,
   streets: createStreets(config.tileUrl),
   system,
+  versions,
 };

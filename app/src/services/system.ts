@@ -1,8 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
 import * as Haptics from 'expo-haptics';
+import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Linking from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import type { AppState as AppStateName, SystemService } from './types';
 
 // Left on, this polls Google. Our own socket tells whether the server can be reached.
@@ -48,7 +49,11 @@ export const system: SystemService = {
       usesFeet: measurementSystem ? measurementSystem === 'us' : regionCode === 'US',
     };
   },
-  openSettings: () => Linking.openSettings(),
+  async openSettings(page) {
+    if (page === 'location' && Platform.OS === 'android')
+      await startActivityAsync(ActivityAction.LOCATION_SOURCE_SETTINGS);
+    else await Linking.openSettings();
+  },
   async dial(number) {
     await Linking.openURL(`tel:${number}`);
   },

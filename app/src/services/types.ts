@@ -1,7 +1,9 @@
 import type { Delivery, Level, PrecisePosition, PushGateway, Sha256 } from '@cwm/core';
+import type { BatteryService } from './batteryTypes';
 import type { Billing } from './billing';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { Network } from './network';
+import type { ShareSheetService } from './shareSheetTypes';
 import type { StreetsService } from './streetsTypes';
 import type { TaskPace } from './taskPace';
 
@@ -72,7 +74,7 @@ export interface LocalNotification {
   readonly target?: NotificationTarget;
 }
 
-export type WatchdogId = 'alerts' | 'sharing';
+export type WatchdogId = 'alerts' | 'sharing' | 'test';
 
 export interface NotificationService {
   getPermission(): Promise<Permission>;
@@ -121,7 +123,8 @@ export interface SystemService {
   /** The network is paid for by the byte, as mobile data is. */
   isMetered(): boolean;
   locale(): Locale;
-  openSettings(): Promise<void>;
+  /** The app's own page, or where the system has one that an app may open, that of the location switch. */
+  openSettings(page?: 'location'): Promise<void>;
   dial(number: string): Promise<void>;
   vibrate(outcome: 'success' | 'failure'): void;
 }
@@ -143,8 +146,14 @@ export interface AppConfig {
   readonly edition: 'phone' | 'trial' | 'demo';
 }
 
+export interface Versions {
+  readonly app: string;
+  readonly system: string;
+}
+
 /** Everything outside the store. The store is handed these, so it runs the same with no phone. */
 export interface Services {
+  readonly battery: BatteryService;
   readonly billing: Billing;
   readonly camera: CameraService;
   /** Rejects with `StorageInUse` when another copy of the app is running on the same data. */
@@ -158,7 +167,9 @@ export interface Services {
   readonly notifications: NotificationService;
   readonly push: PushGateway;
   readonly secureStorage: KeyValueStorage;
+  readonly shareSheet: ShareSheetService;
   readonly storage: KeyValueStorage;
   readonly streets: StreetsService;
   readonly system: SystemService;
+  readonly versions: Versions;
 }

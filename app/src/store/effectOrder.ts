@@ -47,6 +47,9 @@ export const EFFECT_ORDER = [
   'postponeNotSharingNotice',
 
   'keepStreets',
+  'noteArrivals',
+  'watchBattery',
+  'endTestAlert',
   'saveChanges',
 
   // After all that send, so that the connection stays up for their messages.

@@ -8,6 +8,8 @@ import { watchOutage, watchRunning } from './alerts/health';
 import { keepStatusNotice } from './alerts/statusNotice';
 import { expireAreas, followWalker } from './areas/effects';
 import { findWayOut } from './areas/wayOut';
+import { endTestAlert } from './checkup/delayedTestAlert';
+import { noteArrivals, watchBattery } from './checkup/effects';
 import { createClock } from './clock/clock';
 import { contactEffects } from './contacts/contactEffects';
 import { watchAccess } from './device/access';
@@ -90,6 +92,9 @@ async function startRuntime(device: Services): Promise<Runtime> {
     keepStatusNotice: keepStatusNotice(runtime),
     ...contactEffects(runtime),
     keepStreets: keepStreets(runtime),
+    noteArrivals: noteArrivals(runtime),
+    watchBattery: watchBattery(runtime),
+    endTestAlert: endTestAlert(runtime),
     saveChanges: persistence.maintain(runtime),
   });
   return runtime;

@@ -6,6 +6,7 @@ import { statusSlice } from './alerts/statusSlice';
 import { areasSlice } from './areas/areasSlice';
 import { regionSlice } from './areas/regionSlice';
 import { wayOutSlice } from './areas/wayOutSlice';
+import { checkupSlice } from './checkup/checkupSlice';
 import { clockSlice } from './clock/clockSlice';
 import { contactsSlice } from './contacts/contactsSlice';
 import { pairingFlowSlice } from './contacts/pairingFlowSlice';
@@ -23,6 +24,7 @@ const slices = combineSlices(
   alertsSlice,
   areasSlice,
   bannerSlice,
+  checkupSlice,
   clockSlice,
   contactsSlice,
   deviceSlice,

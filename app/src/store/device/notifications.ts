@@ -41,7 +41,7 @@ interface Watchdog {
 }
 
 /** An app that the system has ended cannot say so. So the notice is handed to the system in advance. */
-export function createWatchdog(runtime: Runtime, id: WatchdogId): Watchdog {
+export function createWatchdog(runtime: Runtime, id: Exclude<WatchdogId, 'test'>): Watchdog {
   const { notifications } = runtime.services;
   const noticeId = watchdogNoticeId(id);
   // An earlier process may have left one.

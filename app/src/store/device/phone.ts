@@ -36,6 +36,6 @@ export function dial({ services }: Pick<Runtime, 'services'>, number: string): P
 }
 
 /** A browser has no settings to open, so there it says where to look. */
-export function openSystemSettings({ services, dispatch }: Runtime): void {
-  services.system.openSettings().catch(() => dispatch(toastShown(t('common.settingsByHand'))));
+export function openSystemSettings({ services, dispatch }: Runtime, page?: 'location'): void {
+  services.system.openSettings(page).catch(() => dispatch(toastShown(t('common.settingsByHand'))));
 }

@@ -8,6 +8,7 @@ import { EFFECT_ORDER } from '../effectOrder';
  * phone's owner reported: `network.report`, `system.vibrate` and `crypto.randomBytes`.
  */
 export const RECORDED_CALLS = {
+  battery: ['isOptimised', 'openSetting'],
   billing: ['getPlans', 'purchase', 'restore', 'getEntitlement', 'manage'],
   camera: ['getPermission', 'requestPermission'],
   crypto: ['randomUuid', 'sha256'],
@@ -27,6 +28,7 @@ export const RECORDED_CALLS = {
   ],
   push: ['register', 'unregister'],
   secureStorage: ['getItem', 'setItem', 'removeItem'],
+  shareSheet: ['offer'],
   storage: ['getItem', 'setItem', 'removeItem'],
   streets: ['list', 'fetch', 'forget', 'erase'],
   system: ['openSettings', 'dial'],

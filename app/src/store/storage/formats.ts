@@ -15,6 +15,7 @@ import { NO_ALERTS, storedAlertsSchema } from '../alerts/alertsSlice';
 import { NO_STATUS, storedStatusSchema } from '../alerts/statusSlice';
 import { areaCacheSchema, type AreaCache } from '../areas/cache';
 import { regionSlice } from '../areas/regionSlice';
+import { restoreCheckup, storedArrivalsSchema } from '../checkup/checkupSlice';
 import { clockSlice } from '../clock/clockSlice';
 import { storedFailuresSchema } from '../failures/failuresSlice';
 import { reportsSlice } from '../reports/reportsSlice';
@@ -35,6 +36,7 @@ export const storageKeyOf = (record: string): string => `persist:${record}`;
 const inEveryFormat = {
   alerts: storedAlertsSchema,
   alertStatus: storedStatusSchema.default(NO_STATUS),
+  arrivals: storedArrivalsSchema,
   contacts: storedContactsSchema,
   entitlement: entitlementSchema,
   failures: storedFailuresSchema,
@@ -98,6 +100,7 @@ export function userRecordOf(state: State): Record<string, unknown> {
     // With alerts off the app does not run in a pocket, so it could not erase the AlertLog on time.
     alerts: selectAlertsActive(state) ? alerts : NO_ALERTS,
     alertStatus,
+    arrivals: state.checkup.storedArrivals,
     clockOffsetMs: clock.offsetMs,
     contacts,
     entitlement,
@@ -170,6 +173,7 @@ export async function readStoredState(storage: KeyValueStorage): Promise<StoredS
   if (!user) return { state: {}, isCurrent: true, ...storedAreas };
   const {
     version,
+    arrivals,
     centreTileId,
     lastViewedTileId,
     clockOffsetMs,
@@ -182,6 +186,7 @@ export async function readStoredState(storage: KeyValueStorage): Promise<StoredS
   const state = {
     ...slices,
     areas,
+    checkup: restoreCheckup(arrivals),
     clock: { ...clockSlice.getInitialState(), offsetMs: clockOffsetMs },
     region: { ...regionSlice.getInitialState(), ...known, centreTileId, lastViewedTileId },
     reports: { ...reportsSlice.getInitialState(), ...reports },

@@ -127,6 +127,8 @@ export function PrivacyScreen(): ReactElement {
             others: MAX_OTHER_REGIONS,
           }),
           t('privacy.kept.alerts'),
+          t('privacy.kept.times'),
+          t('privacy.kept.failures', { most: facts.mostFailures }),
           t('privacy.kept.reports'),
           t('privacy.kept.contacts'),
           t('privacy.kept.reset'),

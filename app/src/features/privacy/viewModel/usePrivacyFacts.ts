@@ -2,6 +2,7 @@ import { blockAround, cellBounds, cellsAround, forbidsWholeRegions, tileBounds }
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
 import { selectWantedTileIds } from '../../../store/areas/selectors';
 import { selectChannels, selectContacts } from '../../../store/contacts/selectors';
+import { MAX_FAILURES } from '../../../store/failures/failuresSlice';
 import { selectWalker } from '../../../store/position/selectors';
 import { selectOwnCell } from '../../../store/reports/selectors';
 import { layOutSquares, type SquaresLayout } from './layOutSquares';
@@ -12,6 +13,7 @@ interface PrivacyFacts {
   /** The tile host allows no whole regions, and so sees what is viewed. */
   readonly streetsShowView: boolean;
   readonly isBrowser: boolean;
+  readonly mostFailures: number;
   readonly regions: SquaresLayout | null;
   readonly cells: SquaresLayout | null;
   readonly deviceHash: string | null;
@@ -32,6 +34,7 @@ export function usePrivacyFacts(): PrivacyFacts {
     tileHost: new URL(tileUrl).host,
     streetsShowView: forbidsWholeRegions(tileUrl),
     isBrowser: edition !== 'phone',
+    mostFailures: MAX_FAILURES,
     regions: centre
       ? layOutSquares([tileBounds(centre), ...blockAround(centre).slice(1).map(tileBounds)], [], walker)
       : null,

@@ -33,6 +33,11 @@ export function SettingsScreen(): ReactElement {
       <AlertSettings />
       <Card>
         <LinkRow
+          lead="fact-check"
+          title={t('checkup.title')}
+          onPress={() => navigation.navigate('Checkup')}
+        />
+        <LinkRow
           lead="privacy-tip"
           title={t('privacy.title')}
           onPress={() => navigation.navigate('Privacy')}
