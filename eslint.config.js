@@ -15,6 +15,41 @@ const forbid = (files, ...patterns) => ({
   rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
 });
 
+/** The store's domains, lowest first. Each may import only from those before it. */
+const DOMAINS = [
+  'failures',
+  'device',
+  'clock',
+  'account',
+  'link',
+  'position',
+  'areas',
+  'reports',
+  'alerts',
+  'contacts',
+  'streets',
+];
+/** Of the files beside the domains, these lie below them all. The others join domains, and lie above. */
+const BELOW_DOMAINS = ['changes', 'effectOrder', 'events', 'runtime', 'state', 'timing'];
+/** Folders that lie above the domains, and may also import the files that join them. */
+const ABOVE_DOMAINS = ['checkup', 'storage'];
+
+const HANDED_ITS_SERVICES = {
+  group: [...SCREENS, ...DEVICE],
+  message: 'The store runs without React and is handed its services.',
+};
+
+const keepToOrder = (folder, lowerDomains) =>
+  forbid(
+    [`app/src/store/${folder}/**/*`],
+    HANDED_ITS_SERVICES,
+    {
+      regex: `/store/|^\\.\\./(?!(${['\\.\\.', ...BELOW_DOMAINS, ...lowerDomains].join('|')})(/|$))`,
+      message: 'A domain imports only from those before it in DOMAINS (eslint.config.js).',
+    },
+    { group: ['../state'], allowTypeImports: true, message: 'A domain knows only the type of the state.' },
+  );
+
 // The types and Node allow these, so only a phone would show the crash. Hermes lacks them, or has them only
 // in some of its versions.
 const NOT_IN_HERMES = [
@@ -77,10 +112,10 @@ module.exports = defineConfig(
     group: ['**/store/**', '@cwm/server', ...SCREENS],
     message: 'Services know only core.',
   }),
-  forbid(['app/src/store/**'], {
-    group: [...SCREENS, ...DEVICE],
-    message: 'The store runs without React and is handed its services.',
-  }),
+  forbid(['app/src/store/**'], HANDED_ITS_SERVICES),
+  // A new folder counts as the lowest until it is given its place.
+  keepToOrder(`!(${ABOVE_DOMAINS.join('|')})`, []),
+  DOMAINS.map((domain, place) => keepToOrder(domain, DOMAINS.slice(0, place))),
   forbid(
     ['app/src/features/*/viewModel/**'],
     { group: ['**/view/**', '**/styles/**'], message: 'A view model knows no view.' },

@@ -12,7 +12,9 @@ export function defineLocationTask(onFixes: (fixes: PrecisePosition[]) => Promis
 /** A browser has no background task. This keeps watching while the tab stays open. */
 export const locationTask: LocationTask = {
   async start() {
-    stopWatching ??= await location.watch((fix) => void deliver?.([fix]));
+    stopWatching ??= await location.watch((fix) => {
+      void deliver?.([fix]);
+    });
   },
   async stop() {
     stopWatching?.();

@@ -1,13 +1,15 @@
 import {
+  blockAround,
   catchUpFrom,
   hasElapsed,
   MINUTE_MS,
   REFRESH_INTERVAL_MS,
   SECOND_MS,
   type LinkNeeds,
+  type TileId,
 } from '@cwm/core';
+import { createSelector } from '@reduxjs/toolkit';
 import { selectAlertsActive, selectIsUnlocked } from './account/selectors';
-import { selectWantedTileIds } from './areas/selectors';
 import {
   isStale,
   selectChannels,
@@ -16,10 +18,11 @@ import {
   selectIsStopping,
   selectPairings,
 } from './contacts/selectors';
+import type { TaskNeeds } from './position/locationTask';
 import { selectFix, selectRestState } from './position/selectors';
 import type { State } from './state';
 
-// What has to run, given what every domain wants.
+// What has to run, given what every domain wants. No domain imports this: `startRuntime` hands each its part.
 
 /** While the walker rests, the areas are refreshed this often: 14 times an hour, and within 5 minutes. */
 const RESTING_REFRESH_MS = 4.25 * MINUTE_MS;
@@ -27,6 +30,17 @@ const LONGEST_RETRY_MS = {
   awake: [7.5 * SECOND_MS, 15 * SECOND_MS],
   dozing: [RESTING_REFRESH_MS, RESTING_REFRESH_MS + 15 * SECOND_MS],
 } as const;
+
+/** A running share goes on after a lapse, and still tells contacts about areas. */
+export const selectNeedsAreas = (state: State): boolean => selectIsUnlocked(state) || selectIsSharing(state);
+
+export const selectWantedTileIds = createSelector(
+  [
+    (state: State) => (selectNeedsAreas(state) ? state.region.centreTileId : null),
+    (state: State) => (selectIsUnlocked(state) && state.device.inFront ? state.region.viewedTileId : null),
+  ],
+  (...centres): TileId[] => [...new Set(centres.flatMap((tileId) => (tileId ? blockAround(tileId) : [])))],
+);
 
 /** A contact is waiting for a position, or for the Stop that takes it off their map. */
 const selectOwesContact = (state: State): boolean => selectIsSharing(state) || selectIsStopping(state);
@@ -48,8 +62,15 @@ export const selectIsDozing = (state: State): boolean =>
   !selectPairings(state).some(({ theirFix }) => theirFix && !isStale(theirFix, state.region.synced?.at ?? 0));
 
 /** Beside an area, fixes keep their walking pace, so that setting off is noticed before its edge. */
-export const selectNeedsFewFixes = (state: State): boolean =>
+const selectNeedsFewFixes = (state: State): boolean =>
   selectIsDozing(state) && state.alerts.shownIds.length === 0;
+
+export const selectTaskNeeds = (state: State): TaskNeeds => ({
+  isWanted: selectNeedsBackground(state),
+  isForAlerts: selectAlertsActive(state),
+  isForSharing: selectIsSharing(state),
+  needsFewFixes: selectNeedsFewFixes(state),
+});
 
 function isLinkWanted(state: State, now: number): boolean {
   if (selectOwesContact(state)) return true;

@@ -1,4 +1,4 @@
-import type { RelayMessage, ReportMessage } from '@cwm/core';
+import type { AreaOutput, RelayMessage, ReportMessage } from '@cwm/core';
 import type { Dispatch, Store } from '@reduxjs/toolkit';
 import type { ReportAnswer } from '../services/network';
 import type { AppConfig, Services } from '../services/types';
@@ -9,7 +9,7 @@ import type { State } from './state';
 import type { InOrder } from './timing';
 
 /** The standing connection to the server. */
-export interface Link {
+export interface ServerLink {
   /** True once the server has acknowledged it. False when it was refused, or may be lost. */
   send(message: RelayMessage): Promise<boolean>;
   /**
@@ -19,6 +19,7 @@ export interface Link {
   roundTrip(): Promise<boolean>;
   /** Goes on a short connection of its own. If that fails, the standing one checks itself. */
   report(message: ReportMessage): Promise<ReportAnswer>;
+  onAreas(listener: (output: AreaOutput) => void): void;
   onRelay(listener: (message: RelayMessage) => void): void;
   /** Drops the connection, which may be dead without showing it, and retries at once. */
   restart(): void;
@@ -31,7 +32,7 @@ export interface Runtime {
   readonly config: AppConfig;
   readonly store: Store<State>;
   readonly identity: IdentityKeeper;
-  readonly link: Link;
+  readonly link: ServerLink;
   readonly getState: () => State;
   readonly dispatch: Dispatch;
   /** The server's clock, as well as it is known. */
@@ -61,5 +62,8 @@ export interface Runtime {
  * once a second, so one that has nothing to do must be cheap and change nothing.
  */
 export type Effect = () => void;
+
+/** A selector from `needs.ts`. It joins several domains, so a domain is handed it and cannot import it. */
+export type Need<T = boolean> = (state: State) => T;
 
 export type Effects = Readonly<Record<EffectName, Effect>>;

@@ -2,10 +2,11 @@ import { PageNeedsHttps, StorageInUse } from '../services/keyValueStorage';
 import type { Services } from '../services/types';
 import { checkEntitlement } from './account/effects';
 import { createIdentityKeeper } from './account/identity';
-import { listenToStore } from './account/subscription';
+import { listenToBilling } from './account/subscription';
 import { raiseApproachAlerts } from './alerts/approachAlerts';
 import { watchOutage, watchRunning } from './alerts/health';
 import { keepStatusNotice } from './alerts/statusNotice';
+import { receiveAreas } from './areas/catchUp';
 import { expireAreas, followWalker } from './areas/effects';
 import { findWayOut } from './areas/wayOut';
 import { endTestAlert } from './checkup/delayedTestAlert';
@@ -16,7 +17,8 @@ import { watchAccess } from './device/access';
 import { listenToPhone } from './device/phone';
 import { createEffectLoop } from './effectLoop';
 import { failureRecorder, withFailuresRecorded } from './failures/recordFailures';
-import { createLink } from './link/link';
+import { createServerLink } from './link/serverLink';
+import { selectIsDozing, selectLinkNeeds, selectNeedsAreas, selectTaskNeeds } from './needs';
 import { judgePosition, watchPositionInFront } from './position/effects';
 import { runLocationTask } from './position/locationTask';
 import { keepOwnReports } from './reports/memory';
@@ -63,14 +65,15 @@ async function startRuntime(device: Services): Promise<Runtime> {
     save: persistence.save,
     recordFailure,
   };
-  const link = createLink(base);
+  const link = createServerLink(base, (state) => selectLinkNeeds(state, clock.now()));
   const runtime: Runtime = {
     ...base,
     link,
     watchClock: clock.watch(link),
     stop: () => [...unsubscribes, loop.stop, persistence.stop, link.stop].forEach((stop) => stop()),
   };
-  const unsubscribes = [...listenToPhone(runtime), listenToStore(runtime)];
+  link.onAreas((output) => receiveAreas(runtime, output));
+  const unsubscribes = [...listenToPhone(runtime), listenToBilling(runtime)];
 
   loop.start({
     watchClock: runtime.watchClock,
@@ -79,15 +82,15 @@ async function startRuntime(device: Services): Promise<Runtime> {
     checkEntitlement: checkEntitlement(runtime),
     keepLink: link.maintain,
     judgePosition: judgePosition(runtime),
-    watchPositionInFront: watchPositionInFront(runtime),
-    runLocationTask: runLocationTask(runtime),
+    watchPositionInFront: watchPositionInFront(runtime, selectNeedsAreas),
+    runLocationTask: runLocationTask(runtime, selectTaskNeeds),
     expireAreas: expireAreas(runtime),
-    followWalker: followWalker(runtime),
+    followWalker: followWalker(runtime, selectNeedsAreas),
     findWayOut: findWayOut(runtime),
     // With storage whose failures are not recorded: a failed write would show that the owner has reported.
     keepOwnReports: keepOwnReports(runtime, device.secureStorage),
     raiseApproachAlerts: raiseApproachAlerts(runtime),
-    watchRunning: watchRunning(runtime),
+    watchRunning: watchRunning(runtime, selectIsDozing),
     watchOutage: watchOutage(runtime),
     keepStatusNotice: keepStatusNotice(runtime),
     ...contactEffects(runtime),

@@ -1,2 +1,2 @@
 export * from './machine';
-export type { LinkEvent, LinkNeeds, LinkOutput, LinkView, Ticket } from './signals';
+export type { AreaOutput, LinkEvent, LinkNeeds, LinkOutput, LinkView, Ticket } from './signals';

@@ -111,9 +111,9 @@ function react(machine: Machine, event: LinkEvent, moment: Moment, emit: Emit): 
       return close(machine, emit);
     case 'networkLost':
       return { ...close(machine, emit), isOffline: true };
-    case 'hurried':
+    case 'checkNowAsked':
       return hurry(machine, emit);
-    case 'doubted':
+    case 'reportConnectionFailed':
       return { ...hurry(machine, emit), isOffline: true };
     case 'roundTripAsked':
       return {
@@ -172,7 +172,9 @@ export function advanceLink(
   moment: Moment,
 ): { machine: Machine; outputs: LinkOutput[] } {
   const outputs: LinkOutput[] = [];
-  const emit: Emit = (output) => void outputs.push(output);
+  const emit: Emit = (output) => {
+    outputs.push(output);
+  };
   const stages = event.type === 'stopped' ? [] : [judgeSilence, meetNeeds, settleRoundTrips];
   const machine = stages.reduce(
     (state, stage) => stage(state, moment, emit),

@@ -31,9 +31,11 @@ export interface Moment {
 export type Ticket = object;
 
 export type LinkEvent =
-  | { readonly type: 'ticked' | 'opened' | 'lost' | 'restarted' | 'networkLost' | 'hurried' | 'stopped' }
+  | {
+      readonly type: 'ticked' | 'opened' | 'lost' | 'restarted' | 'networkLost' | 'checkNowAsked' | 'stopped';
+    }
   /** The server could not be reached, or did not answer, on another connection. */
-  | { readonly type: 'doubted' }
+  | { readonly type: 'reportConnectionFailed' }
   | { readonly type: 'heard'; readonly message: ServerMessage }
   | { readonly type: 'relayAsked'; readonly message: RelayMessage; readonly ticket: Ticket }
   | { readonly type: 'roundTripAsked'; readonly ticket: Ticket };
@@ -45,19 +47,25 @@ export interface Download {
   readonly sentAt: number;
 }
 
-export type LinkOutput =
-  | { readonly type: 'open' | 'close' | 'fullDownloadBegan' }
-  | { readonly type: 'send'; readonly message: StandingMessage }
-  | { readonly type: 'settled'; readonly ticket: Ticket; readonly hasSucceeded: boolean }
+/** What the link tells of the warning areas. */
+export type AreaOutput =
+  | { readonly type: 'fullDownloadBegan' }
   | { readonly type: 'areas'; readonly areas: readonly WarningArea[] }
   | { readonly type: 'areaRemoved'; readonly id: string }
-  | { readonly type: 'relay'; readonly message: RelayMessage }
   | {
       readonly type: 'subscribed';
       readonly download: Download;
       readonly now: number;
       readonly knownSince?: number;
     };
+
+export type LinkOutput =
+  | { readonly type: 'open' }
+  | { readonly type: 'close' }
+  | { readonly type: 'send'; readonly message: StandingMessage }
+  | { readonly type: 'settled'; readonly ticket: Ticket; readonly hasSucceeded: boolean }
+  | { readonly type: 'relay'; readonly message: RelayMessage }
+  | AreaOutput;
 
 /** What the rest of the app sees of the link's state machine. */
 export interface LinkView {

@@ -36,8 +36,13 @@ export function createLocalPushGateway(random: () => number = Math.random): Push
     onWake(token, listener) {
       const subscription = { token, listener };
       subscriptions.add(subscription);
-      return () => void subscriptions.delete(subscription);
+      return () => {
+        subscriptions.delete(subscription);
+      };
     },
-    wake: (token) => subscriptionsOf(token).forEach(({ listener }) => void listener()),
+    wake: (token) =>
+      subscriptionsOf(token).forEach(({ listener }) => {
+        void listener();
+      }),
   };
 }

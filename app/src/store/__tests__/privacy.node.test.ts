@@ -13,7 +13,7 @@ import {
 import { anywhere, fraction, pointIn } from '../../../../core/src/geo/__tests__/arbitraries';
 import { findPlaces, readRecord } from '../../../test/findPlaces';
 import { HOME, pass, setUpWorld } from '../../../test/world';
-import { resetApp } from '../account/resetApp';
+import { resetApp } from '../resetApp';
 import { settingsEvents } from '../account/settingsSlice';
 import { sendReport } from '../reports/commands';
 import fc from 'fast-check';

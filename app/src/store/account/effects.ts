@@ -14,7 +14,7 @@ const COUNT_EVERY_MS = HOUR_MS;
 export function checkEntitlement(runtime: Runtime): Effect {
   const { getState, dispatch } = runtime;
   let askedAt: number | null = null;
-  const [isOpened, isNewlyAtOdds] = [riseWatcher(), riseWatcher()];
+  const [isOpened, hasTrustJustChanged] = [riseWatcher(), riseWatcher()];
 
   return () => {
     const now = runtime.knownNow();
@@ -24,7 +24,7 @@ export function checkEntitlement(runtime: Runtime): Effect {
     const cameToFront = isOpened(state.device.inFront && state.settings.ageConfirmed);
     const uncheckedMs = selectUncheckedMs(state, now);
     const isTrusted = selectIsCacheTrusted(state, now);
-    const hasTrustChanged = isNewlyAtOdds(isTrusted !== (status === 'active'));
+    const hasTrustChanged = hasTrustJustChanged(isTrusted !== (status === 'active'));
     // A date that may be wrong can lock the app, but only for as long as it stands.
     const mayCount = status === 'active' && (isTrusted || !selectIsTimeGuessed(state));
     if (mayCount && (hasTrustChanged || hasElapsed(COUNT_EVERY_MS, countedAt, now)))

@@ -25,14 +25,24 @@ export const settingsSlice = createSlice({
   name: 'settings',
   initialState,
   reducers: {
-    ageConfirmed: (state) => void (state.ageConfirmed = true),
+    ageConfirmed(state) {
+      state.ageConfirmed = true;
+    },
     switchTurned(state, { payload }: PayloadAction<{ setting: SettingSwitch; on: boolean }>) {
       state[payload.setting] = payload.on;
     },
-    alertRadiusChosen: (state, { payload }: PayloadAction<number>) => void (state.alertRadiusM = payload),
-    minLevelChosen: (state, { payload }: PayloadAction<Level>) => void (state.minLevel = payload),
-    alertsOfferAnswered: (state) => void (state.alertsOffered = true),
-    pushTokenIssued: (state, { payload }: PayloadAction<string>) => void (state.pushToken = payload),
+    alertRadiusChosen(state, { payload }: PayloadAction<number>) {
+      state.alertRadiusM = payload;
+    },
+    minLevelChosen(state, { payload }: PayloadAction<Level>) {
+      state.minLevel = payload;
+    },
+    alertsOfferAnswered(state) {
+      state.alertsOffered = true;
+    },
+    pushTokenIssued(state, { payload }: PayloadAction<string>) {
+      state.pushToken = payload;
+    },
   },
 });
 

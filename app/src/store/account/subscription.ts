@@ -49,8 +49,10 @@ export function refreshEntitlement(runtime: Runtime): Promise<StoreOutcome> {
   return record(runtime, within(STORE_ANSWER_MS, runtime.services.billing.getEntitlement()));
 }
 
-export function listenToStore(runtime: Runtime): Unsubscribe {
-  return runtime.services.billing.onChange(() => void runtime.track(refreshEntitlement(runtime)));
+export function listenToBilling(runtime: Runtime): Unsubscribe {
+  return runtime.services.billing.onChange(() => {
+    void runtime.track(refreshEntitlement(runtime));
+  });
 }
 
 export function loadPlans(runtime: Runtime): Promise<Plan[] | 'unavailable'> {

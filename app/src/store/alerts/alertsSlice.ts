@@ -42,7 +42,9 @@ export const alertsSlice = createSlice({
       state.pausedAt = state.lastRunAt;
       state.pauseDoubtMs = doubtMs;
     },
-    pauseSeen: (state) => void (state.pausedAt = null),
+    pauseSeen(state) {
+      state.pausedAt = null;
+    },
   },
   extraReducers: (builder) =>
     builder.addCase(timeConfirmed, (state, { payload: { aheadMs, now } }) => {

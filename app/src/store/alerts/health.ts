@@ -5,8 +5,7 @@ import { riseWatcher } from '../changes';
 import { selectIsTimeGuessed } from '../clock/clock';
 import { notify, withdraw } from '../device/notifications';
 import { selectAreasOutage } from '../link/selectors';
-import { selectIsDozing } from '../needs';
-import type { Effect, Runtime } from '../runtime';
+import type { Effect, Need, Runtime } from '../runtime';
 import type { State } from '../state';
 import { alertEvents } from './alertsSlice';
 import { statusEvents } from './statusSlice';
@@ -19,7 +18,7 @@ const LONGEST_GAP_MS = 5 * MINUTE_MS;
 const NOTE_RUN_EVERY_MS = { awake: MINUTE_MS, dozing: 15 * MINUTE_MS };
 
 /** Notes that alerts are running, and so finds the times when they were not. */
-export function watchRunning(runtime: Runtime): Effect {
+export function watchRunning(runtime: Runtime, selectIsDozing: Need): Effect {
   const { getState, dispatch } = runtime;
   return () => {
     const state = getState();

@@ -1,10 +1,5 @@
-import { LEVELS } from '@cwm/core';
 import type { NotificationChannel } from '../../services/types';
-import { selectAlertsActive } from '../account/selectors';
 import { selectIsAskingTime, toPhoneTime } from '../clock/clock';
-import { channelOfLevel } from '../device/notifications';
-import { selectLocationProblem } from '../device/selectors';
-import { selectNeedsBackground } from '../needs';
 import type { State } from '../state';
 
 /** Whether a notification on each of these channels would be seen. True until the phone has been asked. */
@@ -23,17 +18,4 @@ export function selectCanNotify(
 export function selectPausedAt(state: State): number | null {
   const { pausedAt } = state.alerts;
   return pausedAt === null || selectIsAskingTime(state) ? null : toPhoneTime(state, pausedAt);
-}
-
-export type AlertProblem = 'location' | 'notifications' | 'background' | 'taskStopped';
-
-/** Why alerts or a share, though switched on, cannot work. */
-export function selectAlertProblem(state: State): AlertProblem | null {
-  const { access, taskStopped } = state.device;
-  if (!access || !selectNeedsBackground(state)) return null;
-  if (selectLocationProblem(state)) return 'location';
-  const channels = LEVELS.filter((level) => level >= state.settings.minLevel).map(channelOfLevel);
-  if (selectAlertsActive(state) && !selectCanNotify(state, channels)) return 'notifications';
-  if (selectAlertsActive(state) && access.background !== 'granted') return 'background';
-  return taskStopped ? 'taskStopped' : null;
 }

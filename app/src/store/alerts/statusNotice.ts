@@ -14,7 +14,7 @@ import { statusEvents } from './statusSlice';
 
 const ID = watchdogNoticeId('alerts');
 const SOUND_EVERY_MS = 12 * HOUR_MS;
-const PUT_OFF_EVERY_MS = MINUTE_MS;
+const POSTPONE_EVERY_MS = MINUTE_MS;
 
 function hasSoundedLately({ alertStatus: { soundAt } }: State, now: number): boolean {
   return soundAt !== null && soundAt <= now && now - soundAt < SOUND_EVERY_MS;
@@ -25,7 +25,7 @@ function nextDueAt(state: State, dueAt: number | null, now: number, phoneNow: nu
   if (dueAt === null && state.device.inFront) return now + SILENCE_MS;
   if (selectLocationProblem(state)) return dueAt;
   const isLocated = !hasElapsed(MINUTE_MS, selectFix(state, 'alert')?.takenAt ?? null, phoneNow);
-  return isLocated && hasElapsed(PUT_OFF_EVERY_MS, dueAt, now + SILENCE_MS) ? now + SILENCE_MS : dueAt;
+  return isLocated && hasElapsed(POSTPONE_EVERY_MS, dueAt, now + SILENCE_MS) ? now + SILENCE_MS : dueAt;
 }
 
 /** Alerts carry a rest through a restart. It does not hold once poor fixes have ruled its place out. */
@@ -33,19 +33,23 @@ const selectRestGoesOn = ({ alerts, position }: State): boolean =>
   alerts.rest !== null && (position.motion === null || position.judged.lastGood !== null);
 
 /**
- * The app posts "out of date" itself. "Not working" is left with the system, and put off for as long as usable
+ * The app posts "out of date" itself. "Not working" is left with the system, and postponed for as long as usable
  * fixes come. Between them they sound once in 12 hours at most, and never during a rest.
  */
 export function keepStatusNotice(runtime: Runtime): Effect {
   const { getState, dispatch, services } = runtime;
   const watchdog = createWatchdog(runtime, 'alerts');
-  const [isSwitchedOff, isCutOff, hasPlanChanged] = [riseWatcher(), riseWatcher(), changeWatcher()];
+  const [isSwitchedOff, hasJustLostLocation, hasPlanChanged] = [
+    riseWatcher(),
+    riseWatcher(),
+    changeWatcher(),
+  ];
   let dueAt: number | null = null;
   let wasOutdated = getState().alertStatus.isOutdated;
   // As of the last fix, since a sleeper whose fixes stop is still asleep.
   let isResting = selectRestGoesOn(getState());
 
-  const isPending = (now: number): boolean => dueAt !== null && dueAt > now;
+  const isNoticeScheduled = (now: number): boolean => dueAt !== null && dueAt > now;
   const maySound = (now: number): boolean =>
     !isResting && !hasSoundedLately(getState(), now) && selectCanNotify(getState(), ['status']);
 
@@ -56,7 +60,7 @@ export function keepStatusNotice(runtime: Runtime): Effect {
   function tellOfOutage(now: number, isPositionBack: boolean): void {
     const { isOutdated } = getState().alertStatus;
     if (!isOutdated) {
-      if (wasOutdated && !isPending(now)) post('watchdog.alerts', 'silent');
+      if (wasOutdated && !isNoticeScheduled(now)) post('watchdog.alerts', 'silent');
     } else if (maySound(now)) {
       dispatch(statusEvents.soundPlanned(now));
       post('alerts.outdated', 'sound');
@@ -68,7 +72,7 @@ export function keepStatusNotice(runtime: Runtime): Effect {
     wasOutdated = isOutdated;
   }
 
-  function leaveWithSystem(now: number): void {
+  function scheduleNotWorkingNotice(now: number): void {
     const sounds = maySound(now);
     if (!hasPlanChanged(dueAt, sounds, wasOutdated) || dueAt === null || dueAt <= now) return;
     if (!wasOutdated) withdraw(runtime, ID);
@@ -88,12 +92,16 @@ export function keepStatusNotice(runtime: Runtime): Effect {
     if (!selectAlertsActive(state)) return;
 
     if (selectFix(state, 'any')) isResting = selectRestGoesOn(state);
-    const wasPending = isPending(now);
+    const wasNoticeScheduled = isNoticeScheduled(now);
     dueAt = nextDueAt(state, dueAt, now, services.system.now());
     // The open app has a notice of its own. In a pocket, a known cause need not wait for the silence.
-    if (isCutOff(selectLocationProblem(state) !== null) && !state.device.inFront && wasPending)
+    if (
+      hasJustLostLocation(selectLocationProblem(state) !== null) &&
+      !state.device.inFront &&
+      wasNoticeScheduled
+    )
       dueAt = now + SECOND_MS;
-    tellOfOutage(now, !wasPending && isPending(now));
-    leaveWithSystem(now);
+    tellOfOutage(now, !wasNoticeScheduled && isNoticeScheduled(now));
+    scheduleNotWorkingNotice(now);
   };
 }

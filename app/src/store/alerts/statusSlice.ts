@@ -7,7 +7,7 @@ export const storedStatusSchema = z.object({
   watchedAt: z.number().nullable(),
   /** The areas have gone without an update for long enough to say so. */
   isOutdated: z.boolean(),
-  /** When the status notice last sounded or, if that lies ahead, when the system will sound it unless it is put off. */
+  /** When the status notice last sounded or, if that lies ahead, when the system will sound it unless it is postponed. */
   soundAt: z.number().nullable(),
 });
 

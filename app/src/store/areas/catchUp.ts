@@ -1,12 +1,13 @@
-import { CLOCK_SLACK_MS, clockAheadMs, type LinkOutput } from '@cwm/core';
+import { CLOCK_SLACK_MS, clockAheadMs, type AreaOutput } from '@cwm/core';
 import { timeConfirmed } from '../clock/clockSlice';
 import type { Runtime } from '../runtime';
+import { areaRemoved, areasReceived } from './areasSlice';
 import { coverageLost, tilesSynced } from './regionSlice';
 
 /** Sets the clock by the answer to a `subscribe`. False when the areas have gaps, which only a new connection fills. */
-export function finishDownload(
-  runtime: Pick<Runtime, 'getState' | 'dispatch' | 'now'>,
-  { download: { tileIds, since, sentAt }, now, knownSince }: Extract<LinkOutput, { type: 'subscribed' }>,
+function finishDownload(
+  runtime: Runtime,
+  { download: { tileIds, since, sentAt }, now, knownSince }: Extract<AreaOutput, { type: 'subscribed' }>,
 ): boolean {
   const { getState, dispatch } = runtime;
   const aheadMs = clockAheadMs(sentAt, runtime.now(), now);
@@ -16,4 +17,23 @@ export function finishDownload(
   const hasGaps = droppedLiveAreas || (since !== undefined && Math.abs(aheadMs) > CLOCK_SLACK_MS);
   dispatch(hasGaps ? coverageLost() : tilesSynced({ tileIds, now, knownSince }));
   return !hasGaps;
+}
+
+/** Takes in what the link hears of the areas. */
+export function receiveAreas(runtime: Runtime, output: AreaOutput): void {
+  const { dispatch, link } = runtime;
+  switch (output.type) {
+    case 'areas':
+      dispatch(areasReceived(output.areas));
+      return;
+    case 'areaRemoved':
+      dispatch(areaRemoved(output.id));
+      return;
+    case 'fullDownloadBegan':
+      // What was dropped so far is about to be sent again.
+      dispatch(coverageLost());
+      return;
+    case 'subscribed':
+      if (!finishDownload(runtime, output)) link.restart();
+  }
 }

@@ -1,11 +1,10 @@
 import { nextCentreTile } from '@cwm/core';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectWalker } from '../position/selectors';
-import type { Effect, Runtime } from '../runtime';
+import type { Effect, Need, Runtime } from '../runtime';
 import type { State } from '../state';
 import { areasExpired } from './areasSlice';
 import { centreTileEntered } from './regionSlice';
-import { selectNeedsAreas } from './selectors';
 
 const selectNextExpiry = createSelector([(state: State) => state.areas], (areas) =>
   areas.reduce((earliest, area) => Math.min(earliest, area.expiresAt), Infinity),
@@ -20,7 +19,7 @@ export function expireAreas({ getState, dispatch, now: clock }: Runtime): Effect
 }
 
 /** Moves the subscribed block with the walker. Its tile is stored, so not while no areas are needed, as after Reset App. */
-export function followWalker({ getState, dispatch }: Runtime): Effect {
+export function followWalker({ getState, dispatch }: Runtime, selectNeedsAreas: Need): Effect {
   return () => {
     if (!selectNeedsAreas(getState())) return;
     const { centreTileId } = getState().region;

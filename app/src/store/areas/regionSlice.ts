@@ -39,8 +39,12 @@ export const regionSlice = createSlice({
   name: 'region',
   initialState,
   reducers: {
-    centreTileEntered: (state, { payload }: PayloadAction<TileId>) => void (state.centreTileId = payload),
-    regionViewed: (state, { payload }: PayloadAction<TileId | null>) => void (state.viewedTileId = payload),
+    centreTileEntered(state, { payload }: PayloadAction<TileId>) {
+      state.centreTileId = payload;
+    },
+    regionViewed(state, { payload }: PayloadAction<TileId | null>) {
+      state.viewedTileId = payload;
+    },
     regionViewedWithoutLocation(state, { payload }: PayloadAction<TileId>) {
       state.lastViewedTileId = payload;
     },

@@ -8,7 +8,7 @@ import {
 } from '@cwm/core';
 import type { Store } from '@reduxjs/toolkit';
 import type { SystemService } from '../../services/types';
-import type { Effect, Link, Runtime } from '../runtime';
+import type { Effect, Runtime, ServerLink } from '../runtime';
 import type { State } from '../state';
 import { clockJumped, clockStepped, clockUnwatched, timeGuessed } from './clockSlice';
 
@@ -26,7 +26,7 @@ export const toPhoneTime = ({ clock }: State, serverTime: number): number => ser
 export const toServerTime = ({ clock }: State, phoneTime: number): number => phoneTime + clock.offsetMs;
 
 interface Clock extends Pick<Runtime, 'now' | 'knownNow'> {
-  readonly watch: (link: Link) => Effect;
+  readonly watch: (link: ServerLink) => Effect;
   /** Runs after the link's effect, which is what asks. */
   readonly stopAsking: Effect;
 }

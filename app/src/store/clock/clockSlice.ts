@@ -16,9 +16,15 @@ export const clockSlice = createSlice({
   name: 'clock',
   initialState,
   reducers: {
-    clockStepped: (state, { payload: stepMs }: PayloadAction<number>) => void (state.offsetMs -= stepMs),
-    clockJumped: (state) => void (state.trust = 'asking'),
-    timeGuessed: (state) => void (state.trust = 'guessed'),
+    clockStepped(state, { payload: stepMs }: PayloadAction<number>) {
+      state.offsetMs -= stepMs;
+    },
+    clockJumped(state) {
+      state.trust = 'asking';
+    },
+    timeGuessed(state) {
+      state.trust = 'guessed';
+    },
     /** The time was `aheadMs` ahead of the server's, and is now `now`. */
     timeConfirmed(state, { payload }: PayloadAction<{ aheadMs: number; now: number }>) {
       state.offsetMs -= payload.aheadMs;

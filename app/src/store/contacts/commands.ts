@@ -15,7 +15,9 @@ export { confirmPairing, leavePairing, scanOffer, showOffer } from './pairingCom
 /** Null is "until I stop". */
 export const SHARE_DURATIONS_MS = [15 * MINUTE_MS, HOUR_MS, 4 * HOUR_MS, 8 * HOUR_MS, null] as const;
 
-const saveNow = (runtime: Runtime): void => void runtime.track(runtime.save());
+const saveNow = (runtime: Runtime): void => {
+  void runtime.track(runtime.save());
+};
 
 /** A Stop that comes while the key is still being read wins. */
 export async function startSharing(

@@ -56,11 +56,15 @@ export const contactsSlice = createSlice({
       pairing.peerConfirmed = true;
       activateIfConfirmed(state, pairing, now);
     }),
-    contactRenamed: onPairing<{ nickname: string }>(
-      (pairing, { nickname }) => void (pairing.nickname = nickname),
-    ),
-    contactAlertsTurned: onPairing<{ on: boolean }>((pairing, { on }) => void (pairing.alertsEnabled = on)),
-    counterAdvanced: onPairing((pairing) => void pairing.counter++),
+    contactRenamed: onPairing<{ nickname: string }>((pairing, { nickname }) => {
+      pairing.nickname = nickname;
+    }),
+    contactAlertsTurned: onPairing<{ on: boolean }>((pairing, { on }) => {
+      pairing.alertsEnabled = on;
+    }),
+    counterAdvanced: onPairing((pairing) => {
+      pairing.counter++;
+    }),
     pairingEnded: onPairing<{ now: number }>((pairing, { now }, state) => unpair(state, pairing, now)),
     pairingUnconfirmed: onPairing<{ now: number }>((pairing, { now }, state) => {
       if (pairing.state !== 'pending') return;
@@ -113,7 +117,9 @@ export const contactsSlice = createSlice({
         if (entries.some(({ serial }) => serial > pairing.entries.heard)) pairing.theirEntries = entries;
       },
     ),
-    peerShareRanOut: onPairing((pairing) => void (pairing.theirFix = null)),
+    peerShareRanOut: onPairing((pairing) => {
+      pairing.theirFix = null;
+    }),
     entriesTold: onPairing<{ serial: number }>((pairing, { serial }) => {
       pairing.entries.heard = serial;
       if (pairing.theirEntries.every((entry) => entry.serial <= serial)) pairing.theirEntries = [];

@@ -51,8 +51,9 @@ export function expirePendingPairings(
   keyring: Keyring,
 ): Effect {
   let isAsking = false;
-  const end = ({ pairingId }: Pairing): void =>
-    void dispatch(contactActions.pairingUnconfirmed({ pairingId, now: now() }));
+  const end = ({ pairingId }: Pairing): void => {
+    dispatch(contactActions.pairingUnconfirmed({ pairingId, now: now() }));
+  };
   const pendingFor = (durationMs: number): Pairing[] =>
     selectPairings(getState()).filter(
       ({ state, createdAt }) => state === 'pending' && now() >= createdAt + durationMs,

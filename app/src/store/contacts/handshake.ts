@@ -113,7 +113,10 @@ export async function receiveAnswer(
     });
   }
   // A salt other than the one behind the QR code may have been picked to steer the digits.
-  if (offerIdOf(showerKey, answer.salt) !== offerId) return void dispatch(flowActions.failed('foreign'));
+  if (offerIdOf(showerKey, answer.salt) !== offerId) {
+    dispatch(flowActions.failed('foreign'));
+    return;
+  }
 
   const handshake = { showerKey, scannerKey: keys.publicKey, offerId, nonce };
   const safetyCode = await safetyCodeOf(handshake, answer.salt, services.crypto.sha256);

@@ -64,7 +64,10 @@ export async function scanOffer(runtime: Runtime, text: string): Promise<void> {
   const { step } = selectPairingFlow(getState());
   if (step === 'waiting' || step === 'comparing') return;
   const offer = parseOffer(text);
-  if (typeof offer === 'string') return void dispatch(flowActions.failed(offer));
+  if (typeof offer === 'string') {
+    dispatch(flowActions.failed(offer));
+    return;
+  }
 
   dispatch(flowActions.scanBegan());
   await runStep(runtime, async ({ publicKey: scannerKey, sharedWith }) => {

@@ -75,7 +75,9 @@ function receiveRelay(runtime: Runtime, keys: Keys, outbox: Outbox, message: Rel
   const pairing = selectPairings(state).find(({ channelId }) => channelId === message.channelId);
   const offer = offers.find(({ meetingId }) => meetingId === message.channelId);
   // If hashing fails, the scanner's next hello tries again.
-  const attempt = (work: Promise<void>): void => void Promise.allSettled([runtime.track(work)]);
+  const attempt = (work: Promise<void>): void => {
+    Promise.allSettled([runtime.track(work)]);
+  };
 
   if (pairing) runtime.together(() => receiveLetter(runtime, keys, outbox, pairing, message));
   else if (offer) attempt(answerHello(runtime, keys, outbox, offer, message));

@@ -6,7 +6,7 @@ import { contactActions } from './contactsSlice';
 import { selectPairing, selectPairings } from './selectors';
 
 // A Stop or End Pairing that storage has missed would be undone by the next start. So until it is saved, it
-// is noted in secure storage, which no pairing works without: as a word, or as the count of Stops so far.
+// is noted in secure storage, which no pairing works without. The note is 'unpaired', 'cancelled' or 'stops N'.
 const UNPAIRED = 'unpaired';
 const CANCELLED = 'cancelled';
 const STOPS = 'stops ';

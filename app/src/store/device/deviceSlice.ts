@@ -50,13 +50,26 @@ export const deviceSlice = createSlice({
       if (JSON.stringify(payload) !== JSON.stringify(state.access)) return { ...state, access: payload };
       return state;
     },
-    taskObeyed: (state) => void (state.taskStopped = false),
-    taskFailed: (state) => void (state.taskStopped = true),
-    writeSucceeded: (state) => void (state.saveFailed = false),
-    writeFailed: (state) => void (state.saveFailed = true),
-    resetFailed: (state) => void (state.isResetUnfinished = true),
+    taskObeyed(state) {
+      state.taskStopped = false;
+    },
+    taskFailed(state) {
+      state.taskStopped = true;
+    },
+    writeSucceeded(state) {
+      state.saveFailed = false;
+    },
+    writeFailed(state) {
+      state.saveFailed = true;
+    },
+    resetFailed(state) {
+      state.isResetUnfinished = true;
+    },
   },
-  extraReducers: (builder) => builder.addCase(appReset, (state) => void (state.isResetUnfinished = false)),
+  extraReducers: (builder) =>
+    builder.addCase(appReset, (state) => {
+      state.isResetUnfinished = false;
+    }),
 });
 
 export const { appStateRead, accessRead, taskObeyed, taskFailed, writeSucceeded, writeFailed, resetFailed } =

@@ -17,8 +17,9 @@ export function readLocale({ system }: Services): Locale {
 }
 
 export function listenToPhone({ services, dispatch, track, save }: Runtime): Unsubscribe[] {
-  const read = (appState: AppState): void =>
-    void dispatch(appStateRead({ appState, locale: readLocale(services) }));
+  const read = (appState: AppState): void => {
+    dispatch(appStateRead({ appState, locale: readLocale(services) }));
+  };
   read(services.system.appState());
   return [
     services.system.onAppStateChange((appState) => {

@@ -14,11 +14,18 @@ export const screenSlice = createSlice({
   name: 'screen',
   initialState,
   reducers: {
-    notificationTapped: (state, { payload }: PayloadAction<NotificationTarget>) =>
-      void (state.tapped = payload),
-    tapAnswered: (state) => void (state.tapped = null),
-    toastShown: (state, { payload: text }: PayloadAction<string>) => void (state.toast = { text }),
-    toastEnded: (state) => void (state.toast = null),
+    notificationTapped(state, { payload }: PayloadAction<NotificationTarget>) {
+      state.tapped = payload;
+    },
+    tapAnswered(state) {
+      state.tapped = null;
+    },
+    toastShown(state, { payload: text }: PayloadAction<string>) {
+      state.toast = { text };
+    },
+    toastEnded(state) {
+      state.toast = null;
+    },
   },
 });
 

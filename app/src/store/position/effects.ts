@@ -1,9 +1,8 @@
 import { hasElapsed, judgeFixes, SECOND_MS, wrapLng } from '@cwm/core';
 import type { Unsubscribe } from '../../services/types';
-import { selectNeedsAreas } from '../areas/selectors';
 import { isSameRecord } from '../changes';
 import { selectCanLocate } from '../device/selectors';
-import type { Effect, Runtime } from '../runtime';
+import type { Effect, Need, Runtime } from '../runtime';
 import { receiveFixes, requestFix } from './commands';
 import { compassTurned, fixesAged, locationLost } from './positionSlice';
 
@@ -14,14 +13,16 @@ const COMPASS_STEP_DEG = 10;
 export function judgePosition({ getState, dispatch, services }: Runtime): Effect {
   return () => {
     const { position, device } = getState();
-    if (position.held.length > 0 && device.access && !selectCanLocate(getState()))
-      return void dispatch(locationLost());
+    if (position.held.length > 0 && device.access && !selectCanLocate(getState())) {
+      dispatch(locationLost());
+      return;
+    }
     const judged = judgeFixes(position.held, position.motion, services.system.now(), position.stray);
     if (!isSameRecord(judged, position.judged)) dispatch(fixesAged(judged));
   };
 }
 
-export function watchPositionInFront(runtime: Runtime): Effect {
+export function watchPositionInFront(runtime: Runtime, selectNeedsFixes: Need): Effect {
   const { getState, dispatch, services } = runtime;
   let watchers: Promise<Unsubscribe | null>[] = [];
   let askedAt: number | null = null;
@@ -42,7 +43,7 @@ export function watchPositionInFront(runtime: Runtime): Effect {
 
   return () => {
     const state = getState();
-    if (!state.device.inFront || !selectNeedsAreas(state) || !selectCanLocate(state)) return stop();
+    if (!state.device.inFront || !selectNeedsFixes(state) || !selectCanLocate(state)) return stop();
 
     const now = services.system.now();
     const isSilent =

@@ -1,36 +1,41 @@
 import { hasElapsed, MINUTE_MS, SECOND_MS } from '@cwm/core';
 import { wordsOf } from '../../locales/i18n';
 import type { LocationTaskOptions } from '../../services/types';
-import { selectAlertsActive } from '../account/selectors';
 import { changeWatcher } from '../changes';
-import { selectIsSharing } from '../contacts/selectors';
 import { taskFailed, taskObeyed } from '../device/deviceSlice';
 import { selectCanLocate } from '../device/selectors';
-import { selectNeedsBackground, selectNeedsFewFixes } from '../needs';
-import type { Effect, Runtime } from '../runtime';
-import type { State } from '../state';
+import type { Effect, Need, Runtime } from '../runtime';
 import { succeeds } from '../timing';
 
 const CHECK_EVERY_MS = 10 * SECOND_MS;
 // Telling the task restarts it, which an app that is started anew for each fix must not do each time.
 const SETTLED_AFTER_MS = MINUTE_MS;
 
-/** The notice cannot be changed from a pocket, so its words stay true when the share ends there. */
-function noticeOf(state: State): LocationTaskOptions['notice'] {
-  if (!state.device.inFront) return null;
-  if (!selectIsSharing(state) && !selectAlertsActive(state)) return wordsOf('contacts.stopWaiting');
-  const ifSharing = selectAlertsActive(state) ? 'both' : 'sharing';
-  const purpose = selectIsSharing(state) ? ifSharing : 'alerts';
-  return wordsOf(`task.${purpose}`);
+/** What the rest of the app asks of the location task just now. */
+export interface TaskNeeds {
+  /** For alerts, for a share, or to get a Stop to the server. */
+  readonly isWanted: boolean;
+  readonly isForAlerts: boolean;
+  readonly isForSharing: boolean;
+  readonly needsFewFixes: boolean;
 }
 
-function paceOf(state: State): LocationTaskOptions['pace'] {
-  if (selectIsSharing(state)) return 'sharing';
-  return selectNeedsFewFixes(state) ? 'resting' : 'walking';
+/** The notice cannot be changed from a pocket, so its words stay true when the share ends there. */
+function noticeOf({ isForAlerts, isForSharing }: TaskNeeds): LocationTaskOptions['notice'] {
+  if (isForSharing) return wordsOf(isForAlerts ? 'task.both' : 'task.sharing');
+  return wordsOf(isForAlerts ? 'task.alerts' : 'contacts.stopWaiting');
+}
+
+function paceOf({ isForSharing, needsFewFixes }: TaskNeeds): LocationTaskOptions['pace'] {
+  if (isForSharing) return 'sharing';
+  return needsFewFixes ? 'resting' : 'walking';
 }
 
 /** Keeps the one location task running exactly while alerts or a share need it, and no faster than they do. */
-export function runLocationTask({ getState, dispatch, services, inOrder, track }: Runtime): Effect {
+export function runLocationTask(
+  { getState, dispatch, services, inOrder, track }: Runtime,
+  selectNeeds: Need<TaskNeeds>,
+): Effect {
   const task = services.locationTask;
   const noticeChanged = changeWatcher();
   // What the task was last told. Null when an earlier process told it.
@@ -50,23 +55,19 @@ export function runLocationTask({ getState, dispatch, services, inOrder, track }
 
   return () => {
     const state = getState();
+    const needs = selectNeeds(state);
     const { inFront, taskStopped, access } = state.device;
     const isCheckDue = hasElapsed(CHECK_EVERY_MS, checkedAt, services.system.now());
-    if (!selectNeedsBackground(state)) {
+    if (!needs.isWanted) {
       if (told !== 'stop' || (taskStopped && isCheckDue)) enqueue(() => task.stop());
       told = 'stop';
       return;
     }
     // It may have died while it could not be started, so it is set right at the next chance.
-    const isNoticeNew = noticeChanged(
-      inFront,
-      selectCanLocate(state),
-      selectAlertsActive(state),
-      selectIsSharing(state),
-    );
+    const isNoticeNew = noticeChanged(inFront, selectCanLocate(state), needs.isForAlerts, needs.isForSharing);
     if (!selectCanLocate(state)) return;
-    const pace = paceOf(state);
-    const start = (): Promise<void> => task.start({ pace, notice: noticeOf(state) });
+    const pace = paceOf(needs);
+    const start = (): Promise<void> => task.start({ pace, notice: inFront ? noticeOf(needs) : null });
 
     if (inFront) {
       if (told !== pace || isNoticeNew) enqueue(start);
@@ -77,7 +78,7 @@ export function runLocationTask({ getState, dispatch, services, inOrder, track }
     }
     // Android forgets the service of a task that is changed from a pocket, and after a restart of the app would
     // leave its notice up for good. So a task that will end there, with its share, stays as it is.
-    if (!selectAlertsActive(state)) return;
+    if (!needs.isForAlerts) return;
     const isSettled = told !== null || hasElapsed(SETTLED_AFTER_MS, startedAt, services.system.now());
     // From a pocket only a running task is changed: one started there would lack its service.
     if (told === pace || !isSettled || taskStopped || access?.background !== 'granted') return;

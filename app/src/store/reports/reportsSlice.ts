@@ -26,7 +26,9 @@ export const reportsSlice = createSlice({
       const times = [...new Set([...payload.times, ...state.times])];
       return { ...state, times, own: [...payload.own, ...state.own] };
     },
-    recallWaitEnded: (state) => void (state.isRecalled = true),
+    recallWaitEnded(state) {
+      state.isRecalled = true;
+    },
     reportsAged: (state, { payload }: PayloadAction<ReportMemory>) => ({ ...state, ...payload }),
     soundsMuted: (state, { payload: mutedIds }: PayloadAction<readonly string[]>) => ({ ...state, mutedIds }),
     reportTapped: (state, { payload: sending }: PayloadAction<Category>) => ({
@@ -58,7 +60,9 @@ export const reportsSlice = createSlice({
       sending: null,
       failure,
     }),
-    failureSeen: (state) => void (state.failure = null),
+    failureSeen(state) {
+      state.failure = null;
+    },
   },
   extraReducers: (builder) =>
     builder

@@ -16,11 +16,11 @@ import { AREA_CHANGES_RECORD, AREA_RECORD, FORMAT_VERSION, storageKeyOf, type Wh
 const WRITE_AFTER_MS = 2 * SECOND_MS;
 // The cache only has to outlive the process, and an older one catches up.
 const DOZING_WRITE_EVERY_MS = 20 * MINUTE_MS;
-// Each area that is written earns this pause. At about 260 bytes an area, that is 8 MB an hour.
+// The next write waits this long for each area written. At about 260 bytes an area, that is 8 MB an hour.
 const PAUSE_PER_AREA_MS = 120;
-// The app may be ended after a save, so that may cut this much off the pause. The next pause is longer for it.
+// The app may be ended after a save, so a save may write this much early. That is added to the next wait.
 const SAVE_EARLY_MS = MINUTE_MS;
-const ALWAYS_WHOLE_AREAS = 50;
+const SMALL_CACHE_AREAS = 50;
 const RENEWAL_SLACK_MS = 5 * MINUTE_MS;
 
 export interface AreaWriter {
@@ -72,7 +72,7 @@ export function createAreaWriter(
 
   /** That is not worth writing a large cache for, since the next start drops the ended areas itself. */
   function haveAreasOnlyEnded({ areas, region }: State): boolean {
-    if (areas.length <= ALWAYS_WHOLE_AREAS || region.synced !== written.region.synced) return false;
+    if (areas.length <= SMALL_CACHE_AREAS || region.synced !== written.region.synced) return false;
     const stored = new Set(written.areas);
     return areas.every((area) => stored.has(area));
   }
@@ -100,7 +100,7 @@ export function createAreaWriter(
     const cache = areaCacheOf(state);
     const inWhole = new Set(whole.areas);
     const changed = cache.areas.filter((area) => !inWhole.has(area));
-    const isSmall = cache.areas.length <= ALWAYS_WHOLE_AREAS;
+    const isSmall = cache.areas.length <= SMALL_CACHE_AREAS;
     whole = { ...whole, changesWritten: whole.changesWritten + changed.length };
     // Once the changes have cost as much as the whole, that is written. So it at most doubles the bytes.
     const isWholeDue = isSmall || hasMoved(state) || whole.changesWritten >= cache.areas.length;

@@ -23,8 +23,9 @@ interface Persistence {
 export function persistChanges(store: Store<State>, services: Services, stored: StoredState): Persistence {
   const { storage, system } = services;
   const { getState, dispatch } = store;
-  const setItem = async (key: string, value: string): Promise<void> =>
-    void dispatch((await succeeds(storage.setItem(key, value))) ? writeSucceeded() : writeFailed());
+  const setItem = async (key: string, value: string): Promise<void> => {
+    dispatch((await succeeds(storage.setItem(key, value))) ? writeSucceeded() : writeFailed());
+  };
   const userWriter = createPersistoid({ key: USER_RECORD, storage: { ...storage, setItem } });
   const areaWriter = createAreaWriter(getState, services, stored.wholeCache);
 

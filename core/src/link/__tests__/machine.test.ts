@@ -54,7 +54,7 @@ function rig() {
       ),
     refuse: () => answer(({ id }) => ({ kind: 'error', id, code: 'serverFull', message: '' })),
     lose: () => it.socket !== 'none' && feed({ type: 'lost' }),
-    restart: (size) => feed({ type: ['restarted', 'networkLost', 'hurried'][size % 3] }),
+    restart: (size) => feed({ type: ['restarted', 'networkLost', 'checkNowAsked'][size % 3] }),
     want: (size) => (needs.isWanted = size > 3),
     pair: (size) => (needs.channels = size % 2 ? [{ channelId: RELAY.channelId, side: 0 }] : []),
     relay: () => ask({ type: 'relayAsked', message: RELAY }),

@@ -7,7 +7,7 @@ import { App } from '../../../../App';
 import { fakeTileHost } from '../../../../test/fakeTileHost';
 import { setUpWorld } from '../../../../test/world';
 import { createStreets } from '../../../services/streets';
-import { resetApp } from '../../../store/account/resetApp';
+import { resetApp } from '../../../store/resetApp';
 import { boundsOf } from '../geometry/viewport';
 import { HOME, SIZE } from './fixtures';
 import { wait } from './phoneMap';

@@ -92,7 +92,7 @@ export function pointOn({ x, y, radius }: Disc, angle: number): Offset {
   return { x: x + radius * Math.cos(angle), y: y + radius * Math.sin(angle) };
 }
 
-interface Link {
+interface RingPart {
   readonly arc: Arc;
   readonly start: Offset;
   isUsed: boolean;
@@ -100,22 +100,22 @@ interface Link {
 
 /** Joins arcs that together bound some ground into its closed rings. */
 export function ringsOf(arcs: readonly Arc[]): Arc[][] {
-  const byDisc = new Map<Disc, Link[]>();
-  const links = arcs.map((arc) => {
-    const link = { arc, start: pointOn(arc.disc, arc.from), isUsed: false };
-    byDisc.set(arc.disc, [...(byDisc.get(arc.disc) ?? []), link]);
-    return link;
+  const byDisc = new Map<Disc, RingPart[]>();
+  const parts = arcs.map((arc) => {
+    const part = { arc, start: pointOn(arc.disc, arc.from), isUsed: false };
+    byDisc.set(arc.disc, [...(byDisc.get(arc.disc) ?? []), part]);
+    return part;
   });
 
   /** The arc that starts nearest to this one's end, so that rounding cannot break a ring. */
-  function after({ disc, to }: Arc, first: Link): Link {
+  function after({ disc, to }: Arc, first: RingPart): RingPart {
     const end = pointOn(disc, to);
     let best = first;
     let bestGap = Math.hypot(first.start.x - end.x, first.start.y - end.y);
-    const consider = (link: Link): void => {
-      const gap = link.isUsed ? Infinity : Math.hypot(link.start.x - end.x, link.start.y - end.y);
+    const consider = (part: RingPart): void => {
+      const gap = part.isUsed ? Infinity : Math.hypot(part.start.x - end.x, part.start.y - end.y);
       if (gap >= bestGap) return;
-      best = link;
+      best = part;
       bestGap = gap;
     };
     byDisc.get(disc)?.forEach(consider);
@@ -124,11 +124,11 @@ export function ringsOf(arcs: readonly Arc[]): Arc[][] {
   }
 
   const rings: Arc[][] = [];
-  for (const first of links) {
+  for (const first of parts) {
     const ring: Arc[] = [];
-    for (let link = first; !link.isUsed; link = after(link.arc, first)) {
-      link.isUsed = true;
-      ring.push(link.arc);
+    for (let part = first; !part.isUsed; part = after(part.arc, first)) {
+      part.isUsed = true;
+      ring.push(part.arc);
     }
     if (ring.length > 0) rings.push(ring);
   }

@@ -1,7 +1,7 @@
 import { regionsCover, type Bounds } from '@cwm/core';
 import { useAppSelector } from '../../../hooks/useRuntime';
 import { t } from '../../../locales/i18n';
-import { selectWantedTileIds } from '../../../store/areas/selectors';
+import { selectWantedTileIds } from '../../../store/needs';
 import { selectAreasOutage } from '../../../store/link/selectors';
 import type { State } from '../../../store/state';
 

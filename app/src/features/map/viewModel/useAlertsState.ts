@@ -2,7 +2,7 @@ import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
 import { useAppNavigation } from '../../../navigation/routes';
 import { selectAlertsActive } from '../../../store/account/selectors';
 import { settingsEvents } from '../../../store/account/settingsSlice';
-import { selectAlertProblem } from '../../../store/alerts/selectors';
+import { selectAlertProblem } from '../../../store/alertProblem';
 import { selectAreasOutage } from '../../../store/link/selectors';
 import { selectPositionQuality } from '../../../store/position/selectors';
 import type { State } from '../../../store/state';

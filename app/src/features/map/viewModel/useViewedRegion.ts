@@ -10,7 +10,8 @@ import {
 import { useCallback, useEffect, useState } from 'react';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
 import { regionViewed, regionViewedWithoutLocation } from '../../../store/areas/regionSlice';
-import { selectShownTileIds, selectWantedTileIds } from '../../../store/areas/selectors';
+import { selectShownTileIds } from '../../../store/areas/selectors';
+import { selectWantedTileIds } from '../../../store/needs';
 import { selectLocationProblem } from '../../../store/device/selectors';
 import { selectAreasOutage } from '../../../store/link/selectors';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useRuntime } from '../../../hooks/useRuntime';
-import { resetApp } from '../../../store/account/resetApp';
+import { resetApp } from '../../../store/resetApp';
 import { settingsEvents } from '../../../store/account/settingsSlice';
 import { askPermission } from '../../../store/device/access';
 

@@ -19,7 +19,7 @@ export interface Comparison {
   readonly earlierNickname: string | undefined;
 }
 
-interface Pairing {
+interface PairScreenModel {
   readonly tab: PairTab;
   readonly flow: ReturnType<typeof selectPairingFlow>;
   readonly comparison: Comparison | undefined;
@@ -31,7 +31,7 @@ interface Pairing {
   readonly confirm: (nickname: string) => void;
 }
 
-export function usePairing(): Pairing {
+export function usePairing(): PairScreenModel {
   const runtime = useRuntime();
   const navigation = useAppNavigation();
   // A new object is a new attempt, even on the same tab.

@@ -1,6 +1,6 @@
 import { useRuntime } from '../../../hooks/useRuntime';
-import { legalLinksOf, type LegalLink } from '../../../store/account/legalPages';
+import { legalPagesOf, type OpenablePage } from '../../../store/account/legalPages';
 
-export function useLegalLinks(): LegalLink[] {
-  return legalLinksOf(useRuntime());
+export function useLegalLinks(): OpenablePage[] {
+  return legalPagesOf(useRuntime());
 }

@@ -1,6 +1,6 @@
 import { blockAround, cellBounds, cellsAround, forbidsWholeRegions, tileBounds } from '@cwm/core';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
-import { selectWantedTileIds } from '../../../store/areas/selectors';
+import { selectWantedTileIds } from '../../../store/needs';
 import { selectChannels, selectContacts } from '../../../store/contacts/selectors';
 import { MAX_FAILURES } from '../../../store/failures/failuresSlice';
 import { selectWalker } from '../../../store/position/selectors';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
 import { formatDate } from '../../../locales/times';
 import { useAppNavigation } from '../../../navigation/routes';
-import { resetApp } from '../../../store/account/resetApp';
+import { resetApp } from '../../../store/resetApp';
 import { isTestStore, manageSubscription } from '../../../store/account/subscription';
 import { toastShown } from '../../../store/device/screenSlice';
 

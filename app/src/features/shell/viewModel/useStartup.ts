@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { Services } from '../../../services/types';
-import { eraseUnreadableApp } from '../../../store/account/resetApp';
+import { eraseUnreadableApp } from '../../../store/resetApp';
 import { readLocale } from '../../../store/device/phone';
 import type { Runtime } from '../../../store/runtime';
 import { whyNotStarted } from '../../../store/startRuntime';

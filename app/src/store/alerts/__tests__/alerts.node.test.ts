@@ -13,7 +13,7 @@ import { HOME, pass, rest, setUpWorld, southOfEdge } from '../../../../test/worl
 import { selectAreas } from '../../areas/selectors';
 import { runBackgroundCheck } from '../../backgroundCheck';
 import { sendReport } from '../../reports/commands';
-import { selectAlertProblem } from '../selectors';
+import { selectAlertProblem } from '../../alertProblem';
 
 const world = setUpWorld();
 const titles = (phone) => phone.os.notifications.map(({ title }) => title);

@@ -1,7 +1,8 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@cwm/core';
 import { pass, rest, setUpWorld } from '../../../../test/world';
 import { manageSubscription, purchasePlan } from '../../account/subscription';
-import { selectAlertProblem, selectPausedAt } from '../selectors';
+import { selectAlertProblem } from '../../alertProblem';
+import { selectPausedAt } from '../selectors';
 
 const world = setUpWorld();
 const OUTDATED = 'Warning areas are out of date';

@@ -1,7 +1,7 @@
 import { DAY_MS, destination, MINUTE_MS, SECOND_MS } from '@cwm/core';
 import { pairPhones } from '../../../../test/pairPhones';
 import { HOME, pass, setUpWorld } from '../../../../test/world';
-import { resetApp } from '../../account/resetApp';
+import { resetApp } from '../../resetApp';
 import { acknowledgeNotices, endPairing, stopSharing } from '../commands';
 import { selectContactsNeedLink, selectNoticeNicknames, selectIsSharing } from '../selectors';
 import { contactOf, contactsOf, moveTo, pairedPhones, relayed, restart, share } from './helpers';

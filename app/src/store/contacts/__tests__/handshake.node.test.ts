@@ -11,7 +11,7 @@ import {
 } from '@cwm/core';
 import { pairPhones, scanCode, showCode } from '../../../../test/pairPhones';
 import { pass, setUpWorld } from '../../../../test/world';
-import { resetApp } from '../../account/resetApp';
+import { resetApp } from '../../resetApp';
 import { confirmPairing, endPairing, leavePairing, showOffer } from '../commands';
 import { flowActions } from '../pairingFlowSlice';
 import { selectNoticeNicknames } from '../selectors';

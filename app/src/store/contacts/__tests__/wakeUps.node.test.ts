@@ -1,6 +1,6 @@
 import { createLocalPushGateway, DAY_MS, MINUTE_MS } from '@cwm/core';
 import { pass, setUpWorld } from '../../../../test/world';
-import { resetApp } from '../../account/resetApp';
+import { resetApp } from '../../resetApp';
 import { settingsEvents } from '../../account/settingsSlice';
 import { contactOf, pairedPhones, restart, share } from './helpers';
 

@@ -1,6 +1,6 @@
 import { cellOf, HOUR_MS, MINUTE_MS, SECOND_MS, tileOf } from '@cwm/core';
 import { HOME, pass, rest, restart, setUpWorld } from '../../../../test/world';
-import { resetApp } from '../../account/resetApp';
+import { resetApp } from '../../resetApp';
 import { sendTestAlert } from '../../alerts/commands';
 import { EFFECT_ORDER } from '../../effectOrder';
 import { sendReport } from '../../reports/commands';

@@ -1,6 +1,6 @@
 import { cellOf, destination, MINUTE_MS, SECOND_MS } from '@cwm/core';
 import { HOME, pass, rest, setUpWorld } from '../../../../test/world';
-import { resetApp } from '../../account/resetApp';
+import { resetApp } from '../../resetApp';
 import { selectIsUpToDate } from '../../areas/selectors';
 
 const world = setUpWorld();

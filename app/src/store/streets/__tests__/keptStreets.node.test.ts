@@ -11,7 +11,7 @@ import {
   tileOf,
 } from '@cwm/core';
 import { HOME, pass, restart } from '../../../../test/world';
-import { resetApp } from '../../account/resetApp';
+import { resetApp } from '../../resetApp';
 import { moreStreetsAllowed, streetsCleared, streetsViewed } from '../streetsSlice';
 import { look, setUpWalkers, STREET_LEVELS } from './walkers';
 

@@ -3,31 +3,33 @@ import {
   isLinkBusy,
   LINK_AT_START,
   linkViewOf,
+  type AreaOutput,
   type LinkEvent,
+  type LinkNeeds,
   type LinkOutput,
   type RelayMessage,
   type ReportMessage,
   type Ticket,
 } from '@cwm/core';
 import type { Connection, ReportAnswer } from '../../services/network';
-import { areaRemoved, areasReceived } from '../areas/areasSlice';
-import { finishDownload } from '../areas/catchUp';
-import { coverageLost } from '../areas/regionSlice';
 import { isSameRecord } from '../changes';
-import { selectLinkNeeds } from '../needs';
-import type { Effect, Link, Runtime } from '../runtime';
+import type { Effect, Need, Runtime, ServerLink } from '../runtime';
 import { linkMoved } from './linkSlice';
 
-interface DrivenLink extends Link {
+interface DrivenLink extends ServerLink {
   /** Opens, refreshes, retries or closes the connection, as the state and the time require. */
   readonly maintain: Effect;
   readonly stop: () => void;
 }
 
 /** Feeds the state machine its events, and carries out what it puts out. */
-export function createLink(runtime: Omit<Runtime, 'link' | 'watchClock' | 'stop'>): DrivenLink {
+export function createServerLink(
+  runtime: Omit<Runtime, 'link' | 'watchClock' | 'stop'>,
+  selectNeeds: Need<LinkNeeds>,
+): DrivenLink {
   const { getState, dispatch, services } = runtime;
   const relayListeners = new Set<(message: RelayMessage) => void>();
+  const areaListeners = new Set<(output: AreaOutput) => void>();
   const waiting = new WeakMap<Ticket, (hasSucceeded: boolean) => void>();
   // An output can cause an event, which has to wait for the outputs after it.
   const events: LinkEvent[] = [];
@@ -52,15 +54,8 @@ export function createLink(runtime: Omit<Runtime, 'link' | 'watchClock' | 'stop'
         return waiting.get(output.ticket)?.(output.hasSucceeded);
       case 'relay':
         return relayListeners.forEach((listener) => listener(output.message));
-      case 'areas':
-        return void dispatch(areasReceived(output.areas));
-      case 'areaRemoved':
-        return void dispatch(areaRemoved(output.id));
-      case 'fullDownloadBegan':
-        // What was dropped so far is about to be sent again.
-        return void dispatch(coverageLost());
-      case 'subscribed':
-        if (!finishDownload(runtime, output)) feed({ type: 'restarted' });
+      default:
+        return areaListeners.forEach((listener) => listener(output));
     }
   }
 
@@ -82,7 +77,7 @@ export function createLink(runtime: Omit<Runtime, 'link' | 'watchClock' | 'stop'
       try {
         for (const next of events) {
           const serverNow = runtime.now();
-          const needs = selectLinkNeeds(getState(), serverNow);
+          const needs = selectNeeds(getState());
           const result = advanceLink(machine, next, {
             needs,
             serverNow,
@@ -110,21 +105,26 @@ export function createLink(runtime: Omit<Runtime, 'link' | 'watchClock' | 'stop'
   async function report(message: ReportMessage): Promise<ReportAnswer> {
     const answer = await services.network.report(message);
     // The standing connection may be just as dead, and would not show it before its next refresh.
-    if (answer.kind === 'notSent' || answer.kind === 'unanswered') feed({ type: 'doubted' });
-    if (answer.kind === 'error') feed({ type: 'hurried' });
+    if (answer.kind === 'notSent' || answer.kind === 'unanswered') feed({ type: 'reportConnectionFailed' });
+    if (answer.kind === 'error') feed({ type: 'checkNowAsked' });
     return answer;
   }
 
   const unsubscribes = [
     services.system.onNetworkChange((connected) => feed({ type: connected ? 'restarted' : 'networkLost' })),
-    services.system.onAppStateChange((appState) => appState === 'active' && feed({ type: 'hurried' })),
+    services.system.onAppStateChange((appState) => appState === 'active' && feed({ type: 'checkNowAsked' })),
   ];
 
   return {
     send: (message) => request((ticket) => ({ type: 'relayAsked', message, ticket })),
     roundTrip: () => request((ticket) => ({ type: 'roundTripAsked', ticket })),
     report,
-    onRelay: (listener) => void relayListeners.add(listener),
+    onRelay(listener) {
+      relayListeners.add(listener);
+    },
+    onAreas(listener) {
+      areaListeners.add(listener);
+    },
     restart: () => feed({ type: 'restarted' }),
     maintain: () => feed({ type: 'ticked' }),
     stop() {

@@ -1,9 +1,9 @@
 import { MINUTE_MS, SECOND_MS } from '@cwm/core';
-import { pairPhones } from '../../../../test/pairPhones';
-import { pass, setUpWorld, southOfEdge } from '../../../../test/world';
-import { notificationTapped } from '../../device/screenSlice';
-import { sendReport } from '../../reports/commands';
-import { createStore } from '../../state';
+import { pairPhones } from '../../../test/pairPhones';
+import { pass, setUpWorld, southOfEdge } from '../../../test/world';
+import { notificationTapped } from '../device/screenSlice';
+import { sendReport } from '../reports/commands';
+import { createStore } from '../state';
 import { resetApp } from '../resetApp';
 
 const world = setUpWorld();

@@ -1,12 +1,12 @@
-import type { Services } from '../../services/types';
-import { endAllPairings } from '../contacts/commands';
-import { resetFailed } from '../device/deviceSlice';
-import { appReset } from '../events';
-import { eraseOwnReports } from '../reports/memory';
-import type { Runtime } from '../runtime';
-import { eraseStoredState } from '../storage/formats';
-import { succeeds } from '../timing';
-import { createIdentityKeeper } from './identity';
+import type { Services } from '../services/types';
+import { createIdentityKeeper } from './account/identity';
+import { endAllPairings } from './contacts/commands';
+import { resetFailed } from './device/deviceSlice';
+import { appReset } from './events';
+import { eraseOwnReports } from './reports/memory';
+import type { Runtime } from './runtime';
+import { eraseStoredState } from './storage/formats';
+import { succeeds } from './timing';
 
 async function eraseTraces(services: Services): Promise<void> {
   await Promise.all([
