@@ -47,6 +47,7 @@ const keepToOrder = (folder, lowerDomains) =>
       regex: `/store/|^\\.\\./(?!(${['\\.\\.', ...BELOW_DOMAINS, ...lowerDomains].join('|')})(/|$))`,
       message: 'A domain imports only from those before it in DOMAINS (eslint.config.js).',
     },
+    { group: ['../clock/clockSlice'], message: 'Only correctTimes.ts makes up for a wrong clock.' },
     { group: ['../state'], allowTypeImports: true, message: 'A domain knows only the type of the state.' },
   );
 

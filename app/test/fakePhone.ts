@@ -1,5 +1,11 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
-import { createLocalPushGateway, isWithinReach, PrecisePosition } from '@cwm/core';
+import {
+  asPhoneTime,
+  createLocalPushGateway,
+  isWithinReach,
+  PrecisePosition,
+  type PhoneFix,
+} from '@cwm/core';
 import type { FakeServer } from '@cwm/server/fake';
 import { createNetwork } from '../src/services/network';
 import type { AppState, LocalNotification, Services } from '../src/services/types';
@@ -33,7 +39,7 @@ export function fakePhone(
 ) {
   const os = Object.assign(fakeSystem(), changes);
   const now = () => Date.now() + os.clockErrorMs;
-  const fix = () => new PrecisePosition(os.position!.lat, os.position!.lng, os.accuracyM, now());
+  const fix = () => new PrecisePosition(os.position!.lat, os.position!.lng, os.accuracyM, asPhoneTime(now()));
   const listen =
     <Listener>(listeners: Set<Listener>) =>
     (listener: Listener) => {
@@ -122,7 +128,7 @@ export function fakePhone(
     streets: os.streets,
     versions: { app: '3.0.0 (7)', system: 'Android 15, Acme' },
     system: {
-      now,
+      now: () => asPhoneTime(now()),
       uptimeMs: () => performance.now(),
       appState,
       onAppStateChange: listen(os.listeners.appState),
@@ -141,7 +147,7 @@ export function fakePhone(
   };
 
   let loader = runtimeLoader(services);
-  async function deliver(fixes: PrecisePosition[]) {
+  async function deliver(fixes: PhoneFix[]) {
     if (os.inFront) fixes.forEach((each) => os.watchers.forEach((onFix) => onFix(each)));
     else if (os.task) await runBackgroundCheck(phone.load, fixes);
   }
@@ -183,12 +189,14 @@ export function fakePhone(
       Object.assign(os, { position, accuracyM });
       if (os.inFront ? os.watchers.size === 0 : !os.task) return;
       // A test may skip the way there. The phone really is there, so it has a second fix to show for it.
-      const isJump = phone.runtime?.getState().position.held.some((held) => !isWithinReach(held, fix()));
-      await deliver(isJump ? [fix().restamped(now() - 1000), fix()] : [fix()]);
+      const isJump = phone.runtime
+        ?.getState()
+        .position.held.some((held) => !isWithinReach(held, phone.runtime.clock.stampFix(fix())));
+      await deliver(isJump ? [fix().restamped(asPhoneTime(now() - 1000)), fix()] : [fix()]);
     },
     /** Delivers a single fix of a place where the phone is not. */
     strayTo: ({ lat, lng }: { lat: number; lng: number }, accuracyM = 10): Promise<void> =>
-      deliver([new PrecisePosition(lat, lng, accuracyM, now())]),
+      deliver([new PrecisePosition(lat, lng, accuracyM, asPhoneTime(now()))]),
   };
   return phone;
 }

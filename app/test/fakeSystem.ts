@@ -1,4 +1,4 @@
-import type { PrecisePosition } from '@cwm/core';
+import type { PhoneFix } from '@cwm/core';
 import type { FakeServer } from '@cwm/server/fake';
 import type { Socket } from '../src/services/network';
 import type {
@@ -74,7 +74,7 @@ export function fakeSystem() {
     isBatteryOptimised: null as boolean | null,
     sharedTexts: [] as string[],
     task: null as (LocationTaskOptions & { accuracy: string }) | null,
-    watchers: new Set<(fix: PrecisePosition) => void>(),
+    watchers: new Set<(fix: PhoneFix) => void>(),
     compasses: new Set<(degrees: number | null) => void>(),
     prompts: [] as string[],
     /** Those that sounded. */

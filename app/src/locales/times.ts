@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from '@cwm/core';
+import { MINUTE_MS, SECOND_MS, type PhoneTime } from '@cwm/core';
 import type { Locale } from 'date-fns';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
@@ -13,22 +13,22 @@ const DATE_LOCALES: Record<string, Locale> = { en: enUS, es, fr, pt: ptBR };
 const locale = (): Locale | undefined => DATE_LOCALES[i18n.language];
 
 /** "hh:mm", in the phone's time zone. */
-export function formatClock(time: number): string {
-  return format(time, 'HH:mm');
+export function formatClock(time: PhoneTime): string {
+  return format(Number(time), 'HH:mm');
 }
 
 /** "10:06", "10:06 yesterday" or "10:06 on Jan 4, 2027". */
-export function formatPastClock(time: number, now: number): string {
-  const daysAgo = differenceInCalendarDays(now, time);
+export function formatPastClock(time: PhoneTime, now: PhoneTime): string {
+  const daysAgo = differenceInCalendarDays(Number(now), Number(time));
   const clock = formatClock(time);
   if (daysAgo <= 0) return clock;
   return daysAgo === 1
     ? t('time.yesterday', { clock })
-    : t('time.onDate', { clock, date: format(time, 'PP', { locale: locale() }) });
+    : t('time.onDate', { clock, date: format(Number(time), 'PP', { locale: locale() }) });
 }
 
-export function formatDate(time: number): string {
-  return format(time, 'PPP', { locale: locale() });
+export function formatDate(time: number | PhoneTime): string {
+  return format(Number(time), 'PPP', { locale: locale() });
 }
 
 /** "m:ss", rounded up, so that 0:00 means over. */

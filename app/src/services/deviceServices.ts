@@ -20,7 +20,7 @@ import { versions } from './versions';
 
 export const deviceServices: Services = {
   battery,
-  billing: createLocalBilling(AsyncStorage, system.now),
+  billing: createLocalBilling(AsyncStorage, () => Date.now()),
   camera,
   claimStorage,
   config,

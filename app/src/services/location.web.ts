@@ -1,15 +1,15 @@
-import { SECOND_MS, type PrecisePosition } from '@cwm/core';
+import { SECOND_MS, type PhoneFix } from '@cwm/core';
 import { toFix } from './toFix';
 import type { LocationService } from './types';
 
 const FRESH: PositionOptions = { enableHighAccuracy: true, maximumAge: 0 };
 const REPEAT_MS = 10 * SECOND_MS;
 
-function freshFix({ coords }: GeolocationPosition): PrecisePosition {
+function freshFix({ coords }: GeolocationPosition): PhoneFix {
   return toFix({ coords, timestamp: Date.now() });
 }
 
-function getFix(): Promise<PrecisePosition> {
+function getFix(): Promise<PhoneFix> {
   return new Promise((resolve, reject) => {
     navigator.geolocation.getCurrentPosition((reading) => resolve(freshFix(reading)), reject, {
       ...FRESH,

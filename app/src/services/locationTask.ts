@@ -1,4 +1,4 @@
-import { SECOND_MS, type PrecisePosition } from '@cwm/core';
+import { hasElapsed, SECOND_MS, type PhoneFix, type PhoneTime } from '@cwm/core';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { FIX_EVERY_MS } from './taskPace';
@@ -10,16 +10,16 @@ const TASK_NAME = 'warning-map-location';
 const BATCH_MS = 5 * SECOND_MS;
 
 /** Call this while the entry file loads: in the background no component mounts. */
-export function defineLocationTask(onFixes: (fixes: PrecisePosition[]) => Promise<void>): void {
-  const held: PrecisePosition[] = [];
-  let passedAt = -Infinity;
+export function defineLocationTask(onFixes: (fixes: PhoneFix[]) => Promise<void>): void {
+  const held: PhoneFix[] = [];
+  let passedAt: PhoneTime | null = null;
   TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(TASK_NAME, async ({ data }) => {
     const fixes = (data?.locations ?? []).map(toFix);
     held.push(...fixes);
     const newest = fixes.at(-1);
     // A call that brings an error and no fixes is still a chance to refresh the areas.
     if (newest) {
-      if (Math.abs(newest.takenAt - passedAt) < BATCH_MS) return;
+      if (!hasElapsed(BATCH_MS, passedAt, newest.takenAt)) return;
       passedAt = newest.takenAt;
     }
     await onFixes(held.splice(0));

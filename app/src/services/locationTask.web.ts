@@ -1,11 +1,11 @@
-import type { PrecisePosition } from '@cwm/core';
+import type { PhoneFix } from '@cwm/core';
 import { location } from './location';
 import type { LocationTask, Unsubscribe } from './types';
 
-let deliver: ((fixes: PrecisePosition[]) => Promise<void>) | null = null;
+let deliver: ((fixes: PhoneFix[]) => Promise<void>) | null = null;
 let stopWatching: Unsubscribe | null = null;
 
-export function defineLocationTask(onFixes: (fixes: PrecisePosition[]) => Promise<void>): void {
+export function defineLocationTask(onFixes: (fixes: PhoneFix[]) => Promise<void>): void {
   deliver = onFixes;
 }
 

@@ -1,3 +1,4 @@
+import { asPhoneTime } from '@cwm/core';
 import NetInfo from '@react-native-community/netinfo';
 import * as Haptics from 'expo-haptics';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
@@ -21,7 +22,7 @@ function appState(): AppStateName {
 }
 
 export const system: SystemService = {
-  now: () => Date.now(),
+  now: () => asPhoneTime(Date.now()),
   uptimeMs: () => performance.now(),
   appState,
   onAppStateChange(listener) {

@@ -1,4 +1,4 @@
-import { PrecisePosition } from '@cwm/core';
+import { asPhoneTime, PrecisePosition, type PhoneFix } from '@cwm/core';
 
 interface Reading {
   readonly coords: {
@@ -9,8 +9,8 @@ interface Reading {
   readonly timestamp: number;
 }
 
-export function toFix({ coords, timestamp }: Reading): PrecisePosition {
+export function toFix({ coords, timestamp }: Reading): PhoneFix {
   // iOS marks an invalid reading with a negative accuracy.
   const accuracyM = coords.accuracy !== null && coords.accuracy >= 0 ? coords.accuracy : Infinity;
-  return new PrecisePosition(coords.latitude, coords.longitude, accuracyM, timestamp);
+  return new PrecisePosition(coords.latitude, coords.longitude, accuracyM, asPhoneTime(timestamp));
 }

@@ -1,4 +1,4 @@
-import type { Delivery, Level, PrecisePosition, PushGateway, Sha256 } from '@cwm/core';
+import type { Delivery, Level, PhoneFix, PhoneTime, PushGateway, Sha256 } from '@cwm/core';
 import type { BatteryService } from './batteryTypes';
 import type { Billing } from './billing';
 import type { KeyValueStorage } from './keyValueStorage';
@@ -25,10 +25,10 @@ export interface LocationService {
   requestForeground(): Promise<void>;
   requestBackground(): Promise<void>;
   /** Delivers fixes while the app is in front. */
-  watch(onFix: (fix: PrecisePosition) => void): Promise<Unsubscribe>;
+  watch(onFix: (fix: PhoneFix) => void): Promise<Unsubscribe>;
   /** Degrees from true north that the top of the phone points to. Null while the compass is unsure. */
   watchHeading(onHeading: (degrees: number | null) => void): Promise<Unsubscribe>;
-  getFix(): Promise<PrecisePosition>;
+  getFix(): Promise<PhoneFix>;
 }
 
 export interface CameraService {
@@ -113,7 +113,7 @@ export interface Locale {
 
 export interface SystemService {
   /** The phone's own clock, which may be wrong. */
-  now(): number;
+  now(): PhoneTime;
   /** Unmoved by changes to that clock, but it may stand still while the phone sleeps. */
   uptimeMs(): number;
   appState(): AppState;

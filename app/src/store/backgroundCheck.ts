@@ -1,4 +1,4 @@
-import { SECOND_MS, type PrecisePosition } from '@cwm/core';
+import { SECOND_MS, type PhoneFix } from '@cwm/core';
 import { receiveFixes } from './position/commands';
 import type { Runtime } from './runtime';
 import { succeeds, within } from './timing';
@@ -13,7 +13,7 @@ const SAVE_MS = 1.5 * SECOND_MS;
  */
 export async function runBackgroundCheck(
   loadRuntime: () => Promise<Runtime>,
-  fixes: PrecisePosition[],
+  fixes: PhoneFix[],
 ): Promise<void> {
   const started: { runtime?: Runtime } = {};
   const work = async (): Promise<void> => {

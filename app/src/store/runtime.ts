@@ -3,6 +3,7 @@ import type { Dispatch, Store } from '@reduxjs/toolkit';
 import type { ReportAnswer } from '../services/network';
 import type { AppConfig, Services } from '../services/types';
 import type { IdentityKeeper } from './account/identity';
+import type { Clock } from './clock/clock';
 import type { EffectName } from './effectOrder';
 import type { FailureName } from './failures/failureNames';
 import type { State } from './state';
@@ -26,7 +27,7 @@ export interface ServerLink {
 }
 
 /** The running app without its screens. The map and the background task share one. */
-export interface Runtime {
+export interface Runtime extends Pick<Clock, 'now' | 'knownNow' | 'steadyNow'> {
   /** For the store alone. A view model calls a command. */
   readonly services: Services;
   readonly config: AppConfig;
@@ -35,12 +36,7 @@ export interface Runtime {
   readonly link: ServerLink;
   readonly getState: () => State;
   readonly dispatch: Dispatch;
-  /** The server's clock, as well as it is known. */
-  readonly now: () => number;
-  /** The same, but null while the server is being asked for it. Whatever cannot be undone waits for that. */
-  readonly knownNow: () => number | null;
-  /** Notices a change of the phone's clock. */
-  readonly watchClock: () => void;
+  readonly clock: Clock;
   /** Runs every effect. */
   readonly tick: () => void;
   /** Holds the effects back until all these changes are made. */

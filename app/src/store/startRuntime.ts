@@ -37,20 +37,22 @@ async function startRuntime(device: Services): Promise<Runtime> {
   const clock = createClock(store, device.system);
   const recordFailure = failureRecorder(store.dispatch, clock.now);
   const services = withFailuresRecorded(device, recordFailure);
-  const persistence = persistChanges(store, services, stored);
+  const persistence = persistChanges(store, services.storage, clock, stored);
   const loop = createEffectLoop(store, (effect, fault) => recordFailure(`effect.${effect}.${fault}`));
   if (stored.hasUnreadableAreas) recordFailure('storedAreas.unreadable');
   const pending = new Set<Promise<unknown>>();
 
-  const base: Omit<Runtime, 'link' | 'watchClock' | 'stop'> = {
+  const base: Omit<Runtime, 'link' | 'stop'> = {
     services,
     config: services.config,
     store,
     identity: createIdentityKeeper(services),
     getState: store.getState,
     dispatch: store.dispatch,
+    clock,
     now: clock.now,
     knownNow: clock.knownNow,
+    steadyNow: clock.steadyNow,
     tick: loop.tick,
     together: loop.together,
     inOrder: createQueues(),
@@ -69,15 +71,14 @@ async function startRuntime(device: Services): Promise<Runtime> {
   const runtime: Runtime = {
     ...base,
     link,
-    watchClock: clock.watch(link),
     stop: () => [...unsubscribes, loop.stop, persistence.stop, link.stop].forEach((stop) => stop()),
   };
   link.onAreas((output) => receiveAreas(runtime, output));
   const unsubscribes = [...listenToPhone(runtime), listenToBilling(runtime)];
 
   loop.start({
-    watchClock: runtime.watchClock,
-    stopAskingTime: clock.stopAsking,
+    watchClock: () => clock.watch(link.restart),
+    stopAskingTime: () => clock.stopAsking(store.getState().link.phase === 'greeting'),
     watchAccess: watchAccess(runtime),
     checkEntitlement: checkEntitlement(runtime),
     keepLink: link.maintain,

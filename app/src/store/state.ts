@@ -4,12 +4,14 @@ import { settingsSlice } from './account/settingsSlice';
 import { alertsSlice } from './alerts/alertsSlice';
 import { statusSlice } from './alerts/statusSlice';
 import { areasSlice } from './areas/areasSlice';
+import { expiredAreasSlice } from './areas/expiredAreasSlice';
 import { regionSlice } from './areas/regionSlice';
 import { wayOutSlice } from './areas/wayOutSlice';
 import { checkupSlice } from './checkup/checkupSlice';
 import { clockSlice } from './clock/clockSlice';
 import { contactsSlice } from './contacts/contactsSlice';
 import { pairingFlowSlice } from './contacts/pairingFlowSlice';
+import { correctTimes } from './correctTimes';
 import { bannerSlice } from './device/bannerSlice';
 import { deviceSlice } from './device/deviceSlice';
 import { screenSlice } from './device/screenSlice';
@@ -29,6 +31,7 @@ const slices = combineSlices(
   contactsSlice,
   deviceSlice,
   entitlementSlice,
+  expiredAreasSlice,
   failuresSlice,
   linkSlice,
   pairingFlowSlice,
@@ -46,7 +49,7 @@ export type State = ReturnType<typeof slices>;
 
 /** Reset App erases every slice but these. The clock and the link outlast it, and the others handle it themselves. */
 function reducer(state: Partial<State> = {}, action: UnknownAction): State {
-  if (!appReset.match(action)) return slices(state, action);
+  if (!appReset.match(action)) return correctTimes(slices(state, action), action);
   const { clock, contacts, device, link, pairingFlow, reports, streets } = state;
   return slices({ clock, contacts, device, link, pairingFlow, reports, streets }, action);
 }

@@ -1,5 +1,5 @@
 // When the one standing notification is written, how, and which area it is about.
-import { hasElapsed, MINUTE_MS, SECOND_MS } from '../time';
+import { hasElapsed, MINUTE_MS, SECOND_MS, type SteadyTime } from '../time';
 import { worstFirst } from './alertNews';
 import type { AlertDecision, ShownArea, Situation } from './alertPolicy';
 import { isInside, leaveMarginM } from './approach';
@@ -26,7 +26,7 @@ export interface PostedAlert {
   /** Its areas in order, and whether the walker is in each. A change of this is written at once. */
   readonly contentKey: string;
   readonly headline: Headline | null;
-  readonly at: number;
+  readonly at: SteadyTime;
 }
 
 /** What is worth a look though it makes no sound: news that has to wait, and being inside something worse. */
@@ -90,7 +90,7 @@ export function nextDelivery(
   last: PostedAlert | null,
   decision: AlertDecision,
   situation: Situation,
-  phoneNow: number,
+  steadyNow: SteadyTime,
 ): NextDelivery {
   const { shown, sounding, waiting } = decision;
   const noted = repostReasonsOf(decision, situation, last);
@@ -110,10 +110,11 @@ export function nextDelivery(
     categoriesOf(area),
     approach && isInside(approach),
   ]);
-  const posted = { repostReasons, contentKey: [newsId, lines].join(), headline, at: phoneNow };
+  const posted = { repostReasons, contentKey: [newsId, lines].join(), headline, at: steadyNow };
   if (sounding.length > 0) return { delivery: 'sound', news, posted };
   if (!last || newReasonArea) return { delivery: 'silent', news, posted };
-  const isOutdated = posted.contentKey !== last.contentKey || hasElapsed(ALERT_REFRESH_MS, last.at, phoneNow);
+  const isOutdated =
+    posted.contentKey !== last.contentKey || hasElapsed(ALERT_REFRESH_MS, last.at, steadyNow);
   return isOutdated
     ? { delivery: 'refresh', news, posted }
     : { delivery: null, news, posted: { ...posted, at: last.at } };

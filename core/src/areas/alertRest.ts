@@ -1,6 +1,6 @@
 // What may disturb someone who is staying in one place.
 import { z } from 'zod';
-import { HOUR_MS, MINUTE_MS } from '../time';
+import { HOUR_MS, MINUTE_MS, type SteadyTime } from '../time';
 import type { StayFacts } from '../walker/motion';
 import { hasFight, type WarningArea } from './warningArea';
 
@@ -20,7 +20,7 @@ const NOTHING_SOUNDED: SoundedSoFar = { level: 0, hasFight: false, clearSince: n
 
 /** One stay, as alerts see it. */
 export interface StayAlerts {
-  readonly arrivedAt: number;
+  readonly arrivedAt: SteadyTime;
   readonly isRest: boolean;
   readonly soundedSoFar: SoundedSoFar;
 }

@@ -113,8 +113,3 @@ export function recentAlerts(log: AlertLog, now: number, isTimeGuessed = false):
   const recent = rows.filter(([, at]) => now - at < (isTimeGuessed ? DAY_MS : ALERT_REPEAT_MS));
   return recent.length === rows.length ? log : Object.fromEntries(recent);
 }
-
-/** A row may have been written by the wrong clock. It is moved so that it neither ends early nor lies ahead. */
-export function correctedAlertTime(alertedAt: number, clockAheadMs: number, now: number): number {
-  return Math.min(now, alertedAt + Math.max(0, -clockAheadMs));
-}

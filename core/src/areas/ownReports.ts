@@ -27,9 +27,9 @@ export const ownReportSchema = z.object({
 });
 export type OwnReport = z.infer<typeof ownReportSchema>;
 
-/** Whether the server's time and the phone's are close enough to stem from one report. */
-export const isSameReport = (serverTime: number, phoneTime: number): boolean =>
-  Math.abs(serverTime - phoneTime) <= TRANSIT_MS;
+/** Whether two times are close enough to stem from one report. */
+export const isSameReport = (first: number, second: number): boolean =>
+  Math.abs(first - second) <= TRANSIT_MS;
 
 export function ownReportOf(
   { cellId, category, sentAt }: { cellId: CellId; category: Category; sentAt: number },

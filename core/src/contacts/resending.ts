@@ -1,5 +1,5 @@
 // When a letter that is still wanted goes out again.
-import { hasElapsed, SECOND_MS } from '../time';
+import { hasElapsed, SECOND_MS, type SteadyTime } from '../time';
 
 const RETRY_MS = 10 * SECOND_MS;
 
@@ -21,7 +21,7 @@ export type LetterKind = keyof typeof REPEATS;
 
 export interface SendAttempt {
   readonly connectionId: number;
-  readonly at: number;
+  readonly at: SteadyTime;
   readonly isAcknowledged: boolean;
 }
 
@@ -30,7 +30,7 @@ export function isSendDue(
   kind: LetterKind,
   last: SendAttempt | null,
   connectionId: number,
-  now: number,
+  now: SteadyTime,
 ): boolean {
   if (!last) return true;
   const repeat = REPEATS[kind];

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { LEVELS } from '../areas/warningArea';
-import { CLOCK_SLACK_MS } from '../time';
 import { entrySchema, type AreaEntry } from './entries';
 import { toldToContactSchema, type ToldToContact } from './stays';
 
@@ -46,16 +45,3 @@ export const shareSchema = z.union([
     })),
 ]);
 export type Share = z.infer<typeof shareSchema>;
-
-/** Begun by a wrong clock, a share would run that much too long or too short. */
-export function correctShareTimes(share: Share, aheadMs: number, now: number): void {
-  // The error may be newer than the share, and then ending early is the safe side.
-  const earlierMs = share.isTimeGuessed === 'beforeJump' ? Math.max(0, aheadMs) : aheadMs;
-  share.startedAt -= earlierMs;
-  share.endsAt &&= share.endsAt - earlierMs;
-  share.isTimeGuessed = false;
-  if (share.startedAt <= now + CLOCK_SLACK_MS) return;
-  // Its clock has been put right since, so nothing tells how long it has run.
-  share.startedAt = now;
-  share.endsAt &&= now;
-}

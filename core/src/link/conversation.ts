@@ -6,7 +6,7 @@ import {
   type ServerMessage,
   type StandingMessage,
 } from '../protocol/messages';
-import { hasElapsed, SECOND_MS } from '../time';
+import { hasElapsed, SECOND_MS, type SteadyTime } from '../time';
 import { isRetryDue, retryDelayMs, type Download, type Emit, type Moment, type Ticket } from './signals';
 
 // What is said on one open socket.
@@ -21,7 +21,7 @@ interface Standing {
   readonly id: number;
   /** Tells whether the same is still wanted. */
   readonly key: string;
-  readonly sentAt: number;
+  readonly sentAt: SteadyTime;
   /** How long after `sentAt` it is due again. Null until it is answered. */
   readonly lastsMs: number | null;
   /** In a row. */
@@ -32,7 +32,7 @@ export interface Conversation {
   /** Ids start anew on each connection, or the server could tell that two are one phone's. */
   readonly lastId: number;
   /** Since when an answer has been owed and nothing heard. */
-  readonly quietSince: number;
+  readonly quietSince: SteadyTime | null;
   readonly subscription: (Standing & { readonly download: Download; readonly walker: LatLng | null }) | null;
   readonly hasSubscribed: boolean;
   readonly isRefreshAsked: boolean;
@@ -41,12 +41,12 @@ export interface Conversation {
   readonly membership: Standing | null;
   readonly relays: readonly { readonly id: number; readonly ticket: Ticket }[];
   /** Null once a later one is accepted, or nobody has tried again for a while. */
-  readonly relayRefusedAt: number | null;
+  readonly relayRefusedAt: SteadyTime | null;
 }
 
 export const NEW_CONVERSATION: Conversation = {
   lastId: 0,
-  quietSince: 0,
+  quietSince: null,
   subscription: null,
   hasSubscribed: false,
   isRefreshAsked: false,
@@ -74,16 +74,16 @@ function hasRunOut(request: Standing, moment: Moment): boolean {
   if (lastsMs === null) return false;
   return isRefused(request)
     ? isRetryDue(sentAt, lastsMs, moment)
-    : hasElapsed(lastsMs, sentAt, moment.phoneNow);
+    : hasElapsed(lastsMs, sentAt, moment.steadyNow);
 }
 
 function ask(talk: Conversation, message: StandingMessage, moment: Moment, emit: Emit): Conversation {
   const id = talk.lastId + 1;
   emit({ type: 'send', message: { ...message, id } });
-  return { ...talk, lastId: id, quietSince: isAnswerOwed(talk) ? talk.quietSince : moment.phoneNow };
+  return { ...talk, lastId: id, quietSince: isAnswerOwed(talk) ? talk.quietSince : moment.steadyNow };
 }
 
-function renewed(before: Standing | null, id: number, key: string, sentAt: number): Standing {
+function renewed(before: Standing | null, id: number, key: string, sentAt: SteadyTime): Standing {
   return { id, key, sentAt, lastsMs: null, refusals: before?.refusals ?? 0 };
 }
 
@@ -99,7 +99,7 @@ function subscribeIfDue(talk: Conversation, moment: Moment, emit: Emit): Convers
   if (!talk.hasSubscribed && since === undefined) emit({ type: 'fullDownloadBegan' });
   const asked = ask(talk, { kind: 'subscribe', regionTileIds: [...tileIds], since }, moment, emit);
   const download = { tileIds, since, sentAt: moment.serverNow };
-  const subscription = { ...renewed(last, asked.lastId, key, moment.phoneNow), download, walker };
+  const subscription = { ...renewed(last, asked.lastId, key, moment.steadyNow), download, walker };
   return { ...asked, subscription, isRefreshAsked: false };
 }
 
@@ -110,12 +110,12 @@ function joinIfDue(talk: Conversation, moment: Moment, emit: Emit): Conversation
   const isDue = key !== (last?.key ?? '') || (last && hasRunOut(last, moment));
   if (!isDue || !isGreeted(talk)) return talk;
   const asked = ask(talk, { kind: 'join', channels: [...channels], pushToken }, moment, emit);
-  return { ...asked, membership: renewed(last, asked.lastId, key, moment.phoneNow) };
+  return { ...asked, membership: renewed(last, asked.lastId, key, moment.steadyNow) };
 }
 
 /** Sends whichever of `subscribe` and `join` is due, and forgets an old refusal. */
 export function keepUp(before: Conversation, moment: Moment, emit: Emit): Conversation {
-  const isRefusalOver = hasElapsed(RELAY_REFUSAL_STANDS_MS, before.relayRefusedAt, moment.phoneNow);
+  const isRefusalOver = hasElapsed(RELAY_REFUSAL_STANDS_MS, before.relayRefusedAt, moment.steadyNow);
   const talk = isRefusalOver ? { ...before, relayRefusedAt: null } : before;
   return joinIfDue(subscribeIfDue(talk, moment, emit), moment, emit);
 }
@@ -168,19 +168,19 @@ function answered(
   return {
     ...talk,
     relays: relays.filter((waiting) => waiting !== relay),
-    relayRefusedAt: isAccepted ? null : moment.phoneNow,
+    relayRefusedAt: isAccepted ? null : moment.steadyNow,
   };
 }
 
 export function hear(before: Conversation, message: ServerMessage, moment: Moment, emit: Emit): Conversation {
-  const talk = { ...before, quietSince: moment.phoneNow };
+  const talk = { ...before, quietSince: moment.steadyNow };
   const { subscription } = talk;
   switch (message.kind) {
     case 'areas': {
       const holding = { ...talk, heldAreas: talk.heldAreas.concat(message.areas) };
       // On a slow link, a warning must not wait for the rest of the download.
       const mayWait =
-        isAwaited(subscription) && !hasElapsed(HOLD_AREAS_MS, subscription?.sentAt ?? null, moment.phoneNow);
+        isAwaited(subscription) && !hasElapsed(HOLD_AREAS_MS, subscription?.sentAt ?? null, moment.steadyNow);
       return mayWait ? holding : releaseAreas(holding, emit);
     }
     case 'subscribed': {

@@ -1,5 +1,5 @@
 import type { ServerMessage } from '../protocol/messages';
-import { hasElapsed, SECOND_MS } from '../time';
+import { hasElapsed, SECOND_MS, type SteadyTime } from '../time';
 import {
   giveUp,
   hear,
@@ -30,8 +30,8 @@ const DEAD_AFTER_MS = 12 * SECOND_MS;
 
 type Socket =
   | { readonly is: 'closed' }
-  | { readonly is: 'waiting'; readonly since: number; readonly forMs: number }
-  | { readonly is: 'opening'; readonly since: number }
+  | { readonly is: 'waiting'; readonly since: SteadyTime; readonly forMs: number }
+  | { readonly is: 'opening'; readonly since: SteadyTime }
   | { readonly is: 'open'; readonly talk: Conversation };
 
 export interface Machine {
@@ -42,7 +42,7 @@ export interface Machine {
   readonly failures: number;
   /** From the first failure to the next answer, through every retry. */
   readonly isOffline: boolean;
-  readonly roundTrips: readonly { readonly ticket: Ticket; readonly since: number }[];
+  readonly roundTrips: readonly { readonly ticket: Ticket; readonly since: SteadyTime }[];
 }
 
 export const LINK_AT_START: Machine = {
@@ -67,7 +67,7 @@ function close(machine: Machine, emit: Emit): Machine {
 
 function fail(machine: Machine, moment: Moment, emit: Emit): Machine {
   const failures = machine.failures + 1;
-  const socket = { is: 'waiting', since: moment.phoneNow, forMs: retryDelayMs(failures, moment) } as const;
+  const socket = { is: 'waiting', since: moment.steadyNow, forMs: retryDelayMs(failures, moment) } as const;
   return { ...close(machine, emit), socket, failures, isOffline: true };
 }
 
@@ -118,7 +118,7 @@ function react(machine: Machine, event: LinkEvent, moment: Moment, emit: Emit): 
     case 'roundTripAsked':
       return {
         ...hurry(machine, emit),
-        roundTrips: [...machine.roundTrips, { ticket: event.ticket, since: moment.phoneNow }],
+        roundTrips: [...machine.roundTrips, { ticket: event.ticket, since: moment.steadyNow }],
       };
     case 'relayAsked':
       if (talk && statusOf(machine) === 'live')
@@ -134,8 +134,8 @@ function judgeSilence(machine: Machine, moment: Moment, emit: Emit): Machine {
   const isOwed = socket.is === 'opening' || (socket.is === 'open' && isAnswerOwed(socket.talk));
   if (!isOwed) return machine;
   const since = socket.is === 'open' ? socket.talk.quietSince : socket.since;
-  if (hasElapsed(DEAD_AFTER_MS, since, moment.phoneNow)) return fail(machine, moment, emit);
-  return hasElapsed(SLOW_AFTER_MS, since, moment.phoneNow) ? { ...machine, isOffline: true } : machine;
+  if (hasElapsed(DEAD_AFTER_MS, since, moment.steadyNow)) return fail(machine, moment, emit);
+  return hasElapsed(SLOW_AFTER_MS, since, moment.steadyNow) ? { ...machine, isOffline: true } : machine;
 }
 
 function meetNeeds(machine: Machine, moment: Moment, emit: Emit): Machine {
@@ -150,17 +150,17 @@ function meetNeeds(machine: Machine, moment: Moment, emit: Emit): Machine {
   emit({ type: 'open' });
   return {
     ...machine,
-    socket: { is: 'opening', since: moment.phoneNow },
+    socket: { is: 'opening', since: moment.steadyNow },
     connection: machine.connection + 1,
   };
 }
 
-function settleRoundTrips(machine: Machine, { phoneNow }: Moment, emit: Emit): Machine {
+function settleRoundTrips(machine: Machine, { steadyNow }: Moment, emit: Emit): Machine {
   const { socket } = machine;
   const isAnswered = socket.is === 'open' && isCaughtUp(socket.talk);
   const hasSucceeded = isAnswered && !isRefused(socket.talk.membership);
   const over = machine.roundTrips.filter(
-    ({ since }) => isAnswered || hasElapsed(SLOW_AFTER_MS, since, phoneNow),
+    ({ since }) => isAnswered || hasElapsed(SLOW_AFTER_MS, since, steadyNow),
   );
   for (const { ticket } of over) emit({ type: 'settled', ticket, hasSucceeded });
   return { ...machine, roundTrips: machine.roundTrips.filter((trip) => !over.includes(trip)) };

@@ -3,7 +3,7 @@ import type { WarningArea } from '../areas/warningArea';
 import type { LatLng } from '../geo/distance';
 import type { TileId } from '../geo/grid';
 import type { Channel, RelayMessage, ServerMessage, StandingMessage } from '../protocol/messages';
-import { hasElapsed, SECOND_MS } from '../time';
+import { hasElapsed, SECOND_MS, type SteadyTime } from '../time';
 
 /** What the rest of the app asks of the link just now. */
 export interface LinkNeeds {
@@ -20,8 +20,8 @@ export interface LinkNeeds {
 
 export interface Moment {
   readonly needs: LinkNeeds;
-  /** Waits go by the phone's clock, which an answer of the server does not move. */
-  readonly phoneNow: number;
+  /** Waits go by the steady clock, which an answer of the server does not move. */
+  readonly steadyNow: SteadyTime;
   readonly serverNow: number;
   /** Uniform in [0, 1). */
   readonly random: number;
@@ -82,8 +82,8 @@ export interface LinkView {
 export type Emit = (output: LinkOutput) => void;
 
 /** A wait that began at rest is cut short when the walker sets off. */
-export function isRetryDue(since: number, waitMs: number, { needs, phoneNow }: Moment): boolean {
-  return hasElapsed(Math.min(waitMs, needs.longestRetryMs[1]), since, phoneNow);
+export function isRetryDue(since: SteadyTime, waitMs: number, { needs, steadyNow }: Moment): boolean {
+  return hasElapsed(Math.min(waitMs, needs.longestRetryMs[1]), since, steadyNow);
 }
 
 /** Doubles from 1 s. The jitter keeps a whole city from retrying in the same second. */

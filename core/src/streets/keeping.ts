@@ -1,5 +1,5 @@
 import { blockAround, centreOf, tileBounds, tileOf, type TileId } from '../geo/grid';
-import { DAY_MS, hasElapsed } from '../time';
+import { asPhoneTime, DAY_MS, hasElapsed, type PhoneTime } from '../time';
 import {
   FINEST_BLOCK_ZOOM,
   FINEST_STREET_ZOOM,
@@ -60,8 +60,8 @@ export interface Keeping {
   readonly roomBytes: number;
 }
 
-export function isOldTile({ savedAt }: KeptTile, now: number): boolean {
-  return hasElapsed(KEEP_STREETS_MS, savedAt, now);
+export function isOldTile({ savedAt }: KeptTile, now: PhoneTime): boolean {
+  return hasElapsed(KEEP_STREETS_MS, asPhoneTime(savedAt), now);
 }
 
 /** Every level of these regions, in the order in which they deserve room. */
@@ -128,7 +128,11 @@ function tilesOf(regions: readonly TileId[], tiles: TilesByZoom): string[] {
 }
 
 /** The names of the tiles to delete. The walker's block stays at any age, to show until it is replaced. */
-export function tilesToForget(kept: KeptTiles, { wanted, home, roomBytes }: Keeping, now: number): string[] {
+export function tilesToForget(
+  kept: KeptTiles,
+  { wanted, home, roomBytes }: Keeping,
+  now: PhoneTime,
+): string[] {
   const tiles = zoomsBetween(0, FINEST_STREET_ZOOM).map((): NamedTile[] => []);
   kept.forEach((tile, name) => {
     const { z, x, y } = streetTileNamed(name);

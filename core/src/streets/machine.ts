@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
+import { HOUR_MS, MINUTE_MS, msBetween, plusMs, SECOND_MS, type SteadyTime } from '../time';
 import { MAX_STREET_BYTES, MAX_TILE_BYTES } from './keeping';
 import { nextPlan, NO_PLAN, type Plan } from './plan';
 import {
@@ -38,7 +38,7 @@ const ROOMY_BYTES = 0.8 * MAX_STREET_BYTES;
 type Phase =
   /** It asks for whatever is due, which may be nothing. */
   | { readonly is: 'fetching' }
-  | { readonly is: 'waiting'; readonly until: number }
+  | { readonly is: 'waiting'; readonly until: SteadyTime }
   /** A chore waits for the requests under way, since each of them may still write a file. */
   | { readonly is: 'draining' }
   | { readonly is: 'tidying'; readonly chore: StreetChore }
@@ -47,7 +47,7 @@ type Phase =
 
 interface Request {
   readonly name: string;
-  readonly since: number;
+  readonly since: SteadyTime;
   readonly pace: keyof typeof PACES;
   readonly isCancelled: boolean;
 }
@@ -99,10 +99,11 @@ function hurry(machine: StreetsMachine): StreetsMachine {
   return machine.phase.is === 'tidying' ? machine : resume(machine);
 }
 
-function wait(machine: StreetsMachine, forMs: number, { uptimeMs }: StreetMoment): StreetsMachine {
+function wait(machine: StreetsMachine, forMs: number, { steadyNow }: StreetMoment): StreetsMachine {
   const { phase } = machine;
   if (phase.is === 'draining') return machine;
-  const until = Math.max(uptimeMs + forMs, phase.is === 'waiting' ? phase.until : 0);
+  const end = plusMs(steadyNow, forMs);
+  const until = phase.is === 'waiting' && phase.until > end ? phase.until : end;
   return { ...machine, pace: 'careful', phase: { is: 'waiting', until } };
 }
 
@@ -138,11 +139,13 @@ function answered(
   // The system may have cleared the files under the app.
   if (answer.is === 'unsaved') return fail(owe(machine, 'tidy'), moment);
 
-  const tookMs = moment.uptimeMs - request.since;
+  const tookMs = msBetween(request.since, moment.steadyNow);
   return {
     ...machine,
     queue:
-      answer.is === 'kept' ? without(machine.queue, name) : withRefusal(machine.queue, name, moment.uptimeMs),
+      answer.is === 'kept'
+        ? without(machine.queue, name)
+        : withRefusal(machine.queue, name, moment.steadyNow),
     pace: tookMs > (machine.pace === 'brisk' ? CAREFUL_BEYOND_MS : BRISK_WITHIN_MS) ? 'careful' : 'brisk',
     failures: 0,
   };
@@ -164,7 +167,7 @@ const noticeChanges: Stage = (before, moment) => {
   if (needs.resets !== was.resets) machine = hurry(owe(machine, 'erase'));
   if (needs.isAppActive !== was.isAppActive || needs.home !== was.home) machine = hurry(owe(machine, 'tidy'));
   if (needs.connection !== null && needs.connection !== was.connection)
-    machine = startOver(withRefusalsDue(machine.queue, moment.uptimeMs));
+    machine = startOver(withRefusalsDue(machine.queue, moment.steadyNow));
   if (machine.plan.levels !== before.plan.levels)
     machine = startOver({ ...machine.queue, wanted: streetTileNamesIn(machine.plan.levels) });
   return machine;
@@ -174,7 +177,7 @@ const giveUpRequests: Stage = (machine, moment, emit) => {
   const isUnwanted = !moment.needs.view || machine.owed === 'erase';
   const givenUp = machine.requests.filter(
     ({ isCancelled, since, pace }) =>
-      !isCancelled && (isUnwanted || moment.uptimeMs - since >= PACES[pace].giveUpMs),
+      !isCancelled && (isUnwanted || msBetween(since, moment.steadyNow) >= PACES[pace].giveUpMs),
   );
   for (const { name } of givenUp) emit({ type: 'cancel', name });
   const cancelled: StreetsMachine = {
@@ -190,12 +193,12 @@ const giveUpRequests: Stage = (machine, moment, emit) => {
 
 const endWaits: Stage = (machine, moment) => {
   const { phase, queue } = machine;
-  const isRefillDue = moment.uptimeMs >= queue.refillAt && queue.missing.length === 0;
+  const isRefillDue = moment.steadyNow >= queue.refillAt && queue.missing.length === 0;
   const filled = isRefillDue ? { ...machine, queue: refilled(queue, moment) } : machine;
-  return phase.is === 'waiting' && moment.uptimeMs >= phase.until ? resume(filled) : filled;
+  return phase.is === 'waiting' && moment.steadyNow >= phase.until ? resume(filled) : filled;
 };
 
-const fetchWhatIsDue: Stage = (machine, { needs, kept, keptBytes, uptimeMs }, emit) => {
+const fetchWhatIsDue: Stage = (machine, { needs, kept, keptBytes, steadyNow }, emit) => {
   const { phase, queue, requests, pace } = machine;
   if (phase.is !== 'fetching' || needs.isOverAllowance) return machine;
   const due = firstOf(queue, PACES[pace].atATime)
@@ -206,7 +209,7 @@ const fetchWhatIsDue: Stage = (machine, { needs, kept, keptBytes, uptimeMs }, em
     return wantedBytes > FULL_BYTES ? { ...machine, phase: { is: 'full' } } : resume(owe(machine, 'tidy'));
   }
   for (const name of due) emit({ type: 'fetch', name });
-  const begun = due.map((name) => ({ name, since: uptimeMs, pace, isCancelled: false }));
+  const begun = due.map((name) => ({ name, since: steadyNow, pace, isCancelled: false }));
   return { ...machine, requests: [...requests, ...begun] };
 };
 

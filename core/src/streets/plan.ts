@@ -1,5 +1,5 @@
 import type { TileId } from '../geo/grid';
-import { SECOND_MS } from '../time';
+import { plusMs, SECOND_MS, type SteadyTime } from '../time';
 import type { StreetMoment } from './signals';
 import type { TileRange } from './streetTile';
 import { levelsFor, onlyInView, regionToFetch, type StreetView } from './wanted';
@@ -10,10 +10,10 @@ const AFTER_REPORT_MS = { least: 5 * SECOND_MS, spread: 25 * SECOND_MS };
 /** Why the plan does not follow the view just now. */
 type Hold =
   /** Before the first fix the map shows a guess, whose streets are fetched only if the fix is long in coming. */
-  | { readonly is: 'guessing'; readonly view: StreetView; readonly until: number }
+  | { readonly is: 'guessing'; readonly view: StreetView; readonly until: SteadyTime }
   /** The Report Sheet moves the map. A request or a file from that moment would match the time of the area. */
   | { readonly is: 'reporting' }
-  | { readonly is: 'afterReport'; readonly until: number };
+  | { readonly is: 'afterReport'; readonly until: SteadyTime };
 
 /** The streets to fetch. */
 export interface Plan {
@@ -25,23 +25,28 @@ export interface Plan {
 
 export const NO_PLAN: Plan = { levels: [], madeFor: null, hold: null };
 
-function nextHold({ hold, madeFor }: Plan, { needs, uptimeMs, random }: StreetMoment): Hold | null {
+function nextHold({ hold, madeFor }: Plan, { needs, steadyNow, random }: StreetMoment): Hold | null {
   const { view, walker } = needs;
   if (needs.isReporting) return { is: 'reporting' };
   if (hold?.is === 'reporting')
-    return { is: 'afterReport', until: uptimeMs + AFTER_REPORT_MS.least + AFTER_REPORT_MS.spread * random() };
-  if (hold?.is === 'afterReport' && uptimeMs < hold.until) return hold;
+    return {
+      is: 'afterReport',
+      until: plusMs(steadyNow, AFTER_REPORT_MS.least + AFTER_REPORT_MS.spread * random()),
+    };
+  if (hold?.is === 'afterReport' && steadyNow < hold.until) return hold;
   if (!view || !needs.canLocate) return null;
   // The fix comes a moment before the map has moved to it, so only a new view ends a guess.
   if (hold?.is === 'guessing') return view === hold.view || !walker ? { ...hold, view } : null;
-  return walker || view === madeFor?.view ? null : { is: 'guessing', view, until: uptimeMs + FIRST_FIX_MS };
+  return walker || view === madeFor?.view
+    ? null
+    : { is: 'guessing', view, until: plusMs(steadyNow, FIRST_FIX_MS) };
 }
 
 export function nextPlan(plan: Plan, moment: StreetMoment): Plan {
   const { view, home, walker, mayFetch } = moment.needs;
   const hold = nextHold(plan, moment);
   if (!view || mayFetch === 'nothing') return { ...NO_PLAN, hold };
-  if (hold && (hold.is === 'reporting' || moment.uptimeMs < hold.until)) return { ...plan, hold };
+  if (hold && (hold.is === 'reporting' || moment.steadyNow < hold.until)) return { ...plan, hold };
   const region = regionToFetch(view, home, walker);
   if (view === plan.madeFor?.view && region === plan.madeFor.region) return { ...plan, hold };
   const levels = mayFetch === 'regions' ? levelsFor(view, region) : onlyInView(view);

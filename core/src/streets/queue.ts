@@ -1,10 +1,10 @@
-import { DAY_MS, HOUR_MS, SECOND_MS } from '../time';
+import { asSteadyTime, DAY_MS, HOUR_MS, plusMs, SECOND_MS, type SteadyTime } from '../time';
 import { isOldTile } from './keeping';
 import type { StreetMoment } from './signals';
 
 interface Refusal {
   readonly count: number;
-  readonly askAgainAt: number;
+  readonly askAgainAt: SteadyTime;
 }
 
 /** The street tiles to ask for, by name. A tile stays in its list until it has been answered. */
@@ -16,29 +16,33 @@ export interface Queue {
   readonly again: readonly string[];
   readonly refusals: ReadonlyMap<string, Refusal>;
   /** When the next refused tile is due. */
-  readonly refillAt: number;
+  readonly refillAt: SteadyTime;
 }
+
+const NEVER = asSteadyTime(Infinity);
+
+const earlierOf = (a: SteadyTime, b: SteadyTime): SteadyTime => (a < b ? a : b);
 
 export const EMPTY_QUEUE: Queue = {
   wanted: [],
   missing: [],
   again: [],
   refusals: new Map(),
-  refillAt: Infinity,
+  refillAt: NEVER,
 };
 
 /** Works the lists out anew, from what the copy holds. */
-export function refilled(queue: Queue, { kept, phoneNow, uptimeMs }: StreetMoment): Queue {
+export function refilled(queue: Queue, { kept, phoneNow, steadyNow }: StreetMoment): Queue {
   const refusals = new Map(
-    [...queue.refusals].filter(([, { askAgainAt }]) => uptimeMs < askAgainAt + DAY_MS),
+    [...queue.refusals].filter(([, { askAgainAt }]) => steadyNow < plusMs(askAgainAt, DAY_MS)),
   );
   const missing: string[] = [];
   const again: string[] = [];
-  let refillAt = Infinity;
+  let refillAt = NEVER;
   for (const name of queue.wanted) {
     const [tile, refusal] = [kept.get(name), refusals.get(name)];
     if (tile && !isOldTile(tile, phoneNow)) continue;
-    if (refusal && uptimeMs < refusal.askAgainAt) refillAt = Math.min(refillAt, refusal.askAgainAt);
+    if (refusal && steadyNow < refusal.askAgainAt) refillAt = earlierOf(refillAt, refusal.askAgainAt);
     else (tile || refusal ? again : missing).push(name);
   }
   return { wanted: queue.wanted, missing, again, refusals, refillAt };
@@ -50,19 +54,19 @@ export function without(queue: Queue, name: string): Queue {
 }
 
 /** No refusal is final: an overloaded host answers 404 for tiles that it has. */
-export function withRefusal(queue: Queue, name: string, uptimeMs: number): Queue {
+export function withRefusal(queue: Queue, name: string, steadyNow: SteadyTime): Queue {
   const before = queue.refusals.get(name)?.count ?? 0;
-  const askAgainAt = uptimeMs + Math.min(HOUR_MS, 10 * SECOND_MS * 4 ** before);
+  const askAgainAt = plusMs(steadyNow, Math.min(HOUR_MS, 10 * SECOND_MS * 4 ** before));
   return {
     ...without(queue, name),
     refusals: new Map(queue.refusals).set(name, { count: before + 1, askAgainAt }),
-    refillAt: Math.min(queue.refillAt, askAgainAt),
+    refillAt: earlierOf(queue.refillAt, askAgainAt),
   };
 }
 
-export function withRefusalsDue(queue: Queue, uptimeMs: number): Queue {
+export function withRefusalsDue(queue: Queue, steadyNow: SteadyTime): Queue {
   const due = [...queue.refusals].map(
-    ([name, { count }]) => [name, { count, askAgainAt: uptimeMs }] as const,
+    ([name, { count }]) => [name, { count, askAgainAt: steadyNow }] as const,
   );
   return { ...queue, refusals: new Map(due) };
 }

@@ -1,5 +1,6 @@
 import type { LatLng } from '../geo/distance';
 import type { TileId } from '../geo/grid';
+import type { PhoneTime, SteadyTime } from '../time';
 import type { Keeping, KeptTile, KeptTiles } from './keeping';
 import type { StreetView } from './wanted';
 
@@ -31,9 +32,9 @@ export interface StreetMoment {
   readonly kept: KeptTiles;
   readonly keptBytes: number;
   /** For the age of tiles. */
-  readonly phoneNow: number;
-  /** For every wait. It never jumps. */
-  readonly uptimeMs: number;
+  readonly phoneNow: PhoneTime;
+  /** For every wait. */
+  readonly steadyNow: SteadyTime;
   readonly random: () => number;
 }
 

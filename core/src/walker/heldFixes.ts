@@ -1,5 +1,5 @@
 import { distanceM } from '../geo/distance';
-import { MINUTE_MS } from '../time';
+import { MINUTE_MS, msBetween, type SteadyTime } from '../time';
 import type { PrecisePosition } from './precisePosition';
 
 /** What each use asks of a fix. The screens say "You are here" only from a recent one. */
@@ -28,19 +28,15 @@ const gradeOf = ({ accuracyM }: PrecisePosition): number =>
   Object.values(FIX_LIMITS).filter((limits) => accuracyM <= limits.accuracyM).length;
 
 /** Takes in fixes, in any order. A newer fix of any accuracy cancels each older one that it rules out. */
-export function holdFixes(held: HeldFixes, fixes: readonly PrecisePosition[], phoneNow: number): HeldFixes {
-  // After the clock is set back, a held fix would look newer than any other.
-  const newestFirst = [...[...fixes].reverse(), ...held.filter((fix) => fix.takenAt <= phoneNow)].sort(
-    (a, b) => b.takenAt - a.takenAt,
-  );
+export function holdFixes(held: HeldFixes, fixes: readonly PrecisePosition[]): HeldFixes {
+  const newestFirst = [...[...fixes].reverse(), ...held].sort((a, b) => msBetween(a.takenAt, b.takenAt));
   return newestFirst.filter((fix, index) =>
     newestFirst.slice(0, index).every((newer) => gradeOf(fix) > gradeOf(newer) && !areApart(newer, fix)),
   );
 }
 
 /** Where the walker is, as far as this use may rely on it. */
-export function usableFix(held: HeldFixes, use: FixUse, phoneNow: number): PrecisePosition | null {
+export function usableFix(held: HeldFixes, use: FixUse, now: SteadyTime): PrecisePosition | null {
   const { accuracyM, ageMs } = FIX_LIMITS[use];
-  // A fix from the future means that the clock was changed, so its age is unknown.
-  return held.find((fix) => fix.accuracyM <= accuracyM && Math.abs(phoneNow - fix.takenAt) <= ageMs) ?? null;
+  return held.find((fix) => fix.accuracyM <= accuracyM && msBetween(fix.takenAt, now) <= ageMs) ?? null;
 }

@@ -1,3 +1,4 @@
+import type { SteadyTime } from '../time';
 import { FIX_LIMITS, usableFix, type FixUse, type HeldFixes } from './heldFixes';
 import { courseOf, restStateOf, type Motion, type RestState } from './motion';
 import type { PrecisePosition } from './precisePosition';
@@ -14,10 +15,10 @@ export type Judgement = Readonly<Record<FixUse, PrecisePosition | null>> & {
 export function judgeFixes(
   held: HeldFixes,
   motion: Motion | null,
-  phoneNow: number,
+  now: SteadyTime,
   stray: PrecisePosition | null = null,
 ): Judgement {
-  const fixFor = (use: FixUse): PrecisePosition | null => usableFix(held, use, phoneNow);
+  const fixFor = (use: FixUse): PrecisePosition | null => usableFix(held, use, now);
   // Indoors, fixes turn poor for long spells. A rest goes on until one of them rules out the last good one.
   const lastGood =
     fixFor('alert') ??
@@ -31,6 +32,6 @@ export function judgeFixes(
     any: fixFor('any'),
     lastGood,
     restState: lastGood ? restStateOf(motion) : 'moving',
-    courseDeg: courseOf(motion, phoneNow),
+    courseDeg: courseOf(motion, now),
   };
 }

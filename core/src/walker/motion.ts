@@ -1,5 +1,5 @@
 import { bearingDeg, destination, distanceM, type LatLng } from '../geo/distance';
-import { MINUTE_MS, SECOND_MS } from '../time';
+import { MINUTE_MS, msBetween, SECOND_MS, type SteadyTime } from '../time';
 import { areApart, errorOf, FIX_LIMITS } from './heldFixes';
 import type { PrecisePosition } from './precisePosition';
 
@@ -23,7 +23,7 @@ interface Stay {
   /** The mean of its fixes. */
   readonly centre: LatLng;
   readonly fixes: number;
-  readonly arrivedAt: number;
+  readonly arrivedAt: SteadyTime;
   readonly durationMs: number;
   /** Where and for how long the fixes have been elsewhere, which may be drift. Null when the last one was here. */
   readonly away: { readonly place: LatLng; readonly durationMs: number } | null;
@@ -36,7 +36,7 @@ export interface Motion {
   readonly closeStay: Stay;
   /** Where the last stride ended, and its bearing. */
   readonly stride: { readonly end: PrecisePosition; readonly courseDeg: number | null };
-  readonly lastFixAt: number;
+  readonly lastFixAt: SteadyTime;
 }
 
 function stayAt(fix: PrecisePosition): Stay {
@@ -69,7 +69,7 @@ function nextStay(stay: Stay, withinM: number, fix: PrecisePosition, sinceLastMs
 
 function nextStride(stride: Motion['stride'], fix: PrecisePosition): Motion['stride'] {
   const { end } = stride;
-  const durationMs = fix.takenAt - end.takenAt;
+  const durationMs = msBetween(end.takenAt, fix.takenAt);
   const metres = distanceM(end, fix);
   if (durationMs < 0 || durationMs > MAX_STRIDE_MS) return { end: fix, courseDeg: null };
   if (metres < MIN_STRIDE_M || !areApart(end, fix)) return stride;
@@ -82,8 +82,8 @@ export function nextMotion(motion: Motion | null, fix: PrecisePosition): Motion 
   const lastFixAt = fix.takenAt;
   if (!motion)
     return { stay: stayAt(fix), closeStay: stayAt(fix), stride: { end: fix, courseDeg: null }, lastFixAt };
-  // A long gap, or a clock that was moved, is no proof of having stayed.
-  const sinceLastMs = Math.max(0, Math.min(lastFixAt - motion.lastFixAt, FIX_LIMITS.alert.ageMs));
+  // A long gap is no proof of having stayed.
+  const sinceLastMs = Math.max(0, Math.min(msBetween(motion.lastFixAt, lastFixAt), FIX_LIMITS.alert.ageMs));
   return {
     stay: nextStay(motion.stay, REST_WITHIN_M, fix, sinceLastMs),
     closeStay: nextStay(motion.closeStay, CLOSE_STAY_WITHIN_M, fix, sinceLastMs),
@@ -103,7 +103,7 @@ export function restStateOf(motion: Motion | null): RestState {
 /** What alerts need to know of the walker's stay. */
 export interface StayFacts {
   /** Tells one stay from the next. */
-  readonly arrivedAt: number;
+  readonly arrivedAt: SteadyTime;
   readonly centre: LatLng;
   /** For how long they have kept within a few dozen metres. */
   readonly stillMs: number;
@@ -124,8 +124,8 @@ export function stayFactsOf({ stay: { arrivedAt, centre, durationMs }, closeStay
 }
 
 /** The bearing that the walker is moving along. Null unless they are. */
-export function courseOf(motion: Motion | null, phoneNow: number): number | null {
-  return motion && Math.abs(phoneNow - motion.stride.end.takenAt) <= COURSE_LASTS_MS
+export function courseOf(motion: Motion | null, now: SteadyTime): number | null {
+  return motion && msBetween(motion.stride.end.takenAt, now) <= COURSE_LASTS_MS
     ? motion.stride.courseDeg
     : null;
 }

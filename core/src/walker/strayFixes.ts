@@ -1,6 +1,6 @@
 // A phone can place itself kilometres away with full confidence, for example by a Wi-Fi router that has moved.
 import { distanceM } from '../geo/distance';
-import { hasElapsed, SECOND_MS } from '../time';
+import { hasElapsed, msBetween, SECOND_MS } from '../time';
 import { areApart, errorOf, FIX_LIMITS, type HeldFixes } from './heldFixes';
 import type { PrecisePosition } from './precisePosition';
 
@@ -13,7 +13,7 @@ const SAME_READING_MS = SECOND_MS;
 
 /** Whether one person can have been at both. After a gap in the fixes they can be anywhere. */
 export function isWithinReach(first: PrecisePosition, second: PrecisePosition): boolean {
-  const betweenMs = Math.abs(second.takenAt - first.takenAt);
+  const betweenMs = Math.abs(msBetween(first.takenAt, second.takenAt));
   if (betweenMs > FIX_LIMITS.alert.ageMs) return true;
   const reachM = Math.max(CORRECTION_M, (TOP_SPEED_M_PER_S * betweenMs) / SECOND_MS);
   return distanceM(first, second) <= reachM + errorOf(first) + errorOf(second);

@@ -1,13 +1,6 @@
-import {
-  alertMemorySchema,
-  CLOCK_SLACK_MS,
-  correctedAlertTime,
-  MINUTE_MS,
-  type AlertMemory,
-} from '@cwm/core';
+import { alertMemorySchema, MINUTE_MS, type AlertMemory } from '@cwm/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import { timeConfirmed } from '../clock/clockSlice';
 
 export const storedAlertsSchema = alertMemorySchema.extend({
   /** Null while alerts are off. It is renewed every `runNotedEveryMs` for as long as they run. */
@@ -46,13 +39,6 @@ export const alertsSlice = createSlice({
       state.pausedAt = null;
     },
   },
-  extraReducers: (builder) =>
-    builder.addCase(timeConfirmed, (state, { payload: { aheadMs, now } }) => {
-      for (const [id, at] of Object.entries(state.log)) state.log[id] = correctedAlertTime(at, aheadMs, now);
-      if (aheadMs >= (state.pauseDoubtMs ?? Infinity)) state.pausedAt = null;
-      state.pauseDoubtMs = null;
-      if (state.lastRunAt !== null && Math.abs(aheadMs) > CLOCK_SLACK_MS) state.lastRunAt = now;
-    }),
 });
 
 export const alertEvents = alertsSlice.actions;

@@ -12,6 +12,7 @@ import {
   toldByOwnReports,
   type AlertMemory,
   type Situation,
+  type SteadyTime,
 } from '@cwm/core';
 import { selectAlertsActive } from '../account/selectors';
 import { selectAreas } from '../areas/selectors';
@@ -60,27 +61,30 @@ const isSameMemory = (a: AlertMemory, b: AlertMemory): boolean =>
 
 /** Decides on every change of the position, the areas or the settings, and as the notification's words age. */
 export function raiseApproachAlerts(runtime: Runtime): Effect {
-  const { getState, dispatch, services } = runtime;
+  const { getState, dispatch, services, steadyNow } = runtime;
   const post = standingNotification(runtime);
   const hasChanged = changeWatcher();
-  const startedAt = services.system.now();
+  const startedAt = steadyNow();
   let last = NO_DECISION;
-  let soundedAt: number | null = null;
-  let failedAt: number | null = null;
+  let soundedAt: SteadyTime | null = null;
+  let failedAt: SteadyTime | null = null;
 
   return () => {
     const state = getState();
     const { alerts, areas, device, position, reports, settings } = state;
-    const phoneNow = services.system.now();
     // A process that has just started has not lost the position. It is about to be handed one.
-    const awaitsFix = position.held.length === 0 && !hasElapsed(ALERT_REFRESH_MS, startedAt, phoneNow);
-    if (awaitsFix || !reports.isRecalled || !hasElapsed(RETRY_MS, failedAt, phoneNow)) return;
+    const awaitsFix = position.held.length === 0 && !hasElapsed(ALERT_REFRESH_MS, startedAt, steadyNow());
+    if (awaitsFix || !reports.isRecalled || !hasElapsed(RETRY_MS, failedAt, steadyNow())) return;
 
     const now = runtime.now();
     const isRowOver = recentAlerts(alerts.log, now, selectIsTimeGuessed(state)) !== alerts.log;
     const wordsAge = last.shown.length > 0 && Math.floor(now / ALERT_REFRESH_MS);
     const inputs = [position.judged, areas, settings, reports.own, device.access, selectAlertsActive(state)];
-    const isSoundPlaying = !hasElapsed(services.notifications.rewriteStopsSoundMs ?? 0, soundedAt, phoneNow);
+    const isSoundPlaying = !hasElapsed(
+      services.notifications.rewriteStopsSoundMs ?? 0,
+      soundedAt,
+      steadyNow(),
+    );
     if (!hasChanged(...inputs, failedAt, wordsAge, soundedAt, isSoundPlaying) && !isRowOver) return;
 
     const situation = situationOf(state, now);
@@ -90,11 +94,11 @@ export function raiseApproachAlerts(runtime: Runtime): Effect {
     if (!isSameMemory(decision.memory, alerts)) dispatch(alertEvents.alertsDecided(decision.memory));
     if (decision.mutedIds.join() !== reports.mutedIds.join())
       dispatch(reportEvents.soundsMuted(decision.mutedIds));
-    if (decision.sounding.length > 0) soundedAt = phoneNow;
+    if (decision.sounding.length > 0) soundedAt = steadyNow();
     else if (isSoundPlaying && decision.shown.length > 0) return;
     void post(decision, situation).then((isPosted) => {
       if (isPosted) return;
-      failedAt = services.system.now();
+      failedAt = steadyNow();
       // Nobody was told, so it is all decided again.
       last = before;
       dispatch(alertEvents.alertsDecided(alertMemoryOf(alerts)));

@@ -1,3 +1,4 @@
+import type { PhoneTime } from '@cwm/core';
 import type { NotificationChannel } from '../../services/types';
 import { selectIsAskingTime, toPhoneTime } from '../clock/clock';
 import type { State } from '../state';
@@ -14,8 +15,8 @@ export function selectCanNotify(
   );
 }
 
-/** By the phone's clock. It waits for the time to be known, which may yet show that there was no pause. */
-export function selectPausedAt(state: State): number | null {
+/** It waits for the time to be known, which may yet show that there was no pause. */
+export function selectPausedAt(state: State): PhoneTime | null {
   const { pausedAt } = state.alerts;
   return pausedAt === null || selectIsAskingTime(state) ? null : toPhoneTime(state, pausedAt);
 }

@@ -32,7 +32,7 @@ export function standingNotification(
       posted = null;
       return true;
     }
-    const next = nextDelivery(posted, decision, situation, runtime.services.system.now());
+    const next = nextDelivery(posted, decision, situation, runtime.steadyNow());
     const { delivery } = next;
     posted = next.posted;
     const wordsWith = (describeAge?: (area: WarningArea) => string): LocalNotification | null =>

@@ -1,5 +1,5 @@
 // The one notification that says "Approach alerts are not working" or "Warning areas are out of date".
-import { hasElapsed, HOUR_MS, MINUTE_MS, SECOND_MS, type Delivery } from '@cwm/core';
+import { hasElapsed, HOUR_MS, MINUTE_MS, SECOND_MS, type Delivery, type SteadyTime } from '@cwm/core';
 import { wordsOf } from '../../locales/i18n';
 import { watchdogNoticeId } from '../../services/watchdogNoticeId';
 import { selectAlertsActive } from '../account/selectors';
@@ -21,10 +21,10 @@ function hasSoundedLately({ alertStatus: { soundAt } }: State, now: number): boo
 }
 
 /** When "not working" falls due. Null leaves the time that an earlier process gave the system. */
-function nextDueAt(state: State, dueAt: number | null, now: number, phoneNow: number): number | null {
+function nextDueAt(state: State, dueAt: number | null, now: number, steadyNow: SteadyTime): number | null {
   if (dueAt === null && state.device.inFront) return now + SILENCE_MS;
   if (selectLocationProblem(state)) return dueAt;
-  const isLocated = !hasElapsed(MINUTE_MS, selectFix(state, 'alert')?.takenAt ?? null, phoneNow);
+  const isLocated = !hasElapsed(MINUTE_MS, selectFix(state, 'alert')?.takenAt ?? null, steadyNow);
   return isLocated && hasElapsed(POSTPONE_EVERY_MS, dueAt, now + SILENCE_MS) ? now + SILENCE_MS : dueAt;
 }
 
@@ -37,7 +37,7 @@ const selectRestGoesOn = ({ alerts, position }: State): boolean =>
  * fixes come. Between them they sound once in 12 hours at most, and never during a rest.
  */
 export function keepStatusNotice(runtime: Runtime): Effect {
-  const { getState, dispatch, services } = runtime;
+  const { getState, dispatch, steadyNow } = runtime;
   const watchdog = createWatchdog(runtime, 'alerts');
   const [isSwitchedOff, hasJustLostLocation, hasPlanChanged] = [
     riseWatcher(),
@@ -93,7 +93,7 @@ export function keepStatusNotice(runtime: Runtime): Effect {
 
     if (selectFix(state, 'any')) isResting = selectRestGoesOn(state);
     const wasNoticeScheduled = isNoticeScheduled(now);
-    dueAt = nextDueAt(state, dueAt, now, services.system.now());
+    dueAt = nextDueAt(state, dueAt, now, steadyNow());
     // The open app has a notice of its own. In a pocket, a known cause need not wait for the silence.
     if (
       hasJustLostLocation(selectLocationProblem(state) !== null) &&

@@ -1,5 +1,4 @@
-import { CLOCK_SLACK_MS, clockAheadMs, type AreaOutput } from '@cwm/core';
-import { timeConfirmed } from '../clock/clockSlice';
+import { CLOCK_SLACK_MS, type AreaOutput } from '@cwm/core';
 import type { Runtime } from '../runtime';
 import { areaRemoved, areasReceived } from './areasSlice';
 import { coverageLost, tilesSynced } from './regionSlice';
@@ -10,8 +9,7 @@ function finishDownload(
   { download: { tileIds, since, sentAt }, now, knownSince }: Extract<AreaOutput, { type: 'subscribed' }>,
 ): boolean {
   const { getState, dispatch } = runtime;
-  const aheadMs = clockAheadMs(sentAt, runtime.now(), now);
-  dispatch(timeConfirmed({ aheadMs, now: runtime.now() - aheadMs }));
+  const aheadMs = runtime.clock.confirm(sentAt, now);
   const droppedLiveAreas = getState().region.coverage.expiredBy > runtime.now() + CLOCK_SLACK_MS;
   // It may have been the server's clock that moved, and then `since` means nothing to it.
   const hasGaps = droppedLiveAreas || (since !== undefined && Math.abs(aheadMs) > CLOCK_SLACK_MS);

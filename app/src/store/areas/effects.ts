@@ -1,20 +1,42 @@
-import { nextCentreTile } from '@cwm/core';
+import { nextCentreTile, type WarningArea } from '@cwm/core';
 import { createSelector } from '@reduxjs/toolkit';
+import { selectIsTimeGuessed } from '../clock/clock';
 import { selectWalker } from '../position/selectors';
 import type { Effect, Need, Runtime } from '../runtime';
 import type { State } from '../state';
-import { areasExpired } from './areasSlice';
+import { areasExpired, areasReceived } from './areasSlice';
+import { expiredAreasChanged } from './expiredAreasSlice';
 import { centreTileEntered } from './regionSlice';
 
 const selectNextExpiry = createSelector([(state: State) => state.areas], (areas) =>
   areas.reduce((earliest, area) => Math.min(earliest, area.expiresAt), Infinity),
 );
 
-/** It need not wait for a known time: an area that a wrong clock drops is downloaded again. */
-export function expireAreas({ getState, dispatch, now: clock }: Runtime): Effect {
+const selectLatestExpired = createSelector([(state: State) => state.expiredAreas], (areas) =>
+  areas.reduce((latest, area) => Math.max(latest, area.expiresAt), -Infinity),
+);
+
+/**
+ * It need not wait for a known time. An area that a wrong time drops is downloaded again, and until the server
+ * is reached it is kept aside, to come back if the time goes back.
+ */
+export function expireAreas({ getState, dispatch, clock }: Runtime): Effect {
   return () => {
-    const now = clock();
-    if (selectNextExpiry(getState()) <= now) dispatch(areasExpired(now));
+    const state = getState();
+    const { areas, expiredAreas } = state;
+    const now = clock.now();
+    const hasEnded = ({ expiresAt }: WarningArea): boolean => expiresAt <= now;
+    if (selectNextExpiry(state) <= now) {
+      if (selectIsTimeGuessed(state))
+        dispatch(expiredAreasChanged([...expiredAreas, ...areas.filter(hasEnded)]));
+      dispatch(areasExpired(now));
+    } else if (expiredAreas.length > 0 && !selectIsTimeGuessed(state)) {
+      dispatch(expiredAreasChanged([]));
+    } else if (selectLatestExpired(state) > now) {
+      // The known areas go last, so that a newer copy of an area wins.
+      dispatch(areasReceived([...expiredAreas.filter((area) => !hasEnded(area)), ...areas]));
+      dispatch(expiredAreasChanged(expiredAreas.filter(hasEnded)));
+    }
   };
 }
 

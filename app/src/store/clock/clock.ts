@@ -1,16 +1,34 @@
 import {
+  ageOfFix,
+  asPhoneTime,
+  clockAheadMs,
+  followClocks,
   hasElapsed,
+  msBetween,
+  plusMs,
   REFRESH_INTERVAL_MS,
   SECOND_MS,
-  stepBetween,
+  serverTimeOf,
+  steadyTimeOf,
   wasWatched,
   type ClockReading,
+  type Clocks,
+  type PhoneFix,
+  type PhoneTime,
+  type PrecisePosition,
+  type SteadyTime,
 } from '@cwm/core';
 import type { Store } from '@reduxjs/toolkit';
 import type { SystemService } from '../../services/types';
-import type { Effect, Runtime, ServerLink } from '../runtime';
 import type { State } from '../state';
-import { clockJumped, clockStepped, clockUnwatched, timeGuessed } from './clockSlice';
+import {
+  clockJumped,
+  clockUnwatched,
+  phoneClockSet,
+  sleepDisproved,
+  timeConfirmed,
+  timeGuessed,
+} from './clockSlice';
 
 // Past a missed heartbeat, the socket cannot be trusted either.
 const JUMP_MS = 2 * REFRESH_INTERVAL_MS;
@@ -21,51 +39,84 @@ export const selectIsAskingTime = ({ clock }: State): boolean => clock.trust ===
 export const selectIsTimeGuessed = ({ clock }: State): boolean => clock.trust !== 'confirmed';
 
 /** For showing a time, which the user compares with the phone's own clock. */
-export const toPhoneTime = ({ clock }: State, serverTime: number): number => serverTime - clock.offsetMs;
+export const toPhoneTime = ({ clock }: State, serverTime: number): PhoneTime =>
+  asPhoneTime(serverTime - clock.offsetMs);
 
-export const toServerTime = ({ clock }: State, phoneTime: number): number => phoneTime + clock.offsetMs;
-
-interface Clock extends Pick<Runtime, 'now' | 'knownNow'> {
-  readonly watch: (link: ServerLink) => Effect;
-  /** Runs after the link's effect, which is what asks. */
-  readonly stopAsking: Effect;
+export interface Clock {
+  /** The server's time, as well as it is known. Whatever is stored or sent goes by it. */
+  readonly now: () => number;
+  /** The same, but null while the server is being asked for it. Whatever cannot be undone waits for that. */
+  readonly knownNow: () => number | null;
+  /** For waits and for the age of fixes. */
+  readonly steadyNow: () => SteadyTime;
+  readonly toServerTime: (time: SteadyTime) => number;
+  /** Puts a fix on the steady clock, where it keeps its true age. */
+  readonly stampFix: (fix: PhoneFix) => PrecisePosition;
+  /** Takes in the time that the server gave in answer to a request. Gives how far the app's time was ahead. */
+  readonly confirm: (askedAt: number, serverNow: number) => number;
+  /** Notices a change of the phone's clock, or a gap in which one could hide. */
+  readonly watch: (askServer: () => void) => void;
+  /** Settles for a guess when the server's answer is not coming, or is late. */
+  readonly stopAsking: (isAnswerComing: boolean) => void;
 }
 
-/** Keeps the server's time steady when the phone's clock is changed, so that nothing ends early or late. */
+/** The one owner of time. It keeps the app's time right when the phone's clock is wrong or is changed. */
 export function createClock({ getState, dispatch }: Store<State>, system: SystemService): Clock {
-  const read = (): ClockReading => {
-    const phoneNow = system.now();
-    return { phoneNow, bootTime: phoneNow - system.uptimeMs(), inFront: getState().device.inFront };
+  const read = (): ClockReading => ({
+    phoneNow: system.now(),
+    uptimeMs: system.uptimeMs(),
+    inFront: getState().device.inFront,
+  });
+  let watched: Clocks = {
+    reading: read(),
+    offsetMs: getState().clock.offsetMs,
+    steadyOffsetMs: 0,
+    moves: [],
   };
-  let last = read();
-  let askedAt = last.phoneNow;
+  let askingSince = steadyTimeOf(watched);
   // Nobody watched the clock while the app was not running.
   dispatch(clockUnwatched());
 
-  // A command may come before the effect has seen a step.
-  const now = (): number => {
-    const current = read();
-    return toServerTime(getState(), current.phoneNow) - stepBetween(last, current);
-  };
+  // A command or a fix may come before `watch` has seen a change.
+  const current = (): Clocks => followClocks(watched, read()).clocks;
+  const now = (): number => serverTimeOf(current());
+  const steadyNow = (): SteadyTime => steadyTimeOf(current());
 
   return {
     now,
+    steadyNow,
     knownNow: () => (selectIsAskingTime(getState()) ? null : now()),
-    watch: (link) => () => {
-      const [earlier, current] = [last, read()];
-      last = current;
-      const stepMs = stepBetween(earlier, current);
-      if (stepMs !== 0) dispatch(clockStepped(stepMs));
-      if (!hasElapsed(JUMP_MS, earlier.phoneNow, current.phoneNow)) return;
-      askedAt = current.phoneNow;
-      dispatch(clockJumped());
-      if (!wasWatched(earlier, current)) dispatch(clockUnwatched());
-      link.restart();
+    toServerTime(time) {
+      const clocks = current();
+      return serverTimeOf(clocks) - msBetween(time, steadyTimeOf(clocks));
     },
-    stopAsking() {
+    stampFix(fix) {
+      const clocks = current();
+      return fix.restamped(plusMs(steadyTimeOf(clocks), -ageOfFix(fix.takenAt, clocks)));
+    },
+    confirm(askedAt, serverNow) {
+      const aheadMs = clockAheadMs(askedAt, now(), serverNow);
+      // A move that `watch` has yet to see must come out the same then as it just did for `now`.
+      const { undone } = followClocks(watched, read());
+      watched = { ...watched, offsetMs: watched.offsetMs - aheadMs, moves: undone ? [undone] : [] };
+      dispatch(timeConfirmed({ aheadMs, now: now() }));
+      return aheadMs;
+    },
+    watch(askServer) {
+      const before = watched;
+      const { clocks, undone } = followClocks(before, read());
+      watched = clocks;
+      if (clocks.offsetMs !== before.offsetMs) dispatch(phoneClockSet(clocks.offsetMs));
+      if (undone?.isTakenForSleep) dispatch(sleepDisproved(undone));
+      if (!hasElapsed(JUMP_MS, before.reading.phoneNow, clocks.reading.phoneNow)) return;
+      askingSince = steadyTimeOf(clocks);
+      dispatch(clockJumped());
+      if (!wasWatched(before.reading, clocks.reading)) dispatch(clockUnwatched());
+      askServer();
+    },
+    stopAsking(isAnswerComing) {
       if (!selectIsAskingTime(getState())) return;
-      const { link } = getState();
-      if (link.phase !== 'greeting' || hasElapsed(ASK_FOR_MS, askedAt, system.now())) dispatch(timeGuessed());
+      if (!isAnswerComing || hasElapsed(ASK_FOR_MS, askingSince, steadyNow())) dispatch(timeGuessed());
     },
   };
 }

@@ -1,3 +1,4 @@
+import type { ClockMove } from '@cwm/core';
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 interface ClockState {
@@ -12,12 +13,18 @@ interface ClockState {
 
 const initialState: ClockState = { offsetMs: 0, trust: 'asking' };
 
+/** The app's time was `aheadMs` ahead of the server's, and is now `now`. */
+export interface Confirmation {
+  readonly aheadMs: number;
+  readonly now: number;
+}
+
 export const clockSlice = createSlice({
   name: 'clock',
   initialState,
   reducers: {
-    clockStepped(state, { payload: stepMs }: PayloadAction<number>) {
-      state.offsetMs -= stepMs;
+    phoneClockSet(state, { payload: offsetMs }: PayloadAction<number>) {
+      state.offsetMs = offsetMs;
     },
     clockJumped(state) {
       state.trust = 'asking';
@@ -25,8 +32,7 @@ export const clockSlice = createSlice({
     timeGuessed(state) {
       state.trust = 'guessed';
     },
-    /** The time was `aheadMs` ahead of the server's, and is now `now`. */
-    timeConfirmed(state, { payload }: PayloadAction<{ aheadMs: number; now: number }>) {
+    timeConfirmed(state, { payload }: PayloadAction<Confirmation>) {
       state.offsetMs -= payload.aheadMs;
       state.trust = 'confirmed';
     },
@@ -36,4 +42,7 @@ export const clockSlice = createSlice({
 /** The phone's clock may have been moved by an amount that nobody measured. */
 export const clockUnwatched = createAction('clock/clockUnwatched');
 
-export const { clockStepped, clockJumped, timeGuessed, timeConfirmed } = clockSlice.actions;
+/** What was taken for sleep was a clock set ahead, and the app's time has gone back by as much. */
+export const sleepDisproved = createAction<ClockMove>('clock/sleepDisproved');
+
+export const { phoneClockSet, clockJumped, timeGuessed, timeConfirmed } = clockSlice.actions;

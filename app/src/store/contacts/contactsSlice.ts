@@ -1,7 +1,6 @@
 import {
   activateIfConfirmed,
   addPairing,
-  correctShareTimes,
   draftFarewell,
   dropFarewell,
   dropNotices,
@@ -19,7 +18,6 @@ import {
   type ToldToContact,
 } from '@cwm/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { clockUnwatched, timeConfirmed } from '../clock/clockSlice';
 import { appReset } from '../events';
 
 const initialState: ContactsState = { pairings: [], farewells: [], notices: [] };
@@ -142,20 +140,12 @@ export const contactsSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder
-      .addCase(clockUnwatched, ({ pairings }) => {
-        for (const { myShare } of pairings) if (myShare?.isTimeGuessed) myShare.isTimeGuessed = 'beforeJump';
-      })
-      .addCase(timeConfirmed, ({ pairings }, { payload: { aheadMs, now } }) => {
-        for (const { myShare } of pairings)
-          if (myShare?.isTimeGuessed) correctShareTimes(myShare, aheadMs, now);
-      })
-      .addCase(appReset, ({ farewells }) => ({
-        ...initialState,
-        farewells: farewells
-          .filter(({ sealed }) => sealed !== null)
-          .map((kept) => ({ ...kept, nickname: null })),
-      })),
+    builder.addCase(appReset, ({ farewells }) => ({
+      ...initialState,
+      farewells: farewells
+        .filter(({ sealed }) => sealed !== null)
+        .map((kept) => ({ ...kept, nickname: null })),
+    })),
 });
 
 export const contactActions = contactsSlice.actions;

@@ -1,4 +1,4 @@
-import { hasElapsed, SECOND_MS, sharedKeyOf, toText } from '@cwm/core';
+import { hasElapsed, SECOND_MS, sharedKeyOf, toText, type SteadyTime } from '@cwm/core';
 import type { DeviceIdentity } from '../account/identity';
 import type { Effect, Runtime } from '../runtime';
 import { within } from '../timing';
@@ -45,9 +45,9 @@ export function keysOf({ keyPair: { publicKey, secretKey } }: DeviceIdentity): K
 
 /** Holds the keys only while something needs them, so that none outlives its pairing or Reset App. */
 export function createKeyring(runtime: Runtime): Keyring {
-  const { getState, services } = runtime;
+  const { getState, steadyNow } = runtime;
   let keys: Keys | null = null;
-  let askedAt: number | null = null;
+  let askedAt: SteadyTime | null = null;
   let seenPairings = selectPairings(getState());
 
   const load = async (): Promise<void> => {
@@ -66,8 +66,8 @@ export function createKeyring(runtime: Runtime): Keyring {
       const pairings = selectPairings(getState());
       if (!selectNeedsKey(getState())) {
         keys = askedAt = null;
-      } else if (!keys && hasElapsed(RETRY_MS, askedAt, services.system.now())) {
-        askedAt = services.system.now();
+      } else if (!keys && hasElapsed(RETRY_MS, askedAt, steadyNow())) {
+        askedAt = steadyNow();
         void runtime.track(load());
       } else if (pairings !== seenPairings) {
         keys?.forgetAllBut(pairings.map(({ peerPublicKey }) => peerPublicKey));

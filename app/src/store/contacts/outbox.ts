@@ -34,12 +34,12 @@ interface Slot {
 
 const keyOf = (kind: LetterKind, channelId: string): string => `${kind} ${channelId}`;
 
-export function createOutbox({ getState, dispatch, link, services, track }: Runtime): Outbox {
+export function createOutbox({ getState, dispatch, link, steadyNow, track }: Runtime): Outbox {
   const slots = new Map<string, Slot>();
 
   async function send(slot: Slot, connectionId: number): Promise<void> {
     const { envelope: source, isWanted } = slot.posting;
-    const attempt = { connectionId, at: services.system.now(), isAcknowledged: false };
+    const attempt = { connectionId, at: steadyNow(), isAcknowledged: false };
     slot.last = attempt;
     // One that is sealed already leaves without a pause, in which a resting phone would hang up.
     const envelope = typeof source === 'function' ? await source() : source;
@@ -51,7 +51,7 @@ export function createOutbox({ getState, dispatch, link, services, track }: Runt
   function sendIfDue(slot: Slot): void {
     const { kind, channelId } = slot.posting;
     const connectionId = selectConnectionId(getState());
-    if (connectionId === null || !isSendDue(kind, slot.last, connectionId, services.system.now())) return;
+    if (connectionId === null || !isSendDue(kind, slot.last, connectionId, steadyNow())) return;
     if (selectChannels(getState()).some((joined) => joined.channelId === channelId))
       void track(send(slot, connectionId));
   }

@@ -8,7 +8,6 @@ import {
   type Pairing,
   type PrecisePosition,
 } from '@cwm/core';
-import { toServerTime } from '../clock/clock';
 import { selectFix } from '../position/selectors';
 import type { Effect, Runtime } from '../runtime';
 import { contactActions } from './contactsSlice';
@@ -20,8 +19,8 @@ import { selectIsSharing, selectPairing, selectPairings } from './selectors';
 // Where the user was earlier than this before a share began is not the contact's to know.
 const BEFORE_START_MS = MINUTE_MS;
 
-const takenAt = ({ getState }: Runtime, position: PrecisePosition): number =>
-  Math.round(toServerTime(getState(), position.takenAt));
+const takenAt = ({ clock }: Runtime, position: PrecisePosition): number =>
+  Math.round(clock.toServerTime(position.takenAt));
 
 /** Null while there is no position that this contact may have. */
 function turnNow(runtime: Runtime, pairing: Pairing): FixTurn | null {

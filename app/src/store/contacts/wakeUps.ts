@@ -8,11 +8,11 @@ import { selectPairings } from './selectors';
 const REGISTER_AGAIN_MS = { registered: DAY_MS, unanswered: MINUTE_MS };
 
 /** While there is a contact, asks the gateway for the token at each start and each day, as it may change. */
-export function registerForWakeUps({ getState, dispatch, services: { push, system } }: Runtime): Effect {
+export function registerForWakeUps({ getState, dispatch, now, services: { push } }: Runtime): Effect {
   let last: { readonly at: number; outcome: keyof typeof REGISTER_AGAIN_MS } | null = null;
 
   const register = async (): Promise<void> => {
-    const attempt: typeof last = (last = { at: system.now(), outcome: 'unanswered' });
+    const attempt: typeof last = (last = { at: now(), outcome: 'unanswered' });
     const token = await push.register(getState().settings.pushToken);
     // A token that arrives after Reset App must not be kept.
     if (last !== attempt) return;
@@ -22,8 +22,7 @@ export function registerForWakeUps({ getState, dispatch, services: { push, syste
 
   return () => {
     if (selectPairings(getState()).length === 0) last = null;
-    else if (!last || hasElapsed(REGISTER_AGAIN_MS[last.outcome], last.at, system.now()))
-      void succeeds(register());
+    else if (!last || hasElapsed(REGISTER_AGAIN_MS[last.outcome], last.at, now())) void succeeds(register());
   };
 }
 

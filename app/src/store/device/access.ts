@@ -1,4 +1,4 @@
-import { hasElapsed, MINUTE_MS, SECOND_MS } from '@cwm/core';
+import { hasElapsed, MINUTE_MS, SECOND_MS, type SteadyTime } from '@cwm/core';
 import type { Permission } from '../../services/types';
 import { riseWatcher } from '../changes';
 import type { Effect, Runtime } from '../runtime';
@@ -39,11 +39,11 @@ export async function askPermission(runtime: Runtime, kind: PermissionKind): Pro
 
 /** Neither phone says when a permission or the location switch changes, so this keeps asking. */
 export function watchAccess(runtime: Runtime): Effect {
-  let readAt: number | null = null;
+  let readAt: SteadyTime | null = null;
   const isOpened = riseWatcher();
   return () => {
     const { inFront } = runtime.getState().device;
-    const now = runtime.services.system.now();
+    const now = runtime.steadyNow();
     if (!isOpened(inFront) && !hasElapsed(inFront ? 5 * SECOND_MS : MINUTE_MS, readAt, now)) return;
     readAt = now;
     void runtime.track(readAccess(runtime));

@@ -24,7 +24,7 @@ interface DrivenLink extends ServerLink {
 
 /** Feeds the state machine its events, and carries out what it puts out. */
 export function createServerLink(
-  runtime: Omit<Runtime, 'link' | 'watchClock' | 'stop'>,
+  runtime: Omit<Runtime, 'link' | 'stop'>,
   selectNeeds: Need<LinkNeeds>,
 ): DrivenLink {
   const { getState, dispatch, services } = runtime;
@@ -81,7 +81,7 @@ export function createServerLink(
           const result = advanceLink(machine, next, {
             needs,
             serverNow,
-            phoneNow: services.system.now(),
+            steadyNow: runtime.steadyNow(),
             random: Math.random(),
           });
           machine = result.machine;

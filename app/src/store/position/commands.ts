@@ -1,17 +1,9 @@
-import { byPhoneClock, type PrecisePosition } from '@cwm/core';
+import type { PhoneFix } from '@cwm/core';
 import type { Runtime } from '../runtime';
 import { fixesReceived } from './positionSlice';
 
-export function receiveFixes(runtime: Runtime, fixes: readonly PrecisePosition[]): void {
-  runtime.together(() => {
-    // First, or a step would be applied to these fixes too.
-    runtime.watchClock();
-    const phoneNow = runtime.services.system.now();
-    const { offsetMs } = runtime.getState().clock;
-    runtime.dispatch(
-      fixesReceived({ fixes: fixes.map((fix) => byPhoneClock(fix, phoneNow, offsetMs)), phoneNow }),
-    );
-  });
+export function receiveFixes({ clock, dispatch }: Runtime, fixes: readonly PhoneFix[]): void {
+  dispatch(fixesReceived({ fixes: fixes.map(clock.stampFix), now: clock.steadyNow() }));
 }
 
 /** Asks the phone for a fix now. If none comes, the position's age shows it. */

@@ -1,4 +1,4 @@
-import { hasElapsed, judgeFixes, SECOND_MS, wrapLng } from '@cwm/core';
+import { hasElapsed, judgeFixes, SECOND_MS, wrapLng, type SteadyTime } from '@cwm/core';
 import type { Unsubscribe } from '../../services/types';
 import { isSameRecord } from '../changes';
 import { selectCanLocate } from '../device/selectors';
@@ -10,22 +10,22 @@ const ASK_AGAIN_MS = 20 * SECOND_MS;
 // A compass reports many times a second, and each change redraws the map.
 const COMPASS_STEP_DEG = 10;
 
-export function judgePosition({ getState, dispatch, services }: Runtime): Effect {
+export function judgePosition({ getState, dispatch, steadyNow }: Runtime): Effect {
   return () => {
     const { position, device } = getState();
     if (position.held.length > 0 && device.access && !selectCanLocate(getState())) {
       dispatch(locationLost());
       return;
     }
-    const judged = judgeFixes(position.held, position.motion, services.system.now(), position.stray);
+    const judged = judgeFixes(position.held, position.motion, steadyNow(), position.stray);
     if (!isSameRecord(judged, position.judged)) dispatch(fixesAged(judged));
   };
 }
 
 export function watchPositionInFront(runtime: Runtime, selectNeedsFixes: Need): Effect {
-  const { getState, dispatch, services } = runtime;
+  const { getState, dispatch, services, steadyNow } = runtime;
   let watchers: Promise<Unsubscribe | null>[] = [];
-  let askedAt: number | null = null;
+  let askedAt: SteadyTime | null = null;
 
   const stop = (): void => {
     for (const watcher of watchers) void watcher.then((unsubscribe) => unsubscribe?.());
@@ -45,7 +45,7 @@ export function watchPositionInFront(runtime: Runtime, selectNeedsFixes: Need): 
     const state = getState();
     if (!state.device.inFront || !selectNeedsFixes(state) || !selectCanLocate(state)) return stop();
 
-    const now = services.system.now();
+    const now = steadyNow();
     const isSilent =
       hasElapsed(ASK_AGAIN_MS, state.position.held[0]?.takenAt ?? null, now) &&
       hasElapsed(ASK_AGAIN_MS, askedAt, now);

@@ -1,4 +1,4 @@
-import { hasElapsed, MINUTE_MS, SECOND_MS } from '@cwm/core';
+import { hasElapsed, MINUTE_MS, SECOND_MS, type SteadyTime } from '@cwm/core';
 import { wordsOf } from '../../locales/i18n';
 import type { LocationTaskOptions } from '../../services/types';
 import { changeWatcher } from '../changes';
@@ -33,19 +33,19 @@ function paceOf({ isForSharing, needsFewFixes }: TaskNeeds): LocationTaskOptions
 
 /** Keeps the one location task running exactly while alerts or a share need it, and no faster than they do. */
 export function runLocationTask(
-  { getState, dispatch, services, inOrder, track }: Runtime,
+  { getState, dispatch, services, steadyNow, inOrder, track }: Runtime,
   selectNeeds: Need<TaskNeeds>,
 ): Effect {
   const task = services.locationTask;
   const noticeChanged = changeWatcher();
   // What the task was last told. Null when an earlier process told it.
   let told: LocationTaskOptions['pace'] | 'stop' | null = null;
-  let checkedAt: number | null = null;
-  const startedAt = services.system.now();
+  let checkedAt: SteadyTime | null = null;
+  const startedAt = steadyNow();
 
   // One call at a time, so that a quick off and on cannot end with the task stopped.
   const enqueue = (call: () => Promise<void>): void => {
-    checkedAt = services.system.now();
+    checkedAt = steadyNow();
     void track(
       succeeds(inOrder('location task', call)).then((obeyed) =>
         dispatch(obeyed ? taskObeyed() : taskFailed()),
@@ -57,7 +57,7 @@ export function runLocationTask(
     const state = getState();
     const needs = selectNeeds(state);
     const { inFront, taskStopped, access } = state.device;
-    const isCheckDue = hasElapsed(CHECK_EVERY_MS, checkedAt, services.system.now());
+    const isCheckDue = hasElapsed(CHECK_EVERY_MS, checkedAt, steadyNow());
     if (!needs.isWanted) {
       if (told !== 'stop' || (taskStopped && isCheckDue)) enqueue(() => task.stop());
       told = 'stop';
@@ -79,7 +79,7 @@ export function runLocationTask(
     // Android forgets the service of a task that is changed from a pocket, and after a restart of the app would
     // leave its notice up for good. So a task that will end there, with its share, stays as it is.
     if (!needs.isForAlerts) return;
-    const isSettled = told !== null || hasElapsed(SETTLED_AFTER_MS, startedAt, services.system.now());
+    const isSettled = told !== null || hasElapsed(SETTLED_AFTER_MS, startedAt, steadyNow());
     // From a pocket only a running task is changed: one started there would lack its service.
     if (told === pace || !isSettled || taskStopped || access?.background !== 'granted') return;
     enqueue(async () => ((await task.isRunning()) ? start() : undefined));

@@ -1,15 +1,17 @@
 import {
+  asSteadyTime,
   holdFixes,
   judgeFixes,
+  msBetween,
   nextMotion,
   screenFix,
   type HeldFixes,
   type Judgement,
   type Motion,
   type PrecisePosition,
+  type SteadyTime,
 } from '@cwm/core';
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
-import { clockStepped } from '../clock/clockSlice';
 
 /** Never stored. */
 interface PositionState {
@@ -25,7 +27,7 @@ const initialState: PositionState = {
   held: [],
   stray: null,
   motion: null,
-  judged: judgeFixes([], null, 0),
+  judged: judgeFixes([], null, asSteadyTime(0)),
   compassDeg: null,
 };
 
@@ -35,17 +37,17 @@ export const positionSlice = createSlice({
   reducers: {
     fixesReceived(
       draft,
-      { payload: { fixes, phoneNow } }: PayloadAction<{ fixes: PrecisePosition[]; phoneNow: number }>,
+      { payload: { fixes, now } }: PayloadAction<{ fixes: PrecisePosition[]; now: SteadyTime }>,
     ): PositionState {
       const state: PositionState = original(draft) ?? draft;
       let { held, stray, motion } = state;
-      for (const fix of [...fixes].sort((a, b) => a.takenAt - b.takenAt)) {
+      for (const fix of [...fixes].sort((a, b) => msBetween(b.takenAt, a.takenAt))) {
         const screened = screenFix(held, stray, fix);
         stray = screened.stray;
-        held = holdFixes(held, screened.believed, phoneNow);
+        held = holdFixes(held, screened.believed);
         motion = screened.believed.reduce(nextMotion, motion);
       }
-      return { ...state, held, stray, motion, judged: judgeFixes(held, motion, phoneNow, stray) };
+      return { ...state, held, stray, motion, judged: judgeFixes(held, motion, now, stray) };
     },
     fixesAged: (state, { payload: judged }: PayloadAction<Judgement>) => ({ ...state, judged }),
     compassTurned: (state, { payload: compassDeg }: PayloadAction<number | null>) => ({
@@ -54,11 +56,6 @@ export const positionSlice = createSlice({
     }),
     locationLost: () => initialState,
   },
-  // A fix keeps its true age, so that an old one cannot pass for new.
-  extraReducers: (builder) =>
-    builder.addCase(clockStepped, (state, { payload: stepMs }) => {
-      state.held = state.held.map((fix) => fix.restamped(fix.takenAt + stepMs));
-    }),
 });
 
 export const { fixesReceived, fixesAged, compassTurned, locationLost } = positionSlice.actions;

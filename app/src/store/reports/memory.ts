@@ -7,6 +7,7 @@ import {
   reportMemorySchema,
   SECOND_MS,
   type ReportMemory,
+  type SteadyTime,
 } from '@cwm/core';
 import type { KeyValueStorage } from '../../services/keyValueStorage';
 import { isSameRecord } from '../changes';
@@ -24,13 +25,12 @@ export const eraseOwnReports = (secureStorage: KeyValueStorage): Promise<void> =
 
 /** Reads what secure storage remembers, drops what has served, and writes each change back. */
 export function keepOwnReports(
-  { getState, dispatch, knownNow, services, track, inOrder }: Runtime,
+  { getState, dispatch, knownNow, steadyNow, track, inOrder }: Runtime,
   secureStorage: KeyValueStorage,
 ): Effect {
-  const { system } = services;
   // What secure storage holds. Nothing is written before it has been read.
   let stored: ReportMemory | 'unread' | 'reading' | 'unknown' = 'unread';
-  let failedAt: number | null = null;
+  let failedAt: SteadyTime | null = null;
 
   const recall = async (): Promise<void> => {
     stored = 'reading';
@@ -44,7 +44,7 @@ export function keepOwnReports(
       }
     } catch {
       stored = 'unread';
-      failedAt = system.now();
+      failedAt = steadyNow();
     }
   };
   const write = async (memory: ReportMemory): Promise<void> => {
@@ -54,7 +54,7 @@ export function keepOwnReports(
       isEmpty ? eraseOwnReports(secureStorage) : secureStorage.setItem(STORAGE_KEY, JSON.stringify(memory));
     if (await succeeds(inOrder(STORAGE_KEY, store))) return;
     stored = 'unknown';
-    failedAt = system.now();
+    failedAt = steadyNow();
   };
 
   return () => {
@@ -62,7 +62,7 @@ export function keepOwnReports(
     const now = knownNow();
     const memory = now === null ? reportMemoryOf(reports) : recentReportMemory(reports, now);
     if (!isSameRecord(memory, reports)) dispatch(reportEvents.reportsAged(memory));
-    if (stored === 'reading' || !hasElapsed(RETRY_MS, failedAt, system.now())) return;
+    if (stored === 'reading' || !hasElapsed(RETRY_MS, failedAt, steadyNow())) return;
     if (stored === 'unread')
       void track(
         succeeds(within(RECALL_WITHIN_MS, recall())).then(() => dispatch(reportEvents.recallWaitEnded())),

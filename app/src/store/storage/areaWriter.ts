@@ -1,12 +1,19 @@
 // Keeps the stored areas up to date without wearing the phone out. In a crowd the whole cache is hundreds of
 // kilobytes and changes every second, so it is written rarely, and the areas that have changed since go beside it.
-import { categoriesOf, hasElapsed, MINUTE_MS, SECOND_MS, type WarningArea } from '@cwm/core';
+import {
+  categoriesOf,
+  hasElapsed,
+  MINUTE_MS,
+  msBetween,
+  SECOND_MS,
+  type SteadyTime,
+  type WarningArea,
+} from '@cwm/core';
 import { createPersistoid } from 'redux-persist';
 import type { KeyValueStorage } from '../../services/keyValueStorage';
-import type { Services } from '../../services/types';
 import { areaCacheOf, type AreaCache } from '../areas/cache';
 import { changeWatcher } from '../changes';
-import { toServerTime } from '../clock/clock';
+import type { Clock } from '../clock/clock';
 import { selectIsDozing } from '../needs';
 import type { State } from '../state';
 import { succeeds } from '../timing';
@@ -56,17 +63,24 @@ async function writeRecord(
 
 export function createAreaWriter(
   getState: () => State,
-  { storage, system }: Services,
+  storage: KeyValueStorage,
+  clock: Clock,
   atStart: WholeCache,
 ): AreaWriter {
   let whole = atStart;
-  let written = { areas: getState().areas, region: getState().region, at: null as number | null, pauseMs: 0 };
-  let changedAt: number | null = null;
+  let written = {
+    areas: getState().areas,
+    region: getState().region,
+    at: null as SteadyTime | null,
+    pauseMs: 0,
+  };
+  let changedAt: SteadyTime | null = null;
   let writing: Promise<unknown> = Promise.resolve();
   const hasChanged = changeWatcher();
   hasChanged(getState().areas, getState().region.synced, getState().region.centreTileId);
 
-  const pauseLeftMs = (): number => Math.max(0, written.pauseMs - Math.abs(system.now() - (written.at ?? 0)));
+  const pauseLeftMs = (): number =>
+    written.at === null ? 0 : Math.max(0, written.pauseMs - msBetween(written.at, clock.steadyNow()));
   // The block that the walker has left must leave no trace.
   const hasMoved = ({ region }: State): boolean => region.centreTileId !== written.region.centreTileId;
 
@@ -82,7 +96,7 @@ export function createAreaWriter(
     if (shownIds.length === 0) return false;
     const shown = new Set(shownIds);
     const stored = new Map(written.areas.filter(({ id }) => shown.has(id)).map((area) => [area.id, area]));
-    const now = toServerTime(state, system.now());
+    const now = clock.now();
     return state.areas.some((area) => shown.has(area.id) && isUnderstated(area, stored.get(area.id), now));
   }
 
@@ -105,7 +119,7 @@ export function createAreaWriter(
     // Once the changes have cost as much as the whole, that is written. So it at most doubles the bytes.
     const isWholeDue = isSmall || hasMoved(state) || whole.changesWritten >= cache.areas.length;
     const pauseMs = pauseLeftMs() + (isSmall ? cache.areas : changed).length * PAUSE_PER_AREA_MS;
-    written = { areas: state.areas, region: state.region, at: system.now(), pauseMs };
+    written = { areas: state.areas, region: state.region, at: clock.steadyNow(), pauseMs };
     changedAt = null;
     const isWritten = await (isWholeDue
       ? writeWhole(cache)
@@ -113,12 +127,12 @@ export function createAreaWriter(
     if (isWritten) return;
     // What storage holds is an older cache, which catches up. The next try writes everything.
     whole = { ...whole, areas: [] };
-    changedAt ??= system.now();
+    changedAt ??= clock.steadyNow();
   }
 
   function writeIfDue(afterMs: number, earlyMs: number): void {
     const state = getState();
-    const now = system.now();
+    const now = clock.steadyNow();
     if (hasChanged(state.areas, state.region.synced, state.region.centreTileId)) changedAt ??= now;
     if (changedAt === null || !hasElapsed(afterMs, changedAt, now)) return;
     const isDue = selectIsDozing(state)

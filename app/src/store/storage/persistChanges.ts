@@ -1,8 +1,9 @@
-import { hasElapsed, SECOND_MS } from '@cwm/core';
+import { hasElapsed, SECOND_MS, type SteadyTime } from '@cwm/core';
 import type { Store } from '@reduxjs/toolkit';
 import { createPersistoid } from 'redux-persist';
-import type { Services } from '../../services/types';
+import type { KeyValueStorage } from '../../services/keyValueStorage';
 import { isSameRecord } from '../changes';
+import type { Clock } from '../clock/clock';
 import { writeFailed, writeSucceeded } from '../device/deviceSlice';
 import type { Effect, Runtime } from '../runtime';
 import type { State } from '../state';
@@ -20,14 +21,19 @@ interface Persistence {
 }
 
 /** Call this only with a store that was made from a successful read. */
-export function persistChanges(store: Store<State>, services: Services, stored: StoredState): Persistence {
-  const { storage, system } = services;
+export function persistChanges(
+  store: Store<State>,
+  storage: KeyValueStorage,
+  clock: Clock,
+  stored: StoredState,
+): Persistence {
+  const { steadyNow } = clock;
   const { getState, dispatch } = store;
   const setItem = async (key: string, value: string): Promise<void> => {
     dispatch((await succeeds(storage.setItem(key, value))) ? writeSucceeded() : writeFailed());
   };
   const userWriter = createPersistoid({ key: USER_RECORD, storage: { ...storage, setItem } });
-  const areaWriter = createAreaWriter(getState, services, stored.wholeCache);
+  const areaWriter = createAreaWriter(getState, storage, clock, stored.wholeCache);
 
   let user = stored.isCurrent ? userRecordOf(getState()) : {};
   let writtenFailures = getState().failures;
@@ -53,12 +59,12 @@ export function persistChanges(store: Store<State>, services: Services, stored: 
   return {
     save,
     maintain({ track }) {
-      let triedAt: number | null = null;
+      let triedAt: SteadyTime | null = null;
       return () => {
         areaWriter.maintain();
         // A Stop or a setting that storage has missed would be undone by the next start of the app.
-        if (!getState().device.saveFailed || !hasElapsed(SAVE_AGAIN_MS, triedAt, system.now())) return;
-        triedAt = system.now();
+        if (!getState().device.saveFailed || !hasElapsed(SAVE_AGAIN_MS, triedAt, steadyNow())) return;
+        triedAt = steadyNow();
         void track(save());
       };
     },

@@ -80,7 +80,7 @@ export function keepStreets(runtime: Runtime): Effect {
       kept: copy.kept(),
       keptBytes: copy.bytes(),
       phoneNow: system.now(),
-      uptimeMs: system.uptimeMs(),
+      steadyNow: runtime.steadyNow(),
       random,
     });
     machine = result.machine;

@@ -17,7 +17,7 @@ export function createMeter({ services: { system }, getState, dispatch }: Runtim
   let uncounted = 0;
 
   function today(): number {
-    const now = system.now();
+    const now = Number(system.now());
     return Math.floor((now - new Date(now).getTimezoneOffset() * MINUTE_MS) / DAY_MS);
   }
 

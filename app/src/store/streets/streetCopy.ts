@@ -8,6 +8,7 @@ import {
   type KeptTile,
   type KeptTiles,
   type MapView,
+  type PhoneTime,
   type TileAnswer,
 } from '@cwm/core';
 import type { StreetsService } from '../../services/streetsTypes';
@@ -28,7 +29,7 @@ export interface StreetCopy {
   bytes(): number;
   fetch(name: string, signal: AbortSignal): Promise<TileAnswer>;
   /** Lists the files anew, since the system may have cleared some, and deletes those that are not to be kept. */
-  tidy(keeping: Keeping, now: number): Promise<void>;
+  tidy(keeping: Keeping, now: PhoneTime): Promise<void>;
   erase(): Promise<void>;
   /** A zoom's new tiles are shown together, once no more are coming for the view. */
   layersFor(view: MapView, isComing: (name: string) => boolean): StreetLayer[];

@@ -24,7 +24,7 @@ function rig() {
     const before = Object.freeze(it.machine);
     const { machine, outputs } = advanceLink(before, event, {
       needs,
-      phoneNow: it.now,
+      steadyNow: it.now,
       serverNow: it.now,
       random: 0.5,
     });

@@ -35,7 +35,7 @@ function rig() {
       kept,
       keptBytes: kept.size,
       phoneNow: 1,
-      uptimeMs: state.now,
+      steadyNow: state.now,
       random: () => 0.5,
     };
     const { machine, outputs } = advanceStreets(state.machine, event, moment);

@@ -15,7 +15,7 @@ function counted(fixes) {
   let [held, stray] = [[], null];
   return fixes.map((fix) => {
     const screened = screenFix(held, stray, fix);
-    [held, stray] = [holdFixes(held, screened.believed, fix.takenAt), screened.stray];
+    [held, stray] = [holdFixes(held, screened.believed), screened.stray];
     return screened.believed.includes(fix);
   });
 }

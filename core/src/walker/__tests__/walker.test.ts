@@ -31,7 +31,7 @@ test('each use gets the newest fix that is good enough, unless a newer one of th
       const all = story.map((fix, index) => fixAt(...fix, index * SECOND_MS));
       const newest = all.findLast(({ accuracyM }) => accuracyM <= FIX_LIMITS[use].accuracyM);
       const isRuledOut = newest && all.some((fix) => fix.takenAt > newest.takenAt && areApart(fix, newest));
-      const held = holdFixes([], [...all].reverse(), 10 * SECOND_MS);
+      const held = holdFixes([], [...all].reverse());
       expect(usableFix(held, use, 10 * SECOND_MS)).toBe(!newest || isRuledOut ? null : newest);
       expect(held.length).toBeLessThanOrEqual(3);
     }),
@@ -40,7 +40,7 @@ test('each use gets the newest fix that is good enough, unless a newer one of th
 });
 
 test('a fix serves a report for a minute, and alerts for five', () => {
-  const held = holdFixes([], [fixAt(0, 0, 10, 0)], 0);
+  const held = holdFixes([], [fixAt(0, 0, 10, 0)]);
   const usesAt = (now) => Object.keys(FIX_LIMITS).filter((use) => usableFix(held, use, now));
   expect([1, 2, 5, 5.1].map((minutes) => usesAt(minutes * MINUTE_MS).length)).toEqual([4, 3, 1, 0]);
 });

@@ -7,6 +7,7 @@ import { passTextOn, versionsOf } from '../../../store/checkup/commands';
 import type { Verdict } from '../../../store/checkup/selectors';
 import { toPhoneTime } from '../../../store/clock/clock';
 import { selectFailures, type Failure } from '../../../store/failures/failuresSlice';
+import type { State } from '../../../store/state';
 import { useArrivals, useWorksInPocket, type ArrivalReadings, type Reading } from './useArrivals';
 import type { Check } from './useChecks';
 
@@ -23,10 +24,14 @@ function arrivalParagraphs(arrivals: ArrivalReadings | null): string[][] {
   ];
 }
 
-function failureLines(failures: readonly Failure[], now: number): string[] {
+function failureLines(state: State, failures: readonly Failure[], now: number): string[] {
   if (failures.length === 0) return [t('checkup.text.noFailures')];
   return failures.map(({ name, hours, lastHour }) =>
-    t('checkup.text.failure', { name, count: hours, time: formatPastClock(lastHour, now) }),
+    t('checkup.text.failure', {
+      name,
+      count: hours,
+      time: formatPastClock(toPhoneTime(state, lastHour), toPhoneTime(state, now)),
+    }),
   );
 }
 
@@ -49,7 +54,7 @@ export function useCheckupText(checks: readonly Check[]): {
     [`${t('app.name')} ${app}`, system, `${formatDate(phoneNow)}, ${formatClock(phoneNow)}`],
     checks.map((check) => `${MARKS[check.verdict]} ${lineOf(check)}`),
     ...(worksInPocket ? arrivalParagraphs(arrivals) : []),
-    [t('checkup.text.failures'), ...failureLines(failures, now)],
+    [t('checkup.text.failures'), ...failureLines(runtime.getState(), failures, now)],
   ];
   const text = paragraphs.map((lines) => lines.join('\n')).join('\n\n');
   return { text, share: () => passTextOn(runtime, text) };

@@ -25,7 +25,7 @@ describe.each([-10 * MINUTE_MS, -50 * SECOND_MS, 50 * SECOND_MS])(
       phone.os.clockErrorMs = stepMs;
       await phone.moveTo(there);
       expect(selectOwnCell(phone.state())).toBe(cellOf(there));
-      expect(phone.state().position.held).toMatchObject([{ takenAt: phone.services.system.now() }]);
+      expect(phone.state().position.held).toMatchObject([{ takenAt: phone.runtime.steadyNow() }]);
     });
   },
 );
