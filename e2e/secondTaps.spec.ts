@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { BETWEEN_TAPS_MS } from './support/pace';
 import {
   confirmPairing,
   launchWithCamera,
@@ -18,9 +19,18 @@ async function boxOf(target) {
 
 /** Two taps on one spot. It returns the name of the control that ends up lying there. */
 async function tapTwice({ page }, { x, y }, apartMs) {
-  await page.mouse.click(x, y);
+  const input = await page.context().newCDPSession(page);
+  // Each tap carries its own time, as a finger's does, so that a busy machine cannot pull the two apart.
+  async function tap(at) {
+    const click = { x, y, button: 'left', clickCount: 1, timestamp: at / 1000 };
+    for (const type of ['mousePressed', 'mouseReleased'])
+      await input.send('Input.dispatchMouseEvent', { type, ...click });
+  }
+  await page.waitForTimeout(BETWEEN_TAPS_MS);
+  const firstAt = Date.now();
+  await tap(firstAt);
   await page.waitForTimeout(apartMs);
-  await page.mouse.click(x, y);
+  await tap(firstAt + apartMs);
   await page.waitForTimeout(2000);
   return page.evaluate(`document.elementFromPoint(${x}, ${y}).closest('button')?.textContent ?? ''`);
 }

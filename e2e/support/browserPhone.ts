@@ -3,6 +3,7 @@ import { distanceM, type LatLng } from '@cwm/core';
 import type { Browser, BrowserContextOptions, Locator, Page } from '@playwright/test';
 import { TRANSLATIONS, type Texts } from '../../app/src/locales/translations';
 import { START } from '../../demo/start';
+import { tapAtPersonsPace } from './pace';
 
 export const HOME: LatLng = START;
 
@@ -56,6 +57,7 @@ export async function openPhone(
   const language = options.locale?.slice(0, 2) ?? 'en';
   const words = TRANSLATIONS[language as keyof typeof TRANSLATIONS];
   const page = await context.newPage();
+  tapAtPersonsPace(page);
   let lastPlace = at;
   const phone: BrowserPhone = {
     page,

@@ -9,7 +9,6 @@ import { BannerHeight } from './bannerHeight';
 import { Disc } from './Disc';
 import type { IconName } from './Icon';
 import { RoundButton } from './RoundButton';
-import { useShiftGuard } from './secondTaps';
 import { MAX_SCALE_BESIDE_MAP, Text, TextScaleLimit } from './Text';
 
 const useStyles = themed((theme) =>
@@ -63,7 +62,6 @@ export function Screen(props: Props): ReactElement {
   const [isScrolled, setIsScrolled] = useState(false);
   // A banner lies on the header and not on a control, and the page moves only if the header is too low for it.
   const minHeight = TOP_BAR_HEIGHT + use(BannerHeight);
-  const guardShift = useShiftGuard();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <View style={{ height: top, backgroundColor: theme.header[0] }} />
@@ -79,7 +77,6 @@ export function Screen(props: Props): ReactElement {
         tabIndex={0}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
         scrollEventThrottle={16}
-        onContentSizeChange={(_, height) => guardShift(height)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: bottom + (floating ? 96 : 24) }}
       >

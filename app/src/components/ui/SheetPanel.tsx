@@ -8,7 +8,6 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { themed } from '../../theme/theme';
 import { useIsShort } from '../../theme/useIsCramped';
 import { RoundButton } from './RoundButton';
-import { useShiftGuard } from './secondTaps';
 import { Text } from './Text';
 
 const CLOSE_AFTER_DRAG = 90;
@@ -84,14 +83,9 @@ export function SheetPanel({
   });
   const followDrag = useAnimatedStyle(() => ({ transform: [{ translateY: dragged.get() }] }));
   const isShort = useIsShort();
-  const guardShift = useShiftGuard();
 
   return (
-    <Animated.View
-      testID="sheet"
-      style={[styles.sheet, followDrag]}
-      onLayout={({ nativeEvent }) => guardShift(nativeEvent.layout.height)}
-    >
+    <Animated.View testID="sheet" style={[styles.sheet, followDrag]}>
       <GestureDetector gesture={drag}>
         <View collapsable={false}>
           <View style={styles.handle} />

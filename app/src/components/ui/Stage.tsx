@@ -9,7 +9,9 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { SecondTapGuard, TapShield } from './secondTaps';
+import { StyleSheet, View } from 'react-native';
+
+const styles = StyleSheet.create({ stage: { flex: 1 } });
 
 const TopmostContext = createContext<{ content: ReactNode; modalId?: string }>({ content: null });
 const ModalsContext = createContext<Dispatch<SetStateAction<string[]>>>(() => undefined);
@@ -24,19 +26,18 @@ interface Props {
 export function Stage({ topmost, children }: Props): ReactElement {
   const [modalIds, setModalIds] = useState<string[]>([]);
   return (
-    <SecondTapGuard>
+    <View style={styles.stage}>
       {/* First, so that a screen reader and the Tab key reach it first. */}
       {modalIds.length === 0 && topmost}
       <ModalsContext value={setModalIds}>
         <TopmostContext value={{ content: topmost, modalId: modalIds.at(-1) }}>{children}</TopmostContext>
       </ModalsContext>
-      <TapShield />
-    </SecondTapGuard>
+    </View>
   );
 }
 
 /** A modal is a window of its own that nothing can cover, so the last to open draws what must stay on top. */
-export function ModalTop(): ReactElement {
+export function ModalTop(): ReactNode {
   const id = useId();
   const setModalIds = use(ModalsContext);
   const { content, modalId } = use(TopmostContext);
@@ -44,10 +45,5 @@ export function ModalTop(): ReactElement {
     setModalIds((ids) => [...ids, id]);
     return () => setModalIds((ids) => ids.filter((other) => other !== id));
   }, [id, setModalIds]);
-  return (
-    <>
-      {modalId === id && content}
-      <TapShield />
-    </>
-  );
+  return modalId === id && content;
 }

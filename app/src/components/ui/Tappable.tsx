@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { TOUCH_TARGET } from '../../theme/theme';
-import { useAppearanceGuard } from './secondTaps';
+import { useSecondTapGuard } from './secondTaps';
 import { spaceKeyProps } from './spaceKey';
 
 const styles = StyleSheet.create({
@@ -16,12 +16,13 @@ export interface TappableProps extends Omit<PressableProps, 'style'> {
 
 /** Everything that can be tapped is one of these, so it is large enough, shows the press and takes no stray tap. */
 export function Tappable({ style, role = 'button', ...props }: TappableProps): ReactElement {
-  useAppearanceGuard();
+  const onPress = useSecondTapGuard(props.onPress);
   return (
     <Pressable
       {...props}
       {...spaceKeyProps({ ...props, role })}
       role={role}
+      onPress={onPress}
       style={({ pressed }) => [
         styles.target,
         pressed && styles.pressed,

@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BannerHeight } from '../../../components/ui/bannerHeight';
 import { Notices } from '../../../components/ui/Notices';
 import { RoundButton } from '../../../components/ui/RoundButton';
-import { useShiftGuard } from '../../../components/ui/secondTaps';
 import { MAX_SCALE_BESIDE_MAP, TextScaleLimit } from '../../../components/ui/Text';
 import { TOP_BAR_HEIGHT } from '../../../theme/theme';
 import { useIsCramped, useIsShort } from '../../../theme/useIsCramped';
@@ -36,7 +35,6 @@ interface PartProps {
 function MapNotices({ model, alerts }: PartProps): ReactElement {
   const styles = useMapScreenStyles();
   const notices = useMapNotices(model.conditions);
-  const guardShift = useShiftGuard();
   const isQuiet = notices.every((notice) => !notice || model.conditions.streetNotices.includes(notice));
   return (
     <>
@@ -46,12 +44,7 @@ function MapNotices({ model, alerts }: PartProps): ReactElement {
         </View>
       )}
       {notices.some(Boolean) && (
-        <ScrollView
-          tabIndex={0}
-          style={styles.notices}
-          contentContainerStyle={styles.noticeList}
-          onContentSizeChange={(_, height) => guardShift(height)}
-        >
+        <ScrollView tabIndex={0} style={styles.notices} contentContainerStyle={styles.noticeList}>
           <Notices notices={notices} />
         </ScrollView>
       )}
