@@ -18,6 +18,20 @@ test('the first alert is shown although the server has gone by then', async ({ t
   await expect.poll(phone.notifications).toEqual(['You are inside: Fight · level 2']);
 });
 
+test('an alert does not wait for the browser’s check for a newer service worker', async ({ town }) => {
+  await town.reportAt(0, 1000);
+  const phone = await town.phone();
+  await phone.button('Turn on alerts').click();
+  await expect(phone.circles(2)).toHaveCount(1);
+  await phone.page.evaluate('navigator.serviceWorker.ready');
+  // For as long as such a check lasts, Chromium answers no call to register.
+  await phone.page.evaluate(() => {
+    navigator.serviceWorker.register = () => new Promise(() => {});
+  });
+  await phone.moveTo(areaCentre(receivedAreas(phone)[0]));
+  await expect.poll(phone.notifications).toEqual(['You are inside: Fight · level 2']);
+});
+
 test('turning alerts off and on in range brings the notification back every time', async ({ town }) => {
   await town.reportAt(0, 0);
   const phone = await town.phone();

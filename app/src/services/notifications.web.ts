@@ -7,8 +7,10 @@ const watchdogs = new Map<WatchdogId, ReturnType<typeof setTimeout>>();
 
 /** Android's browsers show a notification only for a service worker. */
 async function worker(): Promise<ServiceWorkerRegistration> {
-  await navigator.serviceWorker.register('/notifications.js');
-  return navigator.serviceWorker.ready;
+  const { serviceWorker } = navigator;
+  // Registering again would wait for the browser's check for a newer script, which can take many seconds.
+  if (!(await serviceWorker.getRegistration())?.active) await serviceWorker.register('/notifications.js');
+  return serviceWorker.ready;
 }
 
 // Fetched now, since the server may be away by the first alert. If this fails, that alert tries again.
