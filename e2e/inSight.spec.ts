@@ -109,7 +109,7 @@ test('a contact off the screen is one tap away, on the map and in the list', asy
   await camera.pointAt(ana);
   await startScanning(ben);
   await confirmPairing(ana, 'Ben');
-  await confirmPairing(ben, 'Ana');
+  await confirmPairing(ben, 'Ana', null);
   await ana.button('Share with Ben').click();
   await ana.button('1 h').click();
 

@@ -20,6 +20,12 @@ const RECORD_WRITES = `
     setItem.call(this, key, value);
   };`;
 
+// As a real clock gives them. Playwright's has fractions.
+const WHOLE_MILLISECONDS = `{
+  const { now } = Date;
+  Date.now = () => Math.floor(now());
+}`;
+
 /** Every trace finer than a region tile in frames, storage and requests, apart from the streets of whole regions. */
 async function tracesOf(town, phone) {
   await expect(phone.page.getByRole('progressbar')).toHaveCount(0, { timeout: 60_000 });
@@ -50,9 +56,12 @@ async function tracesOf(town, phone) {
 
 async function recordedPhone(town) {
   const phone = await town.freshPhone();
+  // A running app would take the new clock for a step, and store a fraction that looks like a coordinate.
+  await phone.page.goto(`${town.server.url}/terms`);
   await phone.page.clock.install();
+  await phone.page.addInitScript(WHOLE_MILLISECONDS);
   await phone.page.addInitScript(RECORD_WRITES);
-  await phone.page.reload();
+  await phone.page.goto(town.server.url);
   await phone.subscribe();
   await phone.page.locator('canvas[data-zoom="15"]').first().waitFor();
   await expect(phone.page.getByRole('progressbar')).toHaveCount(0, { timeout: 60_000 });
@@ -60,16 +69,24 @@ async function recordedPhone(town) {
   return phone;
 }
 
+/** The app goes by the server's clock, so both clocks move. The phone's check of that minute gets its answer. */
+async function passMinute({ server }, { page, traffic }) {
+  const heard = traffic.received.length;
+  await server.fastForward(MINUTE_MS);
+  await page.clock.fastForward(MINUTE_MS);
+  await expect.poll(() => traffic.received.length, { intervals: [20] }).toBeGreaterThan(heard);
+}
+
 test('an hour’s walk leaves nothing finer than a region tile, but one report and the AlertLog', async ({
   town,
 }) => {
-  for (const metres of [900, 2400, 4200]) await town.reportAt(45, metres);
+  for (const metres of [900, 2400]) await town.reportAt(45, metres);
   const phone = await recordedPhone(town);
   await phone.report('Severe weather or obstacle');
   for (let minute = 1; minute <= 60; minute++) {
     await phone.moveTo(destination(HOME, 45, 84 * minute));
-    await phone.page.clock.fastForward(MINUTE_MS);
-    await phone.page.waitForTimeout(50);
+    if (minute === 30) await town.reportAt(45, 4200);
+    await passMinute(town, phone);
   }
   await phone.page.mouse.move(195, 400);
   for (let notch = 0; notch < 6; notch++) {

@@ -41,15 +41,15 @@ export async function startScanning({ page, words }: BrowserPhone): Promise<void
 
 const pairedBefore = new WeakSet<BrowserPhone>();
 
-/** A phone's first pairing is followed by the offer of contact alerts. */
+/** A phone's first pairing is followed by the offer of contact alerts. Answer null if it has them on already. */
 export async function confirmPairing(
   phone: BrowserPhone,
   nickname: string,
-  answerToOffer: string = phone.words.common.notNow,
+  answerToOffer: string | null = phone.words.common.notNow,
 ): Promise<void> {
   await phone.page.getByLabel(phone.words.contact.nickname).fill(nickname);
   await phone.button(phone.words.pair.confirm).click();
-  if (pairedBefore.has(phone)) return;
+  if (answerToOffer === null || pairedBefore.has(phone)) return;
   pairedBefore.add(phone);
   await phone.page.getByRole('dialog').getByRole('button', { name: answerToOffer }).click();
 }
