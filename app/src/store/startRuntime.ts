@@ -14,6 +14,7 @@ import { noteArrivals, watchBattery } from './checkup/effects';
 import { createClock } from './clock/clock';
 import { contactEffects } from './contacts/contactEffects';
 import { watchAccess } from './device/access';
+import { withdraw } from './device/notifications';
 import { listenToPhone } from './device/phone';
 import { createEffectLoop } from './effectLoop';
 import { failureRecorder, withFailuresRecorded } from './failures/recordFailures';
@@ -101,6 +102,8 @@ async function startRuntime(device: Services): Promise<Runtime> {
     endTestAlert: endTestAlert(runtime),
     saveChanges: persistence.maintain(runtime),
   });
+  // Version 2.0.0 posted "Warning areas are out of date" under this id, which nothing else would take back.
+  if (!stored.isCurrent) withdraw(runtime, 'outdated');
   return runtime;
 }
 

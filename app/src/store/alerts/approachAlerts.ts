@@ -18,6 +18,7 @@ import { selectAlertsActive } from '../account/selectors';
 import { selectAreas } from '../areas/selectors';
 import { changeWatcher } from '../changes';
 import { selectIsTimeGuessed } from '../clock/clock';
+import { areasNamed } from '../device/bannerSlice';
 import { channelOfLevel } from '../device/notifications';
 import { selectCourse, selectFix } from '../position/selectors';
 import { reportEvents } from '../reports/reportsSlice';
@@ -103,5 +104,6 @@ export function raiseApproachAlerts(runtime: Runtime): Effect {
       last = before;
       dispatch(alertEvents.alertsDecided(alertMemoryOf(alerts)));
     });
+    dispatch(areasNamed(decision.shown.map(({ area }) => area.id)));
   };
 }

@@ -49,6 +49,12 @@ function withNews(queue: LocalNotification[], news: LocalNotification): LocalNot
   return [...ahead, news, ...behind];
 }
 
+function without(before: Banner | null, isOver: (banner: LocalNotification) => boolean): Banner | null {
+  const queue = queueOf(before);
+  const kept = queue.filter((other) => !isOver(other));
+  return kept.length === queue.length ? before : bannerOf(kept, before);
+}
+
 /** A lesser banner waits for a more urgent one. Each is rewritten and withdrawn with its notification. */
 export const bannerSlice = createSlice({
   name: 'banner',
@@ -64,11 +70,14 @@ export const bannerSlice = createSlice({
       // More news of the same subject prolongs its banner, unless that would hold others up.
       return banner?.waiting.length === 0 ? { ...banner, serial: banner.serial + 1 } : banner;
     },
-    notificationWithdrawn(before, { payload: id }: PayloadAction<string>) {
-      const queue = queueOf(before);
-      const kept = queue.filter((other) => other.id !== id);
-      return kept.length === queue.length ? before : bannerOf(kept, before);
-    },
+    notificationWithdrawn: (before, { payload: id }: PayloadAction<string>) =>
+      without(before, (other) => other.id === id),
+    /** The approach notification now names these areas. A banner for any other is no longer true. */
+    areasNamed: (before, { payload: areaIds }: PayloadAction<readonly string[]>) =>
+      without(
+        before,
+        ({ target }) => target !== undefined && 'areaId' in target && !areaIds.includes(target.areaId),
+      ),
     bannerEnded: (before) => bannerOf(queueOf(before).slice(1), before),
   },
   extraReducers: (builder) =>
@@ -77,4 +86,4 @@ export const bannerSlice = createSlice({
     ),
 });
 
-export const { alertShownInFront, notificationWithdrawn, bannerEnded } = bannerSlice.actions;
+export const { alertShownInFront, notificationWithdrawn, areasNamed, bannerEnded } = bannerSlice.actions;

@@ -14,9 +14,6 @@ export function selectPositionQuality(state: State): 'none' | 'weak' | 'good' {
 
 export const selectRestState = ({ position }: State): RestState => position.judged.restState;
 
-/** A single stray fix must not wake a sleeper. */
-export const selectIsResting = (state: State): boolean => selectRestState(state) !== 'moving';
-
 /** The bearing that the walker is moving along. Null while they stand, and once they have turned from it. */
 export function selectCourse({ position: { judged, compassDeg } }: State): number | null {
   const { courseDeg } = judged;

@@ -3,7 +3,7 @@ import { pairPhones } from '../../../../test/pairPhones';
 import { HOME, pass } from '../../../../test/world';
 import { selectAreas } from '../../areas/selectors';
 import { startSharing, stopSharing } from '../../contacts/commands';
-import { selectIsResting } from '../../position/selectors';
+import { selectRestState } from '../../position/selectors';
 import { sendReport } from '../../reports/commands';
 
 const FIX_EVERY_MS = 15 * SECOND_MS;
@@ -88,7 +88,7 @@ export async function beginEvening(world, check) {
         const { os, moveTo } = person.phone;
         if (!evening.isServerUp || os.network !== 'up' || os.refused.length > 0) person.cutOffAt = Date.now();
         if (os.storage.failWrites) person.storageFailedAt = Date.now();
-        if (selectIsResting(person.phone.state())) person.restPlace = os.position;
+        if (selectRestState(person.phone.state()) !== 'moving') person.restPlace = os.position;
         person.isRunning ||= !os.inFront && os.task !== null;
         void moveTo(
           person.courseDeg === null

@@ -13,7 +13,7 @@ import { findPlaces, readRecord } from '../../../../test/findPlaces';
 import { pass, setUpWorld } from '../../../../test/world';
 import { selectIsUpToDate } from '../../areas/selectors';
 import { selectIsSharing } from '../../contacts/selectors';
-import { selectIsResting } from '../../position/selectors';
+import { selectRestState } from '../../position/selectors';
 import { beginEvening, MOVES } from './evening';
 
 const RUNS = Number(process.env.SIMULATION_RUNS ?? 15);
@@ -38,7 +38,7 @@ const PROMISES = {
     );
   },
   'every due alert'(evening, { phone, cutOffAt, clockMovedAt, reportedCells, sounds, restPlace }) {
-    const isResting = selectIsResting(phone.state());
+    const isResting = selectRestState(phone.state()) !== 'moving';
     const delayMs = DELAY_MS[isResting ? 'resting' : 'awake'];
     if (ago(cutOffAt) <= delayMs) return true;
     // A row of the AlertLog outlasts a wrong clock, so its repeat may come late.

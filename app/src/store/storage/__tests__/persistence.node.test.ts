@@ -140,8 +140,10 @@ test.each([
   const phone = fakePhone(world.server, { network: 'down' });
   for (const name of ['storage', 'secureStorage'])
     phone.os[name].items = new Map(Object.entries(stored[name]));
+  phone.os.tray.set('outdated', { title: 'Warning areas are out of date' });
   await phone.load();
   await pass(SECOND_MS);
+  expect(phone.os.tray.has('outdated')).toBe(false);
   expect(phone.state()).toMatchObject({
     settings: { ageConfirmed: true, alertsOn: true, alertRadiusM: 300, minLevel: 2 },
     entitlement: { status: 'active' },
