@@ -9,6 +9,8 @@ const REST_AFTER_MS = 30 * MINUTE_MS;
 const SURE_WITHIN_M = 15;
 // Rougher fixes drift for longer: those of 30 m must stay away for 12 s, and those of 65 m for 40 s.
 const DRIFT_MS_PER_M = 800;
+// A resting phone has missed three fixes by then.
+const GAP_AFTER_MS = 90 * SECOND_MS;
 // Further than a home is wide, and soon enough to be warned of an area in the next street.
 const CLOSE_STAY_WITHIN_M = 40;
 const SETTING_OFF_MS = 2 * MINUTE_MS;
@@ -48,8 +50,8 @@ const scatterOf = (fix: PrecisePosition): number => 16 + 1.6 * errorOf(fix);
 
 function nextStay(stay: Stay, withinM: number, fix: PrecisePosition, sinceLastMs: number): Stay {
   const metres = distanceM(stay.centre, fix);
-  // No drift goes this far.
-  if (metres > Math.max(withinM, 3 * scatterOf(fix))) return stayAt(fix);
+  // After a gap, as on the metro, one distant fix shows leaving. Among regular fixes it may be a stray.
+  if (sinceLastMs > GAP_AFTER_MS && metres > Math.max(withinM, 3 * scatterOf(fix))) return stayAt(fix);
   if (metres > Math.max(withinM, errorOf(fix))) {
     // Scatter falls on all sides, while a walk goes on from the last fix.
     const awayMs =

@@ -103,6 +103,7 @@ export function raiseApproachAlerts(runtime: Runtime): Effect {
       // Nobody was told, so it is all decided again.
       last = before;
       dispatch(alertEvents.alertsDecided(alertMemoryOf(alerts)));
+      dispatch(reportEvents.soundsMuted(reports.mutedIds));
     });
     dispatch(areasNamed(decision.shown.map(({ area }) => area.id)));
   };

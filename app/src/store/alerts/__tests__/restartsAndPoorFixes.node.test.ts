@@ -161,3 +161,31 @@ test('two restarts within 5 minutes of a rest make no sound', async () => {
   }
   expect(sounds(phone)).toEqual([]);
 });
+
+test.each([
+  [400, 30],
+  [700, 65],
+])('one fix that strays %i m and claims %i m does not wake a sleeper', async (metres, accuracyM) => {
+  const phone = await world.phone({ alertsOn: true });
+  phone.setInFront(false);
+  for (let round = 0; round < 2; round++) {
+    world.reportAt(0, 250, 'gathering');
+    await rest(phone, 20 * MINUTE_MS);
+  }
+  phone.os.notifications.length = 0;
+  await pass(15 * SECOND_MS);
+  await phone.strayTo(destination(HOME, 90, metres), accuracyM);
+  await rest(phone, 2 * MINUTE_MS);
+  expect(sounds(phone)).toEqual([]);
+});
+
+test('a fight that joins an own report still sounds when its first post fails', async () => {
+  const phone = await world.phone({ alertsOn: true, soundsOnRise: false });
+  await sendReport(phone.runtime, 'gathering');
+  phone.setInFront(false);
+  await rest(phone, MINUTE_MS);
+  jest.spyOn(phone.services.notifications, 'show').mockRejectedValueOnce(new Error('busy'));
+  world.reportAt(0, 0, 'fight');
+  await rest(phone, MINUTE_MS);
+  expect(sounds(phone)).toEqual([fight]);
+});
