@@ -6,10 +6,10 @@ const nearestOf = (approaches: readonly Approach[]): Approach | undefined =>
   [...approaches].sort((a, b) => a.edgeM - b.edgeM)[0];
 
 /**
- * Where an event meets the walker, given its areas with the most pressing first: the worst that holds them,
- * or else its nearest edge. An edge behind a moving walker does not stand for something ahead of them.
+ * The area of an event that the walker meets first, given its areas with the most pressing first: the worst that
+ * holds them, or else the nearest. Areas behind a moving walker count only if the most pressing one is behind too.
  */
-export function frontOf(approaches: readonly [Approach, ...Approach[]], courseDeg: number | null): Approach {
+export function firstMet(approaches: readonly [Approach, ...Approach[]], courseDeg: number | null): Approach {
   const [first] = approaches;
   if (isInside(first)) return first;
   const isBehind = ({ bearingDeg }: Approach): boolean =>

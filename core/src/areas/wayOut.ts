@@ -10,7 +10,7 @@ import { hasFight, LEVELS, type Level, type WarningArea } from './warningArea';
 
 /** A way has to reach ground with this much room all round. Anything narrower is a sliver between circles. */
 export const WAY_OUT_ROOM_M = 30;
-/** A way ends on the edge if that room comes within this distance. In a narrow gap it goes on. */
+/** The length that is given reaches the last edge, or this close to the ground with room if that is further. */
 const LAST_STEPS_M = 40;
 /** Fixes this close together may be of someone who stands still. */
 const JITTER_M = 40;

@@ -21,7 +21,7 @@ import { useMapStyles } from './warningMap.styles';
 
 /** Names no server. Everything is drawn by children, since a changed style reloads the whole map. */
 const EMPTY_STYLE: StyleSpecification = { version: 8, sources: {}, layers: [] };
-/** MapLibre counts zoom in tiles of 512 points, so its numbers are one lower. */
+/** MapLibre counts zoom in street tiles of 512 points, so its numbers are one lower. */
 const ZOOM_SHIFT = 1;
 
 function cameraOf({ center: [lng, lat], zoom }: ViewState): Camera {

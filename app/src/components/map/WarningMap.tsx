@@ -21,7 +21,7 @@ const CAMERA_RANGE = { minCenterCoordinateDistance: 700, maxCenterCoordinateDist
 const TAP_ECHO_MS = 600;
 
 /**
- * The iPhone's map, on react-native-maps. It has no initial region: the library mounts the tile overlay only
+ * The iPhone's map, on react-native-maps. It has no initial region: the library mounts `NoAppleMap` only
  * after Apple's map has begun to load, and Apple should not be asked for the walker's street.
  */
 export const WarningMap = memo(function WarningMap(props: WarningMapProps): ReactElement {

@@ -3,7 +3,7 @@ import type { StreetSource } from '../../services/streetsTypes';
 import type { StreetLayer } from '../../store/streets/streetCopy';
 
 export interface MapFocus extends LatLng {
-  /** As in a tile URL. Null keeps the zoom that the map has. */
+  /** As in a street tile's URL. Null keeps the zoom that the map has. */
   readonly zoom: number | null;
   /**
    * The map zooms out, if it must, until a circle of this radius fits between the insets.
@@ -40,8 +40,8 @@ export interface WarningMapProps {
   readonly insets: { readonly top: number; readonly bottom: number };
   /** Every known area, one per cell. The map mounts only those in view. */
   readonly areas: readonly WarningArea[];
-  /** Regions whose areas are known. Everything else is veiled, so that it does not look clear. */
-  readonly loadedTileIds: readonly TileId[];
+  /** Regions whose areas are known. Everything else lies under a grey veil, so that it does not look clear. */
+  readonly loadedRegionIds: readonly TileId[];
   readonly walker: (LatLng & { readonly accuracyM: number }) | null;
   /** Which way the walker faces, in degrees clockwise from north. Null draws a plain dot. */
   readonly headingDeg?: number | null;

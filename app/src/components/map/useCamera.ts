@@ -26,6 +26,7 @@ const GESTURE_MS = 1500;
 /** For this long after a jump, the library may still report the zoom that it had before. */
 const ECHO_MS = 1000;
 
+/** The focus that the map keeps to, until the user moves it away. */
 interface HeldFocus {
   readonly focus: MapFocus;
   /** Kept here, so that a late event from the library cannot change the zoom at which the map follows. */
@@ -77,7 +78,7 @@ export function useCamera(props: WarningMapProps, jumpTo: JumpTo | null): Camera
 
   useEffect(() => {
     const before = held.current;
-    // A fitted focus only borrows its zoom: the next one has the zoom from before it.
+    // The zoom that fits a circle is not remembered, so the next focus goes back to the zoom from before.
     const named = focus.fitRadiusM ? null : focus.zoom;
     const zoom = named ?? before?.zoom ?? latest.current?.zoom ?? ZOOM.street;
     held.current = { focus, zoom, shown: before?.shown ?? null };
@@ -111,7 +112,7 @@ export function useCamera(props: WarningMapProps, jumpTo: JumpTo | null): Camera
   const handlers = useMemo(() => {
     const isFollowing = (): boolean => held.current?.focus.isFollowed ?? false;
     const isInGesture = (): boolean => gestureAt.current > -Infinity;
-    const letGo = (): void => {
+    const releaseFocus = (): void => {
       held.current = null;
       gestureAt.current = -Infinity;
       onUserMove();
@@ -127,13 +128,13 @@ export function useCamera(props: WarningMapProps, jumpTo: JumpTo | null): Camera
       onGesture: () => {
         if (!held.current?.shown) return;
         if (isFollowing()) gestureAt.current = performance.now();
-        else letGo();
+        else releaseFocus();
       },
       onMove: (camera: Camera) => {
         const shown = held.current?.shown;
         if (shown && isInGesture()) {
           gestureAt.current = performance.now();
-          if (!isZoomed(shown, camera) && drift(shown, camera) > PINCH_DRIFT) letGo();
+          if (!isZoomed(shown, camera) && drift(shown, camera) > PINCH_DRIFT) releaseFocus();
         }
         if (latest.current === null || !isLeaving(latest.current, camera)) return;
         latest.current = { ...latest.current, ...camera };
@@ -153,8 +154,8 @@ export function useCamera(props: WarningMapProps, jumpTo: JumpTo | null): Camera
             // The view is reported once it is back on the walker.
             return setZoomsByUser((count) => count + 1);
           }
-          letGo();
-        } else if (hold?.shown && isInGesture() && drift(hold.shown, camera) > 1) letGo();
+          releaseFocus();
+        } else if (hold?.shown && isInGesture() && drift(hold.shown, camera) > 1) releaseFocus();
         settle({ ...latest.current, ...camera });
       },
     };

@@ -15,6 +15,7 @@ export const OUTLINE_ZOOM = 12.5;
 const CLOSE_ZOOM = 15.5;
 /** Enough for a circle to look round. */
 const SIDES = { distant: 12, usual: 48, close: 128 };
+/** The radius of the dot at a contact's true place, when their pin had to step aside. A leader line joins them. */
 const STANDING_AT_POINTS = 5;
 const NONE: readonly never[] = [];
 
@@ -44,7 +45,7 @@ export function useDrawings(
   circles: readonly WarningArea[],
   pins: readonly PlacedPin[],
 ): readonly Drawing[] {
-  const { loadedTileIds, walker, wayOut, outlinedCellId, offeredCellIds = NONE, markedCellId } = props;
+  const { loadedRegionIds, walker, wayOut, outlinedCellId, offeredCellIds = NONE, markedCellId } = props;
   const styles = useShapeStyles();
   const zoom = view?.zoom ?? 0;
   const isDistant = zoom < OUTLINE_ZOOM;
@@ -52,7 +53,10 @@ export function useDrawings(
   const nearLng = roughLng(view?.centre.lng ?? 0);
 
   const zones = useMemo(() => zonesOf(circles, nearLng, sides), [circles, nearLng, sides]);
-  const veil = useMemo(() => veilAround(loadedTileIds).map((patch) => [cornersOf(patch)]), [loadedTileIds]);
+  const veil = useMemo(
+    () => veilAround(loadedRegionIds).map((patch) => [cornersOf(patch)]),
+    [loadedRegionIds],
+  );
   const offered = useSquares(offeredCellIds);
   const cell = useSquares(outlinedCellId ? [outlinedCellId] : NONE);
   const halo = useDisc(walker, walker?.accuracyM);

@@ -14,7 +14,9 @@ export const useSheetFocus: typeof usePhoneSheetFocus = (titleRef, { title, onCl
   }, [title, titleRef]);
 
   useEffect(() => {
-    const onKey = ({ key }: KeyboardEvent): void => void (key === 'Escape' && onClose());
+    const onKey = ({ key }: KeyboardEvent): void => {
+      if (key === 'Escape') onClose();
+    };
     document.addEventListener('keyup', onKey);
     return () => document.removeEventListener('keyup', onKey);
   }, [onClose]);

@@ -6,7 +6,7 @@ import {
   distanceM,
   eventsOf,
   extentOf,
-  frontOf,
+  firstMet,
   hasFight,
   nearbyAreas,
 } from '../../index';
@@ -51,6 +51,6 @@ test('the extent of a straight march is half its length, about its middle', () =
 
 test('an event is as far away as its nearest edge, unless that is behind a moving walker', () => {
   const [yellowBehind, redAhead] = [areaAt(HERE, 180, 300, 280, 1), areaAt(HERE, 0, 550, 400, 3)];
-  const front = (course) => frontOf(nearbyAreas(HERE, [yellowBehind, redAhead], course), course).area;
+  const front = (course) => firstMet(nearbyAreas(HERE, [yellowBehind, redAhead], course), course).area;
   expect([front(null), front(0)]).toEqual([yellowBehind, redAhead]);
 });

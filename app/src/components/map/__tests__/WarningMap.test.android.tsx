@@ -16,7 +16,9 @@ jest.mock('@maplibre/maplibre-react-native', () => {
     return createElement('Camera', props);
   }
   function RasterSource(props) {
-    useEffect(() => void mockNative.tileMounts++, []);
+    useEffect(() => {
+      mockNative.tileMounts++;
+    }, []);
     return createElement('RasterSource', props);
   }
   return {
@@ -97,7 +99,11 @@ test("a late event from the map's first position does not change the zoom at whi
 });
 
 test('shapes are closed rings with longitude first', async () => {
-  await open({ areas: [areaAt('a', HOME, 3)], outlinedCellId: cellOf(HOME), loadedTileIds: [tileOf(HOME)] });
+  await open({
+    areas: [areaAt('a', HOME, 3)],
+    outlinedCellId: cellOf(HOME),
+    loadedRegionIds: [tileOf(HOME)],
+  });
   const [circle] = rings('zone-3');
   expect(circle.at(-1)).toEqual(circle[0]);
   expect(new Set(circle.map(([lng, lat]) => Math.round(distanceM(HOME, { lat, lng }))))).toEqual(

@@ -20,7 +20,9 @@ jest.mock('react-native-maps', () => {
     return createElement('MapView', props);
   }
   function UrlTile(props) {
-    useEffect(() => void mockNative.tileMounts++, []);
+    useEffect(() => {
+      mockNative.tileMounts++;
+    }, []);
     return createElement('UrlTile', props);
   }
   return {
@@ -143,7 +145,7 @@ test('a tap on a marker counts once, though the map hears it too', async () => {
 });
 
 test('a tap inside a polygon counts once, though the polygon hears it too', async () => {
-  const { props } = await open({ areas: [areaAt('a', HOME)], loadedTileIds: [] });
+  const { props } = await open({ areas: [areaAt('a', HOME)], loadedRegionIds: [] });
   emit('onPress', { nativeEvent: { action: 'polygon-press', coordinate: coordinate(HOME) } });
   library.tap(HOME);
   expect(props.onAreasPress).toHaveBeenCalledTimes(1);
@@ -167,7 +169,7 @@ test('a fix or a new heading redraws no zone', async () => {
 });
 
 test('with nothing loaded the veil spans the world, and the cell is outlined', async () => {
-  await open({ walker: null, loadedTileIds: [], outlinedCellId: cellOf(HOME) });
+  await open({ walker: null, loadedRegionIds: [], outlinedCellId: cellOf(HOME) });
   const { west, east } = cellBounds(cellOf(HOME));
   const spans = all('Polygon').map(({ coordinates }) =>
     coordinates.slice(0, 2).map(({ longitude }) => longitude),

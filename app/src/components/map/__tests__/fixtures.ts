@@ -44,7 +44,7 @@ export const mapProps = (changes) => ({
   focus: { ...HOME, zoom: 15 },
   insets: { top: 0, bottom: 0 },
   areas: [],
-  loadedTileIds: blockAround(tileOf(HOME)),
+  loadedRegionIds: blockAround(tileOf(HOME)),
   walker: { ...HOME, accuracyM: 20 },
   contacts: [],
   outlinedCellId: null,

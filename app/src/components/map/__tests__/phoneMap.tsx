@@ -12,7 +12,10 @@ jest.mock('react-native/Libraries/Utilities/useColorScheme', () => ({
 
 export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 export const all = (type) => screen.UNSAFE_queryAllByType(type).map(({ props }) => props);
-export const emit = (event, ...args) => act(() => void all('MapView')[0][event](...args));
+export const emit = (event, ...args) =>
+  act(() => {
+    all('MapView')[0][event](...args);
+  });
 
 export const InEnglish = ({ children }) => <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
 

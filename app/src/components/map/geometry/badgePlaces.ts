@@ -10,11 +10,11 @@ import { chooseBadges, type Badge, type Circle } from './badges';
 import { holds, overlaps, pointsApart, pullInto, spotsAround, type Box } from './boxes';
 import { placeAt, type Offset, type Size, type Viewport } from './viewport';
 
-/** Shares of the radius. */
+/** Where on its circle a badge is tried, from the centre, in shares of the radius. */
 const RINGS = [0.25, 0.45, 0.65, 0.85];
 /** How far a badge goes, in points, when its circle has no room. */
 const POINTING_RINGS = [20, 40, 60, 80, 110, 140];
-/** So many of a badge's circles are tried. */
+/** A badge tries at most this many of its circles. */
 const MAX_TRIED = 6;
 
 /** How far the tail of a pointing badge stands out. */
@@ -44,7 +44,7 @@ export interface BadgeRoom {
   readonly markedCellId: CellId | null;
 }
 
-interface Stand extends Pick<PlacedBadge, 'box' | 'pointsTo'> {
+interface Placement extends Pick<PlacedBadge, 'box' | 'pointsTo'> {
   readonly circle: Circle;
 }
 
@@ -59,13 +59,13 @@ function firstFree(spots: readonly Offset[], size: Size, { window, obstacles }: 
     .find((box) => holds(window, box) && !obstacles.some((obstacle) => overlaps(obstacle, box)));
 }
 
-/** On one of its circles, and off any of `ground` that has a higher level, which it would understate. */
-function standOnCircle(badge: Badge, ground: readonly Circle[], room: BadgeRoom): Stand | undefined {
+/** On one of its own circles, but not where a higher level lies over it: "Level 1" must not stand on red. */
+function placeOnCircle(badge: Badge, allCircles: readonly Circle[], room: BadgeRoom): Placement | undefined {
   const size = room.sizeOf(badge);
   const ofTopLevel = badge.circles.filter(({ area }) => area.level === badge.circles[0]?.area.level);
   for (const circle of ofTopLevel.slice(0, MAX_TRIED)) {
     const { area, radius } = circle;
-    const higher = ground.filter(
+    const higher = allCircles.filter(
       (other) => other.area.level > area.level && pointsApart(other, circle) < other.radius + radius,
     );
     const radii = RINGS.map((share) => share * radius);
@@ -80,7 +80,7 @@ function standOnCircle(badge: Badge, ground: readonly Circle[], room: BadgeRoom)
   return undefined;
 }
 
-function standAndPoint(badge: Badge, room: BadgeRoom): Stand | undefined {
+function placeBesideCircle(badge: Badge, room: BadgeRoom): Placement | undefined {
   const [circle] = badge.circles;
   if (!circle) return undefined;
   const size = room.sizeOf(badge);
@@ -98,22 +98,23 @@ function standAndPoint(badge: Badge, room: BadgeRoom): Stand | undefined {
  */
 export function placeBadges(areas: readonly WarningArea[], view: Viewport, room: BadgeRoom): PlacedBadge[] {
   const badges = chooseBadges(areas, view, room.window, room.markedCellId);
-  const ground = badges.flatMap(({ circles }) => circles);
+  const allCircles = badges.flatMap(({ circles }) => circles);
   const placed: (PlacedBadge & { areas: WarningArea[] })[] = [];
   for (const badge of badges) {
     const { circles, ...looks } = badge;
     const own = circles.map(({ area }) => area);
-    const left = { ...room, obstacles: [...room.obstacles, ...placed.map(({ box }) => box)] };
+    const roomLeft = { ...room, obstacles: [...room.obstacles, ...placed.map(({ box }) => box)] };
     const mustShow = isForFight(badge) || badge === badges[0];
-    const onCircle = standOnCircle(badge, ground, left) ?? (mustShow && standOnCircle(badge, [], left));
+    const onCircle =
+      placeOnCircle(badge, allCircles, roomLeft) ?? (mustShow && placeOnCircle(badge, [], roomLeft));
 
     const fightBadges = isForFight(badge) ? placed.filter(isForFight) : [];
     const pointingAlready = fightBadges.find(({ box, pointsTo }) =>
       circles.every((circle) => directionTo(box, circle) === pointsTo),
     );
-    const stand = onCircle || (mustShow && !pointingAlready && standAndPoint(badge, left));
-    if (stand) {
-      const { circle, box, pointsTo } = stand;
+    const placement = onCircle || (mustShow && !pointingAlready && placeBesideCircle(badge, roomLeft));
+    if (placement) {
+      const { circle, box, pointsTo } = placement;
       placed.push({ ...looks, area: circle.area, areas: own, pointsTo, box, place: placeAt(view, box) });
     } else {
       // A fight without a badge of its own is counted on another's.

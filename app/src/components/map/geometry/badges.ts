@@ -14,8 +14,8 @@ import { metresPerPoint, offsetOf, type Offset, type Viewport } from './viewport
 export const MAX_BADGES = { fight: 12, event: 8 } as const;
 /** With more fights on screen than this, their badges leave out the word. */
 const MAX_NAMED_FIGHTS = 5;
-/** Points within which fights first share a badge, when there are too many. It grows by the step. */
-const SHARING = { points: 40, step: 1.3 };
+/** With too many fights, those within `points` share a badge. That grows by `step` until few enough are left. */
+const FIGHT_GROUPING = { points: 40, step: 1.3 };
 
 /** An area as it lies on screen. */
 export interface Circle extends Offset {
@@ -56,7 +56,7 @@ function circlesOnScreen(areas: readonly WarningArea[], view: Viewport, window: 
 
 /** Each fight by itself, or if that makes too many, with those that lie near it on screen. */
 function groupFights(fights: readonly Circle[]): Circle[][] {
-  for (let reach = 0; ; reach = Math.max(SHARING.points, reach * SHARING.step)) {
+  for (let reach = 0; ; reach = Math.max(FIGHT_GROUPING.points, reach * FIGHT_GROUPING.step)) {
     const groups: [Circle, ...Circle[]][] = [];
     for (const fight of fights) {
       const group = groups.find(([first]) => pointsApart(first, fight) < reach);

@@ -13,26 +13,29 @@ function patches({ south, west, north, east }: Bounds): Bounds[] {
 }
 
 /**
- * Rectangles that cover the whole map except the given tiles, without overlap and within ±180.
+ * Rectangles that cover the whole map except the given regions, without overlap and within ±180.
  * It does not depend on the view, so no fling is fast enough to show unloaded ground as clear.
  */
-export function veilAround(loadedTileIds: readonly TileId[]): Bounds[] {
-  const tiles = loadedTileIds
+export function veilAround(loadedRegionIds: readonly TileId[]): Bounds[] {
+  const regions = loadedRegionIds
     .map(tileBounds)
     .filter(({ south, north }) => north > -MAX_MAP_LAT && south < MAX_MAP_LAT)
     .sort((a, b) => a.south - b.south || a.west - b.west);
   const gaps: Bounds[] = [];
-  // The tile row being swept from west to east, and how far the sweep has come.
+  // The row of regions being swept from west to east, and how far the sweep has come.
   let row = { south: -MAX_MAP_LAT, north: -MAX_MAP_LAT };
   let west = 180;
-  for (const tile of tiles) {
-    if (tile.north !== row.north) {
-      gaps.push({ ...row, west, east: 180 }, { south: row.north, north: tile.south, west: -180, east: 180 });
-      row = { south: tile.south, north: tile.north };
+  for (const region of regions) {
+    if (region.north !== row.north) {
+      gaps.push(
+        { ...row, west, east: 180 },
+        { south: row.north, north: region.south, west: -180, east: 180 },
+      );
+      row = { south: region.south, north: region.north };
       west = -180;
     }
-    gaps.push({ ...row, west, east: tile.west });
-    west = tile.east;
+    gaps.push({ ...row, west, east: region.west });
+    west = region.east;
   }
   gaps.push({ ...row, west, east: 180 }, { south: row.north, north: MAX_MAP_LAT, west: -180, east: 180 });
   return gaps.flatMap(patches);

@@ -7,7 +7,7 @@ import {
   type LatLng,
 } from '@cwm/core';
 
-export const TILE_SIZE = 256;
+export const STREET_TILE_POINTS = 256;
 export const ZOOM = { min: 3, max: 18, street: 15 } as const;
 // However little a sheet leaves of the map, a circle is drawn large enough to be seen.
 const MIN_FIT_POINTS = 64;
@@ -30,7 +30,7 @@ export interface Insets {
 
 export interface Camera {
   readonly centre: LatLng;
-  /** As in a tile URL: the world is 256 × 2^zoom points wide. */
+  /** As in a street tile's URL: the world is 256 × 2^zoom points wide. */
   readonly zoom: number;
 }
 
@@ -42,7 +42,7 @@ export function clamp(value: number, min: number, max: number): number {
 
 /** From the world's north-west corner. */
 export function project({ lat, lng }: LatLng, zoom: number): Offset {
-  const world = TILE_SIZE * 2 ** zoom;
+  const world = STREET_TILE_POINTS * 2 ** zoom;
   return { x: world * (lng / 360 + 0.5), y: world * (0.5 - mercator(lat) / (2 * Math.PI)) };
 }
 
@@ -60,13 +60,13 @@ export function offsetOf({ centre, zoom }: Camera, place: LatLng): Offset {
 
 /** The inverse of `offsetOf`. The longitude may lie past ±180. */
 export function placeAt({ centre, zoom }: Camera, offset: Offset): LatLng {
-  const world = TILE_SIZE * 2 ** zoom;
+  const world = STREET_TILE_POINTS * 2 ** zoom;
   const northing = (0.5 - (project(centre, zoom).y + offset.y) / world) * 2 * Math.PI;
   return { lat: latOfMercator(northing), lng: centre.lng + (offset.x / world) * 360 };
 }
 
 export function metresPerPoint(lat: number, zoom: number): number {
-  return (360 * METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE)) / (TILE_SIZE * 2 ** zoom);
+  return (360 * METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE)) / (STREET_TILE_POINTS * 2 ** zoom);
 }
 
 /** `margin` widens the view on every side, as a share of its size. */

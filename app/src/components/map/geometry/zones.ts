@@ -8,7 +8,7 @@ import {
   type WarningArea,
 } from '@cwm/core';
 import { bordersOf, findNeighbours, pointOn, ringsOf, TURN, type Arc, type Disc } from './arcs';
-import { lngNear, metresPerPoint, TILE_SIZE } from './viewport';
+import { lngNear, metresPerPoint, STREET_TILE_POINTS } from './viewport';
 
 /** An outer ring, then its holes. */
 export type Polygon = readonly (readonly LatLng[])[];
@@ -90,7 +90,7 @@ export function zonesOf(areas: readonly WarningArea[], nearLng: number, sides: n
     x: lngNear(centerLng, nearLng) * RADIANS_PER_DEGREE,
     y: mercator(centerLat),
     // Under a millimetre apart, so that no two rims coincide.
-    radius: (TURN * (radiusM + (index % 997) * 1e-6)) / (TILE_SIZE * metresPerPoint(centerLat, 0)),
+    radius: (TURN * (radiusM + (index % 997) * 1e-6)) / (STREET_TILE_POINTS * metresPerPoint(centerLat, 0)),
     level,
     near: [],
   }));

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 const RED_AS_GREY = '1 0 0 0 0  1 0 0 0 0  1 0 0 0 0  0 0 0 1 0';
 const CURVE = NIGHT_CURVE.join(' ');
 
-/** Gives any tile the colours that `nightTwinOf` gives one on a phone. */
+/** Gives any street tile the colours that `nightTwinOf` gives one on a phone. */
 export function NightFilter(): ReactElement {
   return (
     <svg aria-hidden width={0} height={0} style={{ position: 'absolute' }}>

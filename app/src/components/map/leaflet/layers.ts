@@ -27,7 +27,9 @@ export const Shapes = memo(function Shapes(drawing: Drawing): null {
     const options = { ...pathOptions(style), className: name, smoothFactor: 0 };
     return 'lines' in drawing ? polyline([], options) : polygon([], options);
   });
-  useEffect(() => void layer.setStyle(pathOptions(style)), [layer, style]);
+  useEffect(() => {
+    layer.setStyle(pathOptions(style));
+  }, [layer, style]);
   useEffect(() => {
     const inWorld = (path: readonly LatLng[], turns: number): LatLng[] => {
       const firstLng = path[0]?.lng ?? 0;

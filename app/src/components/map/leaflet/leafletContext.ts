@@ -5,7 +5,7 @@ import { lngNear } from '../geometry/viewport';
 export const LeafletMapContext = createContext<LeafletMap | null>(null);
 export const ViewLngContext = createContext(0);
 
-/** Leaflet repeats the world's tiles but draws a shape once, so each goes to the copy that is in view. */
+/** Leaflet repeats the world side by side but draws a shape once, so each goes to the world that is in view. */
 export function useLngInView(lng: number): number {
   return lngNear(lng, use(ViewLngContext));
 }
@@ -15,6 +15,8 @@ export function useLayer(layer: Layer): void {
   const map = use(LeafletMapContext);
   useEffect(() => {
     map?.addLayer(layer);
-    return () => void layer.remove();
+    return () => {
+      layer.remove();
+    };
   }, [map, layer]);
 }

@@ -12,7 +12,7 @@ interface LeafletScene {
 }
 
 class ExactMap extends LeafletMap {
-  /** A fitted zoom has a fraction. The user's own zooms stay whole, where tiles are sharpest. */
+  /** A fitted zoom has a fraction. The user's own zooms stay whole, where street tiles are sharpest. */
   jumpTo(centre: LatLngExpression, zoom: number): void {
     this.options.zoomSnap = 0;
     this.setView(centre, zoom, { animate: false });
@@ -47,7 +47,9 @@ export function useLeafletMap(props: WarningMapProps): LeafletScene {
   const attach = useCallback((container: HTMLDivElement) => {
     const opened = openMap(container);
     setMap(opened);
-    return () => void opened.remove();
+    return () => {
+      opened.remove();
+    };
   }, []);
 
   const jumpTo = useMemo<JumpTo | null>(
@@ -88,7 +90,9 @@ export function useLeafletMap(props: WarningMapProps): LeafletScene {
       },
     };
     map.on(handlers);
-    return () => void map.off(handlers);
+    return () => {
+      map.off(handlers);
+    };
   }, [map, isFollowing, onGesture, onMove, onRest, pressAt]);
 
   return { attach, map, scene };

@@ -6,16 +6,16 @@ import { useStreetFiles, type StreetsProps } from '../streetFiles';
 import { Shapes } from './overlays';
 
 const WORLD = veilAround([]).map((patch) => [cornersOf(patch)]);
-/** The library cannot recolour tiles, so at night a shade lies over those that have no night twin. */
+/** The library cannot recolour street tiles, so at night a shade lies over those that have no dark copy yet. */
 const SHADE = { fill: 'rgba(10, 6, 18, 0.4)', outline: 'transparent', outlineWidth: 0 };
 
-/** An overlay that never has a tile. Without it the map would load Apple's own tiles of the place. */
+/** An empty overlay that replaces Apple's map. Without it, Apple would be asked for the place in view. */
 export const NoAppleMap = memo(function NoAppleMap(): ReactElement {
   // `maximumNativeZ` chooses the library's own overlay class, which alone heeds `offlineMode`.
   return <UrlTile urlTemplate="file:///none" shouldReplaceMapContent maximumNativeZ={1} offlineMode />;
 });
 
-/** Without `tileCachePath`, which would log every tile that is viewed and stamp its file with the time. */
+/** Without `tileCachePath`, which would log every street tile that is viewed and stamp its file with the time. */
 export const Streets = memo(function Streets(props: StreetsProps): ReactElement[] {
   const { template } = useStreetFiles(props);
   // The library crops a coarser picture by `tileSize`, so that has to be its real width.

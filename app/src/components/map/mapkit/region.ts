@@ -1,6 +1,6 @@
 import { wrapLng, type LatLng } from '@cwm/core';
 import type { LatLng as Coordinate, Region } from 'react-native-maps';
-import { boundsOf, TILE_SIZE, type Camera, type Viewport } from '../geometry/viewport';
+import { boundsOf, STREET_TILE_POINTS, type Camera, type Viewport } from '../geometry/viewport';
 
 /** Apple's map ignores a place past ±180, and draws a line the short way round the world. */
 export function toCoordinate({ lat, lng }: LatLng): Coordinate {
@@ -19,6 +19,6 @@ export function regionOf(view: Viewport): Region {
 export function cameraOf(region: Region, width: number): Camera {
   return {
     centre: fromCoordinate(region),
-    zoom: Math.log2((360 * width) / TILE_SIZE / region.longitudeDelta),
+    zoom: Math.log2((360 * width) / STREET_TILE_POINTS / region.longitudeDelta),
   };
 }

@@ -1,7 +1,7 @@
 import { Layer, RasterSource } from '@maplibre/maplibre-react-native';
 import { memo, type ReactElement } from 'react';
 import { useTheme } from '../../../theme/theme';
-import { TILE_SIZE } from '../geometry/viewport';
+import { STREET_TILE_POINTS } from '../geometry/viewport';
 import { useStreetFiles, type StreetsProps } from '../streetFiles';
 import { useLayerSets } from '../useLayerSets';
 import { LOWEST_SHAPE_LAYER } from './layers';
@@ -26,7 +26,7 @@ export const Ground = memo(function Ground(): ReactElement {
 });
 
 /**
- * MapLibre reads a `file://` tile itself, past its HTTP client and its cache. Its `tileSize` is in points,
+ * MapLibre reads a `file://` street tile itself, without its HTTP client and its cache. Its `tileSize` is in points,
  * so a picture of 512 pixels is drawn twice as sharp.
  */
 const Sources = memo(function Sources({
@@ -38,7 +38,7 @@ const Sources = memo(function Sources({
   return streets.layers.map(({ zoom }) => {
     const id = `streets ${setId} ${zoom} ${template}`;
     return (
-      <RasterSource key={id} id={id} tiles={[template]} tileSize={TILE_SIZE} maxzoom={zoom}>
+      <RasterSource key={id} id={id} tiles={[template]} tileSize={STREET_TILE_POINTS} maxzoom={zoom}>
         <Layer id={id} type="raster" beforeId={LOWEST_SHAPE_LAYER} paint={needsDimming ? DIMMED : AS_IT_IS} />
       </RasterSource>
     );

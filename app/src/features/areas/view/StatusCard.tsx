@@ -10,7 +10,7 @@ import { Text, TextScaleLimit } from '../../../components/ui/Text';
 import { LEVEL_COLOURS, useTheme } from '../../../theme/theme';
 import { useIsCramped, useIsShort } from '../../../theme/useIsCramped';
 import { useAreaStyles } from '../styles/areas.styles';
-import type { AreaStatus, QuietStatus } from '../viewModel/status';
+import type { AreaStatus, NoAreaStatus } from '../viewModel/status';
 import { useStatus, type StatusSubject } from '../viewModel/useStatus';
 import { AreaDisc } from './AreaDisc';
 import { WayOutStrip } from './WayOutStrip';
@@ -18,10 +18,10 @@ import { WorstPlaces } from './WorstPlaces';
 
 // The card has up to five lines, and the list that it opens gives them at the user's full text size.
 const MAX_SCALE = 1.3;
-// With an event's longer words and its pills, it would leave a short screen no map.
-const MAX_CROWDED_SCALE = 1.1;
+// On a short screen, a card that also says where the fight is would otherwise cover the map.
+const MAX_SCALE_WITHOUT_ROOM = 1.1;
 
-const QUIET_ICONS: Record<QuietStatus['face'], IconName> = {
+const NO_AREA_ICONS: Record<NoAreaStatus['face'], IconName> = {
   clear: 'radar',
   noLocation: 'location-off',
   weak: 'gps-not-fixed',
@@ -31,11 +31,11 @@ const QUIET_ICONS: Record<QuietStatus['face'], IconName> = {
   notLoaded: 'zoom-in',
 };
 
-function QuietFace({ face, headline, detail, shortDetail }: QuietStatus): ReactElement {
+function NoAreaFace({ face, headline, detail, shortDetail }: NoAreaStatus): ReactElement {
   const theme = useTheme();
   const isCramped = useIsCramped();
   return (
-    <Row lead={QUIET_ICONS[face]} title={headline} detail={isCramped ? (shortDetail ?? undefined) : detail}>
+    <Row lead={NO_AREA_ICONS[face]} title={headline} detail={isCramped ? (shortDetail ?? undefined) : detail}>
       <Icon name="chevron-right" color={theme.secondaryText} />
     </Row>
   );
@@ -49,8 +49,8 @@ function AreaFace(status: AreaStatus): ReactElement {
   const [isCramped, isShort] = [useIsCramped(), useIsShort()];
   const { fill, onFill } = LEVEL_COLOURS[level];
   const ink = face === 'inside' ? onFill : undefined;
-  const isCrowded = isShort && places.length > 0;
-  const maxScale = isCrowded ? MAX_CROWDED_SCALE : MAX_SCALE;
+  const lacksRoom = isShort && places.length > 0;
+  const maxScale = lacksRoom ? MAX_SCALE_WITHOUT_ROOM : MAX_SCALE;
   const disc = ink ? (
     <Disc icon={CATEGORY_ICONS[category]} fill={ink} color={fill} />
   ) : (
@@ -77,7 +77,7 @@ function AreaFace(status: AreaStatus): ReactElement {
               {what}
             </Text>
             {/* Where the worst is matters more than how old it is, and the list has both. */}
-            {!isCrowded && (
+            {!lacksRoom && (
               <Text variant="detail" color={ink}>
                 {detail}
               </Text>
@@ -86,7 +86,7 @@ function AreaFace(status: AreaStatus): ReactElement {
         </View>
         <TextScaleLimit value={maxScale}>
           <WorstPlaces
-            places={isCrowded ? places.slice(0, 1) : places}
+            places={lacksRoom ? places.slice(0, 1) : places}
             onLevel={face === 'inside' ? level : undefined}
           />
         </TextScaleLimit>
@@ -153,7 +153,7 @@ export function StatusCard({ chosenView, onPress }: Props): ReactElement {
         ]}
       >
         {tag !== null && <SubjectTag subject={subject} text={tag} />}
-        {'level' in status ? <AreaFace {...status} /> : <QuietFace {...status} />}
+        {'level' in status ? <AreaFace {...status} /> : <NoAreaFace {...status} />}
       </Tappable>
     </TextScaleLimit>
   );

@@ -4,11 +4,11 @@ import { selectAreas } from '../../../store/areas/selectors';
 
 export type EventOf = (area: WarningArea) => WarningEvent;
 
-export const byItself: EventOf = (area) => asOneEvent([area]);
+export const asOwnEvent: EventOf = (area) => asOneEvent([area]);
 
 /** Finds an area's event. Areas of one event get the same object. */
 export const selectEventOf = createSelector([selectAreas], (areas): EventOf => {
   const byArea = new Map<WarningArea, WarningEvent>();
   for (const event of eventsOf(areas)) for (const area of event.areas) byArea.set(area, event);
-  return (area) => byArea.get(area) ?? byItself(area);
+  return (area) => byArea.get(area) ?? asOwnEvent(area);
 });

@@ -1,6 +1,6 @@
 import type { Category, Level, WayOut } from '@cwm/core';
 import { t } from '../../../locales/i18n';
-import type { Doubt } from './useSurroundings';
+import type { WalkerDoubt } from './useSurroundings';
 import type { WorstPlace } from './worstPlaces';
 
 export interface StatusWords {
@@ -9,6 +9,7 @@ export interface StatusWords {
 }
 
 export interface AreaStatus extends StatusWords {
+  /** How the card looks: filled with the level's colour, outlined in it, or plain. */
   readonly face: 'inside' | 'close' | 'far';
   readonly category: Category;
   readonly level: Level;
@@ -19,23 +20,23 @@ export interface AreaStatus extends StatusWords {
   readonly wayOut: WayOut | 'noWayOut' | 'tooImpreciseForWayOut' | null;
   /** How many other events are nearby. */
   readonly otherCount: number;
-  /** All of it as one reading, in the alerts' words. */
+  /** What a screen reader says for the whole card. */
   readonly spoken: string;
 }
 
-export interface QuietStatus extends StatusWords {
-  readonly face: Doubt | 'clear' | 'notLoaded';
+export interface NoAreaStatus extends StatusWords {
+  readonly face: WalkerDoubt | 'clear' | 'notLoaded';
   /** What is left of the detail when large text leaves no room for it. */
   readonly shortDetail: string | null;
 }
 
-export type Status = AreaStatus | QuietStatus;
+export type Status = AreaStatus | NoAreaStatus;
 
 export const asSentences = (...parts: readonly (string | null | false)[]): string =>
   parts.flatMap((part) => (part ? part.replace(/\.$/, '') : [])).join('. ');
 
 /** A server that has just started cannot vouch for the time before, and the all-clear says so. */
-export function clearStatus({ headline, detail }: StatusWords, knownOnlySince: string | null): QuietStatus {
+export function clearStatus({ headline, detail }: StatusWords, knownOnlySince: string | null): NoAreaStatus {
   const since = knownOnlySince && t('status.since', { time: knownOnlySince });
   return { face: 'clear', headline, detail: since ? `${detail} ${since}` : detail, shortDetail: since };
 }

@@ -1,7 +1,7 @@
 import {
   approachTo,
   areasInBounds,
-  frontOf,
+  firstMet,
   hasFight,
   isInside,
   mostPressingFirst,
@@ -20,7 +20,7 @@ import { t } from '../../../locales/i18n';
 import { selectAreas } from '../../../store/areas/selectors';
 import { selectCourse, selectFix } from '../../../store/position/selectors';
 import { useIsShort } from '../../../theme/useIsCramped';
-import { byItself, selectEventOf, type EventOf } from './selectEvents';
+import { asOwnEvent, selectEventOf, type EventOf } from './selectEvents';
 import { AGE_TICK_MS } from './useSurroundings';
 import { describeWorstPlaces, type WorstPlace } from './worstPlaces';
 
@@ -46,7 +46,9 @@ export function useAreaRows(
 ): { rows: AreaRow[]; unlistedCount: number } {
   const position = useAppSelector((state) => selectFix(state, 'screen'));
   const courseDeg = useAppSelector(selectCourse);
-  const eventOf = useAppSelector((state): EventOf => (rowPer === 'event' ? selectEventOf(state) : byItself));
+  const eventOf = useAppSelector((state): EventOf =>
+    rowPer === 'event' ? selectEventOf(state) : asOwnEvent,
+  );
   const now = useNow(AGE_TICK_MS);
   const separator = useIsShort() ? '\n' : ' · ';
 
@@ -67,12 +69,12 @@ export function useAreaRows(
     );
     const [first, ...rest] = approaches;
     if (!first) return row;
-    const front = frontOf([first, ...rest], courseDeg);
+    const met = firstMet([first, ...rest], courseDeg);
     const fight = event.areas.length > 1 ? nearestFight(approaches) : undefined;
-    const places = describeWorstPlaces(fight, worstAbove(approaches, front.area.level), courseDeg);
-    return isInside(front)
+    const places = describeWorstPlaces(fight, worstAbove(approaches, met.area.level), courseDeg);
+    return isInside(met)
       ? { ...row, places, title: t('area.inside', { area: row.title }) }
-      : { ...row, places, detail: `${describeWhere(front, courseDeg)}${separator}${row.detail}` };
+      : { ...row, places, detail: `${describeWhere(met, courseDeg)}${separator}${row.detail}` };
   });
   return { rows, unlistedCount: events.length - rows.length };
 }

@@ -27,7 +27,7 @@ export const AGE_TICK_MS = 5 * SECOND_MS;
 const ROUGH_FIX_M = 30;
 
 /** Why the app cannot say that all is clear. */
-export type Doubt = 'noLocation' | 'weak' | 'locating' | 'offline' | 'loading';
+export type WalkerDoubt = 'noLocation' | 'weak' | 'locating' | 'offline' | 'loading';
 
 export interface Surroundings {
   /** Most pressing first. Empty without a good position. */
@@ -41,7 +41,7 @@ export interface Surroundings {
   /** The fix is too rough to rule out that the walker is in an area. */
   readonly mayBeInside: boolean;
   readonly courseDeg: number | null;
-  readonly doubt: Doubt | null;
+  readonly doubt: WalkerDoubt | null;
   /** The clock time before which a freshly started server knows of no report. */
   readonly knownOnlySince: string | null;
   readonly now: number;
@@ -73,7 +73,7 @@ const selectSurelyInside = createSelector(
 export const selectShownWayOut = (state: State): WayOut | null =>
   selectPosition(state) && selectWayOut(state);
 
-function selectDoubt(state: State): Doubt | null {
+function selectDoubt(state: State): WalkerDoubt | null {
   const problem = selectLocationProblem(state);
   if (problem && problem !== 'approximate') return 'noLocation';
   const quality = selectPositionQuality(state);

@@ -1,5 +1,5 @@
 import {
-  frontOf,
+  firstMet,
   hasFight,
   isClose,
   isInside,
@@ -47,12 +47,12 @@ function insideFace(
   };
 }
 
-function outsideFace(event: WarningEvent, level: Level, front: Approach, around: Surroundings): Face {
+function outsideFace(event: WarningEvent, level: Level, met: Approach, around: Surroundings): Face {
   const { courseDeg, hasBeenInside, mayBeInside, now } = around;
   const what = describeEvent(event);
-  const where = describeWhere(front, courseDeg);
-  const common = { face: isClose(front) ? 'close' : 'far', level, what, wayOut: null } as const;
-  const isAhead = courseDeg !== null && sideOf(front.bearingDeg, courseDeg) === 'ahead';
+  const where = describeWhere(met, courseDeg);
+  const common = { face: isClose(met) ? 'close' : 'far', level, what, wayOut: null } as const;
+  const isAhead = courseDeg !== null && sideOf(met.bearingDeg, courseDeg) === 'ahead';
   if (!hasBeenInside || isAhead) {
     const spoken = t('area.approach', { area: what, where });
     return { ...common, headline: where, detail: describeSize(event, now), spoken };
@@ -68,13 +68,13 @@ function eventStatus([first, ...rest]: readonly [Approach, ...Approach[]], aroun
   const { level } = first.area;
   const event = eventOf(first.area);
   const own = [first, ...rest.filter(({ area }) => eventOf(area) === event)] as const;
-  const front = frontOf(own, courseDeg);
-  const face = isInside(front)
+  const met = firstMet(own, courseDeg);
+  const face = isInside(met)
     ? insideFace(event, level, wayOut ?? 'noWayOut', now)
-    : outsideFace(event, level, front, around);
+    : outsideFace(event, level, met, around);
   const isLoneFight = event.areas.length === 1 && hasFight(first.area);
   const fight = isLoneFight ? undefined : nearestFight(nearby);
-  const higher = worstAbove([...own, ...nearby.filter(isClose)], front.area.level);
+  const higher = worstAbove([...own, ...nearby.filter(isClose)], met.area.level);
   const places = describeWorstPlaces(fight, higher, courseDeg);
   const count = t('status.count', { count: nearby.length });
   return {

@@ -9,7 +9,7 @@ export interface WorstPlace {
   readonly text: string;
 }
 
-/** Where the fight is, and where the level is higher than at the walker's end of an event. */
+/** Where the fight is, and where the level is higher than in the area that the walker is in or meets first. */
 export function describeWorstPlaces(
   fight: Approach | undefined,
   higher: Approach | undefined,

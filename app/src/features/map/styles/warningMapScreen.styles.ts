@@ -9,7 +9,7 @@ export const useMapScreenStyles = themed((theme) =>
     controls: { ...passThrough, flex: 1, width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
     // Where room is short, the notices give way long before the open map or a sheet does.
     top: { ...passThrough, flexShrink: 100, paddingHorizontal: 12 },
-    rigid: { flexShrink: 0 },
+    unshrinkable: { flexShrink: 0 },
     underBanner: { pointerEvents: 'none' },
     // Notices scroll when large text leaves them no room.
     notices: { flexGrow: 0 },
@@ -35,7 +35,7 @@ export const useMapScreenStyles = themed((theme) =>
       backgroundColor: theme.card,
     },
     bottom: passThrough,
-    yielding: { flexShrink: 1 },
+    shrinkable: { flexShrink: 1 },
     halfSheet: { maxHeight: '50%' },
     tallSheet: { maxHeight: '60%' },
     main: { ...passThrough, gap: 6, paddingHorizontal: 12 },

@@ -31,14 +31,16 @@ interface PartProps {
   readonly alerts: AlertsState;
 }
 
-/** The offer of alerts waits for every notice but the streets', which can stand for good. */
+/** The offer of alerts is hidden while a notice shows. Notices about streets do not count: they may never go. */
 function MapNotices({ model, alerts }: PartProps): ReactElement {
   const styles = useMapScreenStyles();
   const notices = useMapNotices(model.conditions);
-  const isQuiet = notices.every((notice) => !notice || model.conditions.streetNotices.includes(notice));
+  const hasOnlyStreetNotices = notices.every(
+    (notice) => !notice || model.conditions.streetNotices.includes(notice),
+  );
   return (
     <>
-      {alerts.shouldOffer && isQuiet && !model.sheet && (
+      {alerts.shouldOffer && hasOnlyStreetNotices && !model.sheet && (
         <View style={styles.offerPlace}>
           <AlertsOffer {...alerts} />
         </View>
@@ -91,13 +93,13 @@ interface Props {
   readonly model: MapControlsModel;
   readonly sharersOutOfSight: readonly SharerOutOfSight[];
   /** How much of the map each end covers. */
-  readonly onTop: (height: number) => void;
-  readonly onBottom: (height: number) => void;
+  readonly onTopHeight: (height: number) => void;
+  readonly onBottomHeight: (height: number) => void;
 }
 
 /** One column over the map, so that nothing in it can cover anything else, or the gap that shows the walker. */
 export const MapControls = memo(function MapControls(props: Props): ReactElement {
-  const { model, sharersOutOfSight, onTop, onBottom } = props;
+  const { model, sharersOutOfSight, onTopHeight, onBottomHeight } = props;
   const styles = useMapScreenStyles();
   const { top } = useSafeAreaInsets();
   const alerts = useAlertsState();
@@ -107,7 +109,7 @@ export const MapControls = memo(function MapControls(props: Props): ReactElement
   const isShort = useIsShort();
   const { sheet } = model;
   const isCramped = useIsCramped();
-  // The four tiles must all be in sight, and under large text a list needs the whole screen.
+  // A report's four buttons must all be in sight, and under large text a list needs the whole screen.
   const mayCoverMap = sheet?.kind === 'report' || (isCramped && isList(sheet));
   const besideMap = isShort ? styles.tallSheet : styles.halfSheet;
   return (
@@ -115,10 +117,10 @@ export const MapControls = memo(function MapControls(props: Props): ReactElement
       <View
         style={[
           styles.top,
-          mayCoverMap && styles.rigid,
+          mayCoverMap && styles.unshrinkable,
           { paddingTop: top, minHeight: top + TOP_BAR_HEIGHT + bannerHeight },
         ]}
-        onLayout={({ nativeEvent }) => onTop(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => onTopHeight(nativeEvent.layout.height)}
       >
         <TopBar />
         <View style={[styles.underBanner, { height: bannerHeight }]} />
@@ -140,8 +142,8 @@ export const MapControls = memo(function MapControls(props: Props): ReactElement
         </View>
       </View>
       <View
-        style={[styles.bottom, sheet && [styles.yielding, !mayCoverMap && besideMap]]}
-        onLayout={({ nativeEvent }) => onBottom(nativeEvent.layout.height)}
+        style={[styles.bottom, sheet && [styles.shrinkable, !mayCoverMap && besideMap]]}
+        onLayout={({ nativeEvent }) => onBottomHeight(nativeEvent.layout.height)}
       >
         <MainControls model={model} alerts={alerts} />
         {sheet && <MapCredit style={styles.creditOverSheet} />}

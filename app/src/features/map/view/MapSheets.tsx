@@ -11,7 +11,7 @@ import type { MapControlsModel } from '../viewModel/useWarningMap';
 const TITLES = {
   walker: 'area.nearbyTitle',
   view: 'area.inViewTitle',
-  here: 'area.hereTitle',
+  underFinger: 'area.hereTitle',
   event: 'area.eventTitle',
   detail: 'area.title',
   legend: 'legend.title',
@@ -26,7 +26,7 @@ export function MapSheets({ sheet, sheets, squares }: MapControlsModel): ReactEl
   return (
     <Sheet title={t(TITLES[sheet.kind === 'nearby' ? sheet.first : sheet.kind])} onClose={sheets.close}>
       {sheet.kind === 'nearby' && <NearbyList {...open} view={sheet.view} first={sheet.first} />}
-      {sheet.kind === 'here' && <AreaList {...open} cellIds={sheet.cellIds} />}
+      {sheet.kind === 'underFinger' && <AreaList {...open} cellIds={sheet.cellIds} />}
       {sheet.kind === 'event' && <EventList {...open} cellIds={sheet.cellIds} />}
       {sheet.kind === 'detail' && <AreaDetail cellId={sheet.cellId} />}
       {sheet.kind === 'legend' && <Legend />}

@@ -11,16 +11,19 @@ import { MapControls } from './MapControls';
 const USUAL_BOTTOM_HEIGHT = 200;
 
 /** A height that layout reports. A browser lays out a covered screen at no size, which does not count. */
-function useMeasured(guess: number): [number, (height: number) => void] {
+function useMeasuredHeight(guess: number): [number, (height: number) => void] {
   const [height, setHeight] = useState(guess);
-  return [height, useCallback((next) => void (next > 0 && setHeight(Math.round(next))), [])];
+  const onMeasured = useCallback((next: number) => {
+    if (next > 0) setHeight(Math.round(next));
+  }, []);
+  return [height, onMeasured];
 }
 
 export function WarningMapScreen(): ReactElement {
   const styles = useMapScreenStyles();
   const { map, view, controls, controlsKey } = useWarningMap();
-  const [top, onTop] = useMeasured(TOP_BAR_HEIGHT);
-  const [bottom, onBottom] = useMeasured(USUAL_BOTTOM_HEIGHT);
+  const [top, onTopHeight] = useMeasuredHeight(TOP_BAR_HEIGHT);
+  const [bottom, onBottomHeight] = useMeasuredHeight(USUAL_BOTTOM_HEIGHT);
   const insets = useMemo(() => ({ top, bottom }), [top, bottom]);
   const sharersOutOfSight = useSharersOutOfSight(map.contacts, view, insets);
   return (
@@ -32,8 +35,8 @@ export function WarningMapScreen(): ReactElement {
         key={controlsKey}
         model={controls}
         sharersOutOfSight={sharersOutOfSight}
-        onTop={onTop}
-        onBottom={onBottom}
+        onTopHeight={onTopHeight}
+        onBottomHeight={onBottomHeight}
       />
       <MapCover />
     </View>

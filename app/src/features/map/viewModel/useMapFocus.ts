@@ -20,10 +20,10 @@ export interface MapFollowing {
   readonly focus: MapFocus;
   /** The map goes with the walker. */
   readonly following: boolean;
-  /** From the user's drag until `follow`. A sheet that takes the map elsewhere does not count. */
+  /** From the user's drag until `recentre`. A sheet that takes the map elsewhere does not count. */
   readonly isMovedByUser: boolean;
-  readonly follow: () => void;
-  readonly letGo: () => void;
+  readonly recentre: () => void;
+  readonly onUserMove: () => void;
 }
 
 export const atStreetLevel = ({ lat, lng }: LatLng): MapFocus => ({ lat, lng, zoom: STREET_ZOOM });
@@ -38,9 +38,9 @@ function firstFocus(state: State): MapFocus {
   const walker = selectWalker(state);
   if (walker) return { ...atStreetLevel(walker), isFollowed: true };
   const { lastViewedTileId, centreTileId } = state.region;
-  const tileId = lastViewedTileId ?? (selectLocationProblem(state) ? null : centreTileId);
-  return tileId
-    ? { ...centreOf(tileBounds(tileId)), zoom: TOWN_ZOOM }
+  const regionId = lastViewedTileId ?? (selectLocationProblem(state) ? null : centreTileId);
+  return regionId
+    ? { ...centreOf(tileBounds(regionId)), zoom: TOWN_ZOOM }
     : regionView(state.device.locale.region);
 }
 
@@ -53,17 +53,17 @@ export function useMapFocus(subject: MapSubject | null): MapFollowing {
   const [focus, setFocus] = useState(() => firstFocus(store.getState()));
   const [userMove, setUserMove] = useState<{ awayFrom: MapSubject | null } | null>(null);
   const hasFoundWalker = useRef(focus.isFollowed ?? false);
-  const isLetGo = userMove !== null && (subject === null || subject === userMove.awayFrom);
+  const isLeftToUser = userMove !== null && (subject === null || subject === userMove.awayFrom);
 
   useEffect(() => {
-    if (isLetGo) return;
+    if (isLeftToUser) return;
     const [hasMoved, hasLocationChanged] = [changeWatcher(), changeWatcher()];
     hasLocationChanged(selectLocationProblem(store.getState()));
     const hasFound = subject ? { current: false } : hasFoundWalker;
     const keepUp = (): void => {
       const state = store.getState();
       const place = placeOf(subject, state);
-      // After a restart the phone says only a moment later that location is not to be had.
+      // At a start, a denied location is known only a moment later, and then the map opens elsewhere.
       if (hasLocationChanged(selectLocationProblem(state)) && !subject && !hasFound.current)
         setFocus(firstFocus(state));
       if (!hasMoved(place?.lat, place?.lng) || !place) return;
@@ -76,13 +76,13 @@ export function useMapFocus(subject: MapSubject | null): MapFollowing {
     };
     keepUp();
     return store.subscribe(keepUp);
-  }, [subject, isLetGo, store]);
+  }, [subject, isLeftToUser, store]);
 
   return {
     focus,
     following: !subject && !userMove,
     isMovedByUser: userMove !== null,
-    follow: useCallback(() => setUserMove(null), []),
-    letGo: useCallback(() => setUserMove({ awayFrom: subject }), [subject]),
+    recentre: useCallback(() => setUserMove(null), []),
+    onUserMove: useCallback(() => setUserMove({ awayFrom: subject }), [subject]),
   };
 }

@@ -14,7 +14,7 @@ interface NearbySheet {
 
 type ListSheet =
   | NearbySheet
-  | { readonly kind: 'here'; readonly cellIds: readonly CellId[] }
+  | { readonly kind: 'underFinger'; readonly cellIds: readonly CellId[] }
   | { readonly kind: 'event'; readonly cellIds: readonly CellId[]; readonly from?: ListSheet };
 
 interface DetailSheet {
@@ -47,12 +47,12 @@ export interface MapSheetActions {
 interface MapSheets {
   readonly sheet: MapSheet | null;
   readonly actions: MapSheetActions;
-  /** Counts the tapped alerts, each of which needs the map's dialogs out of the way. */
-  readonly requests: number;
+  /** How often a tapped alert or "Show on map" has asked for a sheet. */
+  readonly showRequestCount: number;
 }
 
 export const isList = (sheet: MapSheet | null): sheet is ListSheet =>
-  sheet?.kind === 'nearby' || sheet?.kind === 'here' || sheet?.kind === 'event';
+  sheet?.kind === 'nearby' || sheet?.kind === 'underFinger' || sheet?.kind === 'event';
 
 const cellsOf = (areas: readonly WarningArea[]): CellId[] => areas.map(({ cellId }) => cellId);
 const listOrNone = (sheet: MapSheet | null): ListSheet | undefined => (isList(sheet) ? sheet : undefined);
@@ -88,7 +88,7 @@ export function useMapSheet(): MapSheets {
         const next: MapSheet =
           only && areas.length === 1
             ? { kind: 'detail', areaId: only.id, cellId: only.cellId }
-            : { kind: 'here', cellIds: cellsOf(areas) };
+            : { kind: 'underFinger', cellIds: cellsOf(areas) };
         // The map is live beside the Report Sheet, and a stray tap on it must not cost the report.
         setSheet((open) => (open?.kind === 'report' ? open : next));
       },
@@ -101,5 +101,5 @@ export function useMapSheet(): MapSheets {
     }),
     [],
   );
-  return { sheet, actions, requests: request.count };
+  return { sheet, actions, showRequestCount: request.count };
 }

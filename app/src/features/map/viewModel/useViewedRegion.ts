@@ -15,7 +15,7 @@ import { selectWantedTileIds } from '../../../store/needs';
 import { selectLocationProblem } from '../../../store/device/selectors';
 import { selectAreasOutage } from '../../../store/link/selectors';
 
-/** Further out, the middle of the map is no place that the user has chosen. */
+/** Zoomed out further than this, the map shows no one town, so its region is not remembered. */
 const PLACE_ZOOM = 10;
 
 interface ViewedRegion {
@@ -25,8 +25,8 @@ interface ViewedRegion {
   readonly visibleBounds: Bounds | null;
   readonly onViewChange: (view: MapView) => void;
   readonly onViewPassing: (bounds: Bounds) => void;
-  /** The region tiles that the map does not grey out. */
-  readonly shownTileIds: readonly TileId[];
+  /** The regions that the map does not grey out. */
+  readonly shownRegionIds: readonly TileId[];
   /** Part of the view is grey, and is not about to load. */
   readonly partlyUnloaded: boolean;
 }
@@ -36,25 +36,25 @@ export function useViewedRegion(following: boolean): ViewedRegion {
   const { dispatch } = useRuntime();
   const [view, setView] = useState<MapView | null>(null);
   const [passing, setPassing] = useState<Bounds | null>(null);
-  const centreTileId = useAppSelector((state) => state.region.centreTileId);
-  const wantedTileIds = useAppSelector(selectWantedTileIds);
-  const shownTileIds = useAppSelector(selectShownTileIds);
-  const expectedTileIds = useAppSelector(selectAreasOutage) ? shownTileIds : wantedTileIds;
+  const walkerRegionId = useAppSelector((state) => state.region.centreTileId);
+  const wantedRegionIds = useAppSelector(selectWantedTileIds);
+  const shownRegionIds = useAppSelector(selectShownTileIds);
+  const expectedRegionIds = useAppSelector(selectAreasOutage) ? shownRegionIds : wantedRegionIds;
   const lacksLocation = useAppSelector(selectLocationProblem) !== null;
   const isBrowsing = lacksLocation || !following;
 
   // Looking around inside the walker's block sends nothing, so it cannot narrow down where they are.
   const isElsewhere =
-    view && isBrowsing && !regionsCover(centreTileId ? blockAround(centreTileId) : [], view);
-  const viewedTileId = isElsewhere ? tileOf(centreOf(view)) : null;
+    view && isBrowsing && !regionsCover(walkerRegionId ? blockAround(walkerRegionId) : [], view);
+  const viewedRegionId = isElsewhere ? tileOf(centreOf(view)) : null;
   useEffect(() => {
-    dispatch(regionViewed(viewedTileId));
-  }, [viewedTileId, dispatch]);
+    dispatch(regionViewed(viewedRegionId));
+  }, [viewedRegionId, dispatch]);
 
-  const tileIdToKeep = lacksLocation && view && view.zoom >= PLACE_ZOOM ? tileOf(centreOf(view)) : null;
+  const regionIdToKeep = lacksLocation && view && view.zoom >= PLACE_ZOOM ? tileOf(centreOf(view)) : null;
   useEffect(() => {
-    if (tileIdToKeep) dispatch(regionViewedWithoutLocation(tileIdToKeep));
-  }, [tileIdToKeep, dispatch]);
+    if (regionIdToKeep) dispatch(regionViewedWithoutLocation(regionIdToKeep));
+  }, [regionIdToKeep, dispatch]);
 
   return {
     view,
@@ -64,7 +64,7 @@ export function useViewedRegion(following: boolean): ViewedRegion {
       setPassing(null);
     }, []),
     onViewPassing: setPassing,
-    shownTileIds,
-    partlyUnloaded: view !== null && wantedTileIds.length > 0 && !regionsCover(expectedTileIds, view),
+    shownRegionIds,
+    partlyUnloaded: view !== null && wantedRegionIds.length > 0 && !regionsCover(expectedRegionIds, view),
   };
 }

@@ -38,9 +38,9 @@ export interface MapControlsModel {
 interface WarningMapModel {
   readonly map: Omit<WarningMapProps, 'insets'>;
   readonly view: MapView | null;
-  /** The same object while only the map changes, which it does with every fix, turn and area. */
+  /** Stays the same object through fixes, turns and area changes, so that they do not redraw the controls. */
   readonly controls: MapControlsModel;
-  /** Changes when a tapped alert needs the map's dialogs out of the way. */
+  /** Changes with each tapped alert. Mounting the controls anew closes any dialog that they have open. */
   readonly controlsKey: number;
 }
 
@@ -49,7 +49,7 @@ const describeAreas = (areas: readonly WarningArea[]): string => describeEvent(a
 export function useWarningMap(): WarningMapModel {
   const { getState } = useRuntime();
   const navigation = useAppNavigation();
-  const { sheet, actions: sheets, requests } = useMapSheet();
+  const { sheet, actions: sheets, showRequestCount } = useMapSheet();
   const isFocused = useIsFocused();
   const onScreen = useAppSelector((state) => state.device.inFront) && isFocused;
   const squares = useReportSquares(sheet?.kind === 'report');
@@ -67,13 +67,13 @@ export function useWarningMap(): WarningMapModel {
     const areas = selectAreas(getState()).filter(({ cellId }) => cellIds.has(cellId));
     return areas.length > 0 ? { kind: 'circle', ...extentOf(areas) } : null;
   }, [sheet, markedCellId, getState]);
-  const { focus, following, isMovedByUser, follow, letGo } = useMapFocus(subject);
-  const { view, visibleBounds, onViewChange, onViewPassing, shownTileIds, partlyUnloaded } =
+  const { focus, following, isMovedByUser, recentre, onUserMove } = useMapFocus(subject);
+  const { view, visibleBounds, onViewChange, onViewPassing, shownRegionIds, partlyUnloaded } =
     useViewedRegion(following);
   const isWithWalker = !isMovedByUser && sheet?.kind !== 'contact';
   const streets = useStreets(onScreen ? view : null, isWithWalker, sheet?.kind === 'report');
   // Wherever the map was left before a tapped alert, it returns to the walker afterwards.
-  useEffect(follow, [requests, follow]);
+  useEffect(recentre, [showRequestCount, recentre]);
 
   const latestView = useRef(visibleBounds);
   useEffect(() => {
@@ -93,10 +93,10 @@ export function useWarningMap(): WarningMapModel {
       canReport,
       following,
       chosenView,
-      recentre: follow,
+      recentre,
       openReport() {
         // The report is about where the walker is, wherever the map was.
-        follow();
+        recentre();
         sheets.open({ kind: 'report' });
       },
       openNearby: (first) => sheets.open({ kind: 'nearby', view: latestView.current, first }),
@@ -112,7 +112,7 @@ export function useWarningMap(): WarningMapModel {
       canReport,
       following,
       chosenView,
-      follow,
+      recentre,
     ],
   );
 
@@ -124,7 +124,7 @@ export function useWarningMap(): WarningMapModel {
       onScreen,
       focus: squares.focus ?? focus,
       areas: useAppSelector(selectAreas),
-      loadedTileIds: shownTileIds,
+      loadedRegionIds: shownRegionIds,
       walker,
       headingDeg: useAppSelector(selectHeading),
       wayOut: useAppSelector(selectShownWayOut),
@@ -138,12 +138,12 @@ export function useWarningMap(): WarningMapModel {
         (pairingId) => navigation.navigate('ContactDetail', { pairingId }),
         [navigation],
       ),
-      onUserMove: letGo,
+      onUserMove,
       onViewChange,
       onViewPassing,
     },
     view,
     controls,
-    controlsKey: requests,
+    controlsKey: showRequestCount,
   };
 }

@@ -23,7 +23,7 @@ export interface Paywall {
   readonly buy: (plan: PlanId) => void;
   readonly restore: () => void;
   readonly retry: () => void;
-  /** Only the user learns that a pending purchase was declined. */
+  /** The store never tells the app that a pending purchase was declined, so the user has to. */
   readonly giveUpPending: () => void;
 }
 
@@ -42,7 +42,7 @@ export function usePaywall(): Paywall {
     if (outcome === 'checking') void refreshEntitlement(runtime).then(() => setOutcome(null));
   }, [outcome, runtime]);
 
-  const follow = (request: Promise<StoreOutcome>): void => {
+  const showOutcomeOf = (request: Promise<StoreOutcome>): void => {
     setOutcome('waiting');
     void request.then(setOutcome);
   };
@@ -62,8 +62,8 @@ export function usePaywall(): Paywall {
     isTest: isTestStore(runtime),
     lapse: hasLapsed ? lapse : null,
     message: message(),
-    buy: (plan) => follow(purchasePlan(runtime, plan)),
-    restore: () => follow(restorePurchase(runtime)),
+    buy: (plan) => showOutcomeOf(purchasePlan(runtime, plan)),
+    restore: () => showOutcomeOf(restorePurchase(runtime)),
     retry() {
       setPlans('loading');
       setOutcome('checking');

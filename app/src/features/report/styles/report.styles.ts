@@ -17,8 +17,8 @@ export const useReportStyles = themed((theme) =>
     },
     // Opaque, so that the map does not show through.
     buttonOff: { opacity: 1, backgroundColor: theme.muted },
-    tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-    tile: {
+    categories: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+    category: {
       flexGrow: 1,
       flexBasis: '45%',
       minHeight: 108,
@@ -31,8 +31,8 @@ export const useReportStyles = themed((theme) =>
       borderColor: theme.border,
       backgroundColor: theme.tint,
     },
-    lowTile: { minHeight: 62, gap: 0, padding: 4, borderRadius: 18 },
-    rowTile: {
+    lowCategory: { minHeight: 62, gap: 0, padding: 4, borderRadius: 18 },
+    categoryAsRow: {
       flexBasis: '100%',
       minHeight: TOUCH_TARGET,
       flexDirection: 'row',

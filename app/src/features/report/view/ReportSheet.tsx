@@ -16,7 +16,7 @@ import { useReportSheet } from '../viewModel/useReportSheet';
 import type { ReportSquares } from '../viewModel/useReportSquares';
 import { SquarePicker, SquareRow } from './SquarePicker';
 
-interface TileProps {
+interface CategoryButtonProps {
   readonly category: Category;
   readonly isSending: boolean;
   readonly disabled: boolean;
@@ -24,7 +24,7 @@ interface TileProps {
 }
 
 /** All four stay in sight: on a short screen they are low, and under large text they are rows. */
-function Tile({ category, isSending, ...button }: TileProps): ReactElement {
+function CategoryButton({ category, isSending, ...button }: CategoryButtonProps): ReactElement {
   const { t } = useTranslation();
   const styles = useReportStyles();
   const { accent } = useTheme();
@@ -34,7 +34,7 @@ function Tile({ category, isSending, ...button }: TileProps): ReactElement {
     <Tappable
       {...button}
       aria-label={t(`categories.${category}.full`)}
-      style={[styles.tile, isLow && styles.lowTile, isCramped && styles.rowTile]}
+      style={[styles.category, isLow && styles.lowCategory, isCramped && styles.categoryAsRow]}
     >
       {isSending ? (
         <Spinner size={isLow ? 'small' : 'large'} />
@@ -59,7 +59,7 @@ export function ReportSheet({ squares, onClose }: Props): ReactElement {
   const { waitMs, sending, disabled, failure, report } = useReportSheet(squares.chosenCellId, onClose);
   const [wantsPicker, setWantsPicker] = useState(false);
   const isPicking = wantsPicker && squares.cells !== null;
-  const hindrance =
+  const whyNotNow =
     waitMs > 0 ? (
       <Notice quiet icon="timer" text={t('report.wait', { countdown: formatCountdown(waitMs) })} />
     ) : (
@@ -67,7 +67,7 @@ export function ReportSheet({ squares, onClose }: Props): ReactElement {
     );
   return (
     <TextScaleLimit value={MAX_SCALE_BESIDE_MAP}>
-      <Sheet title={t('report.title')} pinned={hindrance} onClose={onClose}>
+      <Sheet title={t('report.title')} pinned={whyNotNow} onClose={onClose}>
         <SquareRow
           squares={squares}
           isPicking={isPicking}
@@ -77,9 +77,9 @@ export function ReportSheet({ squares, onClose }: Props): ReactElement {
         {isPicking ? (
           <SquarePicker squares={squares} onChosen={() => setWantsPicker(false)} />
         ) : (
-          <View style={styles.tiles}>
+          <View style={styles.categories}>
             {CATEGORIES.map((category) => (
-              <Tile
+              <CategoryButton
                 key={category}
                 category={category}
                 isSending={sending === category}

@@ -27,8 +27,8 @@ interface ReportSheet {
 
 const SHOW_SENDING_AFTER_MS = 100;
 
-/** The report under way, once it has taken a moment. Redrawing at once would hold up the report itself. */
-function useSlowReport(): Category | null {
+/** The category that is being sent, once that has taken a moment. Drawing a spinner at once would delay the report. */
+function useCategoryBeingSent(): Category | null {
   const { store } = useRuntime();
   const [slow, setSlow] = useState(store.getState().reports.sending);
   useEffect(() => {
@@ -57,13 +57,15 @@ export function useReportSheet(chosenCellId: CellId | undefined, onReported: () 
   const navigation = useAppNavigation();
   const waitMs = useAppSelector(selectNextReportAt) - useNow();
   const canReport = useAppSelector(selectCanReport);
-  const sending = useSlowReport();
+  const sending = useCategoryBeingSent();
   const failure = useAppSelector(selectReportFailure);
 
   useEffect(() => {
     // A fix can take seconds, which the user spends choosing.
     requestFix(runtime);
-    return () => void runtime.dispatch(reportEvents.failureSeen());
+    return () => {
+      runtime.dispatch(reportEvents.failureSeen());
+    };
   }, [runtime]);
 
   const report = async (category: Category): Promise<void> => {

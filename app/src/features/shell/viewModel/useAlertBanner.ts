@@ -29,7 +29,9 @@ export function useAlertBanner(): AlertBannerModel | null {
 
   if (!banner) return null;
   const { title, body, channel, target } = banner;
-  const dismiss = (): void => void dispatch(bannerEnded());
+  const dismiss = (): void => {
+    dispatch(bannerEnded());
+  };
   return {
     title,
     body,

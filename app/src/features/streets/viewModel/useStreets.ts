@@ -22,7 +22,7 @@ export function useStreets(view: MapView | null, isWithWalker: boolean, isReport
   const mustAsk = useAppSelector((state) => selectMustAskForOsm(state, config));
   const isUnavailable = useAppSelector((state) => state.streets.report.isUnavailable);
   const allowanceNotice = useAllowanceNotice(view !== null);
-  // A sheet can take the map beyond the block, as for an area beside a contact.
+  // An open detail can take the map beyond the walker's nine regions, though the user has not moved it.
   const isFollowing = useAppSelector((state) => isWithWalker && state.region.viewedTileId === null);
   const isOffline = useAppSelector(selectAreasOutage) === 'offline';
 
