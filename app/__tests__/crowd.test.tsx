@@ -1,5 +1,6 @@
 import { areaCentre, destination, MINUTE_MS, SECOND_MS } from '@cwm/core';
 import { within } from '@testing-library/react-native';
+import { CATEGORY_ICONS, Icon } from '../src/components/ui/Icon';
 import { card, textsIn, viewAround } from '../test/mapScreen';
 import { happen, subscribedApp, wait } from '../test/openApp';
 import { HOME, setUpWorld, southOfEdge } from '../test/world';
@@ -45,6 +46,15 @@ describe('a march', () => {
     );
     expect(app.map().describeEventOf(app.map().areas[0])).toBe('Gathering, fight, police · up to level 3');
     expect(app.map().wayOut).toMatchObject({ level: 3 });
+  });
+
+  test('has the icon of its outnumbered fight on the card and in the list', async () => {
+    stageMarch(0);
+    const app = await subscribedApp(world);
+    const firstIconIn = (element) => within(element).UNSAFE_getAllByType(Icon)[0].props.name;
+    expect(firstIconIn(card(app))).toBe(CATEGORY_ICONS.fight);
+    await app.tap(/^You are inside/);
+    expect(firstIconIn(app.button(/^You are inside/))).toBe(CATEGORY_ICONS.fight);
   });
 
   test('at its quiet end the card says where the worst is, and does not say "Take care"', async () => {

@@ -1,7 +1,7 @@
 import { blockAround, destination, SECOND_MS, tileBounds, tileOf } from '@cwm/core';
 import { card, textsIn, viewAround } from '../test/mapScreen';
 import { happen, subscribedApp } from '../test/openApp';
-import { HOME, setUpWorld } from '../test/world';
+import { HOME, setUpWorld, southOfEdge } from '../test/world';
 
 const world = setUpWorld();
 const CLEAR = 'No warning areas in view';
@@ -66,4 +66,16 @@ test('the list of a view that is not loaded says so, and not that it has no area
   const texts = textsIn(app.getByTestId('sheet'));
   expect(texts).toContain(NOT_LOADED);
   expect(texts).not.toContain('The map shows no areas in this view');
+});
+
+test('a map left on a clear view gives no all-clear to someone who is walking into a fight', async () => {
+  world.reportAt(0, 600);
+  const app = await subscribedApp(world);
+  const [fight] = app.map().areas;
+  const walkTo = (metres) => happen(() => app.phone.moveTo(southOfEdge(fight, metres)), 20 * SECOND_MS);
+  await lookAt(app, viewAround(destination(HOME, 90, 4000), 0.005));
+  for (const metres of [285, 245, 205]) await walkTo(metres);
+  expect(headline(app)).toBe(CLEAR);
+  await walkTo(165);
+  expect(textsIn(card(app)).slice(0, 3)).toEqual(['Where you are', '160 m ahead', 'Fight · level 2']);
 });

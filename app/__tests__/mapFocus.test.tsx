@@ -140,7 +140,7 @@ describe('a start while offline', () => {
     before.os.network = 'down';
     const app = await reopenAfter(before, 5 * MINUTE_MS);
     await restOn(app, HOME);
-    expect(app.map()).toMatchObject({ areas: [{ level: 2 }], loadedTileIds: blockAround(tileOf(HOME)) });
+    expect(app.map()).toMatchObject({ areas: [{ level: 2 }], loadedRegionIds: blockAround(tileOf(HOME)) });
     expect([/^Offline.*last update 22:00/, GREY, 'No warning areas nearby'].map(app.shows)).toEqual([
       true,
       false,
@@ -151,7 +151,7 @@ describe('a start while offline', () => {
   test('says why the map is grey where nothing was kept', async () => {
     const app = await subscribedApp(world, {}, { network: 'down' });
     await restOn(app, HOME);
-    expect([app.map().loadedTileIds, app.shows(GREY)]).toEqual([[], true]);
+    expect([app.map().loadedRegionIds, app.shows(GREY)]).toEqual([[], true]);
   });
 });
 

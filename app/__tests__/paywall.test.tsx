@@ -141,6 +141,16 @@ describe('a pending purchase', () => {
     expect(app.button(/Monthly/)).toBeEnabled();
   });
 
+  test('does not hide that Restore could not reach the store', async () => {
+    const app = await pendingFor(HOUR_MS);
+    app.os.storeReachable = false;
+    await app.tap('Restore');
+    expect(app.shows(UNAVAILABLE)).toBe(true);
+    app.os.storeReachable = true;
+    await app.tap('Retry');
+    expect(app.shows(PENDING)).toBe(true);
+  });
+
   test('is given up after three days', async () => {
     expect((await pendingFor(3 * DAY_MS)).button(/Monthly/)).toBeEnabled();
   });

@@ -10,6 +10,7 @@ import { Text } from '../../../components/ui/Text';
 import { LEVEL_COLOURS, useTheme } from '../../../theme/theme';
 import { useIsCramped } from '../../../theme/useIsCramped';
 import { useAreaStyles } from '../styles/areas.styles';
+import { iconCategoryOf } from '../viewModel/selectEvents';
 import {
   fightsFirst,
   useAreaRows,
@@ -58,7 +59,7 @@ function Rows({ areas, rowPer, openArea, openEvent }: RowsProps): ReactElement {
             {isCramped ? (
               <Row {...words} />
             ) : (
-              <Row {...words} lead={<AreaDisc category={event.categories[0]} level={event.level} />}>
+              <Row {...words} lead={<AreaDisc category={iconCategoryOf(event)} level={event.level} />}>
                 <Icon name="chevron-right" color={theme.secondaryText} />
               </Row>
             )}

@@ -1,4 +1,4 @@
-import { asOneEvent, eventsOf, type WarningArea, type WarningEvent } from '@cwm/core';
+import { asOneEvent, eventsOf, type Category, type WarningArea, type WarningEvent } from '@cwm/core';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectAreas } from '../../../store/areas/selectors';
 
@@ -12,3 +12,7 @@ export const selectEventOf = createSelector([selectAreas], (areas): EventOf => {
   for (const event of eventsOf(areas)) for (const area of event.areas) byArea.set(area, event);
   return (area) => byArea.get(area) ?? asOwnEvent(area);
 });
+
+/** Whose icon stands for an event: a fight's, also where it is outnumbered, or else the most reported category's. */
+export const iconCategoryOf = ({ categories }: WarningEvent): Category =>
+  categories.includes('fight') ? 'fight' : categories[0];

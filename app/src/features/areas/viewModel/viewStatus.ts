@@ -1,6 +1,7 @@
 import { asOneEvent, type WarningArea, type WarningEvent } from '@cwm/core';
 import { describeCategories, describeFreshness, describeSize } from '../../../locales/describe';
 import { t } from '../../../locales/i18n';
+import { iconCategoryOf } from './selectEvents';
 import { asSentences, clearStatus, type AreaStatus, type Status, type StatusWords } from './status';
 import type { Surroundings } from './useSurroundings';
 import { describeViewDoubt, type ViewDoubt } from './useViewDoubt';
@@ -25,7 +26,7 @@ function summaryStatus(summary: WarningEvent, doubt: ViewDoubt | null, around: S
     : describeLoadedView(summary, around);
   return {
     face: 'far',
-    category: categories[0],
+    category: iconCategoryOf(summary),
     level,
     headline,
     what,

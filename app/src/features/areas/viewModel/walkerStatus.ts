@@ -20,6 +20,7 @@ import {
   describeWhere,
 } from '../../../locales/describe';
 import { t } from '../../../locales/i18n';
+import { iconCategoryOf } from './selectEvents';
 import { asSentences, clearStatus, type AreaStatus, type Status } from './status';
 import type { Surroundings } from './useSurroundings';
 import { describeWorstPlaces } from './worstPlaces';
@@ -79,7 +80,7 @@ function eventStatus([first, ...rest]: readonly [Approach, ...Approach[]], aroun
   const count = t('status.count', { count: nearby.length });
   return {
     ...face,
-    category: event.categories[0],
+    category: iconCategoryOf(event),
     places,
     otherCount: new Set(nearby.map(({ area }) => eventOf(area))).size - 1,
     spoken: asSentences(face.spoken, ...places.map(({ text }) => text), face.detail, count),
@@ -95,7 +96,7 @@ export function walkerStatus(around: Surroundings): Status {
     const event = eventOf(surelyInside.area);
     const face = insideFace(event, surelyInside.level, 'tooImpreciseForWayOut', now);
     const spoken = asSentences(face.spoken, face.detail);
-    return { ...face, category: event.categories[0], places: [], otherCount: 0, spoken };
+    return { ...face, category: iconCategoryOf(event), places: [], otherCount: 0, spoken };
   }
   if (doubt) {
     const detail = t(doubt === 'weak' ? 'status.weakDetail' : 'status.cannotTell');

@@ -48,8 +48,8 @@ export const useMapScreenStyles = themed((theme) =>
       minHeight: 50,
       alignItems: 'center',
       justifyContent: 'center',
-      paddingHorizontal: 6,
-      paddingVertical: 4,
+      // Any more, and the longest translated word could break on a narrow phone.
+      padding: 4,
       borderRadius: 20,
       borderWidth: 1.5,
       borderColor: theme.border,

@@ -47,9 +47,9 @@ export function usePaywall(): Paywall {
     void request.then(setOutcome);
   };
   const message = (): Paywall['message'] => {
-    if (plans === 'unavailable' || status === 'unverified') return 'unavailable';
+    if (plans === 'unavailable' || status === 'unverified' || outcome === 'unavailable') return 'unavailable';
     if (pendingSince !== null) return 'pending';
-    return outcome === 'unavailable' || outcome === 'notSaved' || outcome === 'inactive' ? outcome : null;
+    return outcome === 'notSaved' || outcome === 'inactive' ? outcome : null;
   };
   const busy = plans === 'loading' || outcome === 'checking' || outcome === 'waiting';
   const hasLapsed = cached !== null && !cached.active;
