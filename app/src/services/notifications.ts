@@ -20,8 +20,8 @@ const CHANNELS: Record<
   status: { importance: DEFAULT, vibrationPattern: [0, 150] },
 };
 
-// A look passes once through the library's queue, and a post three times. The rest is for a busy phone.
-const MAX_LOOKS = 50;
+// How often to poll for a posted notification. About three polls suffice, and the rest is for a busy phone.
+const MAX_POLLS = 50;
 
 const targetSchema = z.union([z.object({ areaId: z.string() }), z.object({ pairingId: z.string() })]);
 
@@ -71,7 +71,7 @@ async function isWorthRefreshing({ id, dated }: LocalNotification): Promise<bool
  * There is no pause between the looks, because timers stop in the background.
  */
 async function untilPosted({ id, title, body }: LocalNotification): Promise<void> {
-  for (let look = 0; look < MAX_LOOKS; look++) {
+  for (let poll = 0; poll < MAX_POLLS; poll++) {
     const content = (await onShow(id))?.content;
     if (content?.title === title && content.body === body) return;
   }
@@ -122,7 +122,7 @@ export const notifications: NotificationService = {
   withdraw: (id) => Notifications.dismissNotificationAsync(id),
   async setWatchdog(id, notification, afterMs) {
     const identifier = watchdogNoticeId(id);
-    // iOS may drop what is on show for a new request with its identifier, which a silent one is not worth.
+    // On iOS, scheduling under the same id may remove the notice on show, so a silent one is skipped.
     if (Platform.OS === 'ios' && notification.delivery === 'silent' && (await onShow(identifier))) return;
     await ensureChannel(notification.channel);
     await Notifications.scheduleNotificationAsync({

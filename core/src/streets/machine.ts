@@ -55,7 +55,7 @@ interface Request {
 export interface StreetsMachine {
   readonly phase: Phase;
   /** To be done before anything more is fetched. */
-  readonly owed: StreetChore | null;
+  readonly pendingChore: StreetChore | null;
   /** As they last were. */
   readonly needs: StreetNeeds;
   readonly plan: Plan;
@@ -71,11 +71,11 @@ export interface StreetsMachine {
 type Emit = (output: StreetOutput) => void;
 type Stage = (machine: StreetsMachine, moment: StreetMoment, emit: Emit) => StreetsMachine;
 
-/** It owes nothing, so a start in a pocket looks at no file. The copy is listed when the app becomes active. */
+/** No chore is pending, so a start in the background reads no files. The copy is listed when the app becomes active. */
 export function streetsAtStart(needs: StreetNeeds): StreetsMachine {
   return {
     phase: { is: 'fetching' },
-    owed: null,
+    pendingChore: null,
     needs: { ...needs, isAppActive: false },
     plan: NO_PLAN,
     queue: EMPTY_QUEUE,
@@ -87,15 +87,15 @@ export function streetsAtStart(needs: StreetNeeds): StreetsMachine {
 }
 
 function resume(machine: StreetsMachine): StreetsMachine {
-  return { ...machine, phase: { is: machine.owed ? 'draining' : 'fetching' } };
+  return { ...machine, phase: { is: machine.pendingChore ? 'draining' : 'fetching' } };
 }
 
-function owe(machine: StreetsMachine, chore: StreetChore): StreetsMachine {
-  return { ...machine, owed: machine.owed === 'erase' ? 'erase' : chore };
+function scheduleChore(machine: StreetsMachine, chore: StreetChore): StreetsMachine {
+  return { ...machine, pendingChore: machine.pendingChore === 'erase' ? 'erase' : chore };
 }
 
 /** Ends whatever holds the machine up, short of a chore that is running. */
-function hurry(machine: StreetsMachine): StreetsMachine {
+function endWait(machine: StreetsMachine): StreetsMachine {
   return machine.phase.is === 'tidying' ? machine : resume(machine);
 }
 
@@ -137,7 +137,7 @@ function answered(
   if (request.isCancelled && answer.is !== 'kept') return machine;
   if (answer.is === 'failed') return failRequest(machine, request, moment);
   // The system may have cleared the files under the app.
-  if (answer.is === 'unsaved') return fail(owe(machine, 'tidy'), moment);
+  if (answer.is === 'unsaved') return fail(scheduleChore(machine, 'tidy'), moment);
 
   const tookMs = msBetween(request.since, moment.steadyNow);
   return {
@@ -155,7 +155,7 @@ function react(machine: StreetsMachine, event: StreetEvent, moment: StreetMoment
   if (event.type === 'answered')
     return countWaste(answered(machine, event.name, event.answer, moment), event.answer, moment);
   if (event.type === 'ticked' || machine.phase.is !== 'tidying') return machine;
-  if (!event.hasSucceeded) return fail(owe(machine, machine.phase.chore), moment);
+  if (!event.hasSucceeded) return fail(scheduleChore(machine, machine.phase.chore), moment);
   return resume({ ...machine, queue: refilled(machine.queue, moment) });
 }
 
@@ -163,9 +163,10 @@ const noticeChanges: Stage = (before, moment) => {
   const [was, { needs }] = [before.needs, moment];
   let machine: StreetsMachine = { ...before, needs, plan: nextPlan(before.plan, moment) };
   const startOver = (queue: Queue): StreetsMachine =>
-    hurry({ ...machine, failures: 0, queue: refilled(queue, moment) });
-  if (needs.resets !== was.resets) machine = hurry(owe(machine, 'erase'));
-  if (needs.isAppActive !== was.isAppActive || needs.home !== was.home) machine = hurry(owe(machine, 'tidy'));
+    endWait({ ...machine, failures: 0, queue: refilled(queue, moment) });
+  if (needs.clearCount !== was.clearCount) machine = endWait(scheduleChore(machine, 'erase'));
+  if (needs.isAppActive !== was.isAppActive || needs.home !== was.home)
+    machine = endWait(scheduleChore(machine, 'tidy'));
   if (needs.connection !== null && needs.connection !== was.connection)
     machine = startOver(withRefusalsDue(machine.queue, moment.steadyNow));
   if (machine.plan.levels !== before.plan.levels)
@@ -174,7 +175,7 @@ const noticeChanges: Stage = (before, moment) => {
 };
 
 const giveUpRequests: Stage = (machine, moment, emit) => {
-  const isUnwanted = !moment.needs.view || machine.owed === 'erase';
+  const isUnwanted = !moment.needs.view || machine.pendingChore === 'erase';
   const givenUp = machine.requests.filter(
     ({ isCancelled, since, pace }) =>
       !isCancelled && (isUnwanted || msBetween(since, moment.steadyNow) >= PACES[pace].giveUpMs),
@@ -206,7 +207,9 @@ const fetchWhatIsDue: Stage = (machine, { needs, kept, keptBytes, steadyNow }, e
     .slice(0, Math.max(0, PACES[pace].atATime - requests.length));
   if (due.length > 0 && keptBytes > FULL_BYTES) {
     const wantedBytes = queue.wanted.reduce((sum, name) => sum + (kept.get(name)?.bytes ?? 0), 0);
-    return wantedBytes > FULL_BYTES ? { ...machine, phase: { is: 'full' } } : resume(owe(machine, 'tidy'));
+    return wantedBytes > FULL_BYTES
+      ? { ...machine, phase: { is: 'full' } }
+      : resume(scheduleChore(machine, 'tidy'));
   }
   for (const name of due) emit({ type: 'fetch', name });
   const begun = due.map((name) => ({ name, since: steadyNow, pace, isCancelled: false }));
@@ -214,14 +217,14 @@ const fetchWhatIsDue: Stage = (machine, { needs, kept, keptBytes, steadyNow }, e
 };
 
 const beginChore: Stage = (machine, { needs, keptBytes }, emit) => {
-  const { phase, owed, requests, plan } = machine;
-  if (phase.is !== 'draining' || !owed || requests.length > 0) return machine;
+  const { phase, pendingChore, requests, plan } = machine;
+  if (phase.is !== 'draining' || !pendingChore || requests.length > 0) return machine;
   const sizeLimit = keptBytes > FULL_BYTES ? ROOMY_BYTES : MAX_STREET_BYTES;
   // Tiles that were fetched as they were viewed would tell what was viewed, so they get no room.
   const roomBytes = needs.mayFetch === 'regions' ? sizeLimit : 0;
-  if (owed === 'erase') emit({ type: 'erase' });
+  if (pendingChore === 'erase') emit({ type: 'erase' });
   else emit({ type: 'tidy', keeping: { wanted: plan.levels, home: needs.home, roomBytes } });
-  return { ...machine, owed: null, phase: { is: 'tidying', chore: owed } };
+  return { ...machine, pendingChore: null, phase: { is: 'tidying', chore: pendingChore } };
 };
 
 export function advanceStreets(

@@ -20,7 +20,7 @@ export interface StreetNeeds {
   /** What the tile host may be asked for. */
   readonly mayFetch: 'regions' | 'view' | 'nothing';
   /** Rises each time that the copy is to be erased. */
-  readonly resets: number;
+  readonly clearCount: number;
   /** Numbers the live connection to our own server. A new one is the best sign that the network is back. */
   readonly connection: number | null;
   /** The network is metered, and the day's allowance is used up. */

@@ -25,7 +25,7 @@ test('after Reset App the state is that of a new install, apart from what the de
     ...{ clock, device, link },
     pairingFlow: { ...fresh.pairingFlow, turn: expect.any(Number) },
     reports: { ...fresh.reports, isRecalled: true },
-    streets: { ...fresh.streets, resets: 1 },
+    streets: { ...fresh.streets, clearCount: 1 },
   });
 });
 

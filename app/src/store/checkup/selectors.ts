@@ -93,7 +93,7 @@ function checkServer(state: State): Finding {
 }
 
 function checkStreets(state: State, config: AppConfig): Finding {
-  const { isOverAllowance, isUnavailable, keptBytes } = state.streets.report;
+  const { isOverAllowance, isUnavailable, keptBytes } = state.streets.summary;
   if (selectMustAskForOsm(state, config)) return 'streets.notAccepted';
   if (isOverAllowance) return 'streets.overAllowance';
   if (isUnavailable) return 'streets.unavailable';

@@ -15,13 +15,13 @@ import { succeeds } from '../timing';
 import { createMeter } from './meter';
 import { selectStreetNeeds } from './selectors';
 import { createStreetCopy, type StreetCopy } from './streetCopy';
-import { streetsReported, type StreetsReport } from './streetsSlice';
+import { streetsSummaryChanged, type StreetsSummary } from './streetsSlice';
 
 /** In steps, so that not every tile redraws the screen. */
 const PROGRESS_STEP = 5;
 const NO_ANSWER: TileAnswer = { is: 'failed', receivedBytes: 0 };
 
-function nextReport(before: StreetsReport, machine: StreetsMachine, copy: StreetCopy): StreetsReport {
+function nextSummary(before: StreetsSummary, machine: StreetsMachine, copy: StreetCopy): StreetsSummary {
   const status = streetsStatusOf(machine);
   const { view } = machine.needs;
   if (!view) return status.is === 'tidying' ? before : { ...before, keptBytes: copy.bytes() };
@@ -86,9 +86,9 @@ export function keepStreets(runtime: Runtime): Effect {
     machine = result.machine;
     result.outputs.forEach(carryOut);
     if (requests.size === 0) meter.flush();
-    const before = getState().streets.report;
-    const report = nextReport(before, machine, copy);
-    if (!isSameRecord(report, before)) dispatch(streetsReported(report));
+    const before = getState().streets.summary;
+    const summary = nextSummary(before, machine, copy);
+    if (!isSameRecord(summary, before)) dispatch(streetsSummaryChanged(summary));
   }
 
   return () => feed({ type: 'ticked' });

@@ -24,7 +24,7 @@ export function selectStreetNeeds(state: State, config: AppConfig, isOverAllowan
     canLocate: selectLocationProblem(state) === null,
     isReporting: streets.isReporting,
     mayFetch: selectMustAskForOsm(state, config) ? 'nothing' : hostAllows,
-    resets: streets.resets,
+    clearCount: streets.clearCount,
     connection: selectConnectionId(state),
     isOverAllowance,
   };

@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { appReset } from '../events';
 import type { StreetLayer } from './streetCopy';
 
-export interface StreetsReport {
+export interface StreetsSummary {
   readonly layers: readonly StreetLayer[];
   /** How much of what the view needs has come, in per cent. Null unless it is coming now. */
   readonly progress: number | null;
@@ -21,8 +21,8 @@ interface StreetsState {
   /** The Report Sheet holds the map. */
   readonly isReporting: boolean;
   /** How often Reset App or Settings has cleared the streets in this process. */
-  readonly resets: number;
-  readonly report: StreetsReport;
+  readonly clearCount: number;
+  readonly summary: StreetsSummary;
   /** The user has accepted that OpenStreetMap's servers see which streets are shown. */
   readonly isOsmAccepted: boolean;
   /** The latest day on which streets came over a metered network. */
@@ -32,8 +32,8 @@ interface StreetsState {
 const initialState: StreetsState = {
   view: null,
   isReporting: false,
-  resets: 0,
-  report: { layers: [], progress: null, isUnavailable: false, isOverAllowance: false, keptBytes: 0 },
+  clearCount: 0,
+  summary: { layers: [], progress: null, isUnavailable: false, isOverAllowance: false, keptBytes: 0 },
   isOsmAccepted: false,
   metered: null,
 };
@@ -46,16 +46,16 @@ export const streetsSlice = createSlice({
       ...state,
       view,
     }),
-    streetsReported: (state, { payload: report }: PayloadAction<StreetsReport>): StreetsState => ({
+    streetsSummaryChanged: (state, { payload: summary }: PayloadAction<StreetsSummary>): StreetsState => ({
       ...state,
-      report,
+      summary,
     }),
     reportSheetShown: (state, { payload: isReporting }: PayloadAction<boolean>): StreetsState => ({
       ...state,
       isReporting,
     }),
     osmAccepted: (state): StreetsState => ({ ...state, isOsmAccepted: true }),
-    streetsCleared: (state): StreetsState => ({ ...state, resets: state.resets + 1 }),
+    streetsCleared: (state): StreetsState => ({ ...state, clearCount: state.clearCount + 1 }),
     meteredStreetsReceived(state, { payload }: PayloadAction<{ day: number; bytes: number }>) {
       const before = meteredOn(payload.day, state.metered);
       state.metered = { ...before, usedBytes: before.usedBytes + payload.bytes };
@@ -65,12 +65,15 @@ export const streetsSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(appReset, ({ resets }): StreetsState => ({ ...initialState, resets: resets + 1 })),
+    builder.addCase(appReset, ({ clearCount }): StreetsState => ({
+      ...initialState,
+      clearCount: clearCount + 1,
+    })),
 });
 
 export const {
   streetsViewed,
-  streetsReported,
+  streetsSummaryChanged,
   reportSheetShown,
   osmAccepted,
   streetsCleared,

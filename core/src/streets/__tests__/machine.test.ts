@@ -26,7 +26,7 @@ const at = (km) => {
 function rig() {
   const kept = new Map();
   const underWay = new Set();
-  const needs = { ...at(0), canLocate: true, mayFetch: 'regions', resets: 0, connection: 1 };
+  const needs = { ...at(0), canLocate: true, mayFetch: 'regions', clearCount: 0, connection: 1 };
   const state = { machine: streetsAtStart({ ...needs }), chore: null, now: 0, erasedAtReset: 0 };
 
   function feed(event = { type: 'ticked' }) {
@@ -43,7 +43,7 @@ function rig() {
     for (const output of outputs.filter(({ type }) => type !== 'cancel')) {
       expect(state.chore).toBeNull();
       if (output.type === 'fetch') {
-        const isAllowed = needs.view && !needs.isOverAllowance && state.erasedAtReset === needs.resets;
+        const isAllowed = needs.view && !needs.isOverAllowance && state.erasedAtReset === needs.clearCount;
         expect([isAllowed, underWay.size < 4, underWay.has(output.name) || kept.has(output.name)]).toEqual([
           true,
           true,
@@ -52,7 +52,7 @@ function rig() {
         underWay.add(output.name);
       } else {
         expect(underWay.size).toBe(0);
-        state.chore = { ...output, resets: needs.resets };
+        state.chore = { ...output, clearCount: needs.clearCount };
       }
     }
   }
@@ -71,7 +71,7 @@ function rig() {
     state.chore = null;
     if (hasSucceeded && chore.type === 'erase') {
       kept.clear();
-      state.erasedAtReset = chore.resets;
+      state.erasedAtReset = chore.clearCount;
     } else if (hasSucceeded) tilesToForget(kept, chore.keeping, 1).forEach((name) => kept.delete(name));
     feed({ type: 'choreEnded', hasSucceeded });
   }
@@ -94,7 +94,7 @@ const anyStep = fc.oneof(
   },
   { weight: 2, arbitrary: step('endChore', fc.constantFrom(true, true, false)) },
   step('pass', fc.constantFrom(500, 3000, 25_000, 70_000)),
-  step('count', fc.constantFrom('resets', 'connection')),
+  step('count', fc.constantFrom('clearCount', 'connection')),
   step(
     'change',
     fc.constantFrom(
@@ -126,7 +126,7 @@ test('whatever happens, files are never tidied under a request, no kept tile is 
       expect(streetTileNamesIn(levelsFor(needs.view, needs.home)).filter((name) => !kept.has(name))).toEqual(
         [],
       );
-      expect([streetsStatusOf(state.machine).is, state.erasedAtReset]).toEqual(['settled', needs.resets]);
+      expect([streetsStatusOf(state.machine).is, state.erasedAtReset]).toEqual(['settled', needs.clearCount]);
     }),
   );
 });

@@ -48,7 +48,9 @@ function useRemedies(flow: PermissionFlow): Remedies {
     'location.weak': locate,
     'location.notAsked': {
       label: t('location.allow'),
-      onPress: () => void askPermission(runtime, 'foreground'),
+      onPress() {
+        void askPermission(runtime, 'foreground');
+      },
     },
     'location.denied': settings,
     'location.servicesOff': useOpenSettings('location'),
@@ -56,13 +58,17 @@ function useRemedies(flow: PermissionFlow): Remedies {
     'location.approximate': settings,
     'background.undetermined': {
       label: t('permissions.background.title'),
-      onPress: () => void askBackgroundLocation(runtime),
+      onPress() {
+        void askBackgroundLocation(runtime);
+      },
     },
     'background.denied': settings,
     'background.stopped': settings,
     'notifications.undetermined': {
       label: t('permissions.notifications.title'),
-      onPress: () => void askPermission(runtime, 'notifications'),
+      onPress() {
+        void askPermission(runtime, 'notifications');
+      },
     },
     'notifications.denied': settings,
     'notifications.muted': settings,

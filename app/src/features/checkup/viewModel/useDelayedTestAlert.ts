@@ -16,7 +16,11 @@ export function useDelayedTestAlert(): DelayedTestAlert {
   const now = useNow();
   return {
     countdown: dueAt === null ? null : formatCountdown(dueAt - now),
-    send: () => void scheduleTestAlert(runtime),
-    cancel: () => void cancelTestAlert(runtime),
+    send() {
+      void scheduleTestAlert(runtime);
+    },
+    cancel() {
+      void cancelTestAlert(runtime);
+    },
   };
 }

@@ -37,6 +37,8 @@ export function useContactDetail(): ContactDetail {
     rename: (nickname) => renameContact(runtime, pairingId, nickname),
     setAlerts: (enabled) => setContactAlerts(runtime, pairingId, enabled),
     showOnMap: useShowOnMap(contact),
-    end: () => void endPairing(runtime, pairingId),
+    end() {
+      endPairing(runtime, pairingId);
+    },
   };
 }

@@ -43,6 +43,8 @@ export function useContacts(onShareStarted: () => void): Contacts {
         else runtime.dispatch(toastShown(t('pair.failure.keyUnavailable')));
       });
     },
-    stop: (pairingId) => void stopSharing(runtime, pairingId),
+    stop(pairingId) {
+      stopSharing(runtime, pairingId);
+    },
   };
 }

@@ -25,8 +25,9 @@ export function useShareNotifications(): ShareNotifications {
   return {
     dialog: step === 'sheetLeaving' ? null : step,
     offer: () => setStep(isGranted(runtime, 'notifications') ? null : 'sheetLeaving'),
-    ask: () =>
-      void askPermission(runtime, 'notifications').then((granted) => setStep(granted ? null : 'refused')),
+    ask() {
+      void askPermission(runtime, 'notifications').then((granted) => setStep(granted ? null : 'refused'));
+    },
     close: () => setStep(null),
   };
 }

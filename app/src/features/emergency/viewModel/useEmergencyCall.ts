@@ -23,7 +23,9 @@ export function useEmergencyCall(phone: Pick<Runtime, 'services'>, locale: Local
     number,
     country: countryCode && countryName(countryCode),
     dialFailed,
-    dial: () => void dial(phone, number).then((hasOpened) => setDialFailed(!hasOpened)),
+    dial() {
+      void dial(phone, number).then((hasOpened) => setDialFailed(!hasOpened));
+    },
     dismiss: () => setDialFailed(false),
   };
 }

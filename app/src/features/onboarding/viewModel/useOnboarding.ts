@@ -23,6 +23,8 @@ export function useOnboarding(): Onboarding {
       void askPermission(runtime, 'foreground');
       runtime.dispatch(settingsEvents.ageConfirmed());
     },
-    finishReset: () => void resetApp(runtime),
+    finishReset() {
+      void resetApp(runtime);
+    },
   };
 }

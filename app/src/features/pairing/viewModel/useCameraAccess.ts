@@ -17,6 +17,8 @@ export function useCameraAccess(): CameraAccess {
   return {
     permission: useAppSelector((state) => state.device.access?.camera ?? null),
     wasRefused,
-    ask: () => void askPermission(runtime, 'camera').then((granted) => setWasRefused(!granted)),
+    ask() {
+      void askPermission(runtime, 'camera').then((granted) => setWasRefused(!granted));
+    },
   };
 }

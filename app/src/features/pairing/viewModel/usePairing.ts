@@ -44,7 +44,9 @@ export function usePairing(): PairScreenModel {
 
   useEffect(() => {
     if (attempt.tab === 'show') void showOffer(runtime);
-    return () => void leavePairing(runtime);
+    return () => {
+      leavePairing(runtime);
+    };
   }, [attempt, runtime]);
 
   return {
@@ -58,7 +60,9 @@ export function usePairing(): PairScreenModel {
     outage: flow.step === 'failed' ? null : outage,
     setTab: (tab) => tab !== attempt.tab && setAttempt({ tab }),
     startOver: () => setAttempt({ ...attempt }),
-    scan: (text) => void scanOffer(runtime, text),
+    scan(text) {
+      void scanOffer(runtime, text);
+    },
     confirm(nickname) {
       void confirmPairing(runtime, nickname);
       navigation.popTo('Contacts');

@@ -15,7 +15,12 @@ export function useLocationNotice(): NoticeProps | null {
   const problem = useAppSelector(selectLocationProblem);
   const settings = useOpenSettings(problem === 'servicesOff' ? 'location' : undefined);
   if (!problem) return null;
-  const allow = { label: t('location.allow'), onPress: () => void askPermission(runtime, 'foreground') };
+  const allow = {
+    label: t('location.allow'),
+    onPress() {
+      void askPermission(runtime, 'foreground');
+    },
+  };
   // After a first refusal Android still prompts, so that counts as not asked and needs both ways.
   const actions = problem === 'notAsked' ? [settings, allow] : [settings];
   return {

@@ -81,7 +81,9 @@ export function useReportSheet(chosenCellId: CellId | undefined, onReported: () 
     sending,
     disabled: sending !== null || waitMs > 0 || !canReport,
     failure: failure ?? (canReport ? null : 'unavailable'),
-    report: (category) => void report(category),
+    report(category) {
+      void report(category);
+    },
   };
 }
 

@@ -48,7 +48,9 @@ export function useAccountSettings(): AccountSettings {
     },
     endTestSubscription: goToStore,
     askToReset: () => setDialog('reset'),
-    reset: () => void resetApp(runtime),
+    reset() {
+      void resetApp(runtime);
+    },
     closeDialog: () => setDialog(null),
   };
 }

@@ -38,6 +38,8 @@ export function useAlertSettings(): AlertSettings {
     setSoundsOnRise: (on) => runtime.dispatch(settingsEvents.switchTurned({ setting: 'soundsOnRise', on })),
     setRadius: (alertRadiusM) => runtime.dispatch(settingsEvents.alertRadiusChosen(alertRadiusM)),
     setMinLevel: (minLevel) => runtime.dispatch(settingsEvents.minLevelChosen(minLevel)),
-    sendTestAlert: () => void sendTestAlert(runtime),
+    sendTestAlert() {
+      void sendTestAlert(runtime);
+    },
   };
 }

@@ -10,6 +10,13 @@ export function useSaveNotice(): NoticeProps | null {
   return {
     icon: 'sd-card-alert',
     text: t('storage.saveFailed'),
-    actions: [{ label: t('common.retry'), onPress: () => void save() }],
+    actions: [
+      {
+        label: t('common.retry'),
+        onPress() {
+          void save();
+        },
+      },
+    ],
   };
 }

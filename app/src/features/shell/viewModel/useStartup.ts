@@ -31,6 +31,8 @@ export function useStartup(loadRuntime: () => Promise<Runtime>, services: Servic
     failure,
     emergency: useEmergencyCall({ services }, locale),
     retry,
-    erase: () => void eraseUnreadableApp(services).then(retry, () => setFailure('resetFailed')),
+    erase() {
+      eraseUnreadableApp(services).then(retry, () => setFailure('resetFailed'));
+    },
   };
 }

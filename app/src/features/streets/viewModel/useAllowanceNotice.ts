@@ -11,7 +11,7 @@ export function useAllowanceNotice(isMapShown: boolean): NoticeProps | null {
   const { t } = useTranslation();
   const { dispatch } = useRuntime();
   const usedUpBytes = useAppSelector(
-    ({ streets }) => streets.report.isOverAllowance && streets.metered?.allowedBytes,
+    ({ streets }) => streets.summary.isOverAllowance && streets.metered?.allowedBytes,
   );
   const [isDeclined, setIsDeclined] = useState(false);
   if (isDeclined && !isMapShown) setIsDeclined(false);

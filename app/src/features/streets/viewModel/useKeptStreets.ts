@@ -14,7 +14,7 @@ interface KeptStreets {
 
 export function useKeptStreets(): KeptStreets {
   const { dispatch } = useRuntime();
-  const bytes = useAppSelector((state) => state.streets.report.keptBytes);
+  const bytes = useAppSelector((state) => state.streets.summary.keptBytes);
   const [isAsking, setIsAsking] = useState(false);
   return {
     size: bytes > 0 ? describeBytes(bytes) : null,

@@ -20,7 +20,7 @@ export function useStreets(view: MapView | null, isWithWalker: boolean, isReport
   const runtime = useRuntime();
   const { dispatch, config } = runtime;
   const mustAsk = useAppSelector((state) => selectMustAskForOsm(state, config));
-  const isUnavailable = useAppSelector((state) => state.streets.report.isUnavailable);
+  const isUnavailable = useAppSelector((state) => state.streets.summary.isUnavailable);
   const allowanceNotice = useAllowanceNotice(view !== null);
   // An open detail can take the map beyond the walker's nine regions, though the user has not moved it.
   const isFollowing = useAppSelector((state) => isWithWalker && state.region.viewedTileId === null);
@@ -53,7 +53,7 @@ export function useStreets(view: MapView | null, isWithWalker: boolean, isReport
   return {
     map: {
       streetSource: streetSourceOf(runtime),
-      streetLayers: useAppSelector((state) => state.streets.report.layers),
+      streetLayers: useAppSelector((state) => state.streets.summary.layers),
     },
     notices,
   };
@@ -65,5 +65,5 @@ export function useIsAppActive(): boolean {
 
 /** In per cent, while streets are loading. */
 export function useStreetProgress(): number | null {
-  return useAppSelector((state) => state.streets.report.progress);
+  return useAppSelector((state) => state.streets.summary.progress);
 }

@@ -28,7 +28,7 @@ export function setUpWalkers() {
     Object.assign(phone.services.config, config);
     await phone.subscribe();
     await pass();
-    const report = () => phone.state().streets.report;
+    const report = () => phone.state().streets.summary;
     return { phone, streets, report, zooms: () => report().layers.map(({ zoom }) => zoom) };
   };
 }
