@@ -45,10 +45,11 @@ export const serverTimeOf = ({ reading, offsetMs }: Clocks): number => Number(re
 export const steadyTimeOf = ({ reading, steadyOffsetMs }: Clocks): SteadyTime =>
   asSteadyTime(Number(reading.phoneNow) + steadyOffsetMs);
 
+/** The app was in front at both readings, so the phone did not sleep between them. */
 export const wasWatched = (earlier: ClockReading, later: ClockReading): boolean =>
   earlier.inFront && later.inFront;
 
-/** The part of a move that is known to be no time passing. */
+/** How far the clock was set by a move. Zero for one that is taken for sleep. */
 const stepOf = ({ byMs, isTakenForSleep }: Omit<ClockMove, 'at'>): number => (isTakenForSleep ? 0 : byMs);
 
 function undoes(move: Omit<ClockMove, 'at'>, earlier: ClockMove): boolean {
@@ -94,7 +95,8 @@ const DELIVERED_WITHIN_MS = 30 * SECOND_MS;
 export function ageOfFix(takenAt: PhoneTime, { reading, offsetMs }: Clocks): number {
   const ageMs = msBetween(takenAt, reading.phoneNow);
   const isJustTaken = (ms: number): boolean => ms < DELIVERED_WITHIN_MS && ms > -CLOCK_SLACK_MS;
-  // Any looser, and an old fix would pass as new on a phone whose clock is ahead.
+  // Only a stamp from the future, or one that is fresh by satellite time alone, counts as satellite time.
+  // Otherwise an old fix would pass as new on a phone whose clock is ahead.
   const isSatelliteTime = ageMs < -CLOCK_SLACK_MS || (!isJustTaken(ageMs) && isJustTaken(ageMs + offsetMs));
   return Math.max(0, isSatelliteTime ? ageMs + offsetMs : ageMs);
 }

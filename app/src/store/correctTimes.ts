@@ -35,11 +35,12 @@ function afterConfirmation(state: Draft<NotedTimes>, { aheadMs, now }: Confirmat
   alerts.pauseDoubtMs = null;
 
   for (const share of guessedShares(state)) {
-    // Earlier, so that no share runs too long. One that was begun by this very clock gets its true length.
+    // If the clock may have changed since the share began, the share only moves earlier, so that it cannot run
+    // too long. Otherwise the whole error applies, and it gets its true length.
     moveEarlier(share, share.isTimeGuessed === 'beforeJump' ? Math.max(0, aheadMs) : aheadMs);
     share.isTimeGuessed = false;
     if (share.startedAt <= now + CLOCK_SLACK_MS) continue;
-    // Its clock has been put right since, so nothing tells how long it has run.
+    // Its start still lies in the future, so nothing tells how long it has run. A timed share ends now.
     share.startedAt = now;
     share.endsAt &&= now;
   }

@@ -56,7 +56,10 @@ export interface AlertDecision {
   readonly memory: AlertMemory;
   /** For secure storage. */
   readonly mutedIds: readonly string[];
-  /** Null until the first fix. */
+  /**
+   * Null until the first fix. `user` decides what sounds. `bystander` is someone at the same place who has not
+   * reported, and is the one that is stored.
+   */
   readonly stayAlerts: Readonly<Record<'user' | 'bystander', StayAlerts>> | null;
   /** Most pressing first. */
   readonly shown: readonly ShownArea[];
@@ -100,7 +103,7 @@ function soundingAreas(
   const news = newsAmong(audible, known);
   const isReminderDue = isAnyDue && !isResting && Object.keys(log).length === 0;
   if (news.length > 0 || !isReminderDue) return news;
-  // A few steps within a rally are no reason to be told of it again.
+  // On setting off from a rest, the areas that the user rested in are left out of the reminder.
   const restedIn = stayAlerts.isRest ? areasOf(areasWithin(stay.centre, areas, 0)) : [];
   return newsAmong(audible, [
     ...toldByOwnReports,

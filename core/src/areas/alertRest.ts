@@ -26,7 +26,10 @@ export interface StayAlerts {
 }
 
 export const storedRestSchema = soundedSoFarSchema.extend({
-  /** This run of the app has itself seen the user keep still. One that is restarted for each fix would never see them leave. */
+  /**
+   * The run of the app that stored it had itself seen the user keep still. Only such a rest is resumed, because
+   * an app that is restarted for each fix would never see them leave.
+   */
   isConfirmed: z.boolean(),
 });
 type StoredRest = z.infer<typeof storedRestSchema>;

@@ -22,7 +22,7 @@ export const ownReportSchema = z.object({
   areaId: z.string().nullable(),
   /** The level that the report left that area at, or at most. */
   level: levelSchema,
-  /** Likewise its heaviest category. Formats 2 and 3 kept none, so it may have been any. */
+  /** Likewise its heaviest category. Formats 2 and 3 kept none, so theirs count as fights, and stay silent. */
   category: categorySchema.default('fight'),
 });
 export type OwnReport = z.infer<typeof ownReportSchema>;

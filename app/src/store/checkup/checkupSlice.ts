@@ -71,7 +71,7 @@ export const checkupSlice = createSlice({
       state.testAlertDueAt = null;
     },
   },
-  // That note is written anyway, so the times go along at no cost.
+  // `alertsRan` causes a write to storage anyway, so storing the arrivals with it costs no extra write.
   extraReducers: (builder) =>
     builder.addCase(alertEvents.alertsRan, (state, { payload }) => storeArrivals(state, payload)),
 });

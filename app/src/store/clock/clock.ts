@@ -30,7 +30,8 @@ import {
   timeGuessed,
 } from './clockSlice';
 
-// Past a missed heartbeat, the socket cannot be trusted either.
+// After this long between two readings of the phone's clock, the server is asked for the time. That takes a new
+// connection, since the old one has missed a refresh and may be dead.
 const JUMP_MS = 2 * REFRESH_INTERVAL_MS;
 const ASK_FOR_MS = 6 * SECOND_MS;
 
@@ -96,7 +97,8 @@ export function createClock({ getState, dispatch }: Store<State>, system: System
     },
     confirm(askedAt, serverNow) {
       const aheadMs = clockAheadMs(askedAt, now(), serverNow);
-      // A move that `watch` has yet to see must come out the same then as it just did for `now`.
+      // Earlier moves are forgotten, except one that `now` has just counted as reversed: `watch` has not seen
+      // that reversal yet, and needs the move to reach the same time.
       const { undone } = followClocks(watched, read());
       watched = { ...watched, offsetMs: watched.offsetMs - aheadMs, moves: undone ? [undone] : [] };
       dispatch(timeConfirmed({ aheadMs, now: now() }));

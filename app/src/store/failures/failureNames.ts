@@ -4,8 +4,9 @@ import type { Services } from '../../services/types';
 import { EFFECT_ORDER } from '../effectOrder';
 
 /**
- * The calls whose failure is recorded. Left out are those that a report makes, which would show that the
- * phone's owner reported: `network.report`, `system.vibrate` and `crypto.randomBytes`.
+ * The calls whose failure is recorded. Left out are those that would show that the phone's owner reported:
+ * `network.report`, `system.vibrate` and `crypto.randomBytes`. A report also calls `location.getFix`, but so does
+ * every opening of the app.
  */
 export const RECORDED_CALLS = {
   battery: ['isOptimised', 'openSetting'],

@@ -98,7 +98,7 @@ export function createServerLink(
     const ticket = {};
     const outcome = new Promise<boolean>((resolve) => waiting.set(ticket, resolve));
     feed(eventFor(ticket));
-    // The link may have been up for this alone.
+    // The tick closes the connection, if it was open for this request alone.
     return runtime.track(outcome.finally(runtime.tick));
   }
 

@@ -63,7 +63,7 @@ export function runLocationTask(
       told = 'stop';
       return;
     }
-    // It may have died while it could not be started, so it is set right at the next chance.
+    // The task may have died in a pocket or without location access, so it is also started when those change.
     const isNoticeNew = noticeChanged(inFront, selectCanLocate(state), needs.isForAlerts, needs.isForSharing);
     if (!selectCanLocate(state)) return;
     const pace = paceOf(needs);
