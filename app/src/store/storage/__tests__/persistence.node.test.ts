@@ -7,6 +7,7 @@ import { areaCacheOf } from '../../areas/cache';
 import { selectContacts } from '../../contacts/selectors';
 import format2 from './storedFormat2.json';
 import format3 from './storedFormat3.json';
+import format4 from './storedFormat4.json';
 
 const world = setUpWorld();
 
@@ -135,12 +136,14 @@ test('a failed write is known, and made good once storage works', async () => {
 test.each([
   [2, format2],
   [3, format3],
-])('data stored in format %i opens whole', async (_, stored) => {
+  [4, format4],
+])('data stored in format %i opens whole', async (format, stored) => {
   jest.setSystemTime(stored.savedAt);
   const phone = fakePhone(world.server, { network: 'down' });
   for (const name of ['storage', 'secureStorage'])
     phone.os[name].items = new Map(Object.entries(stored[name]));
-  phone.os.tray.set('outdated', { title: 'Warning areas are out of date' });
+  // Only apps before format 4 could leave a notification with this id.
+  if (format < 4) phone.os.tray.set('outdated', { title: 'Warning areas are out of date' });
   await phone.load();
   await pass(SECOND_MS);
   expect(phone.os.tray.has('outdated')).toBe(false);
