@@ -1,4 +1,4 @@
-import { areaCentre, destination, distanceM, tileOf } from '@cwm/core';
+import { areaCentre, destination, distanceM, regionTileOf } from '@cwm/core';
 import { expect, HOME, receivedAreas, test } from './support/fixtures';
 
 async function expectPainted(phone, level, colour) {
@@ -130,7 +130,7 @@ test('a map moved far away loads that region too, and keeps the walker’s own',
     await expect(phone.page.locator('.zone-2')).toBeVisible({ timeout: 1000 });
   }).toPass({ timeout: 30_000 });
   expect(subscription().slice(0, 9)).toEqual(own);
-  expect(own).toContain(tileOf(HOME));
+  expect(own).toContain(regionTileOf(HOME));
 
   await phone.button('Centre on my position').click();
   await expect.poll(subscription).toEqual(own);

@@ -6,7 +6,7 @@ import {
   levelsOfBlock,
   MINUTE_MS,
   streetTileUrl,
-  tileOf,
+  regionTileOf,
   tilesIn,
 } from '@cwm/core';
 import { findPlaces, readRecord } from '../app/test/findPlaces';
@@ -31,7 +31,7 @@ async function tracesOf(town, phone) {
   await expect(phone.page.getByRole('progressbar')).toHaveCount(0, { timeout: 60_000 });
   const asked = new Set(phone.traffic.requests);
   const inWholeLevels = new Set(
-    levelsOfBlock(blockAround(tileOf(HOME)))
+    levelsOfBlock(blockAround(regionTileOf(HOME)))
       .map((level) => tilesIn(level).map((tile) => streetTileUrl(town.tiles.url, tile)))
       .filter((urls) => urls.every((url) => asked.has(url)))
       .flat(),

@@ -1,8 +1,8 @@
-import { centreOf, destination, tileBounds, tileOf } from '@cwm/core';
+import { centreOf, destination, regionTileBounds, regionTileOf } from '@cwm/core';
 import { plainTilePng } from '../core/src/streets/__tests__/plainTilePng';
 import { expect, HOME, test } from './support/fixtures';
 
-const MIDDLE = centreOf(tileBounds(tileOf(HOME)));
+const MIDDLE = centreOf(regionTileBounds(regionTileOf(HOME)));
 // A first opening fetches about 500 tiles, which takes a busy machine half a minute.
 const WHOLE_DOWNLOAD = { timeout: 60_000 };
 const tilesAt = ({ page }, zoom) => page.locator(`canvas[data-zoom="${zoom}"]`);
@@ -91,7 +91,7 @@ test('the pictures that version 2 stored are used, and its blanks are asked for 
 });
 
 test('a walker at the corner of a region asks for the same tiles as one in its middle', async ({ town }) => {
-  const { north, east } = tileBounds(tileOf(HOME));
+  const { north, east } = regionTileBounds(regionTileOf(HOME));
   const asked = [];
   for (const at of [MIDDLE, destination({ lat: north, lng: east }, 225, 50)]) {
     const phone = await town.phone({ at });

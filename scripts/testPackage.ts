@@ -9,7 +9,7 @@ import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { WebSocket } from 'ws';
-import { cellOf, serverMessageSchema, SOCKET_PATH, tileOfCell, type ServerMessage } from '@cwm/core';
+import { cellOf, serverMessageSchema, SOCKET_PATH, regionTileOfCell, type ServerMessage } from '@cwm/core';
 import { name, version } from '../package.json';
 
 const ROOT = new URL('..', import.meta.url);
@@ -36,7 +36,7 @@ async function converse(url: string, message: object): Promise<() => Promise<Ser
 
 async function checkReport(url: string): Promise<void> {
   const cellId = cellOf({ lat: 52.52, lng: 13.405 });
-  const walker = await converse(url, { kind: 'subscribe', regionTileIds: [tileOfCell(cellId)] });
+  const walker = await converse(url, { kind: 'subscribe', regionTileIds: [regionTileOfCell(cellId)] });
   assert.equal((await walker()).kind, 'subscribed');
   const reporter = await converse(url, {
     kind: 'report',

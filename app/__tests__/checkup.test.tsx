@@ -1,4 +1,4 @@
-import { cellOf, HOUR_MS, MINUTE_MS, SECOND_MS, tileOfCell } from '@cwm/core';
+import { cellOf, HOUR_MS, MINUTE_MS, SECOND_MS, regionTileOfCell } from '@cwm/core';
 import { within } from '@testing-library/react-native';
 import { startSharing } from '../src/store/contacts/commands';
 import { sendReport } from '../src/store/reports/commands';
@@ -221,7 +221,7 @@ describe('the text', () => {
       '60.17',
       '24.94',
       cellId,
-      tileOfCell(cellId),
+      regionTileOfCell(cellId),
       areas[0]!.id,
       'police',
       reports.deviceHash!,

@@ -1,4 +1,4 @@
-import { blockAround, destination, SECOND_MS, tileBounds, tileOf } from '@cwm/core';
+import { blockAround, destination, SECOND_MS, regionTileBounds, regionTileOf } from '@cwm/core';
 import { card, textsIn, viewAround } from '../test/mapScreen';
 import { happen, subscribedApp } from '../test/openApp';
 import { HOME, setUpWorld, southOfEdge } from '../test/world';
@@ -27,12 +27,12 @@ test('ground that a drag only passes is not loaded, and not called clear', async
   const app = await subscribedApp(world);
   await lookAt(app, viewAround(HOME, 0.005));
   await happen(() => app.map().onViewPassing(viewAround(destination(HOME, 90, 100_000), 0.005)), SECOND_MS);
-  expect([headline(app), app.phone.state().region.viewedTileId]).toEqual([NOT_LOADED, null]);
+  expect([headline(app), app.phone.state().region.viewedRegionTileId]).toEqual([NOT_LOADED, null]);
 });
 
 test('a view whose corners are loaded is not clear while grey ground lies between them', async () => {
   const rowsOf = (place) => {
-    const regions = blockAround(tileOf(place)).map(tileBounds);
+    const regions = blockAround(regionTileOf(place)).map(regionTileBounds);
     const souths = [...new Set(regions.map(({ south }) => south))].sort((a, b) => a - b);
     const eastOf = (south) =>
       Math.max(...regions.filter((each) => each.south === south).map(({ east }) => east));
@@ -47,7 +47,7 @@ test('a view whose corners are loaded is not clear while grey ground lies betwee
   );
   const [, middle, above] = rowsOf(place);
   const app = await subscribedApp(world);
-  const [west, east] = [tileBounds(tileOf(place)).west - 0.05, middle.east + 0.015];
+  const [west, east] = [regionTileBounds(regionTileOf(place)).west - 0.05, middle.east + 0.015];
   await lookAt(app, { south: middle.south - 0.01, north: above.south + 0.01, west, east, zoom: 11 });
   expect(headline(app)).toBe(NOT_LOADED);
 });

@@ -6,7 +6,7 @@ import {
   distanceM,
   MINUTE_MS,
   SECOND_MS,
-  tileOf,
+  regionTileOf,
 } from '@cwm/core';
 import { AccessibilityInfo } from 'react-native';
 import { within } from '@testing-library/react-native';
@@ -198,10 +198,12 @@ test('the map follows the walker until they move it, and then loads what it show
   await happen(() => app.map().onViewChange({ south: 48.84, north: 48.86, west: 2.34, east: 2.36 }));
   await happen(() => app.phone.moveTo(HOME));
   expect(app.map().focus).toMatchObject(step);
-  expect(app.map().loadedRegionIds).toEqual([HOME, paris].flatMap((place) => blockAround(tileOf(place))));
+  expect(app.map().loadedRegionIds).toEqual(
+    [HOME, paris].flatMap((place) => blockAround(regionTileOf(place))),
+  );
 
   await app.tap('Centre on my position');
-  expect(app.map()).toMatchObject({ focus: HOME, loadedRegionIds: blockAround(tileOf(HOME)) });
+  expect(app.map()).toMatchObject({ focus: HOME, loadedRegionIds: blockAround(regionTileOf(HOME)) });
 });
 
 test('an alert tapped over the Report Sheet replaces it with its area', async () => {

@@ -6,8 +6,8 @@ import {
   distanceM,
   HOUR_MS,
   MINUTE_MS,
-  tileBounds,
-  tileOf,
+  regionTileBounds,
+  regionTileOf,
 } from '@cwm/core';
 import { boundsOf, cameraOn } from '../src/components/map/geometry/viewport';
 import { startSharing } from '../src/store/contacts/commands';
@@ -140,7 +140,10 @@ describe('a start while offline', () => {
     before.os.network = 'down';
     const app = await reopenAfter(before, 5 * MINUTE_MS);
     await restOn(app, HOME);
-    expect(app.map()).toMatchObject({ areas: [{ level: 2 }], loadedRegionIds: blockAround(tileOf(HOME)) });
+    expect(app.map()).toMatchObject({
+      areas: [{ level: 2 }],
+      loadedRegionIds: blockAround(regionTileOf(HOME)),
+    });
     expect([/^Offline.*last update 22:00/, GREY, 'No warning areas nearby'].map(app.shows)).toEqual([
       true,
       false,
@@ -168,7 +171,7 @@ describe('with location denied', () => {
     const before = await deniedApp();
     await dragTo(before, COLOGNE);
     const stored = await storedBy(before);
-    const middle = centreOf(tileBounds(tileOf(COLOGNE)));
+    const middle = centreOf(regionTileBounds(regionTileOf(COLOGNE)));
     await dragTo(before, middle, 17);
     expect(await storedBy(before)).toBe(stored);
     const app = await reopenAfter(before, HOUR_MS);
@@ -185,10 +188,10 @@ describe('with location denied', () => {
   test('the tile is erased once there is a position, and no other takes its place', async () => {
     const app = await deniedApp();
     await dragTo(app, COLOGNE);
-    expect(await storedBy(app)).toContain(tileOf(COLOGNE));
+    expect(await storedBy(app)).toContain(regionTileOf(COLOGNE));
     app.os.access = { foreground: 'granted', servicesOn: true, precise: true };
     await wait(MINUTE_MS);
     await dragTo(app, COLOGNE, 16);
-    expect(await storedBy(app)).not.toContain(tileOf(COLOGNE));
+    expect(await storedBy(app)).not.toContain(regionTileOf(COLOGNE));
   });
 });

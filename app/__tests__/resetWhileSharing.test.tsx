@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS, tileOf } from '@cwm/core';
+import { MINUTE_MS, SECOND_MS, regionTileOf } from '@cwm/core';
 import { startSharing } from '../src/store/contacts/commands';
 import { happen, openApp, subscribedApp, wait } from '../test/openApp';
 import { pairPhones } from '../test/pairPhones';
@@ -47,5 +47,5 @@ test('a fix after the reset does not put the region tile back into storage', asy
   // The location task runs on, to get the farewell out.
   expect(app.os.task).not.toBeNull();
   await happen(() => app.phone.moveTo(HOME), 15 * SECOND_MS);
-  expect([...app.os.storage.items.values()].join()).not.toContain(tileOf(HOME));
+  expect([...app.os.storage.items.values()].join()).not.toContain(regionTileOf(HOME));
 });

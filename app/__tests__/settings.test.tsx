@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS, tileOf } from '@cwm/core';
+import { MINUTE_MS, SECOND_MS, regionTileOf } from '@cwm/core';
 import { fakePhone } from '../test/fakePhone';
 import { happen, openApp, subscribedApp, wait } from '../test/openApp';
 import { pairPhones } from '../test/pairPhones';
@@ -107,7 +107,9 @@ test('Reset App tells contacts, wipes everything, stops the task and returns to 
     0,
     [],
   ]);
-  expect([...ana.os.storage.items.values()].join()).not.toMatch(new RegExp(`Ben|fight|${tileOf(HOME)}`));
+  expect([...ana.os.storage.items.values()].join()).not.toMatch(
+    new RegExp(`Ben|fight|${regionTileOf(HOME)}`),
+  );
   expect(benApp.shows('Contact ended pairing: Ana')).toBe(true);
 });
 

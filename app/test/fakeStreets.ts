@@ -1,11 +1,11 @@
-import { streetTileName, type KeptTile, type StreetTile, type TileAnswer } from '@cwm/core';
+import { streetTileName, type KeptStreetTile, type StreetTile, type StreetTileAnswer } from '@cwm/core';
 
 type Answer = 'picture' | 'refused' | 'fails' | 'hangs';
 
 /** A tile host and the phone's copy of its tiles. Tests set its fields, and read what the app did to it. */
 export function fakeStreets() {
   const streets = {
-    kept: new Map<string, KeptTile>(),
+    kept: new Map<string, KeptStreetTile>(),
     /** The name of every tile that the host was asked for. */
     asked: [] as string[],
     answer: (_: StreetTile): Answer => 'picture',
@@ -28,7 +28,7 @@ export function fakeStreets() {
       if (streets.failReads) throw new Error('read failed');
       return new Map(streets.kept);
     },
-    async fetch(tile: StreetTile, signal: AbortSignal): Promise<TileAnswer> {
+    async fetch(tile: StreetTile, signal: AbortSignal): Promise<StreetTileAnswer> {
       streets.asked.push(streetTileName(tile));
       streets.mostUnderWay = Math.max(streets.mostUnderWay, ++streets.underWay);
       const answer = streets.answer(tile);

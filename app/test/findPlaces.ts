@@ -1,4 +1,4 @@
-import { cellIdSchema, tileIdSchema } from '@cwm/core';
+import { cellIdSchema, regionTileIdSchema } from '@cwm/core';
 
 /** Parses stored text, and the JSON that redux-persist nests inside it. */
 export function readRecord(text) {
@@ -15,7 +15,7 @@ export function findPlaces(data, publicAreas = []): string[] {
   const isPublic = new Set(publicAreas.map((area) => JSON.stringify(area)));
   const text = JSON.stringify(data, (_, value) => (isPublic.has(JSON.stringify(value)) ? undefined : value));
   const cells = (text.match(/\d+:\d+/g) ?? []).filter(
-    (id) => cellIdSchema.safeParse(id).success && !tileIdSchema.safeParse(id).success,
+    (id) => cellIdSchema.safeParse(id).success && !regionTileIdSchema.safeParse(id).success,
   );
   const coordinates = (text.match(/\d+\.\d{2,}/g) ?? []).filter((number) => Number(number) <= 180);
   return [...new Set([...cells, ...coordinates])];

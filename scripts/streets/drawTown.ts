@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, renameSync, statSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
-import { tilesIn, type TileRange } from '@cwm/core';
+import { tilesIn, type StreetTileRange } from '@cwm/core';
 import { readTown, streetTilePath, townPath, type Town } from '@cwm/server/streets/folder';
 import { PALETTE } from '@cwm/server/streets/palette';
 import { createProgress } from './progress';
@@ -27,7 +27,8 @@ export async function drawTown(file: TownFile, folder: string): Promise<number[]
   const drawnBefore = earlier?.fingerprint === fingerprint ? earlier.drawnSheets : 0;
   const note = (drawnSheets: number): void =>
     writeWhole(townPath(folder), JSON.stringify({ bounds, fingerprint, drawnSheets } satisfies Town));
-  const pathsOf = (sheet: TileRange): string[] => tilesIn(sheet).map((tile) => streetTilePath(folder, tile));
+  const pathsOf = (sheet: StreetTileRange): string[] =>
+    tilesIn(sheet).map((tile) => streetTilePath(folder, tile));
 
   const sheets = sheetsOver(bounds);
   const paths = sheets.flatMap(pathsOf);

@@ -7,12 +7,12 @@ import {
   setRTLTextPlugin,
   type GeoJSONSource,
 } from 'maplibre-gl';
-import type { Bounds, StreetTile, TileRange } from '@cwm/core';
+import type { Bounds, StreetTile, StreetTileRange } from '@cwm/core';
 import { HATCH_PIXELS, hatchingAt, indexOfInk, PALETTE } from '@cwm/server/streets/palette';
 import { GROUND_LAYERS, NAME_LAYERS } from './style';
 
 export interface SheetPainter {
-  draw(sheet: TileRange): Promise<void>;
+  draw(sheet: StreetTileRange): Promise<void>;
   /**
    * One street tile of the sheet that was drawn last, with a hexadecimal digit for each pixel's place in the
    * palette.
@@ -68,7 +68,7 @@ const placeAt = (z: number, x: number, y: number): [number, number] =>
  * Invisible marks just inside the sheet's edge, which no name may overlap. Two sheets can disagree on which names
  * to show, however wide a margin they share, so a name that crossed the edge could lose its other half.
  */
-function fenceAround({ z, left, right, top, bottom }: TileRange): MultiPoint {
+function fenceAround({ z, left, right, top, bottom }: StreetTileRange): MultiPoint {
   const step = FENCE_POST / TILE_POINTS;
   const [west, east, north, south] = [
     left + step / 2,

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { chromium, type Browser } from '@playwright/test';
 import { buildSync } from 'esbuild';
-import { tilesIn, type StreetTile, type TileRange } from '@cwm/core';
+import { tilesIn, type StreetTile, type StreetTileRange } from '@cwm/core';
 import { streetPicture, STREET_TILE_PIXELS } from '@cwm/server/streets/picture';
 import { launchOptions } from '../chromium';
 import { DrawError } from './drawError';
@@ -10,7 +10,7 @@ import type { TownFile } from './townFile';
 
 export interface Renderer {
   /** Gives each tile of the sheet with its PNG. */
-  draw(sheet: TileRange): AsyncGenerator<[StreetTile, Buffer]>;
+  draw(sheet: StreetTileRange): AsyncGenerator<[StreetTile, Buffer]>;
   close(): Promise<void>;
 }
 

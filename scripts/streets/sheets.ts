@@ -1,4 +1,4 @@
-import { FINEST_STREET_ZOOM, rangeOver, type Bounds, type TileRange } from '@cwm/core';
+import { FINEST_STREET_ZOOM, rangeOver, type Bounds, type StreetTileRange } from '@cwm/core';
 
 /** In street tiles. That makes 4,096 pixels, the largest canvas that MapLibre draws. */
 const SHEET_SIDE = 8;
@@ -7,8 +7,8 @@ const SHEET_SIDE = 8;
  * A sheet is a rectangle of street tiles that is drawn as one picture and then cut up. These cover every zoom of a
  * town.
  */
-export function sheetsOver(town: Bounds): TileRange[] {
-  const sheets: TileRange[] = [];
+export function sheetsOver(town: Bounds): StreetTileRange[] {
+  const sheets: StreetTileRange[] = [];
   for (let z = 0; z <= FINEST_STREET_ZOOM; z++) {
     const all = rangeOver(town, z);
     for (let top = all.top; top <= all.bottom; top += SHEET_SIDE) {

@@ -1,4 +1,4 @@
-import { nightTwinOf, pictureWidthOf, streetTileName, streetTileUrl, type KeptTile } from '@cwm/core';
+import { nightTwinOf, pictureWidthOf, streetTileName, streetTileUrl, type KeptStreetTile } from '@cwm/core';
 import { Directory, File, Paths } from 'expo-file-system';
 import { fetchPicture } from './streetsAnswer';
 import { createStreetsIndex } from './streetsIndex';
@@ -21,7 +21,12 @@ function remove(entry: File | Directory): void {
 }
 
 /** A night twin differs only in its palette, so it is as large as its picture. */
-function keptTile(picture: Uint8Array, width: number, hasNightTwin: boolean, savedAt: number): KeptTile {
+function keptTile(
+  picture: Uint8Array,
+  width: number,
+  hasNightTwin: boolean,
+  savedAt: number,
+): KeptStreetTile {
   return { bytes: picture.length * (hasNightTwin ? 2 : 1), width, hasNightTwin, savedAt };
 }
 
@@ -42,7 +47,7 @@ export function createStreets(tileUrl: string): StreetsService {
     file.rename(`${name}.${ending}`);
   }
 
-  async function save(name: string, picture: Uint8Array, width: number): Promise<KeptTile> {
+  async function save(name: string, picture: Uint8Array, width: number): Promise<KeptStreetTile> {
     const twin = nightTwinOf(picture);
     if (twin) await write(name, 'night', twin);
     else remove(new File(folder, `${name}.night`));
@@ -53,7 +58,7 @@ export function createStreets(tileUrl: string): StreetsService {
   }
 
   /** Null for a file that is no picture. */
-  async function measure(name: string, hasNightTwin: boolean): Promise<KeptTile | null> {
+  async function measure(name: string, hasNightTwin: boolean): Promise<KeptStreetTile | null> {
     const file = new File(folder, `${name}.picture`);
     const picture = await file.bytes();
     const width = pictureWidthOf(picture);
@@ -76,7 +81,7 @@ export function createStreets(tileUrl: string): StreetsService {
       const indexed = await index.read();
       // `list()` would block JavaScript with three native calls for each of thousands of files.
       const files = new Set(folder.listAsRecords().map(({ uri }) => uri.slice(uri.lastIndexOf('/') + 1)));
-      const kept = new Map<string, KeptTile>();
+      const kept = new Map<string, KeptStreetTile>();
       const unknown: string[] = [];
       for (const file of files) {
         const [name = '', ending] = file.split('.');

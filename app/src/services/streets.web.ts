@@ -4,8 +4,8 @@ import {
   pictureWidthOf,
   streetTileName,
   streetTileUrl,
-  type KeptTile,
-  type TileAnswer,
+  type KeptStreetTile,
+  type StreetTileAnswer,
 } from '@cwm/core';
 import { fetchPicture } from './streetsAnswer';
 import { inTileStore, type StoredTile } from './streetsDatabase.web';
@@ -46,11 +46,11 @@ async function measure(tile: StoredTile): Promise<number | null> {
  * are loaded as images, in the same order, and held for as long as the page is open.
  */
 export function createStreets(tileUrl: string): StreetsService {
-  const inPage = new Map<string, KeptTile & { readonly image: HTMLImageElement }>();
+  const inPage = new Map<string, KeptStreetTile & { readonly image: HTMLImageElement }>();
   // Tiles that were fetched as they were viewed are never stored, so nothing needs to read them.
   let loadsBy: 'fetch' | 'image' | 'either' = forbidsWholeRegions(tileUrl) ? 'image' : 'either';
 
-  async function save(name: string, bytes: Uint8Array<ArrayBuffer>, width: number): Promise<KeptTile> {
+  async function save(name: string, bytes: Uint8Array<ArrayBuffer>, width: number): Promise<KeptStreetTile> {
     const tile = { bytes: bytes.length, width, savedAt: Date.now() };
     await inTileStore('readwrite', (tiles) =>
       tiles.put({ ...tile, name, tileUrl, picture: new Blob([bytes]) }),
@@ -59,7 +59,7 @@ export function createStreets(tileUrl: string): StreetsService {
     return tile;
   }
 
-  async function loadAsImage(name: string, url: string, signal: AbortSignal): Promise<TileAnswer> {
+  async function loadAsImage(name: string, url: string, signal: AbortSignal): Promise<StreetTileAnswer> {
     const image = loadsBy === 'fetch' || signal.aborted ? null : await loadImage(url, signal);
     signal.throwIfAborted();
     // Error pages seldom allow CORS, so a missing tile and a failing host look alike.
@@ -90,7 +90,7 @@ export function createStreets(tileUrl: string): StreetsService {
 
     async list() {
       const stored = await inTileStore<StoredTile[]>('readonly', (tiles) => tiles.getAll());
-      const kept = new Map<string, KeptTile>(inPage);
+      const kept = new Map<string, KeptStreetTile>(inPage);
       const measuring = stored.map(async (tile) => {
         const width = tile.tileUrl === tileUrl ? (tile.width ?? (await measure(tile))) : null;
         if (width !== null) kept.set(tile.name, { bytes: tile.bytes, savedAt: tile.savedAt, width });

@@ -1,6 +1,6 @@
-import type { KeptTile } from '@cwm/core';
+import type { KeptStreetTile } from '@cwm/core';
 
-export interface StoredTile extends Omit<KeptTile, 'width'> {
+export interface StoredTile extends Omit<KeptStreetTile, 'width'> {
   /** Missing from what version 2 stored. */
   readonly width?: number;
   readonly name: string;

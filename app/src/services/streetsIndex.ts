@@ -1,4 +1,4 @@
-import type { KeptTile, KeptTiles } from '@cwm/core';
+import type { KeptStreetTile, KeptStreetTiles } from '@cwm/core';
 import type { File } from 'expo-file-system';
 
 const LINE = /^(\d+-\d+-\d+) (\d+) (\d+) (\d+) (twin|single)$/;
@@ -8,18 +8,18 @@ const LINE = /^(\d+-\d+-\d+) (\d+) (\d+) (\d+) (twin|single)$/;
  * The files are the truth: a line that is lost or damaged only has its tile measured again.
  */
 export interface StreetsIndex {
-  read(): Promise<Map<string, KeptTile>>;
-  add(name: string, tile: KeptTile): void;
-  replace(tiles: KeptTiles): Promise<void>;
+  read(): Promise<Map<string, KeptStreetTile>>;
+  add(name: string, tile: KeptStreetTile): void;
+  replace(tiles: KeptStreetTiles): Promise<void>;
 }
 
-const lineOf = (name: string, { bytes, width, savedAt, hasNightTwin }: KeptTile): string =>
+const lineOf = (name: string, { bytes, width, savedAt, hasNightTwin }: KeptStreetTile): string =>
   `${name} ${bytes} ${width} ${Math.round(savedAt)} ${hasNightTwin ? 'twin' : 'single'}\n`;
 
 export function createStreetsIndex(file: File): StreetsIndex {
   return {
     async read() {
-      const tiles = new Map<string, KeptTile>();
+      const tiles = new Map<string, KeptStreetTile>();
       for (const line of file.exists ? (await file.text()).split('\n') : []) {
         const [, name, bytes, width, savedAt, files] = LINE.exec(line) ?? [];
         if (!name) continue;

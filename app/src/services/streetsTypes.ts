@@ -1,4 +1,4 @@
-import type { KeptTile, StreetTile, TileAnswer } from '@cwm/core';
+import type { KeptStreetTile, StreetTile, StreetTileAnswer } from '@cwm/core';
 
 export interface StreetPicture {
   readonly image: HTMLImageElement;
@@ -16,9 +16,9 @@ export type StreetSource =
 export interface StreetsService {
   readonly source: StreetSource;
   /** What the copy holds. One that came from another tile host is erased first. */
-  list(): Promise<Map<string, KeptTile>>;
+  list(): Promise<Map<string, KeptStreetTile>>;
   /** Asks the host, and keeps a picture in place of any older one. Rejects when there is no answer. */
-  fetch(tile: StreetTile, signal: AbortSignal): Promise<TileAnswer>;
+  fetch(tile: StreetTile, signal: AbortSignal): Promise<StreetTileAnswer>;
   forget(names: readonly string[]): Promise<void>;
   erase(): Promise<void>;
 }

@@ -6,7 +6,7 @@ import {
   REFRESH_INTERVAL_MS,
   SECOND_MS,
   type LinkNeeds,
-  type TileId,
+  type RegionTileId,
 } from '@cwm/core';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectAlertsActive, selectIsUnlocked } from './account/selectors';
@@ -34,12 +34,15 @@ const LONGEST_RETRY_MS = {
 /** A running share goes on after a lapse, and still tells contacts about areas. */
 export const selectNeedsAreas = (state: State): boolean => selectIsUnlocked(state) || selectIsSharing(state);
 
-export const selectWantedTileIds = createSelector(
+export const selectWantedRegionTileIds = createSelector(
   [
     (state: State) => (selectNeedsAreas(state) ? state.region.centreTileId : null),
-    (state: State) => (selectIsUnlocked(state) && state.device.inFront ? state.region.viewedTileId : null),
+    (state: State) =>
+      selectIsUnlocked(state) && state.device.inFront ? state.region.viewedRegionTileId : null,
   ],
-  (...centres): TileId[] => [...new Set(centres.flatMap((tileId) => (tileId ? blockAround(tileId) : [])))],
+  (...centres): RegionTileId[] => [
+    ...new Set(centres.flatMap((tileId) => (tileId ? blockAround(tileId) : []))),
+  ],
 );
 
 /** A contact is waiting for a position, or for the Stop that takes it off their map. */
@@ -85,7 +88,7 @@ function isLinkWanted(state: State, now: number): boolean {
 }
 
 export function selectLinkNeeds(state: State, now: number): LinkNeeds {
-  const tileIds = selectWantedTileIds(state);
+  const tileIds = selectWantedRegionTileIds(state);
   return {
     isWanted: isLinkWanted(state, now),
     longestRetryMs: LONGEST_RETRY_MS[selectIsDozing(state) ? 'dozing' : 'awake'],

@@ -39,15 +39,15 @@ export const cellIdSchema = z
   .string()
   .refine((id) => isOnGrid(id, ROWS, cellColsIn), 'not a cell of the grid')
   .brand<'CellId'>();
-export const tileIdSchema = z
+export const regionTileIdSchema = z
   .string()
   .refine((id) => isOnGrid(id, TILE_ROWS, tileColsIn), 'not a region tile of the grid')
-  .brand<'TileId'>();
+  .brand<'RegionTileId'>();
 
 /** A square of about 250 m. */
 export type CellId = z.infer<typeof cellIdSchema>;
 /** A region of 40 × 40 cells, about 10 km wide. */
-export type TileId = z.infer<typeof tileIdSchema>;
+export type RegionTileId = z.infer<typeof regionTileIdSchema>;
 
 function colAt(lng: number, cols: number): number {
   const col = Math.floor(((lng + 180) / 360) * cols);
@@ -59,13 +59,13 @@ export function cellOf({ lat, lng }: LatLng): CellId {
   return `${row}:${colAt(lng, cellColsIn(row))}` as CellId;
 }
 
-export function tileOfCell(cellId: CellId): TileId {
+export function regionTileOfCell(cellId: CellId): RegionTileId {
   const [row, col] = rowAndCol(cellId);
-  return `${Math.floor(row / CELLS_PER_TILE_SIDE)}:${Math.floor(col / CELLS_PER_TILE_SIDE)}` as TileId;
+  return `${Math.floor(row / CELLS_PER_TILE_SIDE)}:${Math.floor(col / CELLS_PER_TILE_SIDE)}` as RegionTileId;
 }
 
-export function tileOf(point: LatLng): TileId {
-  return tileOfCell(cellOf(point));
+export function regionTileOf(point: LatLng): RegionTileId {
+  return regionTileOfCell(cellOf(point));
 }
 
 function boundsOf(id: string, rows: number, colsIn: (row: number) => number): Bounds {
@@ -83,7 +83,7 @@ export function cellBounds(cellId: CellId): Bounds {
   return boundsOf(cellId, ROWS, cellColsIn);
 }
 
-export function tileBounds(tileId: TileId): Bounds {
+export function regionTileBounds(tileId: RegionTileId): Bounds {
   return boundsOf(tileId, TILE_ROWS, tileColsIn);
 }
 
@@ -92,22 +92,22 @@ export function centreOf({ south, west, north, east }: Bounds): LatLng {
 }
 
 /** The nine tiles to subscribe to. It takes no position, so the block says no more than its centre tile. */
-export function blockAround(centreTileId: TileId): TileId[] {
+export function blockAround(centreTileId: RegionTileId): RegionTileId[] {
   const [centreRow] = rowAndCol(centreTileId);
-  const { lng } = centreOf(tileBounds(centreTileId));
+  const { lng } = centreOf(regionTileBounds(centreTileId));
   const tileIds = [centreRow - 1, centreRow, centreRow + 1]
     .filter((row) => row >= 0 && row < TILE_ROWS)
     .flatMap((row) => {
       const cols = tileColsIn(row);
       const middle = colAt(lng, cols);
-      return [-1, 0, 1].map((step) => `${row}:${(middle + step + cols) % cols}` as TileId);
+      return [-1, 0, 1].map((step) => `${row}:${(middle + step + cols) % cols}` as RegionTileId);
     });
   // The centre first, since the server sends the tiles in this order.
   return [...new Set([centreTileId, ...tileIds])];
 }
 
-function distanceToTileM(point: LatLng, tileId: TileId): number {
-  const bounds = tileBounds(tileId);
+function distanceToTileM(point: LatLng, tileId: RegionTileId): number {
+  const bounds = regionTileBounds(tileId);
   const middleLng = centreOf(bounds).lng;
   const halfWidth = (bounds.east - bounds.west) / 2;
   return distanceM(point, {
@@ -117,7 +117,7 @@ function distanceToTileM(point: LatLng, tileId: TileId): number {
 }
 
 /** Keeps the current tile until the walker is 1 km outside it, so that living on a border does not show. */
-export function nextCentreTile(current: TileId | null, point: LatLng): TileId {
+export function nextCentreRegionTile(current: RegionTileId | null, point: LatLng): RegionTileId {
   const keep = current !== null && distanceToTileM(point, current) < KEEP_CENTRE_TILE_WITHIN_M;
-  return keep ? current : tileOf(point);
+  return keep ? current : regionTileOf(point);
 }

@@ -208,7 +208,7 @@ export function linkViewOf(machine: Machine): LinkView {
     phase: phaseOf(machine),
     status: statusOf(machine),
     connection: machine.connection,
-    areTilesRefused: isRefused(talk.subscription),
+    areRegionTilesRefused: isRefused(talk.subscription),
     areChannelsRefused: isRefused(talk.membership),
     wasRelayRefused: talk.relayRefusedAt !== null,
   };

@@ -1,7 +1,7 @@
 // What goes into the link's state machine, and what comes out.
 import type { WarningArea } from '../areas/warningArea';
 import type { LatLng } from '../geo/distance';
-import type { TileId } from '../geo/grid';
+import type { RegionTileId } from '../geo/grid';
 import type { Channel, RelayMessage, ServerMessage, StandingMessage } from '../protocol/messages';
 import { hasElapsed, SECOND_MS, type SteadyTime } from '../time';
 
@@ -10,7 +10,7 @@ export interface LinkNeeds {
   readonly isWanted: boolean;
   /** The range that the wait between attempts grows to. */
   readonly longestRetryMs: readonly [from: number, to: number];
-  readonly tileIds: readonly TileId[];
+  readonly tileIds: readonly RegionTileId[];
   /** For a connection's first `subscribe`. Undefined asks for every area. */
   readonly since: number | undefined;
   readonly walker: LatLng | null;
@@ -41,7 +41,7 @@ export type LinkEvent =
   | { readonly type: 'roundTripAsked'; readonly ticket: Ticket };
 
 export interface Download {
-  readonly tileIds: readonly TileId[];
+  readonly tileIds: readonly RegionTileId[];
   readonly since: number | undefined;
   /** By what the phone took to be the server's clock. */
   readonly sentAt: number;
@@ -74,7 +74,7 @@ export interface LinkView {
   readonly status: 'idle' | 'connecting' | 'live' | 'offline';
   /** Counts the sockets that this process has opened. */
   readonly connection: number;
-  readonly areTilesRefused: boolean;
+  readonly areRegionTilesRefused: boolean;
   readonly areChannelsRefused: boolean;
   readonly wasRelayRefused: boolean;
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { categorySchema, warningAreaSchema } from '../areas/warningArea';
-import { cellIdSchema, tileIdSchema } from '../geo/grid';
+import { cellIdSchema, regionTileIdSchema } from '../geo/grid';
 import { DAY_MS, MINUTE_MS } from '../time';
 
 export const SOCKET_PATH = '/v1';
@@ -54,7 +54,7 @@ export const numberedSchema = z.object({
 export const clientMessageSchema = z.discriminatedUnion('kind', [
   numberedSchema.extend({
     kind: z.literal('subscribe'),
-    regionTileIds: z.array(tileIdSchema).max(WIRE_LIMITS.tiles),
+    regionTileIds: z.array(regionTileIdSchema).max(WIRE_LIMITS.tiles),
     /** The app already has every area of these tiles that was last updated before this time. */
     since: z.number().optional(),
   }),
@@ -77,7 +77,7 @@ export type ReportMessage = Extract<ClientMessage, { kind: 'report' }>;
 export type StandingMessage = Exclude<ClientMessage, ReportMessage>;
 
 export const serverMessageSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('areas'), tileId: tileIdSchema, areas: z.array(warningAreaSchema) }),
+  z.object({ kind: z.literal('areas'), tileId: regionTileIdSchema, areas: z.array(warningAreaSchema) }),
   numberedSchema.extend({
     kind: z.literal('subscribed'),
     now: z.number(),

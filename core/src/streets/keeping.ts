@@ -1,4 +1,4 @@
-import { blockAround, centreOf, tileBounds, tileOf, type TileId } from '../geo/grid';
+import { blockAround, centreOf, regionTileBounds, regionTileOf, type RegionTileId } from '../geo/grid';
 import { asPhoneTime, DAY_MS, hasElapsed, type PhoneTime } from '../time';
 import {
   FINEST_BLOCK_ZOOM,
@@ -18,20 +18,20 @@ import {
   streetTileNamesIn,
   tilesIn,
   type StreetTile,
-  type TileRange,
+  type StreetTileRange,
 } from './streetTile';
 import type { MapView } from './wanted';
 
 export const KEEP_STREETS_MS = 182 * DAY_MS;
 export const MAX_OTHER_REGIONS = 12;
 export const MAX_STREET_BYTES = 100_000_000;
-export const MAX_TILE_BYTES = 1_000_000;
+export const MAX_STREET_TILE_BYTES = 1_000_000;
 // A phone's map that is zoomed out on a region reaches this many tiles beyond it.
 const OVERVIEW_MARGIN = 4;
 // Scaled further than this, a tile is a blur of a few pixels.
 const MAX_SCALED_ZOOMS = 5;
 
-export interface KeptTile {
+export interface KeptStreetTile {
   readonly bytes: number;
   /** Of the picture, in pixels. */
   readonly width: number;
@@ -42,7 +42,7 @@ export interface KeptTile {
 }
 
 /** By `streetTileName`. */
-export type KeptTiles = ReadonlyMap<string, KeptTile>;
+export type KeptStreetTiles = ReadonlyMap<string, KeptStreetTile>;
 
 interface NamedTile extends StreetTile {
   readonly name: string;
@@ -53,26 +53,26 @@ type TilesByZoom = readonly (readonly NamedTile[])[];
 
 export interface Keeping {
   /** What the map needs now. It always stays, since it would only be fetched again. */
-  readonly wanted: readonly TileRange[];
+  readonly wanted: readonly StreetTileRange[];
   /** The walker's region. */
-  readonly home: TileId | null;
+  readonly walkerRegion: RegionTileId | null;
   /** Other tiles stay while the copy is within this size. */
   readonly roomBytes: number;
 }
 
-export function isOldTile({ savedAt }: KeptTile, now: PhoneTime): boolean {
+export function isOldStreetTile({ savedAt }: KeptStreetTile, now: PhoneTime): boolean {
   return hasElapsed(KEEP_STREETS_MS, asPhoneTime(savedAt), now);
 }
 
 /** Every level of these regions, in the order in which they deserve room. */
-export function levelsOfBlock(block: readonly TileId[]): TileRange[] {
+export function levelsOfBlock(block: readonly RegionTileId[]): StreetTileRange[] {
   const byRegion = block.map((region) => zoomsBetween(0, lastZoomOf(region)).map((z) => levelOf(region, z)));
   return zoomsBetween(0, FINEST_STREET_ZOOM).flatMap((z) => byRegion.flatMap((levels) => levels[z] ?? []));
 }
 
 /** When the region's streets last came, from this zoom on, or 0. No other region shares its middle tiles. */
-function fetchedAt(kept: KeptTiles, region: TileId, fromZoom: number): number {
-  const { lat, lng } = centreOf(tileBounds(region));
+function fetchedAt(kept: KeptStreetTiles, region: RegionTileId, fromZoom: number): number {
+  const { lat, lng } = centreOf(regionTileBounds(region));
   const middles = zoomsBetween(fromZoom, FINEST_STREET_ZOOM).map((z) =>
     rangeOver({ south: lat, north: lat, west: lng, east: lng }, z),
   );
@@ -83,13 +83,17 @@ function fetchedAt(kept: KeptTiles, region: TileId, fromZoom: number): number {
  * The regions to keep beside the block, latest first. They are read from the tiles, so that no list of visits is
  * stored. Sharp streets cost the most to fetch again, so a region that has them outlasts the eight around it.
  */
-function otherRegions(kept: KeptTiles, tiles: TilesByZoom, block: readonly TileId[]): TileId[] {
-  const timeOf = (region: TileId): number => fetchedAt(kept, region, firstZoomOf(region) + 1);
-  const isSharp = (region: TileId): boolean => fetchedAt(kept, region, lastBlockZoomOf(region) + 1) > 0;
-  const hasFirstLevel = (region: TileId): boolean =>
+function otherRegions(
+  kept: KeptStreetTiles,
+  tiles: TilesByZoom,
+  block: readonly RegionTileId[],
+): RegionTileId[] {
+  const timeOf = (region: RegionTileId): number => fetchedAt(kept, region, firstZoomOf(region) + 1);
+  const isSharp = (region: RegionTileId): boolean => fetchedAt(kept, region, lastBlockZoomOf(region) + 1) > 0;
+  const hasFirstLevel = (region: RegionTileId): boolean =>
     streetTileNamesIn([levelOf(region, firstZoomOf(region))]).every((name) => kept.has(name));
   const coarse = tiles.slice(0, FINEST_BLOCK_ZOOM + 1).flat();
-  return [...new Set(coarse.map((tile) => tileOf(middleOfStreetTile(tile))))]
+  return [...new Set(coarse.map((tile) => regionTileOf(middleOfStreetTile(tile))))]
     .filter((region) => !block.includes(region))
     .map((region) => ({
       region,
@@ -105,7 +109,7 @@ function otherRegions(kept: KeptTiles, tiles: TilesByZoom, block: readonly TileI
  * The tiles that were fetched for this level. If there are some only along its border, they came with the
  * region next door and would tell of it, unless they are the first in the level's own order.
  */
-function fetchedFor(level: TileRange, tiles: TilesByZoom): string[] {
+function fetchedFor(level: StreetTileRange, tiles: TilesByZoom): string[] {
   const there = tiles[level.z]?.filter((tile) => isInRange(tile, level, 0)) ?? [];
   const names = there.map(({ name }) => name);
   if (there.length === 0 || there.some((tile) => isInRange(tile, level, -1))) return names;
@@ -115,7 +119,7 @@ function fetchedFor(level: TileRange, tiles: TilesByZoom): string[] {
 }
 
 /** The tiles of these regions, after those around them that are wider than a region. */
-function tilesOf(regions: readonly TileId[], tiles: TilesByZoom): string[] {
+function tilesOf(regions: readonly RegionTileId[], tiles: TilesByZoom): string[] {
   const levels = levelsOfBlock(regions);
   const firstZoom = Math.min(...regions.map(firstZoomOf));
   return levels.flatMap((level) =>
@@ -128,18 +132,18 @@ function tilesOf(regions: readonly TileId[], tiles: TilesByZoom): string[] {
 }
 
 /** The names of the tiles to delete. The walker's block stays at any age, to show until it is replaced. */
-export function tilesToForget(
-  kept: KeptTiles,
-  { wanted, home, roomBytes }: Keeping,
+export function streetTilesToForget(
+  kept: KeptStreetTiles,
+  { wanted, walkerRegion, roomBytes }: Keeping,
   now: PhoneTime,
 ): string[] {
   const tiles = zoomsBetween(0, FINEST_STREET_ZOOM).map((): NamedTile[] => []);
   kept.forEach((tile, name) => {
     const { z, x, y } = streetTileNamed(name);
-    tiles[z]?.push({ z, x, y, name, isOld: isOldTile(tile, now) });
+    tiles[z]?.push({ z, x, y, name, isOld: isOldStreetTile(tile, now) });
   });
   const recent = tiles.map((ofZoom) => ofZoom.filter(({ isOld }) => !isOld));
-  const block = home ? blockAround(home) : [];
+  const block = walkerRegion ? blockAround(walkerRegion) : [];
   const bytesOf = (name: string): number => kept.get(name)?.bytes ?? 0;
 
   const staying = new Set(streetTileNamesIn(wanted));
@@ -154,7 +158,7 @@ export function tilesToForget(
 }
 
 /** The zooms to draw, coarsest first: the sharpest there is, over coarser ones wherever it has gaps. */
-export function zoomsToDraw(kept: KeptTiles, view: MapView): number[] {
+export function zoomsToDraw(kept: KeptStreetTiles, view: MapView): number[] {
   const sharpest = Math.min(FINEST_STREET_ZOOM, Math.round(view.zoom));
   const zooms: number[] = [];
   for (let z = sharpest; z >= Math.max(0, sharpest - MAX_SCALED_ZOOMS); z--) {

@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS, msBetween, plusMs, SECOND_MS, type SteadyTime } from '../time';
-import { MAX_STREET_BYTES, MAX_TILE_BYTES } from './keeping';
+import { MAX_STREET_BYTES, MAX_STREET_TILE_BYTES } from './keeping';
 import { nextPlan, NO_PLAN, type Plan } from './plan';
 import {
   EMPTY_QUEUE,
@@ -17,7 +17,7 @@ import type {
   StreetMoment,
   StreetNeeds,
   StreetOutput,
-  TileAnswer,
+  StreetTileAnswer,
 } from './signals';
 import { streetTileNamesIn } from './streetTile';
 
@@ -31,7 +31,7 @@ const PACES = {
 const BRISK_WITHIN_MS = SECOND_MS;
 const CAREFUL_BEYOND_MS = 5 * SECOND_MS;
 // Leaves room for the tiles under way, each with its night twin.
-const FULL_BYTES = MAX_STREET_BYTES - 2 * PACES.brisk.atATime * MAX_TILE_BYTES;
+const FULL_BYTES = MAX_STREET_BYTES - 2 * PACES.brisk.atATime * MAX_STREET_TILE_BYTES;
 // A full copy is cut to this, so that it is not full again after the next tile.
 const ROOMY_BYTES = 0.8 * MAX_STREET_BYTES;
 
@@ -113,7 +113,7 @@ function fail(machine: StreetsMachine, moment: StreetMoment): StreetsMachine {
 }
 
 /** Each megabyte that brought no tile is followed by a wait, twice as long as the last. */
-function countWaste(machine: StreetsMachine, answer: TileAnswer, moment: StreetMoment): StreetsMachine {
+function countWaste(machine: StreetsMachine, answer: StreetTileAnswer, moment: StreetMoment): StreetsMachine {
   if (answer.is === 'kept') return { ...machine, wastedBytes: 0 };
   const counted = { ...machine, wastedBytes: machine.wastedBytes + answer.receivedBytes };
   const [before = 0, after = 0] = [machine, counted].map(({ wastedBytes }) => Math.floor(wastedBytes / 1e6));
@@ -128,7 +128,7 @@ function failRequest(machine: StreetsMachine, { name, pace }: Request, moment: S
 function answered(
   before: StreetsMachine,
   name: string,
-  answer: TileAnswer,
+  answer: StreetTileAnswer,
   moment: StreetMoment,
 ): StreetsMachine {
   const request = before.requests.find((each) => each.name === name);
@@ -165,7 +165,7 @@ const noticeChanges: Stage = (before, moment) => {
   const startOver = (queue: Queue): StreetsMachine =>
     endWait({ ...machine, failures: 0, queue: refilled(queue, moment) });
   if (needs.clearCount !== was.clearCount) machine = endWait(scheduleChore(machine, 'erase'));
-  if (needs.isAppActive !== was.isAppActive || needs.home !== was.home)
+  if (needs.isAppActive !== was.isAppActive || needs.walkerRegion !== was.walkerRegion)
     machine = endWait(scheduleChore(machine, 'tidy'));
   if (needs.connection !== null && needs.connection !== was.connection)
     machine = startOver(withRefusalsDue(machine.queue, moment.steadyNow));
@@ -223,7 +223,7 @@ const beginChore: Stage = (machine, { needs, keptBytes }, emit) => {
   // Tiles that were fetched as they were viewed would tell what was viewed, so they get no room.
   const roomBytes = needs.mayFetch === 'regions' ? sizeLimit : 0;
   if (pendingChore === 'erase') emit({ type: 'erase' });
-  else emit({ type: 'tidy', keeping: { wanted: plan.levels, home: needs.home, roomBytes } });
+  else emit({ type: 'tidy', keeping: { wanted: plan.levels, walkerRegion: needs.walkerRegion, roomBytes } });
   return { ...machine, pendingChore: null, phase: { is: 'tidying', chore: pendingChore } };
 };
 

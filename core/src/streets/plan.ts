@@ -1,7 +1,7 @@
-import type { TileId } from '../geo/grid';
+import type { RegionTileId } from '../geo/grid';
 import { plusMs, SECOND_MS, type SteadyTime } from '../time';
 import type { StreetMoment } from './signals';
-import type { TileRange } from './streetTile';
+import type { StreetTileRange } from './streetTile';
 import { levelsFor, onlyInView, regionToFetch, type StreetView } from './wanted';
 
 const FIRST_FIX_MS = 5 * SECOND_MS;
@@ -18,8 +18,8 @@ type Hold =
 /** The streets to fetch. */
 export interface Plan {
   /** The same array for as long as the levels are the same. */
-  readonly levels: readonly TileRange[];
-  readonly madeFor: { readonly view: StreetView; readonly region: TileId } | null;
+  readonly levels: readonly StreetTileRange[];
+  readonly madeFor: { readonly view: StreetView; readonly region: RegionTileId } | null;
   readonly hold: Hold | null;
 }
 
@@ -43,11 +43,11 @@ function nextHold({ hold, madeFor }: Plan, { needs, steadyNow, random }: StreetM
 }
 
 export function nextPlan(plan: Plan, moment: StreetMoment): Plan {
-  const { view, home, walker, mayFetch } = moment.needs;
+  const { view, walkerRegion, walker, mayFetch } = moment.needs;
   const hold = nextHold(plan, moment);
   if (!view || mayFetch === 'nothing') return { ...NO_PLAN, hold };
   if (hold && (hold.is === 'reporting' || moment.steadyNow < hold.until)) return { ...plan, hold };
-  const region = regionToFetch(view, home, walker);
+  const region = regionToFetch(view, walkerRegion, walker);
   if (view === plan.madeFor?.view && region === plan.madeFor.region) return { ...plan, hold };
   const levels = mayFetch === 'regions' ? levelsFor(view, region) : onlyInView(view);
   const isSame = JSON.stringify(levels) === JSON.stringify(plan.levels);

@@ -1,5 +1,5 @@
 import { asSteadyTime, DAY_MS, HOUR_MS, plusMs, SECOND_MS, type SteadyTime } from '../time';
-import { isOldTile } from './keeping';
+import { isOldStreetTile } from './keeping';
 import type { StreetMoment } from './signals';
 
 interface Refusal {
@@ -41,7 +41,7 @@ export function refilled(queue: Queue, { kept, phoneNow, steadyNow }: StreetMome
   let refillAt = NEVER;
   for (const name of queue.wanted) {
     const [tile, refusal] = [kept.get(name), refusals.get(name)];
-    if (tile && !isOldTile(tile, phoneNow)) continue;
+    if (tile && !isOldStreetTile(tile, phoneNow)) continue;
     if (refusal && steadyNow < refusal.askAgainAt) refillAt = earlierOf(refillAt, refusal.askAgainAt);
     else (tile || refusal ? again : missing).push(name);
   }

@@ -1,7 +1,7 @@
 import type { LatLng } from '../geo/distance';
-import type { TileId } from '../geo/grid';
+import type { RegionTileId } from '../geo/grid';
 import type { PhoneTime, SteadyTime } from '../time';
-import type { Keeping, KeptTile, KeptTiles } from './keeping';
+import type { Keeping, KeptStreetTile, KeptStreetTiles } from './keeping';
 import type { StreetView } from './wanted';
 
 // What goes into the streets' state machine, and what comes out. Tiles are named by `streetTileName`.
@@ -11,7 +11,7 @@ export interface StreetNeeds {
   /** Null while no map is on screen. */
   readonly view: StreetView | null;
   /** The walker's region. */
-  readonly home: TileId | null;
+  readonly walkerRegion: RegionTileId | null;
   readonly walker: LatLng | null;
   /** Location is on and allowed, so a fix can be expected. */
   readonly canLocate: boolean;
@@ -29,7 +29,7 @@ export interface StreetNeeds {
 
 export interface StreetMoment {
   readonly needs: StreetNeeds;
-  readonly kept: KeptTiles;
+  readonly kept: KeptStreetTiles;
   readonly keptBytes: number;
   /** For the age of tiles. */
   readonly phoneNow: PhoneTime;
@@ -38,8 +38,8 @@ export interface StreetMoment {
   readonly random: () => number;
 }
 
-export type TileAnswer = { readonly receivedBytes: number } & (
-  | { readonly is: 'kept'; readonly tile: KeptTile }
+export type StreetTileAnswer = { readonly receivedBytes: number } & (
+  | { readonly is: 'kept'; readonly tile: KeptStreetTile }
   /** The host gave no usable picture for this tile. It may have others, and this one later. */
   | { readonly is: 'refused' }
   /** The host is busy, broken or out of reach. */
@@ -54,7 +54,7 @@ export type StreetChore = 'tidy' | 'erase';
 export type StreetEvent =
   | { readonly type: 'ticked' }
   /** Follows each `fetch`, even a cancelled one. */
-  | { readonly type: 'answered'; readonly name: string; readonly answer: TileAnswer }
+  | { readonly type: 'answered'; readonly name: string; readonly answer: StreetTileAnswer }
   | { readonly type: 'choreEnded'; readonly hasSucceeded: boolean };
 
 export type StreetOutput =

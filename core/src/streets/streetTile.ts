@@ -12,7 +12,7 @@ export interface StreetTile {
 }
 
 /** A rectangle of tiles, with both ends included. Columns may run on past the edge of the world. */
-export interface TileRange {
+export interface StreetTileRange {
   readonly z: number;
   readonly left: number;
   readonly right: number;
@@ -49,14 +49,14 @@ export function middleOfStreetTile({ z, x, y }: StreetTile): LatLng {
   };
 }
 
-export function rangeOver({ south, west, north, east }: Bounds, z: number): TileRange {
+export function rangeOver({ south, west, north, east }: Bounds, z: number): StreetTileRange {
   const columnAt = (lng: number): number => Math.floor(2 ** z * (lng / 360 + 0.5));
   const rowAt = (lat: number): number => Math.floor(2 ** z * (0.5 - mercator(lat) / (2 * Math.PI)));
   return { z, left: columnAt(west), right: columnAt(east), top: rowAt(north), bottom: rowAt(south) };
 }
 
 /** The fixed order of every request: rows from the north, each from the west. */
-export function tilesIn({ z, left, right, top, bottom }: TileRange): StreetTile[] {
+export function tilesIn({ z, left, right, top, bottom }: StreetTileRange): StreetTile[] {
   const across = 2 ** z;
   const tiles: StreetTile[] = [];
   for (let y = Math.max(0, top); y <= Math.min(across - 1, bottom); y++) {
@@ -67,12 +67,12 @@ export function tilesIn({ z, left, right, top, bottom }: TileRange): StreetTile[
 }
 
 /** In the order of `tilesIn`, and each name once. */
-export function streetTileNamesIn(ranges: readonly TileRange[]): string[] {
+export function streetTileNamesIn(ranges: readonly StreetTileRange[]): string[] {
   return [...new Set(ranges.flatMap(tilesIn).map(streetTileName))];
 }
 
 /** Whether the tile lies in the range once that has grown by `margin` tiles on each side. */
-export function isInRange({ z, x, y }: StreetTile, range: TileRange, margin: number): boolean {
+export function isInRange({ z, x, y }: StreetTile, range: StreetTileRange, margin: number): boolean {
   if (z !== range.z || y < range.top - margin || y > range.bottom + margin) return false;
   const across = 2 ** z;
   const fromLeft = (((x - range.left + margin) % across) + across) % across;

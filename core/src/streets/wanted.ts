@@ -1,5 +1,12 @@
 import { wrapLng, type LatLng } from '../geo/distance';
-import { blockAround, centreOf, tileBounds, tileOf, type Bounds, type TileId } from '../geo/grid';
+import {
+  blockAround,
+  centreOf,
+  regionTileBounds,
+  regionTileOf,
+  type Bounds,
+  type RegionTileId,
+} from '../geo/grid';
 import {
   FINEST_STREET_ZOOM,
   firstZoomOf,
@@ -8,7 +15,7 @@ import {
   levelOf,
   zoomsBetween,
 } from './levels';
-import { latOfMercator, mercator, rangeOver, type TileRange } from './streetTile';
+import { latOfMercator, mercator, rangeOver, type StreetTileRange } from './streetTile';
 
 /** What a map shows. `east` is greater than `west`, so either may lie past ±180. */
 export interface MapView extends Bounds {
@@ -33,8 +40,8 @@ export function forbidsWholeRegions(tileUrl: string): boolean {
 }
 
 /** The ground that a view of this size can show while it follows someone anywhere in the region. */
-function reachAround(region: TileId, view: MapView): Bounds {
-  const { south, west, north, east } = tileBounds(region);
+function reachAround(region: RegionTileId, view: MapView): Bounds {
+  const { south, west, north, east } = regionTileBounds(region);
   const across = REACH * (view.east - view.west) + SLACK_SHARE * (east - west);
   const down =
     REACH * (mercator(view.north) - mercator(view.south)) + SLACK_SHARE * (mercator(north) - mercator(south));
@@ -52,26 +59,32 @@ function isInView({ lat, lng }: LatLng, view: MapView): boolean {
 }
 
 /** The place in the middle of the screen, which is north or south of the mean latitude. */
-function middleRegionOf(view: MapView): TileId {
+function middleRegionOf(view: MapView): RegionTileId {
   const lat = latOfMercator((mercator(view.north) + mercator(view.south)) / 2);
-  return tileOf({ lat, lng: centreOf(view).lng });
+  return regionTileOf({ lat, lng: centreOf(view).lng });
 }
 
 /**
- * The region whose streets a view needs. It is `home`, the walker's region, until the user has moved the map
+ * The region whose streets a view needs. It is the walker's own until the user has moved the map
  * off the walker: a neighbour that merely comes into view would tell that they are near its edge.
  */
-export function regionToFetch(view: StreetView, home: TileId | null, walker: LatLng | null): TileId {
-  if (home && walker && (view.isFollowing || isInView(walker, view))) return home;
+export function regionToFetch(
+  view: StreetView,
+  walkerRegion: RegionTileId | null,
+  walker: LatLng | null,
+): RegionTileId {
+  if (walkerRegion && walker && (view.isFollowing || isInView(walker, view))) return walkerRegion;
   const middle = middleRegionOf(view);
   // A map that has lost the walker stays where they last were.
-  return home && view.isFollowing && blockAround(home).includes(middle) ? home : middle;
+  return walkerRegion && view.isFollowing && blockAround(walkerRegion).includes(middle)
+    ? walkerRegion
+    : middle;
 }
 
 /** What to fetch, in order. It depends on the view's size and zoom, and not on where the view is. */
-export function levelsFor(view: MapView, region: TileId): TileRange[] {
+export function levelsFor(view: MapView, region: RegionTileId): StreetTileRange[] {
   const first = firstZoomOf(region);
-  const overviewAt = (z: number): TileRange => rangeOver(reachAround(region, view), z);
+  const overviewAt = (z: number): StreetTileRange => rangeOver(reachAround(region, view), z);
   // Apple's map may draw pictures of 512 pixels one zoom further out.
   if (view.zoom < first)
     return zoomsBetween(Math.max(0, Math.floor(view.zoom) - 1), Math.floor(view.zoom)).map(overviewAt);
@@ -79,7 +92,7 @@ export function levelsFor(view: MapView, region: TileId): TileRange[] {
   const last = Math.min(Math.round(view.zoom), lastZoomOf(region));
   const lastAround = lastBlockZoomOf(region);
   const around = blockAround(region).slice(1);
-  const levels = (regions: readonly TileId[], from: number, to: number): TileRange[] =>
+  const levels = (regions: readonly RegionTileId[], from: number, to: number): StreetTileRange[] =>
     zoomsBetween(from, Math.min(to, last)).flatMap((z) => regions.map((each) => levelOf(each, z)));
   return [
     // A few tiles that put some streets on the whole screen, which this far out can be larger than the block.
@@ -93,6 +106,6 @@ export function levelsFor(view: MapView, region: TileId): TileRange[] {
 }
 
 /** For a host that forbids whole regions. */
-export function onlyInView(view: MapView): TileRange[] {
+export function onlyInView(view: MapView): StreetTileRange[] {
   return [rangeOver(view, Math.min(FINEST_STREET_ZOOM, Math.floor(view.zoom)))];
 }

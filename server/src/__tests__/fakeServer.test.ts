@@ -1,8 +1,8 @@
-import { AREA_LIFETIME_MS, cellOf, tileOfCell } from '@cwm/core';
+import { AREA_LIFETIME_MS, cellOf, regionTileOfCell } from '@cwm/core';
 import { createFakeServer, type FakeServer } from '../fakeServer';
 
 const CELL = cellOf({ lat: 52.52, lng: 13.405 });
-const SUBSCRIBE = JSON.stringify({ kind: 'subscribe', regionTileIds: [tileOfCell(CELL)] });
+const SUBSCRIBE = JSON.stringify({ kind: 'subscribe', regionTileIds: [regionTileOfCell(CELL)] });
 const settle = async () => {
   for (let turn = 0; turn < 10; turn++) await Promise.resolve();
 };

@@ -1,4 +1,4 @@
-import { SECOND_MS, WIRE_LIMITS, type TileId } from '@cwm/core';
+import { SECOND_MS, WIRE_LIMITS, type RegionTileId } from '@cwm/core';
 import type { HeldMessage } from '../store/store';
 import type { Frame } from './frames';
 import type { AddressRange } from './addressRange';
@@ -22,14 +22,14 @@ export interface Mailbox {
 /** What a connection is still owed in answer to its `subscribe`. */
 export interface Answer {
   /** The region tiles whose areas it lacks, each with the rest of its pages. */
-  readonly snapshots: Map<TileId, Iterator<Frame, void>>;
+  readonly snapshots: Map<RegionTileId, Iterator<Frame, void>>;
   /** The ids of the `subscribed` frames that end it: more than one only if the client did not wait. */
   readonly endings: (number | undefined)[];
 }
 
 /** All that the hub knows about one connection. */
 export class Connection {
-  tileIds: readonly TileId[] = NONE;
+  tileIds: readonly RegionTileId[] = NONE;
   answer: Answer | undefined = undefined;
   mailboxes: readonly Mailbox[] = NONE;
   /** When its push token was last stored. Undefined when it has none. */

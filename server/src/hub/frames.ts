@@ -1,4 +1,4 @@
-import { numberedSchema, parseJson, WIRE_LIMITS, type ServerMessage, type TileId } from '@cwm/core';
+import { numberedSchema, parseJson, WIRE_LIMITS, type ServerMessage, type RegionTileId } from '@cwm/core';
 
 /** A message serialised once, however many connections get it. */
 export interface Frame {
@@ -12,7 +12,7 @@ export function frameOf(message: ServerMessage): Frame {
 }
 
 /** An `areas` message from areas that are JSON already, so that each is serialised once for a whole crowd. */
-export function areasFrameOf(tileId: TileId, areaTexts: Iterable<string>): Frame {
+export function areasFrameOf(tileId: RegionTileId, areaTexts: Iterable<string>): Frame {
   return {
     text: `{"kind":"areas","tileId":"${tileId}","areas":[${[...areaTexts].join()}]}`,
     bytes: undefined,

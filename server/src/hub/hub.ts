@@ -4,7 +4,7 @@ import {
   type AreaRandomness,
   type ClientMessage,
   type PushGateway,
-  type TileId,
+  type RegionTileId,
 } from '@cwm/core';
 import { DEFAULT_CAPS, type Caps } from '../caps';
 import type { Store } from '../store/store';
@@ -75,7 +75,7 @@ export class Hub {
     store.attach({
       onNews: ({ topic, content }) =>
         'area' in content
-          ? this.subscriptions.publish(topic as TileId, content)
+          ? this.subscriptions.publish(topic as RegionTileId, content)
           : this.relay.deliver(topic, content),
       onEvicted: (table) => totals.evicted(table),
       onLost: () => {

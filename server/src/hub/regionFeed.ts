@@ -1,4 +1,4 @@
-import type { TileId, WarningArea } from '@cwm/core';
+import type { RegionTileId, WarningArea } from '@cwm/core';
 import { SubscriberGroup } from './subscriberGroup';
 import { NONE, type Connection } from './connection';
 import { frameOf } from './frames';
@@ -17,7 +17,7 @@ export class RegionFeed {
   private groups: readonly SubscriberGroup[] = NONE;
 
   constructor(
-    readonly tileId: TileId,
+    readonly tileId: RegionTileId,
     private readonly sendQueue: SendQueue,
   ) {}
 

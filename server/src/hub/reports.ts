@@ -6,7 +6,7 @@ import {
   nextReportAt,
   recentReportTimes,
   secondsUntil,
-  tileOfCell,
+  regionTileOfCell,
   type AreaRandomness,
   type ReportMessage,
 } from '@cwm/core';
@@ -47,7 +47,7 @@ export function reportTransaction(
 ): Transaction<Outcome> {
   const device = salted(store.secretSalt, deviceHash);
   const accounts = accountsOf(store.secretSalt, addressRange);
-  const tileId = tileOfCell(cellId);
+  const tileId = regionTileOfCell(cellId);
   const around = Object.values(cellsAround(cellId));
 
   const decide = (read: Read, now: number): Decision<Outcome> => {

@@ -1,4 +1,4 @@
-import type { TileId } from '@cwm/core';
+import type { RegionTileId } from '@cwm/core';
 import { FairQueue } from '../collections/fairQueue';
 
 /**
@@ -8,7 +8,7 @@ import { FairQueue } from '../collections/fairQueue';
 export const SERVED_PER_TURN = 50;
 
 interface Recipients {
-  readonly tileId: TileId;
+  readonly tileId: RegionTileId;
   readonly size: number;
   serve(): void;
 }

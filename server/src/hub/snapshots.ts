@@ -1,4 +1,4 @@
-import { tileOfCell, type TileId, type WarningArea } from '@cwm/core';
+import { regionTileOfCell, type RegionTileId, type WarningArea } from '@cwm/core';
 import { ExpiringMap } from '../collections/expiringMap';
 import type { AreaState } from '../store/store';
 import { frameOf, type Frame } from './frames';
@@ -18,18 +18,18 @@ interface Page {
  * one page of serialising, and a reader can pause between pages without missing an area.
  */
 export class Snapshots {
-  private readonly pagesByRegion = new Map<TileId, readonly Page[]>();
+  private readonly pagesByRegion = new Map<RegionTileId, readonly Page[]>();
   private readonly states: ExpiringMap<AreaState & { readonly page: Page }>;
 
   constructor(
     private readonly now: () => number,
-    private readonly onExpired: (tileId: TileId, areaIds: readonly string[]) => void,
+    private readonly onExpired: (tileId: RegionTileId, areaIds: readonly string[]) => void,
   ) {
     this.states = new ExpiringMap(now, (expired) => this.withdraw(expired.map(({ value }) => value)));
   }
 
   /** False when that state has ended, or is no later than the one that is here. */
-  put(tileId: TileId, { area, revision }: AreaState): boolean {
+  put(tileId: RegionTileId, { area, revision }: AreaState): boolean {
     const known = this.states.get(area.id);
     if (area.expiresAt <= this.now() || revision <= (known?.revision ?? 0)) return false;
     const page = known?.page ?? this.pageWithRoom(tileId);
@@ -40,7 +40,7 @@ export class Snapshots {
   }
 
   /** Whether the region tile has enough areas that loading them again would cost. */
-  isBusy(tileId: TileId): boolean {
+  isBusy(tileId: RegionTileId): boolean {
     return this.pagesByRegion.get(tileId)?.some(({ areas }) => areas.length >= AREAS_WORTH_KEEPING) ?? false;
   }
 
@@ -48,7 +48,7 @@ export class Snapshots {
     this.states.expire(this.now());
   }
 
-  forget(tileId: TileId): void {
+  forget(tileId: RegionTileId): void {
     for (const { areas } of this.pagesByRegion.get(tileId) ?? []) {
       for (const { id } of areas) this.states.delete(id);
     }
@@ -56,7 +56,7 @@ export class Snapshots {
   }
 
   /** Each page as it is when asked for, so it is never older than an update sent meanwhile. */
-  *frames(tileId: TileId, since = -Infinity): Generator<Frame, void> {
+  *frames(tileId: RegionTileId, since = -Infinity): Generator<Frame, void> {
     for (const page of this.pagesByRegion.get(tileId) ?? []) {
       const areas = page.areas.filter(({ updatedAt }) => updatedAt >= since);
       const isWorthKeeping = areas.length === page.areas.length && areas.length >= AREAS_WORTH_KEEPING;
@@ -65,7 +65,7 @@ export class Snapshots {
     }
   }
 
-  private pageWithRoom(tileId: TileId): Page {
+  private pageWithRoom(tileId: RegionTileId): Page {
     const pages = this.pagesByRegion.get(tileId) ?? [];
     const page = pages.find(({ areas }) => areas.length < AREAS_PER_PAGE) ?? { areas: [], frame: undefined };
     if (page.areas.length === 0) this.pagesByRegion.set(tileId, pages.concat(page));
@@ -73,11 +73,11 @@ export class Snapshots {
   }
 
   private withdraw(expired: readonly { readonly area: WarningArea; readonly page: Page }[]): void {
-    const idsByRegion = new Map<TileId, string[]>();
+    const idsByRegion = new Map<RegionTileId, string[]>();
     for (const { area, page } of expired) {
       page.areas = page.areas.filter((other) => other !== area);
       page.frame = undefined;
-      const tileId = tileOfCell(area.cellId);
+      const tileId = regionTileOfCell(area.cellId);
       const ids = idsByRegion.get(tileId) ?? [];
       ids.push(area.id);
       idsByRegion.set(tileId, ids);

@@ -1,4 +1,4 @@
-import type { TileId } from '@cwm/core';
+import type { RegionTileId } from '@cwm/core';
 import type { Connection } from './connection';
 import { areasFrameOf, type Frame } from './frames';
 import type { SendQueue } from './sendQueue';
@@ -23,7 +23,7 @@ export class SubscriberGroup {
   private removals: Map<string, Frame> | undefined;
 
   constructor(
-    readonly tileId: TileId,
+    readonly tileId: RegionTileId,
     private readonly sendQueue: SendQueue,
   ) {}
 

@@ -1,4 +1,4 @@
-import { MINUTE_MS, WIRE_LIMITS, type ClientMessage, type TileId } from '@cwm/core';
+import { MINUTE_MS, WIRE_LIMITS, type ClientMessage, type RegionTileId } from '@cwm/core';
 import { ExpiringMap } from '../collections/expiringMap';
 import { UsageTree } from '../collections/usageTree';
 import type { AreaState } from '../store/store';
@@ -23,7 +23,7 @@ const BUSY_REGION_KEPT_MS = MINUTE_MS;
 /** Who watches which region tile, and what each of them has yet to hear. */
 export class Subscriptions {
   private readonly sendQueue = new SendQueue();
-  private readonly feeds = new Map<TileId, RegionFeed>();
+  private readonly feeds = new Map<RegionTileId, RegionFeed>();
   private readonly regionTileUsage = new UsageTree<Connection>();
   private readonly snapshots: Snapshots;
   private readonly unwatched: ExpiringMap<RegionFeed>;
@@ -39,7 +39,7 @@ export class Subscriptions {
     return this.regionTileUsage.total;
   }
 
-  publish(tileId: TileId, state: AreaState): void {
+  publish(tileId: RegionTileId, state: AreaState): void {
     const feed = this.feeds.get(tileId);
     this.snapshots.expire();
     // While the region tile loads, all its subscribers are about to get a snapshot.
@@ -86,7 +86,7 @@ export class Subscriptions {
   }
 
   /** Sends the changes that these region tiles are gathering, without waiting for their gather windows to end. */
-  bringUpToDate(subscriber: Connection, tileIds: readonly TileId[]): void {
+  bringUpToDate(subscriber: Connection, tileIds: readonly RegionTileId[]): void {
     for (const tileId of tileIds) this.feeds.get(tileId)?.bringUpToDate(subscriber);
   }
 
@@ -134,7 +134,7 @@ export class Subscriptions {
     });
   }
 
-  private sendAnswer(subscriber: Connection, tilesBehind: readonly TileId[]): void {
+  private sendAnswer(subscriber: Connection, tilesBehind: readonly RegionTileId[]): void {
     const { now, store, work } = this.context;
     const { peer, answer, addressRange } = subscriber;
     if (!answer) return;
@@ -155,7 +155,7 @@ export class Subscriptions {
     for (const id of answer.endings) peer.send(frameOf({ kind: 'subscribed', now: now(), knownSince, id }));
   }
 
-  private joinFeed(subscriber: Connection, tileId: TileId): RegionFeed {
+  private joinFeed(subscriber: Connection, tileId: RegionTileId): RegionFeed {
     const feed = this.feeds.get(tileId) ?? new RegionFeed(tileId, this.sendQueue);
     feed.add(subscriber);
     if (feed.size > 1) return feed;
@@ -166,7 +166,7 @@ export class Subscriptions {
     return feed;
   }
 
-  private leaveFeed(subscriber: Connection, tileId: TileId): void {
+  private leaveFeed(subscriber: Connection, tileId: RegionTileId): void {
     subscriber.answer?.snapshots.delete(tileId);
     const feed = this.feeds.get(tileId);
     const wasCharged = feed?.chargedSubscriber === subscriber;

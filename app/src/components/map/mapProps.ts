@@ -1,4 +1,4 @@
-import type { Bounds, CellId, LatLng, MapView, TileId, WarningArea, WayOut } from '@cwm/core';
+import type { Bounds, CellId, LatLng, MapView, RegionTileId, WarningArea, WayOut } from '@cwm/core';
 import type { StreetSource } from '../../services/streetsTypes';
 import type { StreetLayer } from '../../store/streets/streetCopy';
 
@@ -41,7 +41,7 @@ export interface WarningMapProps {
   /** Every known area, one per cell. The map mounts only those in view. */
   readonly areas: readonly WarningArea[];
   /** Regions whose areas are known. Everything else lies under a grey veil, so that it does not look clear. */
-  readonly loadedRegionIds: readonly TileId[];
+  readonly loadedRegionIds: readonly RegionTileId[];
   readonly walker: (LatLng & { readonly accuracyM: number }) | null;
   /** Which way the walker faces, in degrees clockwise from north. Null draws a plain dot. */
   readonly headingDeg?: number | null;

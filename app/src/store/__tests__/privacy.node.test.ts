@@ -7,8 +7,8 @@ import {
   HOUR_MS,
   MINUTE_MS,
   SECOND_MS,
-  tileBounds,
-  tileOf,
+  regionTileBounds,
+  regionTileOf,
 } from '@cwm/core';
 import { anywhere, fraction, pointIn } from '../../../../core/src/geo/__tests__/arbitraries';
 import { findPlaces, readRecord } from '../../../test/findPlaces';
@@ -52,10 +52,10 @@ test('two people anywhere in one cell send the same report, apart from the hash'
 test('two people who open the app anywhere in one tile send the same subscription', () =>
   fc.assert(
     fc.asyncProperty(anywhere, spot, spot, async (place, first, second) => {
-      const from = ([x, y]) => framesFrom(pointIn(tileBounds(tileOf(place)), x, y));
+      const from = ([x, y]) => framesFrom(pointIn(regionTileBounds(regionTileOf(place)), x, y));
       const frames = await from(first);
       expect(await from(second)).toEqual(frames);
-      expect(JSON.parse(frames.at(-1)).regionTileIds).toEqual(blockAround(tileOf(place)));
+      expect(JSON.parse(frames.at(-1)).regionTileIds).toEqual(blockAround(regionTileOf(place)));
     }),
     { numRuns: 50 },
   ));

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import { tilesSynced } from '../areas/regionSlice';
+import { regionTilesSynced } from '../areas/regionSlice';
 
 export const storedStatusSchema = z.object({
   /** When alerts were last switched on, or the app opened. An outage is counted from then at the earliest. */
@@ -33,7 +33,7 @@ export const statusSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(tilesSynced, (state, { payload }) => {
+    builder.addCase(regionTilesSynced, (state, { payload }) => {
       if (payload.tileIds.length > 0) state.isOutdated = false;
     }),
 });

@@ -1,9 +1,9 @@
 import {
   blockAround,
   coverageSchema,
-  tileOfCell,
+  regionTileOfCell,
   warningAreaSchema,
-  type TileId,
+  type RegionTileId,
   type WarningArea,
 } from '@cwm/core';
 import { z } from 'zod';
@@ -23,10 +23,10 @@ export type AreaCache = z.infer<typeof areaCacheSchema>;
 
 /** Only the walker's own block, so that the places looked at on the map leave no trace. Their own tile comes first. */
 export function areaCacheOf({ areas, region: { centreTileId, coverage, synced } }: State): AreaCache {
-  const byTile = new Map<TileId, WarningArea[]>(
+  const byTile = new Map<RegionTileId, WarningArea[]>(
     (centreTileId ? blockAround(centreTileId) : []).map((tileId) => [tileId, []]),
   );
-  for (const area of areas) byTile.get(tileOfCell(area.cellId))?.push(area);
+  for (const area of areas) byTile.get(regionTileOfCell(area.cellId))?.push(area);
   const inBlock = [...byTile.values()].flat();
   const isWhole = inBlock.length <= MAX_CACHED_AREAS;
   return {

@@ -1,7 +1,7 @@
 import { CLOCK_SLACK_MS, type AreaOutput } from '@cwm/core';
 import type { Runtime } from '../runtime';
 import { areaRemoved, areasReceived } from './areasSlice';
-import { coverageLost, tilesSynced } from './regionSlice';
+import { coverageLost, regionTilesSynced } from './regionSlice';
 
 /** Sets the clock by the answer to a `subscribe`. False when the areas have gaps, which only a new connection fills. */
 function finishDownload(
@@ -13,7 +13,7 @@ function finishDownload(
   const droppedLiveAreas = getState().region.coverage.expiredBy > runtime.now() + CLOCK_SLACK_MS;
   // It may have been the server's clock that moved, and then `since` means nothing to it.
   const hasGaps = droppedLiveAreas || (since !== undefined && Math.abs(aheadMs) > CLOCK_SLACK_MS);
-  dispatch(hasGaps ? coverageLost() : tilesSynced({ tileIds, now, knownSince }));
+  dispatch(hasGaps ? coverageLost() : regionTilesSynced({ tileIds, now, knownSince }));
   return !hasGaps;
 }
 

@@ -1,4 +1,4 @@
-import { nextCentreTile, type WarningArea } from '@cwm/core';
+import { nextCentreRegionTile, type WarningArea } from '@cwm/core';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectIsTimeGuessed } from '../clock/clock';
 import { selectWalker } from '../position/selectors';
@@ -6,7 +6,7 @@ import type { Effect, Need, Runtime } from '../runtime';
 import type { State } from '../state';
 import { areasExpired, areasReceived } from './areasSlice';
 import { expiredAreasChanged } from './expiredAreasSlice';
-import { centreTileEntered } from './regionSlice';
+import { centreRegionTileEntered } from './regionSlice';
 
 const selectNextExpiry = createSelector([(state: State) => state.areas], (areas) =>
   areas.reduce((earliest, area) => Math.min(earliest, area.expiresAt), Infinity),
@@ -46,7 +46,7 @@ export function followWalker({ getState, dispatch }: Runtime, selectNeedsAreas: 
     if (!selectNeedsAreas(getState())) return;
     const { centreTileId } = getState().region;
     const walker = selectWalker(getState());
-    const next = walker && nextCentreTile(centreTileId, walker);
-    if (next && next !== centreTileId) dispatch(centreTileEntered(next));
+    const next = walker && nextCentreRegionTile(centreTileId, walker);
+    if (next && next !== centreTileId) dispatch(centreRegionTileEntered(next));
   };
 }

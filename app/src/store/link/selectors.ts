@@ -12,7 +12,8 @@ function outageOf({ link }: State, isTurnedAway: boolean): Outage | null {
   return isTurnedAway ? 'busy' : null;
 }
 
-export const selectAreasOutage = (state: State): Outage | null => outageOf(state, state.link.areTilesRefused);
+export const selectAreasOutage = (state: State): Outage | null =>
+  outageOf(state, state.link.areRegionTilesRefused);
 
 export const selectContactsOutage = (state: State): Outage | null =>
   outageOf(state, state.link.areChannelsRefused || state.link.wasRelayRefused);

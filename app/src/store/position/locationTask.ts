@@ -38,8 +38,8 @@ export function runLocationTask(
 ): Effect {
   const task = services.locationTask;
   const noticeChanged = changeWatcher();
-  // What the task was last told. Null when an earlier process told it.
-  let told: LocationTaskOptions['pace'] | 'stop' | null = null;
+  // Null when it was an earlier process that gave it.
+  let lastCommand: LocationTaskOptions['pace'] | 'stop' | null = null;
   let checkedAt: SteadyTime | null = null;
   const startedAt = steadyNow();
 
@@ -59,8 +59,8 @@ export function runLocationTask(
     const { inFront, taskStopped, access } = state.device;
     const isCheckDue = hasElapsed(CHECK_EVERY_MS, checkedAt, steadyNow());
     if (!needs.isWanted) {
-      if (told !== 'stop' || (taskStopped && isCheckDue)) enqueue(() => task.stop());
-      told = 'stop';
+      if (lastCommand !== 'stop' || (taskStopped && isCheckDue)) enqueue(() => task.stop());
+      lastCommand = 'stop';
       return;
     }
     // The task may have died in a pocket or without location access, so it is also started when those change.
@@ -70,19 +70,19 @@ export function runLocationTask(
     const start = (): Promise<void> => task.start({ pace, notice: inFront ? noticeOf(needs) : null });
 
     if (inFront) {
-      if (told !== pace || isNoticeNew) enqueue(start);
+      if (lastCommand !== pace || isNoticeNew) enqueue(start);
       else if (isCheckDue)
         enqueue(async () => (taskStopped || !(await task.isRunning()) ? start() : undefined));
-      told = pace;
+      lastCommand = pace;
       return;
     }
     // Android forgets the service of a task that is changed from a pocket, and after a restart of the app would
     // leave its notice up for good. So a task that will end there, with its share, stays as it is.
     if (!needs.isForAlerts) return;
-    const isSettled = told !== null || hasElapsed(SETTLED_AFTER_MS, startedAt, steadyNow());
+    const isSettled = lastCommand !== null || hasElapsed(SETTLED_AFTER_MS, startedAt, steadyNow());
     // From a pocket only a running task is changed: one started there would lack its service.
-    if (told === pace || !isSettled || taskStopped || access?.background !== 'granted') return;
+    if (lastCommand === pace || !isSettled || taskStopped || access?.background !== 'granted') return;
     enqueue(async () => ((await task.isRunning()) ? start() : undefined));
-    told = pace;
+    lastCommand = pace;
   };
 }

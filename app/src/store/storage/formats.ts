@@ -2,7 +2,7 @@ import {
   meteredDaySchema,
   reportMemorySchema,
   storedContactsSchema,
-  tileIdSchema,
+  regionTileIdSchema,
   type WarningArea,
 } from '@cwm/core';
 import { getStoredState } from 'redux-persist';
@@ -48,8 +48,8 @@ const userSchema = z.union([
     version: z.literal([3, FORMAT_VERSION]),
     ...inEveryFormat,
     clockOffsetMs: z.number(),
-    centreTileId: tileIdSchema.nullable(),
-    lastViewedTileId: tileIdSchema.nullable().default(null),
+    centreTileId: regionTileIdSchema.nullable(),
+    lastViewedTileId: regionTileIdSchema.nullable().default(null),
     isOsmAccepted: z.boolean().default(false),
     meteredStreets: meteredDaySchema.nullable().catch(null),
     reports: z.undefined().optional(),
@@ -58,7 +58,7 @@ const userSchema = z.union([
     .object({
       version: z.literal(2),
       ...inEveryFormat,
-      sync: z.object({ centreTileId: tileIdSchema.nullable(), clockOffsetMs: z.number() }),
+      sync: z.object({ centreTileId: regionTileIdSchema.nullable(), clockOffsetMs: z.number() }),
       lastViewedTileId: z.null().default(null),
       // From here they move to secure storage.
       reports: reportMemorySchema,

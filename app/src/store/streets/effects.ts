@@ -7,7 +7,7 @@ import {
   type StreetNeeds,
   type StreetOutput,
   type StreetsMachine,
-  type TileAnswer,
+  type StreetTileAnswer,
 } from '@cwm/core';
 import { isSameRecord } from '../changes';
 import type { Effect, Runtime } from '../runtime';
@@ -19,7 +19,7 @@ import { streetsSummaryChanged, type StreetsSummary } from './streetsSlice';
 
 /** In steps, so that not every tile redraws the screen. */
 const PROGRESS_STEP = 5;
-const NO_ANSWER: TileAnswer = { is: 'failed', receivedBytes: 0 };
+const NO_ANSWER: StreetTileAnswer = { is: 'failed', receivedBytes: 0 };
 
 function nextSummary(before: StreetsSummary, machine: StreetsMachine, copy: StreetCopy): StreetsSummary {
   const status = streetsStatusOf(machine);

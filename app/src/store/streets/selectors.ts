@@ -19,7 +19,7 @@ export function selectStreetNeeds(state: State, config: AppConfig, isOverAllowan
     // Not merely in front: iOS ends an app from its switcher without a word.
     isAppActive: device.isActive,
     view: device.isActive ? streets.view : null,
-    home: region.centreTileId,
+    walkerRegion: region.centreTileId,
     walker: selectWalker(state),
     canLocate: selectLocationProblem(state) === null,
     isReporting: streets.isReporting,

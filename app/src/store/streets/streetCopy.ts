@@ -2,14 +2,14 @@ import {
   rangeOver,
   streetTileNamed,
   streetTileNamesIn,
-  tilesToForget,
+  streetTilesToForget,
   zoomsToDraw,
   type Keeping,
-  type KeptTile,
-  type KeptTiles,
+  type KeptStreetTile,
+  type KeptStreetTiles,
   type MapView,
   type PhoneTime,
-  type TileAnswer,
+  type StreetTileAnswer,
 } from '@cwm/core';
 import type { StreetsService } from '../../services/streetsTypes';
 
@@ -25,9 +25,9 @@ export interface StreetLayer {
 
 /** What the device holds, and how much of it the map has been told of. */
 export interface StreetCopy {
-  kept(): KeptTiles;
+  kept(): KeptStreetTiles;
   bytes(): number;
-  fetch(name: string, signal: AbortSignal): Promise<TileAnswer>;
+  fetch(name: string, signal: AbortSignal): Promise<StreetTileAnswer>;
   /** Lists the files anew, since the system may have cleared some, and deletes those that are not to be kept. */
   tidy(keeping: Keeping, now: PhoneTime): Promise<void>;
   erase(): Promise<void>;
@@ -36,11 +36,11 @@ export interface StreetCopy {
 }
 
 export function createStreetCopy(service: StreetsService): StreetCopy {
-  let kept = new Map<string, KeptTile>();
-  let shown = new Map<string, KeptTile>();
+  let kept = new Map<string, KeptStreetTile>();
+  let shown = new Map<string, KeptStreetTile>();
   let bytes = 0;
   /** By zoom: the pictures that have come since the map last read it. */
-  const unshown = new Map<number, Map<string, KeptTile>>();
+  const unshown = new Map<number, Map<string, KeptStreetTile>>();
   const revisions = new Map<number, number>();
 
   function revise(zoom: number): void {
@@ -48,7 +48,7 @@ export function createStreetCopy(service: StreetsService): StreetCopy {
     revisions.set(zoom, (revisions.get(zoom) ?? 0) + 1);
   }
 
-  function hold(tiles: Map<string, KeptTile>): void {
+  function hold(tiles: Map<string, KeptStreetTile>): void {
     kept = tiles;
     shown = new Map(tiles);
     bytes = [...tiles.values()].reduce((sum, tile) => sum + tile.bytes, 0);
@@ -71,7 +71,7 @@ export function createStreetCopy(service: StreetsService): StreetCopy {
 
     async tidy(keeping, now) {
       const listed = await service.list();
-      const unwanted = tilesToForget(listed, keeping, now);
+      const unwanted = streetTilesToForget(listed, keeping, now);
       unwanted.forEach((name) => listed.delete(name));
       hold(listed);
       if (unwanted.length > 0) await service.forget(unwanted);

@@ -6,10 +6,10 @@ import {
   cellIdSchema,
   cellOf,
   centreOf,
-  nextCentreTile,
-  tileBounds,
-  tileIdSchema,
-  tileOf,
+  nextCentreRegionTile,
+  regionTileBounds,
+  regionTileIdSchema,
+  regionTileOf,
 } from '../grid';
 import { anywhere, between, fraction, pointIn } from './arbitraries';
 
@@ -37,7 +37,7 @@ test('distance and bearing undo destination', () => {
 
 test('the grid names places as the protocol says', () => {
   expect(cellOf({ lat: 0, lng: 0 })).toBe('40000:80000');
-  expect(tileOf({ lat: 0, lng: 0 })).toBe('1000:2000');
+  expect(regionTileOf({ lat: 0, lng: 0 })).toBe('1000:2000');
   expect(cellOf({ lat: 0, lng: 180 })).toBe('40000:0');
   expect(cellOf({ lat: 90, lng: -180 })).toBe('79999:0');
 });
@@ -51,7 +51,7 @@ test('a cell is 248 to 253 m each way and lies in its tile', () => {
       expect(widthM).toBeGreaterThan(247.5);
       expect(widthM).toBeLessThan(253.5);
       expect(distanceM(point, centre)).toBeLessThan(178.5);
-      expect(tileOf(centre)).toBe(tileOf(point));
+      expect(regionTileOf(centre)).toBe(regionTileOf(point));
     }),
     many,
   );
@@ -77,30 +77,30 @@ test('the subscribed block holds every area within 3 km, even 1 km outside the c
   const step = (maxM) => fc.tuple(between(0, 360), fc.oneof(between(0, maxM), fc.constant(maxM)));
   fc.assert(
     fc.property(anywhere, onEdges, onEdges, step(1200), step(3000), (place, x, y, walk, reach) => {
-      const walker = destination(pointIn(tileBounds(tileOf(place)), x, y), ...walk);
-      const block = blockAround(nextCentreTile(tileOf(place), walker));
+      const walker = destination(pointIn(regionTileBounds(regionTileOf(place)), x, y), ...walk);
+      const block = blockAround(nextCentreRegionTile(regionTileOf(place), walker));
       expect(block).toHaveLength(9);
       // An area is filed under its cell, whose centre may be 100 m further off than the circle's.
-      expect(block).toContain(tileOf(destination(walker, reach[0], reach[1] + 100)));
+      expect(block).toContain(regionTileOf(destination(walker, reach[0], reach[1] + 100)));
     }),
     many,
   );
 });
 
 test('a block at the pole has only real tiles', () => {
-  const block = blockAround(tileOf({ lat: 90, lng: 10 }));
-  expect(block.filter((id) => tileIdSchema.safeParse(id).success)).toHaveLength(6);
+  const block = blockAround(regionTileOf({ lat: 90, lng: 10 }));
+  expect(block.filter((id) => regionTileIdSchema.safeParse(id).success)).toHaveLength(6);
 });
 
 test('the centre tile is kept until the walker is 1 km outside it', () => {
   fc.assert(
     fc.property(anywhere, fc.constantFrom('north', 'east'), (place, side) => {
-      const tile = tileOf(place);
-      const bounds = tileBounds(tile);
+      const tile = regionTileOf(place);
+      const bounds = regionTileBounds(tile);
       const edge = side === 'north' ? pointIn(bounds, 0.5, 1) : pointIn(bounds, 1, 0.5);
       const outside = (metres) => destination(edge, side === 'north' ? 0 : 90, metres);
-      expect(nextCentreTile(tile, outside(990))).toBe(tile);
-      expect(nextCentreTile(tile, outside(1010))).toBe(tileOf(outside(1010)));
+      expect(nextCentreRegionTile(tile, outside(990))).toBe(tile);
+      expect(nextCentreRegionTile(tile, outside(1010))).toBe(regionTileOf(outside(1010)));
     }),
   );
 });

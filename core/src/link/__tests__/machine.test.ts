@@ -103,7 +103,7 @@ test('whatever came before, a wanted link is live within 20 s of the server answ
       }
       expect(linkViewOf(it.machine)).toMatchObject({
         status: 'live',
-        areTilesRefused: false,
+        areRegionTilesRefused: false,
         areChannelsRefused: false,
       });
     }),

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { destination, tileOf } from '../../geo';
+import { destination, regionTileOf } from '../../geo';
 import { HOUR_MS } from '../../time';
 import {
   advanceStreets,
@@ -7,7 +7,7 @@ import {
   streetsAtStart,
   streetsStatusOf,
   streetTileNamesIn,
-  tilesToForget,
+  streetTilesToForget,
 } from '..';
 
 const at = (km) => {
@@ -16,7 +16,7 @@ const at = (km) => {
   const bounds = { south: lat - 0.1, north: lat + 0.1, west: lng - 0.06, east: lng + 0.06 };
   return {
     walker,
-    home: tileOf(walker),
+    walkerRegion: regionTileOf(walker),
     view: { ...bounds, zoom: 12, isFollowing: true },
     isAppActive: true,
   };
@@ -72,7 +72,7 @@ function rig() {
     if (hasSucceeded && chore.type === 'erase') {
       kept.clear();
       state.erasedAtReset = chore.clearCount;
-    } else if (hasSucceeded) tilesToForget(kept, chore.keeping, 1).forEach((name) => kept.delete(name));
+    } else if (hasSucceeded) streetTilesToForget(kept, chore.keeping, 1).forEach((name) => kept.delete(name));
     feed({ type: 'choreEnded', hasSucceeded });
   }
 
@@ -123,9 +123,9 @@ test('whatever happens, files are never tidied under a request, no kept tile is 
         }
       }
       const { kept, needs, state } = streets;
-      expect(streetTileNamesIn(levelsFor(needs.view, needs.home)).filter((name) => !kept.has(name))).toEqual(
-        [],
-      );
+      expect(
+        streetTileNamesIn(levelsFor(needs.view, needs.walkerRegion)).filter((name) => !kept.has(name)),
+      ).toEqual([]);
       expect([streetsStatusOf(state.machine).is, state.erasedAtReset]).toEqual(['settled', needs.clearCount]);
     }),
   );

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { blockAround, centreOf, destination, tileBounds, tileOf } from '../../geo';
+import { blockAround, centreOf, destination, regionTileBounds, regionTileOf } from '../../geo';
 import {
   forbidsWholeRegions,
   KEEP_STREETS_MS,
@@ -14,12 +14,12 @@ import {
   streetTileName,
   streetTileUrl,
   tilesIn,
-  tilesToForget,
+  streetTilesToForget,
   zoomsToDraw,
 } from '..';
 
 const HOME = { lat: 37.7665, lng: -122.4475 };
-const REGION = tileOf(HOME);
+const REGION = regionTileOf(HOME);
 const between = (min, max) => fc.double({ min, max, noNaN: true });
 const anywhere = fc.record({ lat: between(-84, 84), lng: fc.oneof(between(-180, 180), between(179.9, 180)) });
 
@@ -49,10 +49,10 @@ test('tiles are numbered as in a tile URL', () => {
 
 test('no level has more than 1,024 tiles, at any latitude', () => {
   for (let lat = -89.99; lat < 90; lat += 0.09) {
-    const region = tileOf({ lat, lng: lat * 2 });
+    const region = regionTileOf({ lat, lng: lat * 2 });
     expect(tilesIn(levelOf(region, lastZoomOf(region))).length).toBeLessThanOrEqual(1024);
   }
-  expect([0, 52.5, 60, 70, 78].map((lat) => lastZoomOf(tileOf({ lat, lng: 13 })))).toEqual([
+  expect([0, 52.5, 60, 70, 78].map((lat) => lastZoomOf(regionTileOf({ lat, lng: 13 })))).toEqual([
     16, 16, 15, 15, 14,
   ]);
 });
@@ -81,9 +81,9 @@ test('A18: the requests are the same from anywhere in a region, corners included
       anyZoom,
       fc.boolean(),
       (place, up, across, pushed, zoom, isFollowing) => {
-        const home = tileOf(place);
-        const { south, west, north, east } = tileBounds(home);
-        const middle = centreOf(tileBounds(home));
+        const home = regionTileOf(place);
+        const { south, west, north, east } = regionTileBounds(home);
+        const middle = centreOf(regionTileBounds(home));
         const walker = { lat: south + up * (north - south), lng: west + across * (east - west) };
         const northing = mercator(walker.lat) - (pushed * 844 * 2 * Math.PI) / (256 * 2 ** zoom);
         const view = { ...viewOn({ ...walker, lat: latOfMercator(northing) }, zoom), isFollowing };
@@ -97,11 +97,13 @@ test('A18: the requests are the same from anywhere in a region, corners included
 });
 
 describe('at a border, the next region is fetched', () => {
-  const walker = { ...HOME, lng: tileBounds(REGION).east - 0.001 };
+  const walker = { ...HOME, lng: regionTileBounds(REGION).east - 0.001 };
   const eastward = (metres, isFollowing) => ({ ...viewOn(destination(walker, 90, metres), 15), isFollowing });
 
   test('once the user has moved the map there', () => {
-    expect(regionToFetch(eastward(1000, false), REGION, walker)).toBe(tileOf(destination(walker, 90, 1000)));
+    expect(regionToFetch(eastward(1000, false), REGION, walker)).toBe(
+      regionTileOf(destination(walker, 90, 1000)),
+    );
   });
 
   test.each([
@@ -121,11 +123,11 @@ test('what is wanted fills the view, and only tiles wider than a region come out
       const z = Math.min(...levels.map((level) => level.z));
       const names = new Set(namesIn(...levels));
       expect(namesIn(rangeOver(view, z)).filter((name) => !names.has(name))).toEqual([]);
-      const { west, east } = tileBounds(tileOf(place));
+      const { west, east } = regionTileBounds(regionTileOf(place));
       for (const level of levels.filter((each) => 360 / 2 ** each.z < (east - west) * 0.98)) {
         const x = (level.left + level.right + 1) / 2 / 2 ** level.z;
         const y = (level.top + level.bottom + 1) / 2 / 2 ** level.z;
-        const region = tileOf({ lng: x * 360 - 180, lat: latOfMercator((0.5 - y) * 2 * Math.PI) });
+        const region = regionTileOf({ lng: x * 360 - 180, lat: latOfMercator((0.5 - y) * 2 * Math.PI) });
         expect(level).toEqual(levelOf(region, level.z));
       }
     }),
@@ -151,7 +153,7 @@ describe('keeping', () => {
   const streetsAt = (km, zoom = 15) => namesIn(...levelsFor(viewOn(destination(HOME, 0, 1000 * km), zoom)));
   const [home, work] = [streetsAt(0), streetsAt(50)];
   const forgotten = (kept, { now = 1, ...keeping } = {}) =>
-    tilesToForget(kept, { wanted: [], home: REGION, roomBytes: Infinity, ...keeping }, now);
+    streetTilesToForget(kept, { wanted: [], walkerRegion: REGION, roomBytes: Infinity, ...keeping }, now);
   const visited = (...kms) =>
     new Map(kms.flatMap((km, turn) => [...holding(streetsAt(km), { savedAt: 10 * (turn + 1) })]));
 
@@ -165,7 +167,7 @@ describe('keeping', () => {
     const kept = visited(0, 50, 100, 150);
     forgotten(kept).forEach((name) => kept.delete(name));
     const wholeRegionsAt = (km, z) =>
-      blockAround(tileOf(destination(HOME, 0, 1000 * km))).filter((region) =>
+      blockAround(regionTileOf(destination(HOME, 0, 1000 * km))).filter((region) =>
         namesIn(levelOf(region, z)).every((name) => kept.has(name)),
       ).length;
     expect([0, 50, 100, 150].map((km) => wholeRegionsAt(km, 14))).toEqual([9, 0, 3, 9]);
@@ -181,8 +183,8 @@ describe('keeping', () => {
   });
 
   test("a region that goes takes its sharp tiles along the block's border with it", () => {
-    const beyond = { ...HOME, lat: centreOf(tileBounds(REGION)).lat - 0.18 };
-    const other = namesIn(levelOf(tileOf(beyond), 15));
+    const beyond = { ...HOME, lat: centreOf(regionTileBounds(REGION)).lat - 0.18 };
+    const other = namesIn(levelOf(regionTileOf(beyond), 15));
     expect(forgotten(holding([...home, ...other]), { now: 2 * KEEP_STREETS_MS })).toEqual(other);
   });
 

@@ -1,4 +1,10 @@
-import { cellIdSchema, createLocalPushGateway, tileOfCell, type Category, type RelayType } from '@cwm/core';
+import {
+  cellIdSchema,
+  createLocalPushGateway,
+  regionTileOfCell,
+  type Category,
+  type RelayType,
+} from '@cwm/core';
 import type { Caps } from '../../caps';
 import { secureRandomness } from '../../secureRandomness';
 import { MemoryStore } from '../../store/memoryStore';
@@ -13,7 +19,7 @@ export const cell = (index: number) =>
   cellIdSchema.parse(`${40_000 + Math.floor(index / 40)}:${40_000 + (index % 40)}`);
 /** No two of these touch. The first 400 lie in the first region tile. */
 export const loneCell = (index: number) => cell(80 * Math.floor(index / 20) + 2 * (index % 20));
-export const tile = (index: number) => tileOfCell(cell(1600 * index));
+export const tile = (index: number) => regionTileOfCell(cell(1600 * index));
 export const times = <Item>(length: number, make: (index: number) => Item) =>
   Array.from({ length }, (_, at) => make(at));
 export const hex = (index: number) => index.toString(16).padStart(64, 'a0');

@@ -1,13 +1,13 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
 import { WebSocket } from 'ws';
-import { cellOf, tileOfCell, WIRE_LIMITS } from '@cwm/core';
+import { cellOf, regionTileOfCell, WIRE_LIMITS } from '@cwm/core';
 import { from, LiveClient, startOnLoopback, until } from '../../__tests__/liveClient';
 import { loneCell } from '../../hub/__tests__/testHub';
 import type { RunningServer, ServerOptions } from '../../index';
 
 const CELL = cellOf({ lat: 52.52, lng: 13.405 });
-const TILE = tileOfCell(CELL);
+const TILE = regionTileOfCell(CELL);
 let server: RunningServer;
 
 const start = async (options?: Partial<ServerOptions>) => (server = await startOnLoopback(options)).url;

@@ -1,4 +1,4 @@
-import { cellOf, distanceM, tileBounds, tileOf } from '@cwm/core';
+import { cellOf, distanceM, regionTileBounds, regionTileOf } from '@cwm/core';
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import { useColorScheme } from 'react-native';
 import { darkTheme } from '../../../theme/theme';
@@ -102,7 +102,7 @@ test('shapes are closed rings with longitude first', async () => {
   await open({
     areas: [areaAt('a', HOME, 3)],
     outlinedCellId: cellOf(HOME),
-    loadedRegionIds: [tileOf(HOME)],
+    loadedRegionIds: [regionTileOf(HOME)],
   });
   const [circle] = rings('zone-3');
   expect(circle.at(-1)).toEqual(circle[0]);
@@ -110,7 +110,7 @@ test('shapes are closed rings with longitude first', async () => {
     new Set([400]),
   );
   expect(rings('outlined-cell')).toMatchObject([{ length: 5 }]);
-  const { west, south } = tileBounds(tileOf(HOME));
+  const { west, south } = regionTileBounds(regionTileOf(HOME));
   expect(rings('veil').flat()).toContainEqual([expect.closeTo(west, 5), expect.closeTo(south, 5)]);
 });
 

@@ -1,4 +1,4 @@
-import { blockAround, cellOf, destination, tileOf } from '@cwm/core';
+import { blockAround, cellOf, destination, regionTileOf } from '@cwm/core';
 
 export const HOME = { lat: 37.7665, lng: -122.4475 };
 export const SIZE = { width: 390, height: 844 };
@@ -44,7 +44,7 @@ export const mapProps = (changes) => ({
   focus: { ...HOME, zoom: 15 },
   insets: { top: 0, bottom: 0 },
   areas: [],
-  loadedRegionIds: blockAround(tileOf(HOME)),
+  loadedRegionIds: blockAround(regionTileOf(HOME)),
   walker: { ...HOME, accuracyM: 20 },
   contacts: [],
   outlinedCellId: null,

@@ -4,8 +4,8 @@ import {
   destination,
   distanceM,
   MAX_MAP_LAT,
-  tileBounds,
-  tileOf,
+  regionTileBounds,
+  regionTileOf,
   wrapLng,
 } from '@cwm/core';
 import fc from 'fast-check';
@@ -141,18 +141,20 @@ describe('the veil', () => {
   test('covers a place once if its tile is not loaded, and otherwise not at all', () => {
     const steps = fc.tuple(bearings, between(0, 40_000));
     check(inland, steps, fc.array(steps, { minLength: 30 }), fraction, (walker, away, samples, share) => {
-      const blocks = [walker, destination(walker, ...away)].flatMap((place) => blockAround(tileOf(place)));
+      const blocks = [walker, destination(walker, ...away)].flatMap((place) =>
+        blockAround(regionTileOf(place)),
+      );
       const loaded = blocks.slice(0, Math.ceil(share * blocks.length));
       const veil = veilAround(loaded);
       const places = [
         ...samples.map((step) => destination(walker, ...step)),
-        ...blocks.map(tileBounds).map(centreOf),
+        ...blocks.map(regionTileBounds).map(centreOf),
       ];
       for (const place of places) {
-        const isLoaded = loaded.some((id) => holds(tileBounds(id), place));
+        const isLoaded = loaded.some((id) => holds(regionTileBounds(id), place));
         expect(veil.filter((patch) => holds(patch, place))).toHaveLength(isLoaded ? 0 : 1);
       }
-      const total = [...veil, ...[...new Set(loaded)].map(tileBounds)].reduce(
+      const total = [...veil, ...[...new Set(loaded)].map(regionTileBounds)].reduce(
         (sum, part) => sum + size(part),
         0,
       );
@@ -163,7 +165,7 @@ describe('the veil', () => {
 
   test('leaves a block open that runs off the top of the map', () => {
     const edge = { lat: 85.04, lng: 10 };
-    const veil = veilAround(blockAround(tileOf(edge)));
+    const veil = veilAround(blockAround(regionTileOf(edge)));
     expect(veil.filter((patch) => holds(patch, edge))).toEqual([]);
     expect(veil.filter((patch) => holds(patch, { lat: 85.04, lng: 60 }))).toHaveLength(1);
   });

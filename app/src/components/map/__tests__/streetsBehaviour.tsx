@@ -1,4 +1,12 @@
-import { centreOf, destination, rangeOver, streetTileUrl, tileBounds, tileOf, tilesIn } from '@cwm/core';
+import {
+  centreOf,
+  destination,
+  rangeOver,
+  streetTileUrl,
+  regionTileBounds,
+  regionTileOf,
+  tilesIn,
+} from '@cwm/core';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
@@ -13,7 +21,7 @@ import { HOME, SIZE } from './fixtures';
 import { wait } from './phoneMap';
 
 const TILE_URL = 'http://127.0.0.1:2/{z}/{x}/{y}.png';
-const MIDDLE = centreOf(tileBounds(tileOf(HOME)));
+const MIDDLE = centreOf(regionTileBounds(regionTileOf(HOME)));
 const folder = () => new Directory(Paths.cache, 'streets');
 const askedUrls = () => fetch.mock.calls.splice(0).map(([url]) => url);
 

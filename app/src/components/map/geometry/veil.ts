@@ -1,4 +1,4 @@
-import { MAX_MAP_LAT, tileBounds, type Bounds, type TileId } from '@cwm/core';
+import { MAX_MAP_LAT, regionTileBounds, type Bounds, type RegionTileId } from '@cwm/core';
 
 // Apple's map draws an edge the short way round the world, so no patch may span half of it.
 const MAX_PATCH_DEGREES = 120;
@@ -16,9 +16,9 @@ function patches({ south, west, north, east }: Bounds): Bounds[] {
  * Rectangles that cover the whole map except the given regions, without overlap and within ±180.
  * It does not depend on the view, so no fling is fast enough to show unloaded ground as clear.
  */
-export function veilAround(loadedRegionIds: readonly TileId[]): Bounds[] {
+export function veilAround(loadedRegionIds: readonly RegionTileId[]): Bounds[] {
   const regions = loadedRegionIds
-    .map(tileBounds)
+    .map(regionTileBounds)
     .filter(({ south, north }) => north > -MAX_MAP_LAT && south < MAX_MAP_LAT)
     .sort((a, b) => a.south - b.south || a.west - b.west);
   const gaps: Bounds[] = [];

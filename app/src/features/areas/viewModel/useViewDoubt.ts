@@ -1,7 +1,7 @@
 import { regionsCover, type Bounds } from '@cwm/core';
 import { useAppSelector } from '../../../hooks/useRuntime';
 import { t } from '../../../locales/i18n';
-import { selectWantedTileIds } from '../../../store/needs';
+import { selectWantedRegionTileIds } from '../../../store/needs';
 import { selectAreasOutage } from '../../../store/link/selectors';
 import type { State } from '../../../store/state';
 
@@ -13,9 +13,9 @@ export const describeViewDoubt = (doubt: ViewDoubt): string =>
 
 function selectViewDoubt(state: State, view: Bounds): ViewDoubt | null {
   if (selectAreasOutage(state)) return 'offline';
-  const wanted = selectWantedTileIds(state);
+  const wanted = selectWantedRegionTileIds(state);
   if (wanted.length > 0 && !regionsCover(wanted, view)) return 'notLoaded';
-  const isLoaded = wanted.length > 0 && regionsCover(state.region.loadedTileIds, view);
+  const isLoaded = wanted.length > 0 && regionsCover(state.region.loadedRegionTileIds, view);
   return isLoaded && state.link.status === 'live' ? null : 'loading';
 }
 

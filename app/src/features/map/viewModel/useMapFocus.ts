@@ -1,4 +1,4 @@
-import { centreOf, regionView, tileBounds, type LatLng } from '@cwm/core';
+import { centreOf, regionView, regionTileBounds, type LatLng } from '@cwm/core';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import type { MapFocus } from '../../../components/map/mapProps';
 import { useRuntime } from '../../../hooks/useRuntime';
@@ -40,7 +40,7 @@ function firstFocus(state: State): MapFocus {
   const { lastViewedTileId, centreTileId } = state.region;
   const regionId = lastViewedTileId ?? (selectLocationProblem(state) ? null : centreTileId);
   return regionId
-    ? { ...centreOf(tileBounds(regionId)), zoom: TOWN_ZOOM }
+    ? { ...centreOf(regionTileBounds(regionId)), zoom: TOWN_ZOOM }
     : regionView(state.device.locale.region);
 }
 

@@ -2,16 +2,16 @@ import {
   blockAround,
   centreOf,
   regionsCover,
-  tileOf,
+  regionTileOf,
   type Bounds,
   type MapView,
-  type TileId,
+  type RegionTileId,
 } from '@cwm/core';
 import { useCallback, useEffect, useState } from 'react';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
 import { regionViewed, regionViewedWithoutLocation } from '../../../store/areas/regionSlice';
-import { selectShownTileIds } from '../../../store/areas/selectors';
-import { selectWantedTileIds } from '../../../store/needs';
+import { selectShownRegionTileIds } from '../../../store/areas/selectors';
+import { selectWantedRegionTileIds } from '../../../store/needs';
 import { selectLocationProblem } from '../../../store/device/selectors';
 import { selectAreasOutage } from '../../../store/link/selectors';
 
@@ -26,7 +26,7 @@ interface ViewedRegion {
   readonly onViewChange: (view: MapView) => void;
   readonly onViewPassing: (bounds: Bounds) => void;
   /** The regions that the map does not grey out. */
-  readonly shownRegionIds: readonly TileId[];
+  readonly shownRegionIds: readonly RegionTileId[];
   /** Part of the view is grey, and is not about to load. */
   readonly partlyUnloaded: boolean;
 }
@@ -37,8 +37,8 @@ export function useViewedRegion(following: boolean): ViewedRegion {
   const [view, setView] = useState<MapView | null>(null);
   const [passing, setPassing] = useState<Bounds | null>(null);
   const walkerRegionId = useAppSelector((state) => state.region.centreTileId);
-  const wantedRegionIds = useAppSelector(selectWantedTileIds);
-  const shownRegionIds = useAppSelector(selectShownTileIds);
+  const wantedRegionIds = useAppSelector(selectWantedRegionTileIds);
+  const shownRegionIds = useAppSelector(selectShownRegionTileIds);
   const expectedRegionIds = useAppSelector(selectAreasOutage) ? shownRegionIds : wantedRegionIds;
   const lacksLocation = useAppSelector(selectLocationProblem) !== null;
   const isBrowsing = lacksLocation || !following;
@@ -46,12 +46,13 @@ export function useViewedRegion(following: boolean): ViewedRegion {
   // Looking around inside the walker's block sends nothing, so it cannot narrow down where they are.
   const isElsewhere =
     view && isBrowsing && !regionsCover(walkerRegionId ? blockAround(walkerRegionId) : [], view);
-  const viewedRegionId = isElsewhere ? tileOf(centreOf(view)) : null;
+  const viewedRegionId = isElsewhere ? regionTileOf(centreOf(view)) : null;
   useEffect(() => {
     dispatch(regionViewed(viewedRegionId));
   }, [viewedRegionId, dispatch]);
 
-  const regionIdToKeep = lacksLocation && view && view.zoom >= PLACE_ZOOM ? tileOf(centreOf(view)) : null;
+  const regionIdToKeep =
+    lacksLocation && view && view.zoom >= PLACE_ZOOM ? regionTileOf(centreOf(view)) : null;
   useEffect(() => {
     if (regionIdToKeep) dispatch(regionViewedWithoutLocation(regionIdToKeep));
   }, [regionIdToKeep, dispatch]);

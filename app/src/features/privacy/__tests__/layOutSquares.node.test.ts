@@ -1,4 +1,4 @@
-import { blockAround, cellBounds, cellOf, destination, tileBounds, tileOf } from '@cwm/core';
+import { blockAround, cellBounds, cellOf, destination, regionTileBounds, regionTileOf } from '@cwm/core';
 import fc from 'fast-check';
 import { layOutSquares } from '../viewModel/layOutSquares';
 
@@ -16,7 +16,11 @@ const holds = (square, { left, top }) =>
 test('anywhere, the nine regions fill the picture and the walker is in their own', () =>
   fc.assert(
     fc.property(inhabited, (place) => {
-      const { squares, walker } = layOutSquares(blockAround(tileOf(place)).map(tileBounds), [], place);
+      const { squares, walker } = layOutSquares(
+        blockAround(regionTileOf(place)).map(regionTileBounds),
+        [],
+        place,
+      );
       const whole = { left: 0, top: 0, width: 1, height: 1 };
       for (const square of squares) {
         const farCorner = { left: square.left + square.width, top: square.top + square.height };

@@ -1,6 +1,6 @@
-import { blockAround, cellBounds, cellsAround, forbidsWholeRegions, tileBounds } from '@cwm/core';
+import { blockAround, cellBounds, cellsAround, forbidsWholeRegions, regionTileBounds } from '@cwm/core';
 import { useAppSelector, useRuntime } from '../../../hooks/useRuntime';
-import { selectWantedTileIds } from '../../../store/needs';
+import { selectWantedRegionTileIds } from '../../../store/needs';
 import { selectChannels, selectContacts } from '../../../store/contacts/selectors';
 import { MAX_FAILURES } from '../../../store/failures/failuresSlice';
 import { selectWalker } from '../../../store/position/selectors';
@@ -27,7 +27,7 @@ export function usePrivacyFacts(): PrivacyFacts {
   const { serverUrl, tileUrl, edition } = useRuntime().config;
   const walker = useAppSelector(selectWalker);
   // The walker's own block comes first, and its centre leads it.
-  const [centre] = useAppSelector(selectWantedTileIds);
+  const [centre] = useAppSelector(selectWantedRegionTileIds);
   const cellId = useAppSelector(selectOwnCell);
   return {
     serverHost: new URL(serverUrl).host,
@@ -36,7 +36,11 @@ export function usePrivacyFacts(): PrivacyFacts {
     isBrowser: edition !== 'phone',
     mostFailures: MAX_FAILURES,
     regions: centre
-      ? layOutSquares([tileBounds(centre), ...blockAround(centre).slice(1).map(tileBounds)], [], walker)
+      ? layOutSquares(
+          [regionTileBounds(centre), ...blockAround(centre).slice(1).map(regionTileBounds)],
+          [],
+          walker,
+        )
       : null,
     cells:
       cellId &&

@@ -23,7 +23,7 @@ export function useStreets(view: MapView | null, isWithWalker: boolean, isReport
   const isUnavailable = useAppSelector((state) => state.streets.summary.isUnavailable);
   const allowanceNotice = useAllowanceNotice(view !== null);
   // An open detail can take the map beyond the walker's nine regions, though the user has not moved it.
-  const isFollowing = useAppSelector((state) => isWithWalker && state.region.viewedTileId === null);
+  const isFollowing = useAppSelector((state) => isWithWalker && state.region.viewedRegionTileId === null);
   const isOffline = useAppSelector(selectAreasOutage) === 'offline';
 
   useEffect(() => {

@@ -1,4 +1,4 @@
-import { cellOf, destination, MINUTE_MS, SECOND_MS, tileOf, blockAround } from '@cwm/core';
+import { cellOf, destination, MINUTE_MS, SECOND_MS, regionTileOf, blockAround } from '@cwm/core';
 import { pairPhones } from '../../../../test/pairPhones';
 import { HOME, pass } from '../../../../test/world';
 import { selectAreas } from '../../areas/selectors';
@@ -67,7 +67,7 @@ export async function beginEvening(world, check) {
     };
     await pass();
     const subscribe = () =>
-      socket.send(JSON.stringify({ kind: 'subscribe', regionTileIds: blockAround(tileOf(HOME)) }));
+      socket.send(JSON.stringify({ kind: 'subscribe', regionTileIds: blockAround(regionTileOf(HOME)) }));
     subscribe();
     evening.keepObserving = subscribe;
   }

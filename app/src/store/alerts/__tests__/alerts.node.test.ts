@@ -6,8 +6,8 @@ import {
   MINUTE_MS,
   PrecisePosition,
   SECOND_MS,
-  tileBounds,
-  tileOf,
+  regionTileBounds,
+  regionTileOf,
 } from '@cwm/core';
 import { HOME, pass, rest, setUpWorld, southOfEdge } from '../../../../test/world';
 import { selectAreas } from '../../areas/selectors';
@@ -61,7 +61,7 @@ test('refreshes, a reconnect and a restart bring no second alert within 20 minut
 });
 
 test('an area on a region-tile border is one area and one alert', async () => {
-  const border = { lat: tileBounds(tileOf(HOME)).north, lng: HOME.lng };
+  const border = { lat: regionTileBounds(regionTileOf(HOME)).north, lng: HOME.lng };
   const phone = await world.phone({ alertsOn: true }, { position: destination(border, 180, 50) });
   world.server.report(cellOf(destination(border, 0, 1)), 'fight');
   for (const bearing of [0, 180, 0]) {

@@ -1,4 +1,4 @@
-import { centreOf, destination, HOUR_MS, MINUTE_MS, SECOND_MS, tileBounds } from '@cwm/core';
+import { centreOf, destination, HOUR_MS, MINUTE_MS, SECOND_MS, regionTileBounds } from '@cwm/core';
 import fc from 'fast-check';
 import { HOME, pass, setUpWorld } from '../../../../test/world';
 import { selectIsUpToDate } from '../selectors';
@@ -72,7 +72,7 @@ test('whatever happens in between, a phone that has just heard from the server h
       await pass(SECOND_MS);
       const newcomer = await world.phone(
         {},
-        { position: centreOf(tileBounds(phone.state().region.centreTileId)) },
+        { position: centreOf(regionTileBounds(phone.state().region.centreTileId)) },
       );
       expect(selectIsUpToDate(phone.state())).toBe(true);
       expect(phone.state().areas).toEqual(expect.arrayContaining(newcomer.state().areas));

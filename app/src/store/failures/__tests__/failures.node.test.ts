@@ -1,4 +1,4 @@
-import { cellOf, HOUR_MS, MINUTE_MS, SECOND_MS, tileOf } from '@cwm/core';
+import { cellOf, HOUR_MS, MINUTE_MS, SECOND_MS, regionTileOf } from '@cwm/core';
 import { HOME, pass, rest, restart, setUpWorld } from '../../../../test/world';
 import { resetApp } from '../../resetApp';
 import { sendTestAlert } from '../../alerts/commands';
@@ -10,7 +10,7 @@ import { MAX_FAILURES, selectFailures } from '../failuresSlice';
 const world = setUpWorld();
 afterEach(() => jest.restoreAllMocks());
 
-const TELLING = `/streets/15/5238/12666.png ${HOME.lat},${HOME.lng} ${cellOf(HOME)} ${tileOf(HOME)}`;
+const TELLING = `/streets/15/5238/12666.png ${HOME.lat},${HOME.lng} ${cellOf(HOME)} ${regionTileOf(HOME)}`;
 const tellingError = () => Object.assign(new Error(TELLING), { name: TELLING, code: TELLING });
 const rejects = () => Promise.reject(tellingError());
 const throws = () => {

@@ -1,4 +1,4 @@
-import { blockAround, destination, MINUTE_MS, SECOND_MS, tileBounds, tileOf } from '@cwm/core';
+import { blockAround, destination, MINUTE_MS, SECOND_MS, regionTileBounds, regionTileOf } from '@cwm/core';
 import { HOME, pass, rest, setUpWorld } from '../../../../test/world';
 import { createNetwork } from '../../../services/network';
 import { selectIsUpToDate } from '../../areas/selectors';
@@ -19,15 +19,15 @@ test('the subscription is sent again every 60 s and after a 1 km move', async ()
 
 test('the block moves only 1 km past the border, also across a restart', async () => {
   const phone = await world.phone();
-  const border = { lat: tileBounds(tileOf(HOME)).north, lng: HOME.lng };
+  const border = { lat: regionTileBounds(regionTileOf(HOME)).north, lng: HOME.lng };
   await phone.moveTo(destination(border, 0, 900));
   await pass(SECOND_MS);
   phone.kill();
   await phone.load();
   await pass();
-  expect(world.sent('subscribe').at(-1).regionTileIds).toEqual(blockAround(tileOf(HOME)));
+  expect(world.sent('subscribe').at(-1).regionTileIds).toEqual(blockAround(regionTileOf(HOME)));
   await phone.moveTo(destination(border, 0, 1100));
-  expect(world.sent('subscribe').at(-1).regionTileIds).toEqual(blockAround(tileOf(phone.os.position)));
+  expect(world.sent('subscribe').at(-1).regionTileIds).toEqual(blockAround(regionTileOf(phone.os.position)));
 });
 
 test('a socket that goes silent is noticed within 75 s, and replaced', async () => {

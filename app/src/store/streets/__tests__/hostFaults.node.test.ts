@@ -1,4 +1,11 @@
-import { HOUR_MS, MAX_TILE_BYTES, MINUTE_MS, SECOND_MS, streetTileName, streetTileUrl } from '@cwm/core';
+import {
+  HOUR_MS,
+  MAX_STREET_TILE_BYTES,
+  MINUTE_MS,
+  SECOND_MS,
+  streetTileName,
+  streetTileUrl,
+} from '@cwm/core';
 import { plainTilePng } from '../../../../../core/src/streets/__tests__/plainTilePng';
 import { fakeTileHost } from '../../../../test/fakeTileHost';
 import { HOME, pass } from '../../../../test/world';
@@ -48,7 +55,10 @@ test('at 32 kbit/s, nine tenths of what ten minutes bring are kept, one tile at 
 test.each([true, false])(
   'pictures just over the size limit cost under 20 MB an hour (the host tells their length: %s)',
   async (tellsLength) => {
-    const { phone, report } = await walkerWith({ body: plainTilePng(512, MAX_TILE_BYTES + 1), tellsLength });
+    const { phone, report } = await walkerWith({
+      body: plainTilePng(512, MAX_STREET_TILE_BYTES + 1),
+      tellsLength,
+    });
     await look(phone, HOME, 15, 5 * MINUTE_MS);
     expect(fetch.mock.calls.length).toBeLessThan(10);
     await pass(HOUR_MS);
@@ -59,12 +69,12 @@ test.each([true, false])(
 );
 
 test('a body without end is broken off at the size limit', async () => {
-  const host = fakeTileHost({ body: Buffer.alloc(20 * MAX_TILE_BYTES), tellsLength: false });
+  const host = fakeTileHost({ body: Buffer.alloc(20 * MAX_STREET_TILE_BYTES), tellsLength: false });
   const answer = await fetchPicture(
     'http://127.0.0.1:2/',
     { signal: new AbortController().signal },
     jest.fn(),
   );
   expect(answer.is).toBe('refused');
-  expect(host.sentBytes).toBeLessThan(1.1 * MAX_TILE_BYTES);
+  expect(host.sentBytes).toBeLessThan(1.1 * MAX_STREET_TILE_BYTES);
 });

@@ -8,7 +8,7 @@ import {
   MINUTE_MS,
   SECOND_MS,
   streetTileNamesIn,
-  tileOf,
+  regionTileOf,
 } from '@cwm/core';
 import { HOME, pass, restart } from '../../../../test/world';
 import { resetApp } from '../../resetApp';
@@ -41,7 +41,7 @@ async function travel(phone, places) {
 }
 
 const keptRegionsAlong = (places, { kept }) =>
-  [...new Set(places.map(tileOf).flatMap(blockAround))].filter((region) =>
+  [...new Set(places.map(regionTileOf).flatMap(blockAround))].filter((region) =>
     streetTileNamesIn([levelOf(region, 13)]).every((name) => kept.has(name)),
   );
 

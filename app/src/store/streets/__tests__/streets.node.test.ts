@@ -5,8 +5,8 @@ import {
   MINUTE_MS,
   SECOND_MS,
   streetTileName,
-  tileBounds,
-  tileOf,
+  regionTileBounds,
+  regionTileOf,
 } from '@cwm/core';
 import { HOME, pass, restart } from '../../../../test/world';
 import { osmAccepted } from '../streetsSlice';
@@ -31,7 +31,7 @@ test('the levels come coarse to fine, four at a time, and each shows while the n
 });
 
 test('A18: a walker at any corner of the region asks for the same tiles, and has streets on the whole screen', async () => {
-  const { south, west, north, east } = tileBounds(tileOf(HOME));
+  const { south, west, north, east } = regionTileBounds(regionTileOf(HOME));
   for (const lat of [south + 1e-5, north - 1e-5]) {
     for (const lng of [west + 1e-5, east - 1e-5]) {
       const { phone, streets, zooms } = await walker({}, { position: { lat, lng } });

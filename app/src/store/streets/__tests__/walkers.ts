@@ -1,4 +1,4 @@
-import { blockAround, levelOf, streetTileNamesIn, tileOf } from '@cwm/core';
+import { blockAround, levelOf, streetTileNamesIn, regionTileOf } from '@cwm/core';
 import { fakePhone } from '../../../../test/fakePhone';
 import { fakeStreets } from '../../../../test/fakeStreets';
 import { showMap } from '../../../../test/showMap';
@@ -6,8 +6,8 @@ import { HOME, pass, setUpWorld } from '../../../../test/world';
 
 const levels = (regions, zooms) =>
   streetTileNamesIn(zooms.flatMap((z) => regions.map((region) => levelOf(region, z))));
-export const ownLevels = (place, ...zooms) => levels([tileOf(place)], zooms);
-const blockLevels = (place, ...zooms) => levels(blockAround(tileOf(place)), zooms);
+export const ownLevels = (place, ...zooms) => levels([regionTileOf(place)], zooms);
+const blockLevels = (place, ...zooms) => levels(blockAround(regionTileOf(place)), zooms);
 
 /** What a map at street zoom asks for at home, in order. */
 export const STREET_LEVELS = [
