@@ -2,10 +2,10 @@ import type { RegionTileId } from '@cwm/core';
 import { FairQueue } from '../collections/fairQueue';
 
 /**
- * Writing to this many sockets takes about 1 ms. Node accepts one connection per turn of its event loop, and each
+ * Writing to this many sockets takes about 2 ms. Node accepts one connection per turn of its event loop, and each
  * report comes on a new one, so longer turns would keep reports out during a burst.
  */
-export const SERVED_PER_TURN = 50;
+export const SERVED_PER_TURN = 100;
 
 interface Recipients {
   readonly tileId: RegionTileId;

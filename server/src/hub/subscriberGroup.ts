@@ -4,7 +4,7 @@ import { areasFrameOf, type Frame } from './frames';
 import type { SendQueue } from './sendQueue';
 
 /** After a group has been served, further changes are gathered for this long and then sent as one frame. */
-export const GATHER_WINDOW_MS = 300;
+export const GATHER_WINDOW_MS = 500;
 /** Each removal is a frame of its own and none is urgent, so a mass expiry must not hold up warnings. */
 const REMOVALS_PER_WINDOW = 16;
 
