@@ -37,4 +37,8 @@ const phone = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/app/test/phoneSetup.ts'],
 });
 
-module.exports = { projects: [node, phone('ios'), phone('android')], testTimeout: 120_000 };
+module.exports = {
+  projects: [node, phone('ios'), phone('android')],
+  testTimeout: 120_000,
+  maxWorkers: '100%',
+};
