@@ -11,6 +11,7 @@ import {
   type WarningEvent,
   type WayOut,
 } from '@cwm/core';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { t } from './i18n';
 
 const METRES_PER_FOOT = 0.3048;
@@ -108,10 +109,13 @@ export function describeFreshness(
   return t('area.freshness', { count: reportCount, ago });
 }
 
+// An event can have thousands of areas, and its words are made again for each fix.
+const lengthOf = weakMapMemoize(({ areas }: WarningEvent): number => 2 * extentOf(areas).radiusM);
+
 /** "About 2 km long · 84 reports · just now". One area has no length worth saying. */
 export function describeSize(event: WarningEvent, now: number): string {
   const freshness = describeFreshness(event, now);
   if (event.areas.length === 1) return freshness;
-  const distance = describeDistance(2 * extentOf(event.areas).radiusM, (steps) => 5 * Math.round(steps / 5));
+  const distance = describeDistance(lengthOf(event), (steps) => 5 * Math.round(steps / 5));
   return `${t('area.length', { distance })} · ${freshness}`;
 }

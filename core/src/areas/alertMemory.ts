@@ -24,10 +24,12 @@ export const alertMemoryOf = ({ log, told, shownIds, rest }: AlertMemory): Alert
 });
 
 export function toldAreas(told: AlertMemory['told'], areas: readonly WarningArea[]): ToldArea[] {
-  return areas.flatMap((area) => {
+  const found: ToldArea[] = [];
+  for (const area of areas) {
     const row = told[area.id];
-    return row ? { ...row, area } : [];
-  });
+    if (row) found.push({ ...row, area });
+  }
+  return found;
 }
 
 /** Forgets each area that has left the notification, once the sound that stood for it is 20 minutes old. */

@@ -1,5 +1,5 @@
 import type { LatLng, WarningArea } from '@cwm/core';
-import { circle, polygon, polyline, type PathOptions } from 'leaflet';
+import { circle, latLng, polygon, polyline, type PathOptions } from 'leaflet';
 import { memo, use, useEffect, useMemo, useState } from 'react';
 import { lngNear } from '../geometry/viewport';
 import type { ShapeStyle } from '../shapeStyles';
@@ -34,7 +34,7 @@ export const Shapes = memo(function Shapes(drawing: Drawing): null {
     const inWorld = (path: readonly LatLng[], turns: number): LatLng[] => {
       const firstLng = path[0]?.lng ?? 0;
       const shift = lngNear(firstLng, viewLng) - firstLng + 360 * turns;
-      return path.map(({ lat, lng }) => ({ lat, lng: lng + shift }));
+      return path.map(({ lat, lng }) => latLng(lat, lng + shift));
     };
     // The veil spans the world, so more than one copy of it can be in view. The even-odd rule cuts the holes.
     const worlds = name === 'veil' ? [-1, 0, 1] : [0];
