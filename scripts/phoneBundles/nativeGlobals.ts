@@ -30,7 +30,7 @@ const ABSENT = {
   RNC_AsyncSQLiteDBStorage: null,
 };
 
-class FileSystemDirectory {
+class FileSystemEntry {
   readonly uri = 'file:///cache/';
   readonly validatePath = anything();
 }
@@ -66,7 +66,7 @@ export function nativeGlobals(standIns: Fields = {}): Fields {
     expo: anything({
       modules: anything({
         ...ABSENT,
-        FileSystem: anything({ FileSystemDirectory }),
+        FileSystem: anything({ FileSystemDirectory: FileSystemEntry, FileSystemFile: FileSystemEntry }),
         ExponentConstants: { manifest: JSON.stringify({ extra }) },
         ...standIns,
       }),
